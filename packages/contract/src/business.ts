@@ -1,0 +1,62 @@
+import { canonicalZone } from '@rental/rules'
+import { z } from 'zod'
+import { defineEndpoints } from './endpoint'
+import { anyText, latField, lngField, optionalText, pageOf, pageQuery, phoneField, requiredText, under } from './fields'
+import { LIMITS } from './limits'
+import { PROBLEMS } from './problems'
+
+export const businessStatusSchema = z.enum(['pending_review', 'active', 'suspended'])
+export type BusinessStatus = z.infer<typeof businessStatusSchema>
+
+export const businessFields = z.object({
+  name: requiredText(LIMITS.nameLength),
+  city: requiredText(LIMITS.nameLength),
+  address: requiredText(300),
+  phone: phoneField,
+  time_zone: anyText(60).overwrite((zone) => canonicalZone(zone) ?? zone).refine(canonicalZone, PROBLEMS.time_zone).optional(),
+  lat: latField.nullish(),
+  lng: lngField.nullish(),
+  bank_name: optionalText(LIMITS.nameLength),
+  account_no: optionalText(50).refine((account) => !account || /^[\da-z .-]+$/i.test(account), PROBLEMS.account_no),
+})
+
+const hasWholePin = ({ lat, lng }: { lat?: number | null, lng?: number | null }): boolean => typeof lat === typeof lng
+
+export const businessSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  city: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  phone: z.string(),
+  status: businessStatusSchema,
+  time_zone: z.string(),
+  /** The bank details are left out for staff. */
+  bank_name: z.string().nullish(),
+  account_no: z.string().nullish(),
+  currency: z.string(),
+  currency_decimals: z.int(),
+  created_at: z.string(),
+})
+export type Business = z.infer<typeof businessSchema>
+
+export const businessEndpoints = defineEndpoints({
+  readBusiness: { method: 'get', path: '/business', access: 'user', summary: 'The user\'s business; 404 before set-up', response: businessSchema },
+  createBusiness: {
+    method: 'post', path: '/business', access: 'user', summary: 'Set up a business, which starts in review', creates: true,
+    body: businessFields.refine(hasWholePin, under('lat', 'pin_incomplete')), response: businessSchema,
+  },
+  updateBusiness: {
+    method: 'patch', path: '/business', access: 'owner', summary: 'Edit the profile or the payout details',
+    body: businessFields.partial().refine(hasWholePin, under('lat', 'pin_incomplete')), response: businessSchema,
+  },
+  adminListBusinesses: {
+    method: 'get', path: '/admin/businesses', access: 'admin', summary: 'List businesses, newest first',
+    query: pageQuery.extend({ status: businessStatusSchema.optional() }), response: pageOf(businessSchema),
+  },
+  adminSetBusinessStatus: {
+    method: 'patch', path: '/admin/businesses/:id', access: 'admin', summary: 'Activate or suspend a business',
+    body: z.object({ status: businessStatusSchema }), response: businessSchema,
+  },
+})

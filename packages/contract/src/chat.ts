@@ -1,0 +1,62 @@
+import { z } from 'zod'
+import { defineEndpoints } from './endpoint'
+import { idField, latField, lngField, pageOf, pageQuery, requiredText, under, uploadUrlField } from './fields'
+import { LIMITS } from './limits'
+import { renterSchema } from './renters'
+
+export const messageSchema = z.object({
+  id: z.string(),
+  chat_channel_id: z.string(),
+  client_id: z.string(),
+  sender: z.enum(['business', 'renter']),
+  text: z.string().nullable(),
+  image_url: z.string().nullable(),
+  location: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  created_at: z.string(),
+})
+export type Message = z.infer<typeof messageSchema>
+
+export const conversationSchema = z.object({
+  id: z.string(),
+  business_id: z.string(),
+  renter_id: z.string(),
+  /** The renter's latest request. */
+  booking_id: z.string().nullable(),
+  chat_channel_id: z.string(),
+  last_message_at: z.string(),
+  unread: z.int(),
+  renter: renterSchema.pick({ id: true, display_name: true, photo_url: true }),
+  last_message: messageSchema.nullable(),
+})
+export type Conversation = z.infer<typeof conversationSchema>
+
+export const channelPayload = z.object({ chat_channel_id: idField })
+
+const messageBody = z.object({
+  client_id: requiredText(100),
+  text: requiredText(LIMITS.messageLength).nullish(),
+  image_url: uploadUrlField.nullish(),
+  location: z.object({ lat: latField, lng: lngField }).nullish(),
+}).refine((body) => [body.text, body.image_url, body.location].filter(Boolean).length === 1, under('text', 'one_kind_of_message'))
+
+export const sendMessagePayload = messageBody.safeExtend(channelPayload.shape)
+
+export const chatEndpoints = defineEndpoints({
+  listConversations: {
+    method: 'get', path: '/conversations', access: 'member', summary: 'Conversations, latest message first',
+    query: pageQuery, response: pageOf(conversationSchema),
+  },
+  readConversation: { method: 'get', path: '/conversations/:id', access: 'member', summary: 'One conversation', response: conversationSchema },
+  listMessages: {
+    method: 'get', path: '/conversations/:id/messages', access: 'member', summary: 'Messages, newest first',
+    query: pageQuery, response: pageOf(messageSchema),
+  },
+  listMessagesAsRenter: {
+    method: 'get', path: '/marketplace/conversations/:id/messages', access: 'marketplace', summary: 'Messages, newest first',
+    query: pageQuery, response: pageOf(messageSchema),
+  },
+  sendMessageAsRenter: {
+    method: 'post', path: '/marketplace/conversations/:id/messages', access: 'marketplace', summary: 'Send the renter\'s message; a repeated client_id stores nothing new',
+    creates: true, body: messageBody, response: messageSchema,
+  },
+})

@@ -1,0 +1,42 @@
+import type { z } from 'zod'
+
+/** Who may call: anyone, any signed-in user, any member of a business, its owner, or the holder of a key. */
+export type Access = 'public' | 'user' | 'member' | 'owner' | 'marketplace' | 'admin'
+
+/** One route. The server's guards and checks, the app's client and the OpenAPI document all derive from it. */
+export interface Endpoint {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete'
+  /** Each `:name` is a UUID. */
+  path: string
+  access: Access
+  summary: string
+  query?: z.ZodObject
+  body?: z.ZodType
+  /** Absent for a route that answers 204. */
+  response?: z.ZodType
+  /** Answers 201. */
+  creates?: true
+  /** The body is multipart, with an image in the field `file`. */
+  upload?: true
+  /** The answer is text of this media type, not JSON. */
+  produces?: string
+}
+
+export const defineEndpoints = <const Table extends Record<string, Endpoint>>(table: Table): Table => table
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}` ? Name | ParamNames<Tail> : Rest
+  : never
+
+export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>
+
+/** A body or query as a client sends it. */
+export type Sent<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S> ? z.input<S> : undefined
+
+/** A body or query after its checks. */
+export type Checked<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S> ? z.output<S> : undefined
+
+export type AnswerOf<E extends Endpoint> = E extends { response: infer S } ? z.output<S> : void
+
+export const pathTo = (endpoint: Endpoint, params: Record<string, string> = {}): string =>
+  endpoint.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''))

@@ -1,0 +1,38 @@
+import { z } from 'zod'
+
+export const ERRORS = {
+  bad_request: { status: 400, message: 'The request could not be read' },
+  unauthorized: { status: 401, message: 'Sign in to continue' },
+  not_allowed: { status: 403, message: 'Not allowed' },
+  not_found: { status: 404, message: 'Not found' },
+  already_handled: { status: 409, message: 'Already handled' },
+  too_large: { status: 413, message: 'Too large' },
+  invalid: { status: 422, message: 'Some fields need attention' },
+  duplicate_plate: { status: 422, message: 'Duplicate plate' },
+  no_unit_free: { status: 422, message: 'No unit free' },
+  business_not_active: { status: 422, message: 'The business is not active' },
+  too_early: { status: 422, message: 'Pick-up opens 1 hour before the start' },
+  too_late: { status: 422, message: 'The rental period has ended' },
+  unit_unavailable: { status: 422, message: 'That unit is not available' },
+  has_active_bookings: { status: 422, message: 'There are active bookings' },
+  rate_limited: { status: 429, message: 'Too many tries. Wait a little' },
+  internal: { status: 500, message: 'Something went wrong on the server' },
+  unavailable: { status: 503, message: 'The service is briefly unavailable. Try again' },
+} as const
+
+export type ErrorCode = keyof typeof ERRORS
+
+export const errorSchema = z.object({
+  code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  details: z.object({
+    /** With `no_unit_free`: the full or closed days. */
+    days: z.array(z.string()).optional(),
+    /** With `duplicate_plate`: the plate as it was sent. */
+    plate: z.string().optional(),
+    /** With `unit_unavailable` at pick-up. */
+    cause: z.enum(['still_out', 'blocked']).optional(),
+  }).optional(),
+})
+export type ErrorBody = z.infer<typeof errorSchema>

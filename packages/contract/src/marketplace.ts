@@ -1,0 +1,67 @@
+import { z } from 'zod'
+import { bookingSchema } from './bookings'
+import { businessSchema } from './business'
+import { carModelSchema } from './cars'
+import { defineEndpoints } from './endpoint'
+import { anyText, dayField, idField, instantField, latField, lngField, pageOf, pageQuery, phoneField, requiredText, under } from './fields'
+import { LIMITS } from './limits'
+import { renterSchema } from './renters'
+
+const countField = z.int().min(0).max(1_000_000)
+
+const renterBody = z.object({
+  photo_url: anyText(2000).regex(/^(https?:\/\/|\/)\S+$/i).nullable(),
+  phone: phoneField.nullable(),
+  id_verified: z.boolean(),
+  licence_verified: z.boolean(),
+  phone_verified: z.boolean(),
+  member_since: dayField,
+  completed_count: countField,
+  cancel_count: countField,
+  avg_rating: z.number().min(1).max(5).nullable(),
+  rating_count: countField,
+}).partial().extend({ display_name: requiredText(LIMITS.nameLength) })
+
+const requestBody = z.object({
+  id: idField,
+  car_model_id: idField,
+  renter_id: idField,
+  start_at: instantField,
+  end_at: instantField,
+  with_driver: z.boolean().default(false),
+  delivery_lat: latField.nullish(),
+  delivery_lng: lngField.nullish(),
+}).refine((body) => (body.delivery_lat == null) === (body.delivery_lng == null), under('delivery_lat', 'pin_incomplete'))
+
+const searchQuery = pageQuery.extend({ city: anyText(LIMITS.nameLength).optional(), start_at: instantField.optional(), end_at: instantField.optional() })
+  .refine((query) => !query.end_at || query.start_at, under('start_at', 'required'))
+  .refine((query) => !query.start_at || query.end_at, under('end_at', 'required'))
+
+export const offeredCarSchema = carModelSchema.extend({
+  business: businessSchema.pick({ id: true, name: true, city: true, address: true, lat: true, lng: true, time_zone: true }),
+})
+export type OfferedCar = z.infer<typeof offeredCarSchema>
+
+/** A booking without what the business keeps to itself. */
+export const marketplaceBookingSchema = bookingSchema.omit({ notes: true, handled_by: true, at_risk: true })
+export type MarketplaceBooking = z.infer<typeof marketplaceBookingSchema>
+
+export const marketplaceEndpoints = defineEndpoints({
+  putRenter: {
+    method: 'put', path: '/marketplace/renters/:id', access: 'marketplace', summary: 'Create or update a renter; counts and rating are taken the first time only',
+    body: renterBody, response: renterSchema,
+  },
+  searchCars: {
+    method: 'get', path: '/marketplace/cars', access: 'marketplace', summary: 'Cars on offer; with dates, those that have a free unit on each day',
+    query: searchQuery, response: pageOf(offeredCarSchema),
+  },
+  requestBooking: {
+    method: 'post', path: '/marketplace/bookings', access: 'marketplace', summary: 'Create a request; a repeated id answers 200 with the first', creates: true,
+    body: requestBody, response: marketplaceBookingSchema,
+  },
+  readMarketplaceBooking: { method: 'get', path: '/marketplace/bookings/:id', access: 'marketplace', summary: 'One booking', response: marketplaceBookingSchema },
+  cancelAsRenter: {
+    method: 'post', path: '/marketplace/bookings/:id/cancel', access: 'marketplace', summary: 'Cancel an accepted booking for the renter',
+    response: marketplaceBookingSchema,
+  },
+})

@@ -1,0 +1,77 @@
+import type { z } from 'zod'
+
+/** What can be wrong with one field. The API sends the English text; the app finds its key and translates. */
+export const PROBLEMS = {
+  required: 'Required',
+  wrong_value: 'Not a valid value',
+  too_long: 'Too long',
+  too_many: 'Too many',
+  out_of_range: 'Out of range',
+  bad_characters: 'Contains characters that cannot be stored',
+  not_a_number: 'Enter a number, in digits',
+  no_decimals: 'Enter a whole number, without decimals',
+  unclear_separators: 'The dots and commas are unclear. Enter digits only',
+  email: 'Enter a valid e-mail address',
+  password_short: 'Use at least 8 characters',
+  password_long: 'Use at most 72 bytes',
+  code: 'Enter the 6-digit code',
+  password_or_code: 'Send either a password or a code',
+  phone: 'Enter a phone number of 6 to 15 digits',
+  account_no: 'Use digits and letters only',
+  time_zone: 'Not a known time zone',
+  time_zone_fixed: 'The time zone cannot change once a car exists',
+  pin_incomplete: 'A pin needs both latitude and longitude',
+  business_exists: 'You already belong to a business',
+  daily_price: 'Must be from 50,000 to 50,000,000 minor units',
+  driver_price: 'Must be from 0 to 50,000,000 minor units',
+  year: 'Must be from 1990 to next year',
+  seats: 'Must be from 2 to 20',
+  plates_missing: 'Add at least one plate',
+  duplicate_plate: 'Duplicate plate: your fleet already has it',
+  unit_retired: 'A retired unit cannot be changed',
+  unknown_image: 'Upload the image first',
+  not_an_image: 'Not a JPEG, PNG, WebP, GIF or AVIF image',
+  too_many_pixels: 'The image has too many pixels',
+  date: 'Use a real date, as YYYY-MM-DD',
+  instant: 'Use an ISO 8601 time with an offset',
+  reversed_range: 'The end must not come before the start',
+  end_before_start: 'The end must come after the start',
+  range_too_long: 'The period is too long',
+  in_the_past: 'Must not be in the past',
+  too_far_ahead: 'Must be within 730 days',
+  open_units: 'Must be from 0 to the number of units',
+  no_days: 'No day in the range falls on those weekdays',
+  odometer: 'Must be from 0 to 9,999,999',
+  odometer_backwards: 'Must be at least the reading at pick-up',
+  no_driver: 'This car is not offered with a driver',
+  unit_or_make_room: 'Name a unit or make room, not both',
+  rating: 'Choose 1 to 5',
+  not_returned: 'Only a returned booking can be rated',
+  already_invited: 'That address is already on your team',
+  owner_stays: 'The owner cannot be removed',
+  one_kind_of_message: 'Send one of text, image or location',
+} as const
+
+export type Problem = keyof typeof PROBLEMS
+
+const PROBLEM_BY_TEXT = new Map<string, Problem>(Object.entries(PROBLEMS).map(([key, text]) => [text, key as Problem]))
+
+export const problemOf = (text: string): Problem | undefined => PROBLEM_BY_TEXT.get(text)
+
+/** The wording for checks that carry none of their own. */
+export const defaultProblem = (issue: z.core.$ZodRawIssue): string => {
+  if (issue.input === undefined) {
+    return PROBLEMS.required
+  }
+  if (issue.code === 'too_big' && issue.origin === 'string') {
+    return PROBLEMS.too_long
+  }
+  if (issue.code === 'too_big' && issue.origin === 'array') {
+    return PROBLEMS.too_many
+  }
+  return issue.code === 'too_big' || issue.code === 'too_small' ? PROBLEMS.out_of_range : PROBLEMS.wrong_value
+}
+
+/** The first message for each top-level field. A fault of the whole input stands under `body`. */
+export const fieldErrors = (error: z.ZodError): Record<string, string> =>
+  Object.fromEntries([...error.issues].reverse().map((issue) => [String(issue.path[0] ?? 'body'), issue.message]))

@@ -1,0 +1,32 @@
+import { z } from 'zod'
+import { bookingSchema } from './bookings'
+import { defineEndpoints } from './endpoint'
+import { idField, integerIn, optionalText } from './fields'
+import { LIMITS } from './limits'
+import { renterSchema } from './renters'
+
+export const reviewSchema = z.object({
+  id: z.string(),
+  booking_id: z.string(),
+  business_id: z.string(),
+  renter_id: z.string(),
+  rating: z.int(),
+  note: z.string().nullable(),
+  created_at: z.string(),
+})
+export type Review = z.infer<typeof reviewSchema>
+
+export const renterProfileSchema = renterSchema.extend({
+  /** The latest `returned` and `cancelled` bookings with this business, each with this business's own review. */
+  rentals: z.array(bookingSchema.extend({ review: reviewSchema.pick({ rating: true, note: true }).nullable() })),
+})
+export type RenterProfile = z.infer<typeof renterProfileSchema>
+
+export const reviewEndpoints = defineEndpoints({
+  readRenter: { method: 'get', path: '/renters/:id', access: 'member', summary: 'A renter who has asked this business for a car', response: renterProfileSchema },
+  createReview: {
+    method: 'post', path: '/reviews', access: 'member', summary: 'Rate the renter of a returned booking, once', creates: true,
+    body: z.object({ booking_id: idField, rating: integerIn({ min: 1, max: 5 }, 'rating'), note: optionalText(LIMITS.noteLength) }),
+    response: reviewSchema,
+  },
+})

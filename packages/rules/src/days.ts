@@ -1,0 +1,44 @@
+/** A calendar day in the business's zone, as `YYYY-MM-DD`. Days sort and compare as strings. */
+export type Day = string
+
+/** A run of days, both ends included. */
+export interface DayRange {
+  from: Day
+  to: Day
+}
+
+export const MINUTE_MS = 60_000
+export const HOUR_MS = 60 * MINUTE_MS
+export const DAY_MS = 24 * HOUR_MS
+
+/** The day that a UTC clock shows at this instant. */
+export const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10)
+
+export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)
+
+/** Negative when `to` comes first. */
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS
+
+export const dayCount = ({ from, to }: DayRange): number => Math.max(0, daysBetween(from, to) + 1)
+
+export const eachDay = (range: DayRange): Day[] => {
+  const first = Date.parse(range.from)
+  return Array.from({ length: dayCount(range) }, (_, index) => utcDay(first + index * DAY_MS))
+}
+
+export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b)
+
+export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b)
+
+export const rangesMeet = (a: DayRange, b: DayRange): boolean => a.from <= b.to && b.from <= a.to
+
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7
+
+/** The whole month of this day, or the month `shift` months from it. */
+export const monthOf = (day: Day, shift = 0): DayRange => {
+  const date = new Date(day)
+  const year = date.getUTCFullYear()
+  const month = date.getUTCMonth() + shift
+  return { from: utcDay(Date.UTC(year, month, 1)), to: utcDay(Date.UTC(year, month + 1, 0)) }
+}

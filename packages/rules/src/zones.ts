@@ -1,0 +1,49 @@
+import moment from 'moment-timezone'
+import { addDays, type Day, type DayRange, MINUTE_MS, utcDay } from './days'
+
+export const DEFAULT_TIME_ZONE = 'Asia/Jakarta'
+
+/** `[start, end)` in epoch milliseconds. */
+export interface Span {
+  start: number
+  end: number
+}
+
+/** One reading of the clock, as a business sees it. Rules never read the clock themselves. */
+export interface Clock {
+  now: number
+  zone: string
+  today: Day
+  /** The first instant of tomorrow. */
+  endOfToday: number
+}
+
+/** The zone's proper IANA spelling, or null when there is no such zone. */
+export const canonicalZone = (name: string): string | null =>
+  (/^[A-Za-z][\w/+-]*$/.test(name) && moment.tz.zone(name)?.name) || null
+
+/** The instant at which a UTC clock would show what the zone's clocks show at `ms`. */
+export const wallClock = (ms: number, zone: string): number => {
+  const offsets = moment.tz.zone(zone)
+  if (!offsets) {
+    throw new RangeError(`Unknown time zone: ${zone}`)
+  }
+  return ms - offsets.utcOffset(ms) * MINUTE_MS
+}
+
+export const dayOf = (ms: number, zone: string): Day => utcDay(wallClock(ms, zone))
+
+export const startOfDay = (day: Day, zone: string): number => moment.tz(Date.parse(day), 'UTC').tz(zone, true).valueOf()
+
+/** A span that ends at 00:00 does not touch the new day. */
+export const daysTouched = ({ start, end }: Span, zone: string): DayRange => ({
+  from: dayOf(start, zone),
+  to: dayOf(Math.max(start, end - 1), zone),
+})
+
+export const spansOverlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end
+
+export const clockAt = (now: number, zone: string): Clock => {
+  const today = dayOf(now, zone)
+  return { now, zone, today, endOfToday: startOfDay(addDays(today, 1), zone) }
+}
