@@ -1,0 +1,22 @@
+import type { BookingState } from '@rental/rules'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Text from '@/components/base/Text'
+import { radius, sizes, space, stateColors } from '@/config/theme'
+import { useT } from '@/hooks/useT'
+
+const StateChip = ({ state }: { state: BookingState }): ReactElement => {
+  const t = useT()
+  const { background, text } = stateColors[state]
+  return (
+    <View style={[styles.chip, { backgroundColor: background }]}>
+      <Text variant="caption" weight="semibold" style={{ color: text }}>{t(`states.${state}`)}</Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  chip: { minHeight: sizes.chip, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.round },
+})
+
+export default StateChip

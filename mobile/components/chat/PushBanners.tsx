@@ -1,0 +1,3 @@
+const PushBanners = (): null => null
+
+export default PushBanners

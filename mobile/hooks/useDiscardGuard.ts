@@ -1,0 +1,20 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+import { useT } from '@/hooks/useT'
+import { confirm } from '@/services/confirm'
+
+/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard, to call after saving. */
+export const useDiscardGuard = (dirty: boolean): (() => void) => {
+  const t = useT()
+  const navigation = useNavigation()
+  const lifted = useRef(false)
+  usePreventRemove(dirty, async ({ data }) => {
+    const question = { title: t('common.discardTitle'), message: t('common.discardMessage'), action: t('common.discard'), cancel: t('common.keepEditing'), danger: true }
+    if (lifted.current || await confirm(question)) {
+      navigation.dispatch(data.action)
+    }
+  })
+  return () => {
+    lifted.current = true
+  }
+}

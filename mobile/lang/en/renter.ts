@@ -1,0 +1,3 @@
+export const renter = {
+  title: 'Renter',
+}

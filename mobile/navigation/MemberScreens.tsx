@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import PushBanners from '@/components/chat/PushBanners'
+import { useSession } from '@/context/SessionContext'
+import { useLiveUpdates } from '@/hooks/useLiveUpdates'
+import Navigator, { Stack } from '@/navigation/Navigator'
+import { memberLinks } from '@/navigation/routes'
+import Tabs from '@/navigation/Tabs'
+import AllotmentScreen from '@/screens/AllotmentScreen'
+import BookingDetailScreen from '@/screens/BookingDetailScreen'
+import BookingListScreen from '@/screens/BookingListScreen'
+import BusinessProfileScreen from '@/screens/BusinessProfileScreen'
+import CarDetailScreen from '@/screens/CarDetailScreen'
+import CarFormScreen from '@/screens/CarFormScreen'
+import CarStatisticsScreen from '@/screens/CarStatisticsScreen'
+import ChatThreadScreen from '@/screens/ChatThreadScreen'
+import FleetOverviewScreen from '@/screens/FleetOverviewScreen'
+import RenterProfileScreen from '@/screens/RenterProfileScreen'
+import SettingsScreen from '@/screens/SettingsScreen'
+import StaffScreen from '@/screens/StaffScreen'
+import UnitTimelineScreen from '@/screens/UnitTimelineScreen'
+
+const MemberScreens = (): ReactElement => {
+  const { isOwner } = useSession()
+  useLiveUpdates()
+  return (
+    <Navigator links={memberLinks} overlay={<PushBanners />}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="BookingList" component={BookingListScreen} />
+      <Stack.Screen name="RenterProfile" component={RenterProfileScreen} />
+      <Stack.Screen name="CarDetail" component={CarDetailScreen} />
+      <Stack.Screen name="CarForm" component={CarFormScreen} />
+      <Stack.Screen name="Allotment" component={AllotmentScreen} />
+      <Stack.Screen name="UnitTimeline" component={UnitTimelineScreen} />
+      <Stack.Screen name="FleetOverview" component={FleetOverviewScreen} />
+      <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      {isOwner && (
+        <>
+          <Stack.Screen name="CarStatistics" component={CarStatisticsScreen} />
+          <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+          <Stack.Screen name="Staff" component={StaffScreen} />
+        </>
+      )}
+    </Navigator>
+  )
+}
+
+export default MemberScreens

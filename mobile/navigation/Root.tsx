@@ -1,0 +1,20 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+import { type ReactElement, useEffect, useMemo } from 'react'
+import Navigator, { Stack } from '@/navigation/Navigator'
+import { signInLinks } from '@/navigation/routes'
+import SignedIn from '@/navigation/SignedIn'
+import SignInScreen from '@/screens/SignInScreen'
+import { openCache } from '@/services/cache'
+import { watchConnection } from '@/services/connection'
+
+const Root = ({ token }: { token: string | null }): ReactElement => {
+  useEffect(watchConnection, [])
+  const cache = useMemo(() => (token ? openCache(token) : null), [token])
+  useEffect(() => () => cache?.client.clear(), [cache])
+
+  return cache
+    ? <PersistQueryClientProvider key={token} {...cache}><SignedIn /></PersistQueryClientProvider>
+    : <Navigator links={signInLinks}><Stack.Screen name="SignIn" component={SignInScreen} /></Navigator>
+}
+
+export default Root

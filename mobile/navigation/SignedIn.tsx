@@ -1,0 +1,52 @@
+import { endpoints } from '@rental/contract'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { type ReactElement, useEffect, useMemo } from 'react'
+import { SessionContext } from '@/context/SessionContext'
+import { SocketProvider } from '@/context/SocketContext'
+import { useRead } from '@/hooks/useRead'
+import { languageStore } from '@/lang/i18n'
+import MemberScreens from '@/navigation/MemberScreens'
+import Navigator, { Stack } from '@/navigation/Navigator'
+import { setupLinks } from '@/navigation/routes'
+import BusinessSetupScreen from '@/screens/BusinessSetupScreen'
+import StartingScreen from '@/screens/StartingScreen'
+import { call } from '@/services/api'
+
+/** Loads who the user is, then shows Business Setup or their business. */
+const SignedIn = (): ReactElement => {
+  const client = useQueryClient()
+  const meQuery = useRead('me', endpoints.readMe, {})
+  const me = meQuery.data
+  const businessId = me?.business_id
+  const businessQuery = useQuery({
+    queryKey: ['business', businessId],
+    queryFn: ({ signal }) => call(endpoints.readBusiness, { signal }),
+    enabled: Boolean(businessId),
+  })
+  const business = businessQuery.data
+
+  const language = me?.language
+  useEffect(() => language && languageStore.set(language), [language])
+
+  // Someone who has been removed keeps nothing of that business.
+  useEffect(() => {
+    if (businessId === null) {
+      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' })
+    }
+  }, [businessId, client])
+
+  const session = useMemo(() => (me && business ? { me, business, isOwner: me.role === 'owner' } : null), [me, business])
+
+  if (session) {
+    return (
+      <SessionContext key={businessId} value={session}>
+        <SocketProvider><MemberScreens /></SocketProvider>
+      </SessionContext>
+    )
+  }
+  return me && !businessId
+    ? <Navigator key="setup" links={setupLinks}><Stack.Screen name="BusinessSetup">{() => <BusinessSetupScreen email={me.email} />}</Stack.Screen></Navigator>
+    : <Navigator key="starting"><Stack.Screen name="Starting">{() => <StartingScreen query={me ? businessQuery : meQuery} />}</Stack.Screen></Navigator>
+}
+
+export default SignedIn

@@ -1,0 +1,77 @@
+import { createNavigationContainerRef, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { endpoints, Sent } from '@rental/contract'
+import type { Day } from '@rental/rules'
+import { Platform } from 'react-native'
+
+export type BookingFilter = Omit<Sent<typeof endpoints.listBookings, 'query'>, 'cursor' | 'limit'>
+
+export type TabParams = {
+  Home: undefined
+  Fleet: undefined
+  Bookings: undefined
+  Chats: undefined
+  Statistics: undefined
+}
+
+export type StackParams = {
+  SignIn: undefined
+  Starting: undefined
+  BusinessSetup: undefined
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+  BookingDetail: { id: string }
+  BookingList: { title: string, filter: BookingFilter }
+  RenterProfile: { id: string }
+  CarDetail: { id: string }
+  /** Without an id it adds a car. */
+  CarForm: { id?: string } | undefined
+  Allotment: { carId: string, date?: Day }
+  UnitTimeline: { carId: string }
+  FleetOverview: undefined
+  CarStatistics: { carId: string, from: Day, to: Day }
+  ChatThread: { id: string }
+  Settings: undefined
+  BusinessProfile: undefined
+  Staff: undefined
+}
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface merges with the library's
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** For navigating from outside a screen. */
+export const navigationRef = createNavigationContainerRef<StackParams>()
+
+type Screens = NonNullable<LinkingOptions<StackParams>['config']>['screens']
+
+const linksTo = (screens: Screens, initialRouteName?: keyof StackParams): LinkingOptions<StackParams> => ({
+  prefixes: ['carrentalowner://'],
+  config: { path: Platform.OS === 'web' ? 'app' : undefined, initialRouteName, screens },
+})
+
+export const signInLinks = linksTo({ SignIn: 'sign-in' })
+
+export const setupLinks = linksTo({ BusinessSetup: 'setup' })
+
+export const memberLinks = linksTo({
+  Tabs: { screens: { Home: '', Fleet: 'fleet', Bookings: 'bookings', Chats: 'chats', Statistics: 'statistics' } },
+  BookingDetail: 'bookings/:id',
+  BookingList: { path: 'booking-list', parse: { filter: JSON.parse }, stringify: { filter: (filter) => JSON.stringify(filter) } },
+  RenterProfile: 'renters/:id',
+  CarDetail: 'cars/:id',
+  CarForm: 'car-form/:id?',
+  Allotment: 'cars/:carId/allotment',
+  UnitTimeline: 'cars/:carId/timeline',
+  FleetOverview: 'fleet/overview',
+  CarStatistics: 'cars/:carId/statistics',
+  ChatThread: 'chats/:id',
+  Settings: 'settings',
+  BusinessProfile: 'settings/business',
+  Staff: 'settings/staff',
+}, 'Tabs')

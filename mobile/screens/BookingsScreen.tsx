@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react'
+import Screen from '@/components/base/Screen'
+import { useT } from '@/hooks/useT'
+
+const BookingsScreen = (): ReactElement => {
+  const t = useT()
+  return <Screen title={t('tabs.Bookings')} />
+}
+
+export default BookingsScreen

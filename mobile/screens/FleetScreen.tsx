@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react'
+import Screen from '@/components/base/Screen'
+import { useT } from '@/hooks/useT'
+
+const FleetScreen = (): ReactElement => {
+  const t = useT()
+  return <Screen title={t('tabs.Fleet')} />
+}
+
+export default FleetScreen

@@ -1,0 +1,84 @@
+import { type AnswerOf, type Endpoint, endpoints, type ParamsOf, pathTo, type Sent } from '@rental/contract'
+import axios, { isAxiosError, isCancel } from 'axios'
+import axiosRetry from 'axios-retry'
+import { API_URL, REQUEST_TIMEOUT_MS } from '@/config/settings'
+import { noteServerDate } from '@/services/clock'
+import { probeServer } from '@/services/connection'
+import { toFailure } from '@/services/failure'
+import { endSession, tokenStore } from '@/services/session'
+
+const http = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS })
+
+const gotNoProperAnswer = (error: unknown): boolean =>
+  isAxiosError(error) && !isCancel(error) && ((error as { status?: number }).status ?? 500) >= 500
+
+http.interceptors.response.use(undefined, (error: unknown) => {
+  if (gotNoProperAnswer(error)) {
+    void probeServer()
+  }
+  throw error
+})
+
+axiosRetry(http, {
+  retries: 2,
+  shouldResetTimeout: true,
+  retryDelay: (count) => count * 300,
+  retryCondition: (error) => error.config?.method === 'get' && gotNoProperAnswer(error),
+})
+
+export type CallInput<E extends Endpoint>
+  = & (keyof ParamsOf<E> extends never ? { params?: undefined } : { params: ParamsOf<E> })
+    & (E extends { upload: true } ? { body: FormData } : E extends { body: object } ? { body: Sent<E, 'body'> } : { body?: undefined })
+    & { query?: Sent<E, 'query'>, signal?: AbortSignal }
+
+/** The input may be left out where the route needs none. */
+export type CallArguments<E extends Endpoint> = Record<never, never> extends CallInput<E> ? [input?: CallInput<E>] : [input: CallInput<E>]
+
+export type Answer<E extends Endpoint> = E extends { produces: string } ? string : AnswerOf<E>
+
+export interface UncheckedInput {
+  params?: Record<string, string>
+  query?: object
+  body?: unknown
+  signal?: AbortSignal
+}
+
+/** `call` for code that is generic over routes. */
+export const send = async <Result>(endpoint: Endpoint, { params, query, body, signal }: UncheckedInput = {}): Promise<Result> => {
+  const token = endpoint.access === 'public' ? null : tokenStore.get()
+  try {
+    const response = await http.request<Result>({
+      method: endpoint.method,
+      url: pathTo(endpoint, params),
+      params: query,
+      data: body,
+      signal,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
+      },
+    })
+    noteServerDate(response.headers.date)
+    return response.data
+  } catch (error) {
+    const failure = toFailure(error)
+    // A late answer to an earlier session must not end the present one.
+    if (failure.code === 'unauthorized' && token && token === tokenStore.get()) {
+      await endSession()
+    }
+    throw failure
+  }
+}
+
+/** Calls one route of the contract. Rejects with a `Failure`. */
+export const call = <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E>): Promise<Answer<E>> =>
+  send(endpoint, input as UncheckedInput | undefined)
+
+/** Works offline too: the phone forgets the token whether or not the server hears of it. */
+export const signOut = (): Promise<void> => {
+  call(endpoints.logout).catch(() => undefined)
+  return endSession()
+}
+
+/** Uploads have addresses relative to the server; a renter's photo may be anywhere. */
+export const imageUri = (url: string): string => (url.startsWith('/') ? API_URL + url : url)

@@ -1,0 +1,61 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { DAY_MS } from '@rental/rules'
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { QueryClient } from '@tanstack/react-query'
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
+import Constants from 'expo-constants'
+import { CACHE_KEY, tokenStore } from '@/services/session'
+
+const KEEP_MS = 14 * DAY_MS
+
+/** In characters. Android cannot read back an entry of over 2 MB. */
+const STORED_LENGTH = 1_000_000
+
+type StoredQuery = PersistedClient['clientState']['queries'][number]
+
+/** Without these two the app cannot open offline. */
+const isSession = ({ queryKey }: StoredQuery): number => Number(queryKey[0] === 'me' || queryKey[0] === 'business')
+
+/** Keeps the newest answers that fit. A list whose last refetch failed is still a good list. */
+const serialize = (stored: PersistedClient): string => {
+  let room = STORED_LENGTH
+  const queries = [...stored.clientState.queries]
+    .sort((a, b) => isSession(b) - isSession(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .map((query) => ({
+      ...query,
+      cached_at: new Date(query.state.dataUpdatedAt).toISOString(),
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+    }))
+    .filter((query) => {
+      const { length } = JSON.stringify(query)
+      const fits = length <= room
+      room -= fits ? length : 0
+      return fits
+    })
+  return JSON.stringify({ ...stored, clientState: { mutations: [], queries } })
+}
+
+/** The cache of one sign-in. No other sign-in can read it, and it stops writing once that one has ended. */
+export const openCache = (token: string): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> => ({
+  client: new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, staleTime: 30_000, gcTime: KEEP_MS, refetchOnReconnect: 'always' },
+      mutations: { retry: false, networkMode: 'always' },
+    },
+  }),
+  persistOptions: {
+    maxAge: KEEP_MS,
+    buster: `${Constants.expoConfig?.version}:${token.slice(-10)}`,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
+    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && state.status !== 'pending', shouldDehydrateMutation: () => false },
+    persister: createAsyncStoragePersister({
+      key: CACHE_KEY,
+      serialize,
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        setItem: async (key, value) => tokenStore.get() === token && AsyncStorage.setItem(key, value),
+      },
+    }),
+  },
+})

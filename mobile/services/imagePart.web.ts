@@ -1,0 +1,1 @@
+export const imagePart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob()
