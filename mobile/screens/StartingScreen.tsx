@@ -7,7 +7,7 @@ import { useT } from '@/hooks/useT'
 import { signOut } from '@/services/api'
 
 /** Shown until the user and their business are known, from the cache or the server. */
-const StartingScreen = ({ query }: { query: UseQueryResult<unknown> }): ReactElement => {
+const StartingScreen = ({ query }: { query: UseQueryResult<object> }): ReactElement => {
   const t = useT()
   return (
     <Screen title={t('common.appName')}>

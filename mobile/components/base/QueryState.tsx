@@ -16,7 +16,7 @@ interface QueryStateProps<Data> {
 }
 
 /** Shows a query's data once there is any, cached or fresh; until then, why not. It also gives the offline bar its time. */
-const QueryState = <Data,>({ query, children }: QueryStateProps<Data>): ReactElement => {
+const QueryState = <Data extends object>({ query, children }: QueryStateProps<Data>): ReactElement => {
   const t = useT()
   const online = useOnline()
   const { failureText } = useMessages()
