@@ -1,6 +1,7 @@
 export * from './amounts'
 export * from './days'
 export * from './lifecycle'
+export * from './makeRoom'
 export * from './plates'
 export * from './pricing'
 export * from './stock'
