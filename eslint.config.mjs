@@ -37,5 +37,6 @@ export default [
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
 ]

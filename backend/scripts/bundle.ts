@@ -1,0 +1,21 @@
+import { build } from 'esbuild'
+
+/** These load native code or WebAssembly from their own folders, so they are installed beside the bundle. */
+const EXTERNAL = ['@electric-sql/pglite', 'bcrypt', 'fs-native-extensions', 'sharp', 'pg-native']
+
+/** One bundle starts in a fraction of the time that thousands of module files take. */
+export const bundleServer = async (entryPoints: Record<string, string>, outdir: string): Promise<void> => {
+  await build({
+    entryPoints,
+    outdir,
+    outExtension: { '.js': '.mjs' },
+    bundle: true,
+    splitting: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: EXTERNAL,
+    banner: { js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);" },
+    logLevel: 'warning',
+  })
+}

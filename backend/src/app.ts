@@ -1,0 +1,44 @@
+import compression from 'compression'
+import cors from 'cors'
+import express, { type Express } from 'express'
+import helmet from 'helmet'
+import { sql } from 'kysely'
+import errorHandler from './middlewares/errorHandler'
+import apiRouter from './routes'
+import filesRouter from './routes/files'
+import type { Services } from './services'
+import { ApiError } from './utils/errors'
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // Renters' photos live on the marketplace; a picked photo is a blob until it is uploaded.
+      imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+})
+
+export const createApp = (services: Services): Express => express()
+  .disable('etag')
+  .use((_request, response, next) => {
+    // The app corrects its countdowns by this header, so it comes from the clock that expires requests.
+    response.setHeader('Date', new Date().toUTCString())
+    next()
+  })
+  .use(securityHeaders)
+  // Any origin may call: there are no cookies, so a page has no authority but the token that it holds.
+  .use(cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 }))
+  .use(compression({ level: 1, threshold: 4096 }))
+  .get('/health', async (_request, response) => {
+    await sql`select 1`.execute(services.db)
+    response.set('Cache-Control', 'no-store').json({ status: 'ok' })
+  })
+  .use(apiRouter(services))
+  .use(filesRouter(services.settings))
+  .use(() => {
+    throw new ApiError('not_found')
+  })
+  .use(errorHandler)

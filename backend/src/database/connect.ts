@@ -1,0 +1,67 @@
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely'
+import pg from 'pg'
+import { ApiError } from '../utils/errors'
+import { logger } from '../utils/logger'
+import type { Db, Tables } from './tables'
+
+export interface Database {
+  db: Db
+  /** Housekeeping that this engine does not do by itself. */
+  upkeep?: () => Promise<void>
+  close: () => Promise<void>
+}
+
+const { builtins } = pg.types
+const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date
+
+/** Rows come back as the API sends them: days and instants as ISO text, money as numbers. */
+const types = new pg.TypeOverrides()
+types.setTypeParser(builtins.DATE, String)
+types.setTypeParser(builtins.INT8, Number)
+types.setTypeParser(builtins.NUMERIC, Number)
+types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString())
+
+const MOST_PREPARED = 400
+const MOST_PREPARED_VALUES = 60
+const statementNames = new Map<string, string>()
+
+/** Planning costs more than running most of our statements, so each connection prepares them once. */
+const statementName = (text: string, values: unknown[]): string | undefined => {
+  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED && values.length > 0 && values.length <= MOST_PREPARED_VALUES) {
+    statementNames.set(text, `s${statementNames.size}`)
+  }
+  return statementNames.get(text)
+}
+
+/** SQLSTATE classes: connection, rolled back by the server, out of resources, shutting down or timed out, I/O. */
+const PASSING_FAULT = /^(08|40|53|57|58)/
+
+const outOfReach = (cause: unknown): never => {
+  throw new ApiError('unavailable', { cause })
+}
+
+const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ name: statementName(text, values), text, values }).catch((error: unknown) => {
+      if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? '')) {
+        throw error
+      }
+      return outOfReach(error)
+    })
+  return { query: query as unknown as PostgresPoolClient['query'], release: (discard?: boolean) => client.release(discard) }
+}
+
+/** A pool whose lost connections are logged and replaced, where pg would crash the process. */
+export const createPool = (config: pg.PoolConfig): pg.Pool =>
+  new pg.Pool({ idleTimeoutMillis: 0, connectionTimeoutMillis: 10_000, ...config, types })
+    .on('connect', (client) => client.on('error', (error) => logger.warn(`Database connection lost: ${error.message}`)))
+    .on('error', () => undefined)
+
+/** The one code path for both engines. */
+export const connect = (config: pg.PoolConfig): Db => {
+  const pool = createPool(config)
+  const wrapped: PostgresPool = { connect: () => pool.connect().then(wrapClient, outOfReach), end: () => pool.end() }
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: wrapped }) })
+}
+
+export const violates = (error: unknown, constraint: string): boolean => error instanceof pg.DatabaseError && error.constraint === constraint

@@ -1,0 +1,213 @@
+import type { BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
+import type { BookingState, Day, Language } from '@rental/rules'
+import type { Generated, Kysely } from 'kysely'
+
+/** ISO 8601 in UTC, both when written and when read. */
+type Instant = string
+
+export interface UsersTable {
+  id: Generated<string>
+  email: string
+  password_hash: string | null
+  language: Generated<Language>
+  notifications: Generated<Notifications>
+  created_at: Instant
+  closed_at: Instant | null
+}
+
+export interface BusinessesTable {
+  id: Generated<string>
+  name: string
+  city: string
+  address: string
+  lat: number | null
+  lng: number | null
+  phone: string
+  status: BusinessStatus
+  time_zone: string
+  bank_name: string | null
+  account_no: string | null
+  created_at: Instant
+  closed_at: Instant | null
+}
+
+export interface MembersTable {
+  id: Generated<string>
+  business_id: string
+  user_id: string | null
+  role: Role
+  invited_email: string
+  status: Member['status']
+  created_at: Instant
+}
+
+export interface CarModelsTable {
+  id: Generated<string>
+  position: Generated<number>
+  business_id: string
+  make: string
+  model: string
+  year: number
+  transmission: Transmission
+  seats: number
+  fuel: Fuel
+  daily_price: number
+  driver_price: number | null
+  photos: Generated<string[]>
+  active: Generated<boolean>
+  deleted_at: Instant | null
+}
+
+export interface CarUnitsTable {
+  id: Generated<string>
+  position: Generated<number>
+  business_id: string
+  car_model_id: string
+  plate: string
+  plate_key: string
+  added_on: Day
+  retired_on: Day | null
+  odometer: number | null
+}
+
+export interface UnitBlocksTable {
+  id: Generated<string>
+  business_id: string
+  car_model_id: string
+  car_unit_id: string
+  first_day: Day
+  last_day: Day | null
+  reason: 'service' | 'repair' | 'rented_outside' | 'own_use'
+  note: string | null
+}
+
+export interface AllotmentOverridesTable {
+  id: Generated<string>
+  business_id: string
+  car_model_id: string
+  date: Day
+  open_units: number
+  note: string | null
+}
+
+export interface RentersTable {
+  id: string
+  display_name: string
+  photo_url: string | null
+  phone: string | null
+  id_verified: Generated<boolean>
+  licence_verified: Generated<boolean>
+  phone_verified: Generated<boolean>
+  member_since: Day
+  completed_count: Generated<number>
+  cancel_count: Generated<number>
+  avg_rating: number | null
+  rating_count: Generated<number>
+}
+
+export interface ConversationsTable {
+  id: Generated<string>
+  business_id: string
+  renter_id: string
+  booking_id: string | null
+  last_message_at: Instant
+  unread: Generated<number>
+}
+
+export interface MessagesTable {
+  id: Generated<string>
+  position: Generated<number>
+  conversation_id: string
+  client_id: string
+  sender: Message['sender']
+  user_id: string | null
+  text: string | null
+  image_url: string | null
+  lat: number | null
+  lng: number | null
+  created_at: Instant
+}
+
+export interface BookingsTable {
+  id: string
+  business_id: string
+  car_model_id: string
+  car_unit_id: string | null
+  renter_id: string
+  conversation_id: string
+  state: BookingState
+  start_at: Instant
+  end_at: Instant
+  first_day: Day
+  last_day: Day
+  with_driver: boolean
+  delivery_lat: number | null
+  delivery_lng: number | null
+  billed_days: number
+  daily_price: number
+  driver_price: number
+  total: number
+  platform_fee: number
+  created_at: Instant
+  created_on: Day
+  expires_at: Instant
+  responded_at: Instant | null
+  handled_by: string | null
+  reject_reason: string | null
+  picked_up_at: Instant | null
+  picked_up_on: Day | null
+  odometer_out: number | null
+  returned_at: Instant | null
+  returned_on: Day | null
+  held_to_day: Day | null
+  odometer_in: number | null
+  notes: string | null
+  cancelled_at: Instant | null
+  cancelled_by: 'business' | 'renter' | null
+  cancel_reason: string | null
+}
+
+export interface BookingEventsTable {
+  position: Generated<number>
+  booking_id: string
+  kind: BookingEvent['kind']
+  at: Instant
+  by: BookingEvent['by']
+  user_id: string | null
+  car_unit_id: string | null
+}
+
+export interface RenterReviewsTable {
+  id: Generated<string>
+  booking_id: string
+  business_id: string
+  renter_id: string
+  rating: number
+  note: string | null
+  created_at: Instant
+}
+
+export interface Tables {
+  users: UsersTable
+  sign_in_codes: { email: string, fingerprint: string, tries: number, expires_at: Instant }
+  sessions: { id: Generated<string>, user_id: string, expires_at: Instant }
+  devices: { token: string, session_id: string, created_at: Instant }
+  deletion_requests: { id: Generated<string>, user_id: string, status: DeletionRequest['status'], created_at: Instant }
+  businesses: BusinessesTable
+  members: MembersTable
+  uploads: { url: string, business_id: string, user_id: string | null, created_at: Instant }
+  car_models: CarModelsTable
+  car_units: CarUnitsTable
+  unit_blocks: UnitBlocksTable
+  allotment_overrides: AllotmentOverridesTable
+  renters: RentersTable
+  conversations: ConversationsTable
+  messages: MessagesTable
+  bookings: BookingsTable
+  booking_events: BookingEventsTable
+  renter_reviews: RenterReviewsTable
+  rate_limits: { key: string, points: number, expire: number | null }
+}
+
+/** The database, or an open transaction on it. */
+export type Db = Kysely<Tables>

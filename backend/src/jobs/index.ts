@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '@rental/rules'
+import type { Database } from '../database/connect'
+import { forgetOldLimits } from '../middlewares/rateLimits'
+import { recordExpiries } from '../models/expiry'
+import { forgetExpiredSessions } from '../models/sessions'
+import { forgetExpiredCodes } from '../models/signInCodes'
+import type { Services } from '../services'
+import { repeat } from './repeat'
+
+/** No answer depends on a job having run: they announce, record and tidy what the clock has already decided. */
+export const startJobs = ({ db, broadcast }: Services, database: Database): (() => Promise<void>) => {
+  const stops = [
+    repeat('Expiring requests', 1000, async () => {
+      (await recordExpiries(db, Date.now())).forEach(broadcast.bookingChanged)
+    }),
+    repeat('Upkeep', 10 * MINUTE_MS, async () => {
+      broadcast.endSessions(await forgetExpiredSessions(db, Date.now()))
+      await forgetExpiredCodes(db, Date.now())
+      await forgetOldLimits(db, Date.now())
+      await database.upkeep?.()
+    }),
+  ]
+  return async () => {
+    await Promise.all(stops.map((stop) => stop()))
+  }
+}

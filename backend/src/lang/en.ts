@@ -1,0 +1,24 @@
+import type { Mail } from '../utils/mailer'
+
+interface RequestFacts {
+  renter: string
+  car: string
+  period: string
+  earnings: string
+  deadline: string
+}
+
+export const en = {
+  signInCode: (code: string): Mail => ({
+    subject: `${code} is your Car Rental Owner code`,
+    text: `Enter ${code} in the app. It works once, for 10 minutes.\n\nIf you did not ask for it, ignore this mail.`,
+  }),
+  invitation: (business: string): Mail => ({
+    subject: `Join ${business} on Car Rental Owner`,
+    text: `${business} has invited you to handle its bookings.\n\nOpen the Car Rental Owner app and sign up or sign in with this e-mail address to join.`,
+  }),
+  newRequest: ({ renter, car, period, earnings, deadline }: RequestFacts): Mail => ({
+    subject: `New request: ${car}`,
+    text: `${renter} asks for the ${car}.\n\n${period}\nThe business earns ${earnings}.\n\nAnswer in the app by ${deadline}, or the request expires.\nYou can turn these mails off in Settings.`,
+  }),
+}

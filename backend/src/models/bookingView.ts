@@ -1,0 +1,67 @@
+import type { Booking } from '@rental/contract'
+import { type Clock, isOverdue, stateAt } from '@rental/rules'
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
+import type { BookingsTable, Tables } from '../database/tables'
+import { atRiskIds } from './bookingStates'
+import type { Scope } from './scope'
+
+export type BookingRow = Selectable<BookingsTable>
+
+export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate' | 'renter' | 'car'>
+
+export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', BookingView>
+
+const SUMMARIES = [
+  sql<Booking['plate']>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
+  sql<Booking['renter']>`(
+    select json_build_object('id', id, 'display_name', display_name, 'photo_url', photo_url) from renters where id = b.renter_id)`.as('renter'),
+  sql<Booking['car']>`(
+    select json_build_object('id', id, 'make', make, 'model', model, 'year', year, 'photo', photos[1]) from car_models where id = b.car_model_id)`.as('car'),
+] as const
+
+/** The business's bookings as `b`, with all that `toBooking` needs. */
+export const selectBookings = (scope: Scope): BookingQuery =>
+  scope.db.selectFrom('bookings as b').selectAll('b').select(SUMMARIES)
+    .select(sql<boolean>`(b.state = 'accepted' and b.id in ${atRiskIds(scope)})`.as('at_risk'))
+    .where('b.business_id', '=', scope.businessId)
+
+export const toBooking = (row: BookingView, { now }: Clock): Booking => ({
+  id: row.id,
+  business_id: row.business_id,
+  car_model_id: row.car_model_id,
+  car_unit_id: row.car_unit_id,
+  renter_id: row.renter_id,
+  conversation_id: row.conversation_id,
+  state: stateAt(row.state, Date.parse(row.expires_at), now),
+  start_at: row.start_at,
+  end_at: row.end_at,
+  with_driver: row.with_driver,
+  delivery_lat: row.delivery_lat,
+  delivery_lng: row.delivery_lng,
+  total: row.total,
+  platform_fee: row.platform_fee,
+  price: { days: row.billed_days, daily_price: row.daily_price, driver_price: row.driver_price },
+  created_at: row.created_at,
+  expires_at: row.expires_at,
+  responded_at: row.responded_at,
+  handled_by: row.handled_by,
+  reject_reason: row.reject_reason,
+  picked_up_at: row.picked_up_at,
+  odometer_out: row.odometer_out,
+  returned_at: row.returned_at,
+  odometer_in: row.odometer_in,
+  notes: row.notes,
+  cancelled_at: row.cancelled_at,
+  cancelled_by: row.cancelled_by,
+  cancel_reason: row.cancel_reason,
+  overdue: isOverdue(row.state, Date.parse(row.end_at), now),
+  at_risk: row.at_risk,
+  plate: row.plate,
+  renter: row.renter,
+  car: row.car,
+})
+
+export const findBooking = async (scope: Scope, bookingId: string): Promise<Booking | undefined> => {
+  const row = await selectBookings(scope).where('b.id', '=', bookingId).executeTakeFirst()
+  return row && toBooking(row, scope.clock)
+}

@@ -1,0 +1,53 @@
+import type { BookingEvent, BusinessStatus } from '@rental/contract'
+import { type BookingAction, type Candidate, stateAllows, stateAt } from '@rental/rules'
+import { type Insertable, sql, type Updateable } from 'kysely'
+import type { BookingsTable } from '../database/tables'
+import { ApiError, found } from '../utils/errors'
+import { iso } from '../utils/time'
+import type { BookingRow } from './bookingView'
+import { type Scope, withStockLock } from './scope'
+
+export type LockedBooking = BookingRow & { business_status: BusinessStatus }
+
+/** Who acts: a member, or with no user the renter. */
+export type Actor = { userId: string } | 'renter'
+
+export const stayOf = (row: Pick<BookingRow, 'id' | 'start_at' | 'end_at' | 'first_day' | 'last_day'>): Candidate =>
+  ({ id: row.id, start: Date.parse(row.start_at), end: Date.parse(row.end_at), from: row.first_day, to: row.last_day })
+
+/**
+ * Runs one action on a booking under its model's stock lock, if its state still allows that action.
+ * The booking's own row is locked too, against the job that records expiries.
+ */
+export const withBooking = <Result>(
+  scope: Scope,
+  bookingId: string,
+  action: BookingAction,
+  work: (locked: Scope, booking: LockedBooking) => Promise<Result>,
+): Promise<Result> => withStockLock(scope, { bookingId }, async (locked) => {
+  const { rows } = await sql<LockedBooking>`
+    select b.*, (select status from businesses where id = b.business_id) as business_status
+    from bookings b where b.id = ${bookingId} and b.business_id = ${locked.businessId} for no key update`.execute(locked.db)
+  const booking = found(rows[0])
+  if (!stateAllows(stateAt(booking.state, Date.parse(booking.expires_at), locked.clock.now), action)) {
+    throw new ApiError('already_handled')
+  }
+  return work(locked, booking)
+})
+
+const eventValues = ({ clock }: Scope, kind: BookingEvent['kind'], actor: Actor): { kind: BookingEvent['kind'], at: string, by: BookingEvent['by'], user_id: string | null } =>
+  ({ kind, at: iso(clock.now), by: actor === 'renter' ? 'renter' : 'business', user_id: actor === 'renter' ? null : actor.userId })
+
+/** Changes a booking and records who did it. A change that sets no state is a change of unit. */
+export const changeBooking = async (scope: Scope, bookingId: string, actor: Actor, changes: Updateable<BookingsTable>): Promise<void> => {
+  await scope.db
+    .with('changed', (db) => db.updateTable('bookings').set(changes).where('id', '=', bookingId).where('business_id', '=', scope.businessId).returning('id'))
+    .insertInto('booking_events')
+    .values({ ...eventValues(scope, changes.state ?? 'unit_changed', actor), booking_id: sql`(select id from changed)`, car_unit_id: changes.car_unit_id })
+    .execute()
+}
+
+export const insertRequest = async (scope: Scope, request: Omit<Insertable<BookingsTable>, 'business_id' | 'state'>): Promise<void> => {
+  await scope.db.insertInto('bookings').values({ ...request, business_id: scope.businessId, state: 'requested' }).execute()
+  await scope.db.insertInto('booking_events').values({ ...eventValues(scope, 'requested', 'renter'), booking_id: request.id }).execute()
+}

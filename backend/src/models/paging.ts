@@ -1,0 +1,57 @@
+import { idField, instantField, type Page } from '@rental/contract'
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely'
+import { z } from 'zod'
+import { invalid } from '../utils/errors'
+
+export interface PageRequest {
+  cursor?: string
+  limit: number
+}
+
+/** A total order on rows, and the way to name a place in it. */
+export interface Order<Row> {
+  direction: 'asc' | 'desc'
+  columns: Expression<unknown>[]
+  place: (row: Row) => (string | number)[]
+  placeSchema: z.ZodType<unknown[]>
+}
+
+const timePlace = z.tuple([instantField.endsWith('Z'), idField])
+const positionPlace = z.tuple([z.string().regex(/^\d{1,15}$/)])
+
+export const byTime = <Column extends string>(table: string, column: Column, direction: 'asc' | 'desc'): Order<Record<Column | 'id', string>> => ({
+  direction,
+  columns: [sql.ref(`${table}.${column}`), sql.ref(`${table}.id`)],
+  place: (row) => [row[column], row.id],
+  placeSchema: timePlace,
+})
+
+export const byPosition = (table: string, direction: 'asc' | 'desc'): Order<{ position: number }> => ({
+  direction,
+  columns: [sql.ref(`${table}.position`)],
+  place: (row) => [row.position],
+  placeSchema: positionPlace,
+})
+
+export const cursorAfter = <Row>(order: Order<Row>, row: Row): string => Buffer.from(order.place(row).join(' ')).toString('base64url')
+
+/** One page, found by its place in the order and not by an offset, so the last page costs what the first does. */
+export const readPage = async <DB, Table extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  order: Order<NoInfer<Row>>,
+  { cursor, limit }: PageRequest,
+): Promise<Page<Row>> => {
+  let page = order.columns.reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query).limit(limit + 1)
+  if (cursor) {
+    const place = order.placeSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' ')).data
+    if (!place) {
+      throw invalid('cursor', 'wrong_value')
+    }
+    page = page.where(sql`(${sql.join(order.columns)})`, order.direction === 'asc' ? '>' : '<', sql`(${sql.join(place)})`)
+  }
+  const rows: Row[] = await page.execute()
+  const last = rows.length > limit ? rows[limit - 1] : undefined
+  return { items: rows.slice(0, limit), next_cursor: last ? cursorAfter(order, last) : null }
+}
+
+export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({ ...page, items: page.items.map(toItem) })

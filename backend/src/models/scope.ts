@@ -1,0 +1,43 @@
+import { type Clock, clockAt } from '@rental/rules'
+import { sql } from 'kysely'
+import type { Db } from '../database/tables'
+
+/** One business at one instant. Models take this and filter by it, so they cannot reach another business's rows. */
+export interface Scope {
+  db: Db
+  businessId: string
+  clock: Clock
+}
+
+export interface BusinessRef {
+  businessId: string
+  zone: string
+}
+
+export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({ db, businessId, clock: clockAt(Date.now(), zone) })
+
+/**
+ * Runs a write to the stock or the bookings of some car models, in one transaction and one at a time for each model.
+ * The work gets the clock as it is after the wait, and the ids of the models that exist and are not deleted.
+ * Locks are taken in the order of the ids, so two calls cannot deadlock.
+ */
+export const withStockLock = <Result>(
+  scope: Scope,
+  target: { carId: string } | { bookingId: string } | 'fleet',
+  work: (locked: Scope, carIds: string[]) => Promise<Result>,
+): Promise<Result> => scope.db.transaction().execute(async (db) => {
+  const which = target === 'fleet'
+    ? sql`true`
+    : 'carId' in target ? sql`id = ${target.carId}` : sql`id = (select car_model_id from bookings where id = ${target.bookingId})`
+  const { rows } = await sql<{ id: string }>`
+    select id from car_models where business_id = ${scope.businessId} and deleted_at is null and ${which}
+    order by id for no key update`.execute(db)
+  return work(scopeOf(db, { businessId: scope.businessId, zone: scope.clock.zone }), rows.map((row) => row.id))
+})
+
+/** Runs a write that depends on the business's zone or adds to its fleet, one at a time for each business. */
+export const withBusinessLock = <Result>(scope: Scope, work: (locked: Scope) => Promise<Result>): Promise<Result> =>
+  scope.db.transaction().execute(async (db) => {
+    const { time_zone } = await db.selectFrom('businesses').select('time_zone').where('id', '=', scope.businessId).forNoKeyUpdate().executeTakeFirstOrThrow()
+    return work(scopeOf(db, { businessId: scope.businessId, zone: time_zone }))
+  })

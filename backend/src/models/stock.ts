@@ -1,0 +1,72 @@
+import type { DayRange, Stock } from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
+import type { Db } from '../database/tables'
+import type { Scope } from './scope'
+
+const LAST_DAY = '9999-12-31'
+
+const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`
+
+const jsonRows = (query: RawBuilder<unknown>): RawBuilder<unknown> => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`
+
+const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
+  sql`k.car_model_id = c.id and coalesce(k.last_day, 'infinity') >= ${from} and k.first_day <= ${to}`
+
+const outings = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
+  select b.car_unit_id as "unitId", greatest(b.first_day, b.picked_up_on) as "from", b.held_to_day as "to"
+  from unit_blocks k join bookings b on b.car_unit_id = k.car_unit_id and b.state = 'returned'
+    and b.held_to_day >= greatest(k.first_day, ${range.from}::date) and b.first_day <= least(k.last_day, ${range.to}::date)
+  where ${meetsRange(range)}`)
+
+interface StockQuery {
+  carIds: string[]
+  /** The days for which blocks, overrides and holds are read. */
+  range: DayRange
+  /** Also reads the holds that ended before the range. */
+  everyHold?: boolean
+  /** Also reads the outings, which only days in the past need. */
+  past?: boolean
+}
+
+/** One statement, so one consistent picture even without the lock. Its cost follows live bookings, not history. */
+const readStocks = async (db: Db, owner: RawBuilder<boolean>, { carIds, range, everyHold, past }: StockQuery): Promise<Map<string, Stock>> => {
+  const { rows } = await sql<Stock & { id: string }>`
+    select c.id,
+      ${jsonRows(sql`
+        select id, plate, added_on as "addedOn", retired_on as "retiredOn" from car_units where car_model_id = c.id order by position`)} as units,
+      ${jsonRows(sql`
+        select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)} as blocks,
+      ${jsonRows(sql`
+        select date, open_units as "openUnits", note from allotment_overrides
+        where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
+      ${jsonRows(sql`
+        select id, car_unit_id as "unitId", state, ${epochMs('start_at')} as start, ${epochMs('end_at')} as "end",
+          first_day as "from", last_day as "to", picked_up_on as "pickedUpOn"
+        from bookings where car_model_id = c.id and state in ('accepted', 'picked_up')
+          ${everyHold ? sql`` : sql`and first_day <= ${range.to} and (last_day >= ${range.from} or state = 'picked_up')`}`)} as holds,
+      ${past ? outings(range) : sql`'[]'::json`} as outings
+    from car_models c
+    where ${owner} and ${carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`}`.execute(db)
+  return new Map(rows.map(({ id, ...stock }) => [id, stock]))
+}
+
+const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [] }
+
+/** Gives the stock of one of the models that were asked for. */
+export type StockOf = (carId: string) => Stock
+
+const lookUp = (stocks: Map<string, Stock>): StockOf => (carId) => stocks.get(carId) ?? NO_STOCK
+
+const ownedBy = (scope: Scope): RawBuilder<boolean> => sql`c.business_id = ${scope.businessId}`
+
+/** Enough to work out the figures of some models on the days of a range. */
+export const loadStocks = async (scope: Scope, carIds: string[], range: DayRange): Promise<StockOf> =>
+  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds, range, past: range.from < scope.clock.today }))
+
+/** One model from today on, with all its live bookings: enough to choose a unit or to make room. */
+export const loadStockAhead = async (scope: Scope, carId: string): Promise<Stock> =>
+  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds: [carId], range: { from: scope.clock.today, to: LAST_DAY }, everyHold: true }))(carId)
+
+/** For the marketplace's search, which spans businesses. */
+export const loadOfferedStocks = async (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>
+  lookUp(await readStocks(db, sql`true`, { carIds, range }))

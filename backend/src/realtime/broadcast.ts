@@ -1,0 +1,29 @@
+import type { ClientEvents, ServerEvents } from '@rental/contract'
+import type { BookingState } from '@rental/rules'
+import type { Server } from 'socket.io'
+
+export type SocketServer = Server<ClientEvents, ServerEvents>
+
+export const rooms = {
+  marketplace: 'marketplace',
+  business: (id: string): string => `business:${id}`,
+  user: (id: string): string => `user:${id}`,
+  session: (id: string): string => `session:${id}`,
+}
+
+/** Tells open apps what has happened. Call it only after the commit. */
+export interface Broadcast {
+  bookingChanged: (booking: { id: string, business_id: string, state: BookingState }) => void
+  stockChanged: (businessId: string, carIds: string[]) => void
+  businessChanged: (businessId: string) => void
+  endSessions: (sessionIds: string[]) => void
+  disconnectUser: (userId: string) => void
+}
+
+export const createBroadcast = (io: SocketServer): Broadcast => ({
+  bookingChanged: ({ id, business_id, state }) => io.to([rooms.business(business_id), rooms.marketplace]).emit('booking:changed', { id, state }),
+  stockChanged: (businessId, carIds) => io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
+  businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
+  endSessions: (sessionIds) => sessionIds.forEach((id) => io.in(rooms.session(id)).disconnectSockets(true)),
+  disconnectUser: (userId) => io.in(rooms.user(userId)).disconnectSockets(true),
+})

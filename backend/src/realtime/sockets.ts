@@ -1,0 +1,31 @@
+import { LIMITS } from '@rental/contract'
+import { Server } from 'socket.io'
+import { guards } from '../middlewares/access'
+import type { Services } from '../services'
+import { toApiError } from '../utils/errors'
+import { sameSecret } from '../utils/tokens'
+import { rooms, type SocketServer } from './broadcast'
+
+export const createSocketServer = (): SocketServer => new Server({ serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes, cors: { origin: '*' } })
+
+const roomsFor = async (services: Services, token: string): Promise<string[]> => {
+  if (sameSecret(token, services.settings.MARKETPLACE_KEY)) {
+    return [rooms.marketplace]
+  }
+  const { user, member } = await guards.member(services, token)
+  return [rooms.business(member.businessId), rooms.user(user.id), rooms.session(user.sessionId)]
+}
+
+/** A refused handshake carries the error's code as its message, and the API's error body as its data. */
+export const acceptSockets = (io: SocketServer, services: Services): void => {
+  io.use(async (socket, next) => {
+    const token: unknown = socket.handshake.auth.token
+    try {
+      await socket.join(await roomsFor(services, typeof token === 'string' ? token : ''))
+      next()
+    } catch (error) {
+      const { body } = toApiError(error)
+      next(Object.assign(new Error(body.code), { data: body }))
+    }
+  })
+}

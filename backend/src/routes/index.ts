@@ -1,0 +1,37 @@
+import { endpoints } from '@rental/contract'
+import { Router } from 'express'
+import * as accounts from '../controllers/accounts'
+import * as bookingActions from '../controllers/bookingActions'
+import * as bookings from '../controllers/bookings'
+import * as business from '../controllers/business'
+import * as cars from '../controllers/cars'
+import * as marketplace from '../controllers/marketplace'
+import * as signIn from '../controllers/signIn'
+import * as units from '../controllers/units'
+import type { Services } from '../services'
+import { type Controllers, handle } from './route'
+
+const controllers: Partial<Controllers> = {
+  ...accounts,
+  ...bookingActions,
+  ...bookings,
+  ...business,
+  ...cars,
+  ...marketplace,
+  ...signIn,
+  ...units,
+}
+
+/** Paths, guards and schemas come from the contract; each endpoint is served by the controller of its name. */
+const apiRouter = (services: Services): Router => {
+  const router = Router()
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    const controller = controllers[name as keyof Controllers]
+    if (controller) {
+      router[endpoint.method](endpoint.path, handle(services, endpoint, controller))
+    }
+  }
+  return router
+}
+
+export default apiRouter

@@ -1,0 +1,56 @@
+import { type AnswerOf, type Checked, type Endpoint, type endpoints, idField, type ParamsOf } from '@rental/contract'
+import type { Request, RequestHandler, Response } from 'express'
+import { type Caller, guards } from '../middlewares/access'
+import { readBody } from '../middlewares/bodies'
+import type { Services } from '../services'
+import { checked, found } from '../utils/errors'
+
+type Endpoints = typeof endpoints
+
+/** `body` and `query` check their input when called, so that a controller can answer 403, 404 and 409 before 422. */
+export type Call<E extends Endpoint> = Services & Caller<E['access']> & {
+  params: ParamsOf<E>
+  body: () => Checked<E, 'body'>
+  query: () => Checked<E, 'query'>
+  request: Request
+  response: Response
+}
+
+export type Controller<Name extends keyof Endpoints> = (call: Call<Endpoints[Name]>) => Promise<AnswerOf<Endpoints[Name]>>
+
+/** Controllers under the names of their endpoints. */
+export type Controllers = { [Name in keyof Endpoints]: Controller<Name> }
+
+const bearerToken = (request: Request): string => /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
+
+/** A malformed id names nothing, so it is a 404. */
+const readIds = (request: Request): Record<string, string> =>
+  Object.fromEntries(Object.entries(request.params).map(([name, value]) => [name, found(idField.safeParse(value).data)]))
+
+/** A parameter with no value, as in `?cursor=&limit=`, counts as left out. */
+const givenQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
+
+/** The way of every call: guard, body, controller, answer. */
+export const handle = (services: Services, endpoint: Endpoint, controller: (call: never) => Promise<unknown>): RequestHandler =>
+  async (request, response) => {
+    response.setHeader('Cache-Control', 'no-store')
+    const caller = await guards[endpoint.access](services, bearerToken(request))
+    await readBody(endpoint, request, response)
+    response.status(endpoint.creates ? 201 : 200)
+    const answer = await controller({
+      ...services,
+      ...caller,
+      params: readIds(request),
+      body: () => endpoint.body && checked(endpoint.body, request.body ?? {}),
+      query: () => endpoint.query && checked(endpoint.query, givenQuery(request)),
+      request,
+      response,
+    } as never)
+    if (!endpoint.response) {
+      response.status(204).end()
+    } else if (endpoint.produces) {
+      response.type(endpoint.produces).send(answer)
+    } else {
+      response.json(answer)
+    }
+  }

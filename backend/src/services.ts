@@ -1,0 +1,16 @@
+import type { Settings } from './config/settings'
+import type { Db } from './database/tables'
+import type { RateLimits } from './middlewares/rateLimits'
+import type { Broadcast } from './realtime/broadcast'
+import type { SendMail } from './utils/mailer'
+import type { Tokens } from './utils/tokens'
+
+/** All that one running server shares between its routes, sockets and jobs. */
+export interface Services {
+  settings: Settings
+  db: Db
+  tokens: Tokens
+  limits: RateLimits
+  sendMail: SendMail
+  broadcast: Broadcast
+}

@@ -1,0 +1,38 @@
+import { randomBytes } from 'node:crypto'
+import path from 'node:path'
+import { LIMITS } from '@rental/contract'
+import type { Settings } from '../config/settings'
+import { ApiError, invalid } from './errors'
+import { writeWhole } from './files'
+
+const LONGEST_SIDE = 1600
+const PHOTO_DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`)
+
+export const uploadsDir = (settings: Settings): string => path.join(settings.DATA_DIR, 'uploads')
+
+/** An upright JPEG with no metadata, so with no GPS position. sharp is loaded at the first upload, to keep start-up short. */
+const reencode = async (bytes: Buffer): Promise<Buffer> => {
+  const { default: sharp } = await import('sharp')
+  sharp.cache(false)
+  sharp.block({ operation: ['VipsForeignLoad'] })
+  sharp.unblock({ operation: PHOTO_DECODERS })
+  try {
+    return await sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true })
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: '#fff' })
+      .jpeg({ quality: 82 })
+      .toBuffer()
+  } catch (error) {
+    throw invalid('file', String(error).includes('pixel limit') ? 'too_many_pixels' : 'not_an_image')
+  }
+}
+
+/** Gives the image's relative address. Its 128 random bits are all that guards it. */
+export const storeImage = async (settings: Settings, bytes: Buffer): Promise<string> => {
+  const name = `${randomBytes(16).toString('hex')}.jpg`
+  const jpeg = await reencode(bytes)
+  await writeWhole(path.join(uploadsDir(settings), name), jpeg).catch((cause: unknown) => {
+    throw new ApiError('unavailable', { cause })
+  })
+  return `/uploads/${name}`
+}

@@ -1,0 +1,45 @@
+// The real server in a process of its own, on an in-memory database unless DATABASE_URL is set.
+// Its parent can move its clock and read its tables; nothing in the product can.
+import fs from 'node:fs'
+import { CompiledQuery } from 'kysely'
+import { loadSettings } from '../backend/src/config/settings'
+import { openDatabase } from '../backend/src/database/open'
+import { saveCode } from '../backend/src/models/signInCodes'
+import { startServer } from '../backend/src/server'
+import { createTokens } from '../backend/src/utils/tokens'
+
+const RealDate = Date
+let readClock = RealDate.now
+globalThis.Date = new Proxy(RealDate, {
+  construct: (target, values, newTarget) => Reflect.construct(target, values.length > 0 ? values : [readClock()], newTarget),
+  get: (target, name) => (name === 'now' ? () => readClock() : Reflect.get(target, name)),
+})
+
+const openInMemory = async () => {
+  const { openEmbedded } = await import('../backend/src/database/embedded')
+  return openEmbedded({ snapshot: new Blob([fs.readFileSync(new URL('snapshot.tar', import.meta.url))]) })
+}
+
+const settings = loadSettings(process.env)
+const database = settings.DATABASE_URL ? await openDatabase(settings) : await openInMemory()
+const server = await startServer(settings, database)
+const tokens = await createTokens(settings.TOKEN_SECRET)
+
+const commands = {
+  setClock: (now, frozen) => {
+    const offset = now - RealDate.now()
+    readClock = frozen ? () => now : () => RealDate.now() + offset
+  },
+  plantCode: (email, code) => saveCode(database.db, email, tokens.fingerprint(`${email} ${code}`), Date.now()),
+  sql: async (text, values) => (await database.db.executeQuery(CompiledQuery.raw(text, values))).rows,
+}
+
+process.on('message', async ({ id, command, values }) => {
+  try {
+    process.send({ id, result: await commands[command](...values) })
+  } catch (error) {
+    process.send({ id, error: error.message })
+  }
+})
+process.on('disconnect', () => process.exit(0))
+process.send({ url: server.url })
