@@ -16,8 +16,10 @@ const MARKS = {
 
 export type Language = keyof typeof MARKS
 
-/** A currency sign or code in front; a unit, a code or the Indonesian `,-` behind. */
-const DECORATION = /^(?:rp\.?|[a-z]{3}|[$€£¥])\s*|\s*(?:km|[.,]-)$/gi
+/** A currency sign or code in front; `km`, the rupiah or the Indonesian `,-` behind. Other endings may be multipliers. */
+const DECORATION = /^(?:rp\.?|[a-z]{3}|[$€£¥])\s*|\s*(?:km|rp|idr|rupiah|[.,]-+)$/gi
+/** `350.000,00` is how rupiah are written on paper. After thousands marks, the zeros cannot be a mistyped group. */
+const ZERO_CENTS = /(\.\d{3}),00$|(,\d{3})\.00$/
 const GROUPED = /^(?:\d+|[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*)$/
 
 /**
@@ -25,7 +27,7 @@ const GROUPED = /^(?:\d+|[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*)$/
  * groups thousands. Anything that could mean two amounts is a problem, never a guess.
  */
 export const parseAmount = (typed: string, decimals = 0): ParsedAmount => {
-  const text = typed.normalize('NFKC').trim().replace(DECORATION, '').replace(/\s+/g, ' ')
+  const text = typed.normalize('NFKC').trim().replace(DECORATION, '').replace(ZERO_CENTS, '$1$2').replace(/\s+/g, ' ')
   if (!/^\d[\d.,' ]*$/.test(text)) {
     return { problem: 'not_a_number' }
   }
@@ -45,7 +47,7 @@ export const formatAmount = (minorUnits: number, decimals: number, language: Lan
   const { thousands, decimal } = MARKS[language]
   const digits = String(Math.abs(Math.round(minorUnits))).padStart(decimals + 1, '0')
   const whole = digits.slice(0, digits.length - decimals).replace(/\B(?=(\d{3})+$)/g, thousands)
-  return `${minorUnits < 0 ? '-' : ''}${whole}${decimals ? decimal + digits.slice(-decimals) : ''}`
+  return `${Math.round(minorUnits) < 0 ? '-' : ''}${whole}${decimals ? decimal + digits.slice(-decimals) : ''}`
 }
 
 export const currencySymbol = (currency: string): string => SYMBOLS[currency] ?? currency

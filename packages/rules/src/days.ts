@@ -11,8 +11,16 @@ export const MINUTE_MS = 60_000
 export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 
-/** The day that a UTC clock shows at this instant. */
-export const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10)
+const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
+
+/** The day that a UTC clock shows at this instant. Calendars call it for every cell, and `toISOString` is several times slower. */
+export const utcDay = (ms: number): Day => {
+  const date = new Date(ms)
+  if (Number.isNaN(date.getTime())) {
+    throw new RangeError(`Not a time: ${ms}`)
+  }
+  return `${String(date.getUTCFullYear()).padStart(4, '0')}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+}
 
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)
 

@@ -1,5 +1,6 @@
-import { type Day, type DayRange, eachDay, laterDay, rangesMeet } from './days'
+import { addDays, type Day, type DayRange, eachDay, earlierDay, laterDay, rangesMeet } from './days'
 import { isOverdue } from './lifecycle'
+import { firstPassing } from './sorted'
 import type { Clock, Span } from './zones'
 
 export interface StockUnit {
@@ -73,26 +74,61 @@ export const isBlocked = (blocks: StockBlock[], unitId: string, range: DayRange)
 export const inFleet = (unit: StockUnit, { from, to }: DayRange): boolean =>
   unit.addedOn <= from && (unit.retiredOn === null || unit.retiredOn > to)
 
-const wasOut = (stock: Stock, unitId: string, day: DayRange, clock: Clock): boolean =>
-  stock.holds.some((hold) => hold.unitId === unitId && hold.pickedUpOn !== null
-    && rangesMeet({ from: laterDay(hold.from, hold.pickedUpOn), to: heldStay(hold, clock).to }, day))
-  || (day.to < clock.today && (stock.outings ?? []).some((outing) => outing.unitId === unitId && rangesMeet(outing, day)))
+/** Where a run of days lies among `dates`: its first index, and the one after its last. */
+const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
+  [firstPassing(dates, (date) => date >= from), firstPassing(dates, (date) => to !== null && date > to)]
+
+const countBooked = (stock: Stock, dates: Day[], clock: Clock): number[] => {
+  const counts = dates.map(() => 0)
+  for (const hold of stock.holds) {
+    const [first, after] = indexesOf(dates, heldStay(hold, clock))
+    for (let index = first; index < after; index += 1) {
+      counts[index] = (counts[index] ?? 0) + 1
+    }
+  }
+  return counts
+}
+
+const daysOut = ({ holds, outings = [] }: Stock, clock: Clock): Outing[] => {
+  const yesterday = addDays(clock.today, -1)
+  const stillOut = holds.filter((hold) => hold.pickedUpOn !== null)
+    .map((hold) => ({ unitId: hold.unitId, from: laterDay(hold.from, hold.pickedUpOn ?? hold.from), to: heldStay(hold, clock).to }))
+  return [...stillOut, ...outings.map((outing) => ({ ...outing, to: earlierDay(outing.to, yesterday) }))]
+}
 
 /** A blocked unit that is out with a renter still counts, or its booking would subtract it a second time. */
-const countInService = (stock: Stock, day: DayRange, clock: Clock): number =>
-  stock.units.filter((unit) => inFleet(unit, day)
-    && (!isBlocked(stock.blocks, unit.id, day) || wasOut(stock, unit.id, day, clock))).length
+const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
+  const offRoad = new Map<string, boolean[]>()
+  for (const block of stock.blocks) {
+    offRoad.set(block.unitId, (offRoad.get(block.unitId) ?? dates.map(() => false)).fill(true, ...indexesOf(dates, block)))
+  }
+  for (const outing of offRoad.size > 0 ? daysOut(stock, clock) : []) {
+    offRoad.get(outing.unitId)?.fill(false, ...indexesOf(dates, outing))
+  }
+  const counts = dates.map(() => 0)
+  for (const { id, addedOn, retiredOn } of stock.units) {
+    const isOffRoad = offRoad.get(id)
+    const retired = firstPassing(dates, (date) => retiredOn !== null && date >= retiredOn)
+    for (let index = firstPassing(dates, (date) => date >= addedOn); index < retired; index += 1) {
+      counts[index] = (counts[index] ?? 0) + (isOffRoad?.[index] ? 0 : 1)
+    }
+  }
+  return counts
+}
 
-/** The calendar of one model. Fleet, the marketplace's search and Accept all read their numbers here. */
+/**
+ * The calendar of one model. Fleet, the marketplace's search and Accept all read their numbers here.
+ * A caller with many models can pass the range's `dates`, in order, so that they are listed once.
+ */
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
-  const stays = stock.holds.map((hold) => heldStay(hold, clock)).filter((stay) => rangesMeet(stay, range))
+  const inServiceCounts = countInService(stock, dates, clock)
+  const bookedCounts = countBooked(stock, dates, clock)
   const overrides = new Map(stock.overrides.map((override) => [override.date, override]))
-  return dates.map((date) => {
-    const day = { from: date, to: date }
+  return dates.map((date, index) => {
     const override = overrides.get(date)
-    const inService = countInService(stock, day, clock)
+    const inService = inServiceCounts[index] ?? 0
     const open = Math.min(override?.openUnits ?? inService, inService)
-    const booked = stays.filter((stay) => rangesMeet(stay, day)).length
+    const booked = bookedCounts[index] ?? 0
     return {
       date,
       in_service: inService,

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone'
-import { addDays, type Day, type DayRange, MINUTE_MS, utcDay } from './days'
+import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS, utcDay } from './days'
 
 export const DEFAULT_TIME_ZONE = 'Asia/Jakarta'
 
@@ -33,7 +33,15 @@ export const wallClock = (ms: number, zone: string): number => {
 
 export const dayOf = (ms: number, zone: string): Day => utcDay(wallClock(ms, zone))
 
-export const startOfDay = (day: Day, zone: string): number => moment.tz(Date.parse(day), 'UTC').tz(zone, true).valueOf()
+/**
+ * The day's first instant, also where a clock change skips or repeats midnight: it tries midnight at the
+ * offsets of the day before and the day after, and takes the earlier one that is not still yesterday.
+ */
+export const startOfDay = (day: Day, zone: string): number => {
+  const midnight = Date.parse(day)
+  const guesses = [midnight - DAY_MS, midnight + DAY_MS].map((near) => midnight - (wallClock(near, zone) - near))
+  return Math.min(...guesses.filter((guess) => wallClock(guess, zone) >= midnight))
+}
 
 /** A span that ends at 00:00 does not touch the new day. */
 export const daysTouched = ({ start, end }: Span, zone: string): DayRange => ({

@@ -1,5 +1,6 @@
 import { rangesMeet } from '../days'
 import { isNoShow } from '../lifecycle'
+import { firstPassing } from '../sorted'
 import { heldStay, type Stay, type Stock } from '../stock'
 import { type Candidate, unitServes } from '../units'
 import type { Clock, Span } from '../zones'
@@ -56,20 +57,6 @@ export const lanesOf = (stock: Stock, clock: Clock): Lane[] => {
 /** Whether the lane could take the piece once the accepted bookings in its way had moved. */
 export const admits = (lane: Lane, piece: Piece): boolean => lane.readyAt <= piece.start && lane.serves(piece)
 
-const firstEndingAfter = (pieces: Piece[], instant: number): number => {
-  let low = 0
-  let high = pieces.length
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if ((pieces[middle]?.end ?? Infinity) > instant) {
-      high = middle
-    } else {
-      low = middle + 1
-    }
-  }
-  return low
-}
-
 /** What putting a piece on a lane would do to the bookings that are there now. */
 export interface Landing {
   lane: Lane
@@ -79,7 +66,7 @@ export interface Landing {
 }
 
 export const landingOn = (lane: Lane, piece: Piece): Landing => {
-  const first = firstEndingAfter(lane.pieces, piece.start)
+  const first = firstPassing(lane.pieces, (other) => other.end > piece.start)
   let after = first
   while ((lane.pieces[after]?.start ?? Infinity) < piece.end) {
     after += 1
