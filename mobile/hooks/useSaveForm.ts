@@ -5,6 +5,7 @@ import { type Control, type DefaultValues, type FieldValues, type Path, useForm,
 import type { z } from 'zod'
 import { useWrite, type WriteOptions, type WriteStatus } from '@/hooks/useWrite'
 import { onlineStore } from '@/services/connection'
+import type { Failure, FailureCode } from '@/services/failure'
 
 const VALIDATE_AFTER_MS = 500
 
@@ -12,6 +13,8 @@ interface SaveFormOptions<Typed extends FieldValues, Values, Result> extends Wri
   /** From what is typed to what is sent. Build it from the contract's fields. */
   schema: z.ZodType<Values, Typed>
   defaults: NoInfer<Typed>
+  /** Failures that get a wording of this form's own, under one of its fields. */
+  refusals?: Partial<Record<FailureCode, (failure: Failure) => [field: Path<NoInfer<Typed>>, message: string]>>
 }
 
 export interface SaveForm<Typed extends FieldValues, Values> extends WriteStatus {
@@ -22,7 +25,7 @@ export interface SaveForm<Typed extends FieldValues, Values> extends WriteStatus
 
 /** A form that saves with one write. The server's field errors land under their fields, and Retry sends what is typed now. */
 export const useSaveForm = <Typed extends FieldValues, Values, Result>(
-  { schema, defaults, ...options }: SaveFormOptions<Typed, Values, Result>,
+  { schema, defaults, refusals, ...options }: SaveFormOptions<Typed, Values, Result>,
 ): SaveForm<Typed, Values> => {
   const form = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
@@ -55,7 +58,8 @@ export const useSaveForm = <Typed extends FieldValues, Values, Result>(
       if (options.onFail?.(failure, values) === true) {
         return true
       }
-      const known = Object.entries(failure.fields).filter(([name]) => name in defaults)
+      const own = refusals?.[failure.code]?.(failure)
+      const known = own ? [own] : Object.entries(failure.fields).filter(([name]) => name in defaults)
       known.forEach(([name, message], index) => form.setError(name as Path<Typed>, { message }, { shouldFocus: index === 0 }))
       return known.length > 0
     },

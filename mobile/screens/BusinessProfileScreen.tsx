@@ -1,10 +1,27 @@
 import type { ReactElement } from 'react'
 import Screen from '@/components/base/Screen'
+import BusinessFields from '@/components/business/BusinessFields'
+import SaveFooter from '@/components/form/SaveFooter'
+import { useSession } from '@/context/SessionContext'
+import { useBusinessForm } from '@/hooks/useBusinessForm'
+import { useCars } from '@/hooks/useCars'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useT } from '@/hooks/useT'
+import type { ScreenProps } from '@/navigation/routes'
 
-const BusinessProfileScreen = (): ReactElement => {
+const BusinessProfileScreen = ({ navigation }: ScreenProps<'BusinessProfile'>): ReactElement => {
   const t = useT()
-  return <Screen title={t('business.profileTitle')} />
+  const cars = useCars()
+  const save = useBusinessForm(useSession().business, () => {
+    liftGuard()
+    navigation.goBack()
+  })
+  const liftGuard = useDiscardGuard(save.form.formState.isDirty)
+  return (
+    <Screen title={t('business.profileTitle')} footer={<SaveFooter save={save} />}>
+      <BusinessFields save={save} zoneIsFixed={cars.data?.length !== 0} />
+    </Screen>
+  )
 }
 
 export default BusinessProfileScreen

@@ -1,10 +1,24 @@
 import type { ReactElement } from 'react'
+import Button from '@/components/base/Button'
 import Screen from '@/components/base/Screen'
+import Text from '@/components/base/Text'
+import BusinessFields from '@/components/business/BusinessFields'
+import SaveFooter from '@/components/form/SaveFooter'
+import { useBusinessForm } from '@/hooks/useBusinessForm'
 import { useT } from '@/hooks/useT'
+import { signOut } from '@/services/api'
 
-const BusinessSetupScreen = (_: { email: string }): ReactElement => {
+const BusinessSetupScreen = ({ email }: { email: string }): ReactElement => {
   const t = useT()
-  return <Screen title={t('business.setupTitle')} />
+  const save = useBusinessForm()
+  return (
+    <Screen title={t('business.setupTitle')} footer={<SaveFooter save={save} />}>
+      <Text color="muted">{t('business.intro')}</Text>
+      <BusinessFields save={save} />
+      <Text variant="caption" color="muted" align="center">{t('business.invitedHint', { email })}</Text>
+      <Button small variant="text" icon="logout" label={t('business.signOut')} onPress={signOut} />
+    </Screen>
+  )
 }
 
 export default BusinessSetupScreen

@@ -7,11 +7,16 @@ export interface Bound<Typed extends FieldValues, Values> {
   name: Path<Typed>
 }
 
-export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Values> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>
+export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Values> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> & {
+  /** Shows no error until the field has been left or the form sent. */
+  patient?: boolean
+}
 
-const FormText = <Typed extends FieldValues, Values>({ control, name, ...props }: FormTextProps<Typed, Values>): ReactElement => {
-  const { field, fieldState } = useController({ control, name })
-  return <TextField {...props} ref={field.ref} value={field.value ?? ''} onChangeText={field.onChange} onBlur={field.onBlur} error={fieldState.error?.message} />
+const FormText = <Typed extends FieldValues, Values>({ control, name, patient, ...props }: FormTextProps<Typed, Values>): ReactElement => {
+  const { field, fieldState, formState } = useController({ control, name })
+  // Half an e-mail address is not yet a mistake.
+  const error = patient && !fieldState.isTouched && formState.submitCount === 0 ? undefined : fieldState.error?.message
+  return <TextField {...props} ref={field.ref} value={field.value ?? ''} onChangeText={field.onChange} onBlur={field.onBlur} error={error} />
 }
 
 export default FormText

@@ -1,0 +1,46 @@
+import type { Car, Unit } from '@rental/contract'
+import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
+import Button from '@/components/base/Button'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import Row from '@/components/base/Row'
+import Section from '@/components/base/Section'
+import Tag from '@/components/base/Tag'
+import Text from '@/components/base/Text'
+import UnitDialog from '@/components/fleet/UnitDialog'
+import { layout } from '@/config/theme'
+import { useT } from '@/hooks/useT'
+
+const UnitList = ({ car }: { car: Car }): ReactElement => {
+  const t = useT()
+  const [open, setOpen] = useState<{ unit?: Unit } | null>(null)
+  const kept = car.units.filter((unit) => unit.status !== 'retired')
+  const retired = car.units.filter((unit) => unit.status === 'retired')
+
+  return (
+    <Section title={t('fleet.units.title')} right={<Button small writes variant="secondary" icon="add" label={t('fleet.units.add')} onPress={() => setOpen({})} />}>
+      {kept.length === 0 ? <Text color="muted">{t('fleet.units.none')}</Text> : (
+        <Card rows>
+          {kept.map((unit) => (
+            <Row
+              key={unit.id}
+              title={unit.plate}
+              onPress={() => setOpen({ unit })}
+              right={(
+                <View style={layout.row}>
+                  {unit.status === 'maintenance' ? <Tag tone="warning" icon="build" label={t('fleet.units.maintenance')} /> : <Tag label={t('fleet.units.available')} />}
+                  <Icon name="more-vert" />
+                </View>
+              )}
+            />
+          ))}
+        </Card>
+      )}
+      {retired.length > 0 && <Text variant="caption" color="muted">{t('fleet.units.retiredPlates', { plates: retired.map((unit) => unit.plate).join(', ') })}</Text>}
+      {open && <UnitDialog carId={car.id} unit={open.unit} onClose={() => setOpen(null)} />}
+    </Section>
+  )
+}
+
+export default UnitList

@@ -1,0 +1,26 @@
+import { type Business, businessFields, endpoints } from '@rental/contract'
+import { canonicalZone, DEFAULT_TIME_ZONE } from '@rental/rules'
+import { getCalendars } from 'expo-localization'
+import type { z } from 'zod'
+import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
+import { useT } from '@/hooks/useT'
+import { call } from '@/services/api'
+import { STALE_AFTER } from '@/services/queryKeys'
+
+export type BusinessForm = SaveForm<z.input<typeof businessFields>, z.output<typeof businessFields>>
+
+export const phoneZone = (): string => canonicalZone(getCalendars()[0].timeZone ?? '') ?? DEFAULT_TIME_ZONE
+
+/** Edits `business`, or sets one up where there is none. */
+export const useBusinessForm = (business?: Business, onDone?: () => void): BusinessForm => {
+  const t = useT()
+  const { name = '', city = '', address = '', phone = '', time_zone = phoneZone(), lat = null, lng = null, bank_name, account_no } = business ?? {}
+  return useSaveForm({
+    schema: businessFields,
+    defaults: { name, city, address, phone, time_zone, lat, lng, bank_name: bank_name ?? '', account_no: account_no ?? '' },
+    send: (body) => (business ? call(endpoints.updateBusiness, { body }) : call(endpoints.createBusiness, { body })),
+    stale: STALE_AFTER.business,
+    success: business && t('business.saved'),
+    onDone,
+  })
+}

@@ -1,0 +1,68 @@
+import { type Car, carFields, endpoints, newCarBody } from '@rental/contract'
+import { firstDuplicatePlate, splitPlates } from '@rental/rules'
+import { useState } from 'react'
+import { z } from 'zod'
+import { useSession } from '@/context/SessionContext'
+import { useFormat } from '@/hooks/useFormat'
+import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
+import { useT } from '@/hooks/useT'
+import { call } from '@/services/api'
+import { STALE_AFTER } from '@/services/queryKeys'
+import { typedAmount } from '@/utils/typedAmount'
+
+type Values = z.output<typeof newCarBody>
+type Typed = Omit<Values, TypedAsText> & Record<TypedAsText, string>
+type TypedAsText = 'year' | 'seats' | 'daily_price' | 'driver_price' | 'plates'
+
+export type CarForm = SaveForm<Typed, Values>
+
+/** Only what the user changed, so that a save cannot undo a colleague's edit of another field. */
+const changesTo = (car: Car, { plates: _, ...values }: Values): Partial<Values> =>
+  Object.fromEntries(Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(car[name as keyof Car])))
+
+/** Edits `car`, or adds one where there is none. An existing car's units are changed on Car Detail. */
+export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm => {
+  const t = useT()
+  const format = useFormat()
+  const decimals = useSession().business.currency_decimals
+  const [opened] = useState(car)
+  const duplicateText = (plate = ''): string => t('fleet.form.duplicatePlate', { plate })
+
+  const plateList = z.string().transform(splitPlates).superRefine((plates, context) => {
+    const duplicate = firstDuplicatePlate(plates)
+    const message = duplicate ? duplicateText(duplicate) : newCarBody.shape.plates.safeParse(plates).error?.issues[0]?.message
+    if (message && !opened) {
+      context.addIssue({ code: 'custom', message })
+    }
+  })
+
+  const { shape } = carFields
+  return useSaveForm<Typed, Values, Car>({
+    schema: carFields.extend({
+      year: typedAmount(shape.year),
+      seats: typedAmount(shape.seats),
+      daily_price: typedAmount(shape.daily_price, decimals),
+      driver_price: typedAmount(shape.driver_price, decimals),
+      plates: plateList,
+    }),
+    defaults: {
+      make: opened?.make ?? '',
+      model: opened?.model ?? '',
+      year: String(opened?.year ?? ''),
+      seats: String(opened?.seats ?? ''),
+      transmission: opened?.transmission ?? 'automatic',
+      fuel: opened?.fuel ?? 'petrol',
+      daily_price: opened ? format.amount(opened.daily_price) : '',
+      driver_price: opened?.driver_price == null ? '' : format.amount(opened.driver_price),
+      plates: '',
+      photos: opened?.photos ?? [],
+    },
+    send: (values) => (opened
+      ? call(endpoints.updateCar, { params: { id: opened.id }, body: changesTo(opened, values) })
+      : call(endpoints.createCar, { body: values })),
+    refusals: { duplicate_plate: ({ details }) => ['plates', duplicateText(details.plate)] },
+    stale: STALE_AFTER.stock,
+    success: t('fleet.form.saved'),
+    onDone,
+  })
+}
