@@ -1,5 +1,9 @@
-import { sql } from 'kysely'
+import type { Conversation, Page } from '@rental/contract'
+import { type SelectQueryBuilder, sql } from 'kysely'
+import type { Tables } from '../database/tables'
 import { iso } from '../utils/time'
+import { type MessageRow, toMessage } from './messages'
+import { byTime, mapPage, type PageRequest, readPage } from './paging'
 import type { Scope } from './scope'
 
 /** One conversation for each renter, made with their first request. It points at their latest. */
@@ -15,4 +19,26 @@ export const countUnreadConversations = async ({ db, businessId }: Scope): Promi
   const { count } = await db.selectFrom('conversations').select((row) => row.fn.countAll<number>().as('count'))
     .where('business_id', '=', businessId).where('unread', '>', sql.lit(0)).executeTakeFirstOrThrow()
   return count
+}
+
+type ConversationRow = Omit<Conversation, 'chat_channel_id' | 'last_message'> & { last_message: MessageRow | null }
+
+const selectConversations = ({ db, businessId }: Scope): SelectQueryBuilder<Tables, 'conversations', ConversationRow> =>
+  db.selectFrom('conversations').select([
+    'id', 'business_id', 'renter_id', 'booking_id', 'last_message_at', 'unread',
+    sql<Conversation['renter']>`(
+      select json_build_object('id', id, 'display_name', display_name, 'photo_url', photo_url) from renters where id = conversations.renter_id)`.as('renter'),
+    sql<MessageRow | null>`(
+      select to_json(m) from messages m where conversation_id = conversations.id order by position desc limit 1)`.as('last_message'),
+  ]).where('business_id', '=', businessId)
+
+const toConversation = ({ last_message, ...row }: ConversationRow): Conversation =>
+  ({ ...row, chat_channel_id: row.id, last_message: last_message && toMessage(last_message) })
+
+export const pageOfConversations = async (scope: Scope, page: PageRequest): Promise<Page<Conversation>> =>
+  mapPage(await readPage(selectConversations(scope), byTime('conversations', 'last_message_at', 'desc'), page), toConversation)
+
+export const findConversation = async (scope: Scope, conversationId: string): Promise<Conversation | undefined> => {
+  const row = await selectConversations(scope).where('id', '=', conversationId).executeTakeFirst()
+  return row && toConversation(row)
 }

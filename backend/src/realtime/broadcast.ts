@@ -1,4 +1,4 @@
-import type { ClientEvents, ServerEvents } from '@rental/contract'
+import type { ClientEvents, Message, ServerEvents } from '@rental/contract'
 import type { BookingState } from '@rental/rules'
 import type { Server } from 'socket.io'
 
@@ -7,6 +7,7 @@ export type SocketServer = Server<ClientEvents, ServerEvents>
 export const rooms = {
   marketplace: 'marketplace',
   business: (id: string): string => `business:${id}`,
+  channel: (id: string): string => `channel:${id}`,
   user: (id: string): string => `user:${id}`,
   session: (id: string): string => `session:${id}`,
 }
@@ -16,6 +17,9 @@ export interface Broadcast {
   bookingChanged: (booking: { id: string, business_id: string, state: BookingState }) => void
   stockChanged: (businessId: string, carIds: string[]) => void
   businessChanged: (businessId: string) => void
+  /** Reaches each socket once. Members hear it outside the channel too, for badges and banners. */
+  messageStored: (businessId: string, message: Message) => void
+  conversationRead: (businessId: string, conversationId: string) => void
   endSessions: (sessionIds: string[]) => void
   disconnectUser: (userId: string) => void
 }
@@ -24,6 +28,9 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
   bookingChanged: ({ id, business_id, state }) => io.to([rooms.business(business_id), rooms.marketplace]).emit('booking:changed', { id, state }),
   stockChanged: (businessId, carIds) => io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
+  messageStored: (businessId, message) =>
+    io.to([rooms.channel(message.chat_channel_id), rooms.business(businessId), rooms.marketplace]).emit('message:new', message),
+  conversationRead: (businessId, conversationId) => io.to(rooms.business(businessId)).emit('conversation:changed', { chat_channel_id: conversationId }),
   endSessions: (sessionIds) => sessionIds.forEach((id) => io.in(rooms.session(id)).disconnectSockets(true)),
   disconnectUser: (userId) => io.in(rooms.user(userId)).disconnectSockets(true),
 })

@@ -1,12 +1,18 @@
 import { LIMITS } from '@rental/contract'
-import { Server } from 'socket.io'
+import { Server, type Socket } from 'socket.io'
 import { guards } from '../middlewares/access'
 import type { Services } from '../services'
 import { toApiError } from '../utils/errors'
 import { sameSecret } from '../utils/tokens'
 import { rooms, type SocketServer } from './broadcast'
+import { answerEvents } from './events'
 
 export const createSocketServer = (): SocketServer => new Server({ serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes, cors: { origin: '*' } })
+
+const tokenOf = (socket: Socket): string => {
+  const token: unknown = socket.handshake.auth.token
+  return typeof token === 'string' ? token : ''
+}
 
 const roomsFor = async (services: Services, token: string): Promise<string[]> => {
   if (sameSecret(token, services.settings.MARKETPLACE_KEY)) {
@@ -19,13 +25,21 @@ const roomsFor = async (services: Services, token: string): Promise<string[]> =>
 /** A refused handshake carries the error's code as its message, and the API's error body as its data. */
 export const acceptSockets = (io: SocketServer, services: Services): void => {
   io.use(async (socket, next) => {
-    const token: unknown = socket.handshake.auth.token
     try {
-      await socket.join(await roomsFor(services, typeof token === 'string' ? token : ''))
+      await socket.join(await roomsFor(services, tokenOf(socket)))
       next()
     } catch (error) {
       const { body } = toApiError(error)
       next(Object.assign(new Error(body.code), { data: body }))
+    }
+  })
+
+  io.on('connection', async (socket) => {
+    answerEvents(socket, services, tokenOf(socket))
+    // A removal or a sign-out during the handshake found no socket to close, so the right to listen is read once more.
+    const due = await roomsFor(services, tokenOf(socket)).catch(() => undefined)
+    if (!due?.every((room) => socket.rooms.has(room))) {
+      socket.disconnect(true)
     }
   })
 }

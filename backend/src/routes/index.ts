@@ -5,6 +5,7 @@ import * as bookingActions from '../controllers/bookingActions'
 import * as bookings from '../controllers/bookings'
 import * as business from '../controllers/business'
 import * as cars from '../controllers/cars'
+import * as chat from '../controllers/chat'
 import * as marketplace from '../controllers/marketplace'
 import * as signIn from '../controllers/signIn'
 import * as units from '../controllers/units'
@@ -17,6 +18,7 @@ const controllers: Partial<Controllers> = {
   ...bookings,
   ...business,
   ...cars,
+  ...chat,
   ...marketplace,
   ...signIn,
   ...units,

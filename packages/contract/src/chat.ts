@@ -1,11 +1,14 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { idField, latField, lngField, pageOf, pageQuery, requiredText, under, uploadUrlField } from './fields'
+import { anyText, idField, latField, lngField, pageOf, pageQuery, requiredText, under, uploadUrlField } from './fields'
 import { LIMITS } from './limits'
+import { PROBLEMS } from './problems'
 import { renterSchema } from './renters'
 
 export const messageSchema = z.object({
   id: z.string(),
+  /** Rises with each message of a conversation, in the order they were stored. */
+  position: z.int(),
   chat_channel_id: z.string(),
   client_id: z.string(),
   sender: z.enum(['business', 'renter']),
@@ -30,16 +33,27 @@ export const conversationSchema = z.object({
 })
 export type Conversation = z.infer<typeof conversationSchema>
 
-export const channelPayload = z.object({ chat_channel_id: idField })
+export const channelPayload = z.object({ chat_channel_id: z.string() })
 
-const messageBody = z.object({
+export const readPayload = channelPayload.extend({
+  /** The newest message that the reader has seen: later ones stay unread. Without it, all count as read. */
+  message_id: idField.optional(),
+})
+
+const messageBody = (imageField: z.ZodType<string, string>): z.ZodType<MessageDraft, MessageDraft> => z.object({
   client_id: requiredText(100),
   text: requiredText(LIMITS.messageLength).nullish(),
-  image_url: uploadUrlField.nullish(),
+  image_url: imageField.nullish(),
   location: z.object({ lat: latField, lng: lngField }).nullish(),
 }).refine((body) => [body.text, body.image_url, body.location].filter(Boolean).length === 1, under('text', 'one_kind_of_message'))
 
-export const sendMessagePayload = messageBody.safeExtend(channelPayload.shape)
+/** A message as its sender gives it, with one of text, image and location. */
+export type MessageDraft = Pick<Message, 'client_id'> & Partial<Pick<Message, 'text' | 'image_url' | 'location'>>
+
+export const businessMessageBody = messageBody(uploadUrlField)
+
+/** Renters cannot upload here, so their images live on the marketplace, as their photos do. */
+const renterMessageBody = messageBody(anyText(2000).regex(/^(https:\/\/|\/)\S+$/i, PROBLEMS.unknown_image))
 
 export const chatEndpoints = defineEndpoints({
   listConversations: {
@@ -57,6 +71,6 @@ export const chatEndpoints = defineEndpoints({
   },
   sendMessageAsRenter: {
     method: 'post', path: '/marketplace/conversations/:id/messages', access: 'marketplace', summary: 'Send the renter\'s message; a repeated client_id stores nothing new',
-    creates: true, body: messageBody, response: messageSchema,
+    creates: true, body: renterMessageBody, response: messageSchema,
   },
 })

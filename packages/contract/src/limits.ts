@@ -14,6 +14,8 @@ export const LIMITS = {
   plateLength: 20,
   noteLength: 1000,
   messageLength: 4000,
+  /** What one socket may send. */
+  socketEvents: { count: 300, seconds: 10 },
   password: { minLength: 8, maxBytes: 72 },
   page: { default: 30, max: 200 },
   /** How far ahead a booking may start, or an override or a block may end, in days. */

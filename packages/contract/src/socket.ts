@@ -1,6 +1,6 @@
 import type { BookingState } from '@rental/rules'
 import type { z } from 'zod'
-import type { channelPayload, Message, sendMessagePayload } from './chat'
+import type { channelPayload, Message, MessageDraft, readPayload } from './chat'
 import type { ErrorBody } from './errors'
 
 export type Ack<Extra = object> = ({ ok: true } & Extra) | ({ ok: false } & ErrorBody)
@@ -12,12 +12,12 @@ export interface ServerEvents {
   /** The business's profile or status changed. */
   'business:changed': () => void
   'message:new': (message: Message) => void
-  /** A member read the conversation, so its unread count is 0. */
+  /** A member read the conversation, so its unread count fell. */
   'conversation:changed': (change: { chat_channel_id: string }) => void
 }
 
 export interface ClientEvents {
   'channel:join': (payload: z.input<typeof channelPayload>, ack: (answer: Ack) => void) => void
-  'message:send': (payload: z.input<typeof sendMessagePayload>, ack: (answer: Ack<{ message: Message }>) => void) => void
-  'conversation:read': (payload: z.input<typeof channelPayload>, ack: (answer: Ack) => void) => void
+  'message:send': (payload: z.input<typeof channelPayload> & MessageDraft, ack: (answer: Ack<{ message: Message }>) => void) => void
+  'conversation:read': (payload: z.input<typeof readPayload>, ack: (answer: Ack) => void) => void
 }
