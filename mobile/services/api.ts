@@ -7,7 +7,7 @@ import { probeServer } from '@/services/connection'
 import { toFailure } from '@/services/failure'
 import { endSession, tokenStore } from '@/services/session'
 
-const http = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS })
+const http = axios.create({ timeout: REQUEST_TIMEOUT_MS })
 
 const gotNoProperAnswer = (error: unknown): boolean =>
   isAxiosError(error) && !isCancel(error) && ((error as { status?: number }).status ?? 500) >= 500
@@ -49,7 +49,7 @@ export const send = async <Result>(endpoint: Endpoint, { params, query, body, si
   try {
     const response = await http.request<Result>({
       method: endpoint.method,
-      url: pathTo(endpoint, params),
+      url: API_URL + pathTo(endpoint, params),
       params: query,
       data: body,
       signal,

@@ -5,7 +5,6 @@ import { AppState } from 'react-native'
 import { API_URL } from '@/config/settings'
 import { createStore } from '@/utils/store'
 
-const HEALTH_URL = `${API_URL}/health`
 const PROBE_TIMEOUT_MS = 8000
 const PROBE_EVERY_MS = 3000
 
@@ -27,7 +26,7 @@ export const probeServer = async (): Promise<void> => {
     return
   }
   probing = true
-  serverAnswers = await axios.get(HEALTH_URL, { timeout: PROBE_TIMEOUT_MS }).then(() => true, () => false)
+  serverAnswers = await axios.get(`${API_URL}/health`, { timeout: PROBE_TIMEOUT_MS }).then(() => true, () => false)
   probing = false
   publish()
 }
@@ -37,7 +36,7 @@ export const watchConnection = (): (() => void) => {
   serverAnswers = true
   // Both libraries would otherwise judge by themselves, and netinfo by calling Google.
   onlineManager.setEventListener(() => undefined)
-  NetInfo.configure({ reachabilityUrl: HEALTH_URL, reachabilityShouldRun: () => false })
+  NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityShouldRun: () => false })
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
     hasNetwork = isConnected !== false
     publish()
