@@ -72,6 +72,8 @@ export const startTestServer = async ({ env = {}, now = START, frozen = true } =
         .map((file) => fs.readFileSync(file, 'utf8')).filter((mail) => mail.split(/\r?\n/).includes(`To: ${email}`))
     },
     lastCode: (email) => server.mailsTo(email).map((mail) => /^Subject: (\d{6})/m.exec(mail)?.[1]).findLast(Boolean),
+    /** The clean shutdown that a signal starts. `stop` must still follow. */
+    close: () => ask('close'),
     stop: async () => {
       child.kill('SIGKILL')
       await exited

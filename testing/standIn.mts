@@ -31,6 +31,7 @@ const commands = {
     readClock = frozen ? () => now : () => RealDate.now() + offset
   },
   plantCode: (email, code) => saveCode(database.db, email, tokens.fingerprint(`${email} ${code}`), Date.now()),
+  close: server.close,
   sql: async (text, values) => (await database.db.executeQuery(CompiledQuery.raw(text, values))).rows,
 }
 

@@ -5,6 +5,7 @@ import { createApp } from './app'
 import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
 import { startJobs } from './jobs'
+import { createRequestMails } from './jobs/requestMails'
 import { createRateLimits } from './middlewares/rateLimits'
 import { createBroadcast } from './realtime/broadcast'
 import { acceptSockets, createSocketServer } from './realtime/sockets'
@@ -22,7 +23,9 @@ export const startServer = async (settings: Settings, database: Database): Promi
   const { db } = database
   const io = createSocketServer()
   const tokens = await createTokens(settings.TOKEN_SECRET)
-  const services: Services = { settings, db, tokens, limits: createRateLimits(db, tokens), sendMail: createMailer(settings), broadcast: createBroadcast(io) }
+  const sendMail = createMailer(settings)
+  const requestMails = createRequestMails(settings, sendMail)
+  const services: Services = { settings, db, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io) }
 
   const listener = http.createServer(createApp(services))
   acceptSockets(io.attach(listener), services)
@@ -33,6 +36,7 @@ export const startServer = async (settings: Settings, database: Database): Promi
     url: `http://${isIPv6(settings.HOST) ? `[${settings.HOST}]` : settings.HOST}:${(listener.address() as AddressInfo).port}`,
     close: async () => {
       await Promise.all([stopJobs(), io.close()])
+      await requestMails.close()
       await database.close()
     },
   }

@@ -1,5 +1,6 @@
 import type { Settings } from './config/settings'
 import type { Db } from './database/tables'
+import type { RequestMails } from './jobs/requestMails'
 import type { RateLimits } from './middlewares/rateLimits'
 import type { Broadcast } from './realtime/broadcast'
 import type { SendMail } from './utils/mailer'
@@ -12,5 +13,6 @@ export interface Services {
   tokens: Tokens
   limits: RateLimits
   sendMail: SendMail
+  requestMails: RequestMails
   broadcast: Broadcast
 }

@@ -112,7 +112,7 @@ const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewR
   return found(await findBooking(scope, request.id))
 }
 
-export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, body, response }) => {
+export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, requestMails, body, response }) => {
   const request = body()
   const repeated = (first: Booking): MarketplaceBooking => {
     response.status(200)
@@ -127,6 +127,7 @@ export const requestBooking: Controller<'requestBooking'> = async ({ db, setting
   try {
     const booking = await withStockLock(scope, { carId: request.car_model_id }, (locked) => placeRequest(locked, request, settings.PLATFORM_FEE_PERCENT))
     broadcast.bookingChanged(booking)
+    requestMails.announce(scope, booking)
     return forMarketplace(booking)
   } catch (error) {
     if (!violates(error, 'bookings_pkey')) {
