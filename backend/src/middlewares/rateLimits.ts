@@ -10,6 +10,8 @@ const ALLOWANCES = {
   failedSignIns: 10,
   codesPerEmail: 5,
   codesPerClient: 200,
+  invitationsPerBusiness: 30,
+  invitationsPerEmail: 5,
 }
 
 interface RateLimit {

@@ -8,6 +8,7 @@ import * as cars from '../controllers/cars'
 import * as chat from '../controllers/chat'
 import * as marketplace from '../controllers/marketplace'
 import * as signIn from '../controllers/signIn'
+import * as staff from '../controllers/staff'
 import * as units from '../controllers/units'
 import type { Services } from '../services'
 import { type Controllers, handle } from './route'
@@ -21,6 +22,7 @@ const controllers: Partial<Controllers> = {
   ...chat,
   ...marketplace,
   ...signIn,
+  ...staff,
   ...units,
 }
 

@@ -10,6 +10,7 @@ export const memberSchema = z.object({
   role: roleSchema,
   invited_email: z.string(),
   status: z.enum(['invited', 'active', 'removed']),
+  created_at: z.string(),
 })
 export type Member = z.infer<typeof memberSchema>
 
