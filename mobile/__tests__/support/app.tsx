@@ -24,17 +24,22 @@ export const navigate = (name, params?) => act(async () => {
   navigationRef.navigate(...isTab ? ['Tabs', { screen: name }, { pop: true }] : [name, params])
 })
 
-/** Starts the app afresh, signed in as `user` if there is one. A second call in one test is a restart, which keeps the phone's storage. */
-export const renderApp = async (user?, route?, params?) => {
+/** Starts the app afresh. A second call in one test is a restart, which keeps the phone's storage. */
+export const startApp = () => {
   if (!screen.isDetached) {
     screen.unmount()
   }
   tokenStore.set(undefined)
   languageStore.set('en')
+  render(<App />)
+}
+
+/** Starts the app, signed in as `user` if there is one, waits for its first screen, and goes on to `route`. */
+export const renderApp = async (user?, route?, params?) => {
   if (user) {
     device.secureStore.set('token', user.token)
   }
-  render(<App />)
+  startApp()
   await waitFor(() => expect(navigationRef.isReady() && navigationRef.getCurrentRoute().name).toMatch(/^(?!Starting)/))
   if (route) {
     await navigate(route, params)
