@@ -83,3 +83,20 @@ test('the owner edits the business profile', async ({ app, server }) => {
   await expect(app.tab('Home')).toBeVisible()
   expect(await ok(owner.get('/business'))).toMatchObject({ name: 'Surya Rental', bank_name: 'BCA', account_no: '987 654 321', time_zone: 'Asia/Jakarta' })
 })
+
+test.describe('on a phone set to Indonesian', () => {
+  test.use({ locale: 'id-ID' })
+
+  test('a new account goes on in Indonesian', async ({ app, server }) => {
+    const email = newEmail()
+    await app.open()
+    await app.button('Masuk dengan kode').click()
+    await app.fill({ 'E-mail': email })
+    await app.button('Kirim kode').click()
+    await expect(app.field('Kode')).toBeVisible()
+    await app.fill({ Kode: server.lastCode(email) })
+    await app.button('Konfirmasi').click()
+    await expect(app.field('Nama usaha')).toBeVisible()
+    expect(await ok((await signUp(server, email)).get('/me'))).toMatchObject({ language: 'id' })
+  })
+})

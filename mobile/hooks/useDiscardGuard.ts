@@ -3,7 +3,7 @@ import { useRef } from 'react'
 import { useT } from '@/hooks/useT'
 import { confirm } from '@/services/confirm'
 
-/** Asks before a screen with unsaved input is left. Returns a function that lifts the guard, to call after saving. */
+/** Asks before a screen with unsaved input is left. Returns a function that leaves without asking, to call after saving. */
 export const useDiscardGuard = (dirty: boolean): (() => void) => {
   const t = useT()
   const navigation = useNavigation()
@@ -16,5 +16,9 @@ export const useDiscardGuard = (dirty: boolean): (() => void) => {
   })
   return () => {
     lifted.current = true
+    // The user may have left while the save was under way.
+    if (navigation.isFocused()) {
+      navigation.goBack()
+    }
   }
 }

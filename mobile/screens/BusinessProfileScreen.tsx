@@ -7,16 +7,12 @@ import { useBusinessForm } from '@/hooks/useBusinessForm'
 import { useCars } from '@/hooks/useCars'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useT } from '@/hooks/useT'
-import type { ScreenProps } from '@/navigation/routes'
 
-const BusinessProfileScreen = ({ navigation }: ScreenProps<'BusinessProfile'>): ReactElement => {
+const BusinessProfileScreen = (): ReactElement => {
   const t = useT()
   const cars = useCars()
-  const save = useBusinessForm(useSession().business, () => {
-    liftGuard()
-    navigation.goBack()
-  })
-  const liftGuard = useDiscardGuard(save.form.formState.isDirty)
+  const save = useBusinessForm(useSession().business, () => leave())
+  const leave = useDiscardGuard(save.form.formState.isDirty)
   return (
     <Screen title={t('business.profileTitle')} footer={<SaveFooter save={save} />}>
       <BusinessFields save={save} zoneIsFixed={cars.data?.length !== 0} />

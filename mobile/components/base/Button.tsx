@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.control,
   },
-  small: { minHeight: sizes.smallControl, paddingHorizontal: space.sm, gap: space.xs },
+  small: { minWidth: 72, minHeight: sizes.smallControl, paddingHorizontal: space.sm, gap: space.xs },
   label: { flexShrink: 1, textTransform: 'uppercase' },
 })
 

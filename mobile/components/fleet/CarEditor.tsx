@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { type Car, fuelSchema, transmissionSchema } from '@rental/contract'
 import { currencySymbol, splitPlates } from '@rental/rules'
 import type { ReactElement } from 'react'
@@ -20,17 +19,13 @@ import { useT } from '@/hooks/useT'
 
 const CarEditor = ({ car }: { car?: Car }): ReactElement => {
   const t = useT()
-  const navigation = useNavigation()
   const { isOwner, business } = useSession()
-  const save = useCarForm(car, () => {
-    liftGuard()
-    navigation.goBack()
-  })
+  const save = useCarForm(car, () => leave())
   const { form, control } = save
   const upload = useImageUpload((url) => form.setValue('photos', [...form.getValues('photos') ?? [], url], { shouldDirty: true }))
-  const liftGuard = useDiscardGuard(form.formState.isDirty || upload.busy)
+  const leave = useDiscardGuard(form.formState.isDirty || upload.busy)
   const unitCount = splitPlates(useWatch({ control, name: 'plates' })).length
-  const price = { control, readOnly: !isOwner, unit: currencySymbol(business.currency) }
+  const price = { control, readOnly: !isOwner, prefix: currencySymbol(business.currency) }
 
   return (
     <Screen title={t(car ? 'fleet.edit' : 'fleet.add')} footer={<SaveFooter save={save} disabled={upload.busy} />}>

@@ -25,7 +25,9 @@ const CarOwnerActions = ({ car }: { car: Car }): ReactElement => {
     toastFailures: true,
     // Leaves before refetching, which would show that the car no longer exists.
     onDone: () => {
-      navigation.goBack()
+      if (navigation.isFocused()) {
+        navigation.goBack()
+      }
       void refresh(client, STALE_AFTER.stock)
     },
   })

@@ -8,17 +8,21 @@ import { useT } from '@/hooks/useT'
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   value: string
+  /** Shown before the value, such as `Rp`. */
+  prefix?: string
   /** Shown after the value, such as `km`. */
   unit?: string
   ref?: Ref<TextInput>
 }
 
-const TextField = ({ label, error, helper, style, unit, secureTextEntry, placeholder, onBlur, ...input }: TextFieldProps): ReactElement => {
+const TextField = ({ label, error, helper, style, prefix, unit, secureTextEntry, placeholder, onBlur, ...input }: TextFieldProps): ReactElement => {
   const t = useT()
   const [focused, setFocused] = useState(false)
   const [revealed, setRevealed] = useState(false)
+  const floating = focused || input.value !== ''
   return (
-    <FieldFrame label={label} error={error} helper={helper} style={style} floating={focused || input.value !== ''} focused={focused} readOnly={input.readOnly}>
+    <FieldFrame label={label} error={error} helper={helper} style={style} floating={floating} focused={focused} readOnly={input.readOnly}>
+      {prefix && floating ? <Text aria-hidden color="muted" maxFontSizeMultiplier={1.6} style={styles.prefix}>{prefix}</Text> : null}
       <TextInput
         aria-label={label}
         placeholder={focused ? placeholder : undefined}
@@ -32,7 +36,7 @@ const TextField = ({ label, error, helper, style, unit, secureTextEntry, placeho
           setFocused(false)
           onBlur?.(event)
         }}
-        style={[styles.input, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
+        style={[styles.input, Boolean(prefix) && styles.prefixed, input.multiline && styles.multiline, input.readOnly && styles.readOnly]}
       />
       {unit ? <Text color="muted" style={styles.unit}>{unit}</Text> : null}
       {secureTextEntry && (
@@ -47,6 +51,8 @@ const styles = StyleSheet.create({
   // A margin, so that text which scrolls does not run under the label.
   multiline: { marginTop: valueInset.paddingTop, paddingTop: 0, minHeight: 72, maxHeight: 160, textAlignVertical: 'top' },
   readOnly: { color: colors.muted },
+  prefix: { paddingTop: valueInset.paddingTop, paddingBottom: valueInset.paddingBottom, paddingLeft: space.md, fontSize: typography.large.fontSize },
+  prefixed: { paddingLeft: space.xs },
   unit: { paddingRight: space.md },
 })
 

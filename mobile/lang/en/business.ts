@@ -1,7 +1,7 @@
 export const business = {
   setupTitle: 'Business Setup',
   profileTitle: 'Business profile',
-  intro: 'Tell renters who you are and where they pick up the car.',
+  intro: 'Tell renters who you are and where to find you.',
   name: 'Business name',
   city: 'City',
   phone: 'Phone number',
@@ -12,7 +12,7 @@ export const business = {
   pinHint: 'A pin helps renters find you. The address alone is enough.',
   movePinHint: 'Tap the map or drag the pin to move it.',
   timeZone: 'Time zone',
-  timeZoneHint: 'Days and times follow this zone. It is fixed once you add a car.',
+  timeZoneHint: 'Days and times follow this zone. Once you add a car, it cannot be changed.',
   payout: 'Payout details (optional)',
   bankName: 'Bank name',
   accountNo: 'Account number',
