@@ -2,6 +2,7 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query'
 import { useEffect, useMemo, useRef } from 'react'
 import { useSocketEvent } from '@/context/SocketContext'
 import { useToday } from '@/hooks/useNow'
+import { rememberMessage } from '@/services/chat'
 import { type QueryRoot, refresh, STALE_AFTER } from '@/services/queryKeys'
 
 const GATHER_MS = 150
@@ -36,6 +37,7 @@ export const useLiveUpdates = (): void => {
   useSocketEvent('stock:changed', () => markStale(STALE_AFTER.stock))
   useSocketEvent('business:changed', () => markStale(STALE_AFTER.business))
   useSocketEvent('message:new', () => markStale(STALE_AFTER.chat))
+  useSocketEvent('message:new', (message) => rememberMessage(client, message))
   useSocketEvent('conversation:changed', () => markStale(STALE_AFTER.chat))
 
   const today = useToday()

@@ -7,8 +7,11 @@ import { type Answer, type CallInput, send, type UncheckedInput } from '@/servic
 import type { Failure } from '@/services/failure'
 import type { QueryRoot } from '@/services/queryKeys'
 
-/** The key under which `useRead` and `usePagedRead` keep an answer. */
+/** The key under which `useRead` keeps an answer. */
 export const readKey = <E extends Endpoint>(root: QueryRoot, endpoint: E, input: CallInput<E>): QueryKey => [root, endpoint.path, input]
+
+/** The key under which `usePagedRead` keeps its pages. */
+export const pagesKey = <E extends Endpoint>(root: QueryRoot, endpoint: E, input: CallInput<E>): QueryKey => [...readKey(root, endpoint, input), 'pages']
 
 /** One GET, cached under `root`, which decides what makes it stale. */
 export const useRead = <E extends Endpoint>(
@@ -33,7 +36,7 @@ export interface PagedRead<Item> {
 export const usePagedRead = <E extends Endpoint>(root: QueryRoot, endpoint: E, input: CallInput<E>): PagedRead<ItemOf<E>> => {
   const { params, query: filter } = input as UncheckedInput
   const query = useInfiniteQuery({
-    queryKey: [...readKey(root, endpoint, input), 'pages'],
+    queryKey: pagesKey(root, endpoint, input),
     queryFn: ({ pageParam, signal }) => send<Page<ItemOf<E>>>(endpoint, { params, query: { ...filter, cursor: pageParam }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.next_cursor,

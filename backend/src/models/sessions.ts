@@ -37,8 +37,9 @@ export const endSession = (db: Db, sessionId: string): Promise<string[]> => endW
 export const endSessionsOf = (db: Db, userId: string): Promise<string[]> => endWhere(db, 'user_id', '=', userId)
 export const forgetExpiredSessions = (db: Db, now: number): Promise<string[]> => endWhere(db, 'expires_at', '<=', iso(now))
 
-/** A push token lives as long as the session that sent it, so a phone that signs out hears no more. */
+/** A push token lives as long as the session that sent it, so a phone that signs out hears no more. A session's new token replaces its old one. */
 export const saveDevice = async (db: Db, sessionId: string, token: string, now: number): Promise<void> => {
   const device = { session_id: sessionId, created_at: iso(now) }
+  await db.deleteFrom('devices').where('session_id', '=', sessionId).execute()
   await db.insertInto('devices').values({ token, ...device }).onConflict((conflict) => conflict.column('token').doUpdateSet(device)).execute()
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native'
 import EmptyState, { type EmptyStateProps } from '@/components/base/EmptyState'
 import { layout, space } from '@/config/theme'
@@ -9,16 +9,24 @@ export interface ListProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderCo
   renderItem: (item: Item) => ReactElement
   empty: EmptyStateProps
   onRefresh: () => unknown
+  /** The first item stands at the bottom, as in a chat. There is then no pull to refresh. */
+  fromBottom?: boolean
+  ref?: Ref<FlatList<Item>>
 }
 
+/** New items scroll into view only for a reader who is near them. */
+const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 }
+
 /** A virtualised list of cards, for a `<Screen scroll={false}>`. */
-const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh, ...list }: ListProps<Item>): ReactElement => (
+const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh, fromBottom, ...list }: ListProps<Item>): ReactElement => (
   <FlatList
     data={items}
     keyExtractor={(item) => item.id}
     renderItem={({ item }) => renderItem(item)}
     ListEmptyComponent={<EmptyState {...empty} />}
-    refreshControl={usePullToRefresh(onRefresh)}
+    refreshControl={usePullToRefresh(fromBottom ? undefined : onRefresh)}
+    inverted={fromBottom && items.length > 0}
+    maintainVisibleContentPosition={fromBottom ? FOLLOW_NEWEST : undefined}
     onEndReachedThreshold={1}
     contentContainerStyle={styles.content}
     {...list}

@@ -5,7 +5,7 @@ import QueryState from '@/components/base/QueryState'
 import { colors } from '@/config/theme'
 import type { PagedRead } from '@/hooks/useRead'
 
-interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'empty' | 'ListHeaderComponent'> {
+interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'empty' | 'ListHeaderComponent' | 'fromBottom' | 'ref'> {
   list: PagedRead<Item>
 }
 

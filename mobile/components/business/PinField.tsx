@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import Banner from '@/components/base/Banner'
@@ -8,32 +8,21 @@ import FieldNote from '@/components/form/FieldNote'
 import { CAN_DRAW_MAP } from '@/config/settings'
 import { layout } from '@/config/theme'
 import type { BusinessForm } from '@/hooks/useBusinessForm'
+import { useLocate } from '@/hooks/useLocate'
 import { useT } from '@/hooks/useT'
-import { locate, type Pin } from '@/services/location'
+import type { Pin } from '@/services/location'
 
 const PinField = ({ form }: Pick<BusinessForm, 'form'>): ReactElement => {
   const t = useT()
   const [lat, lng, address] = useWatch({ control: form.control, name: ['lat', 'lng', 'address'] })
   const pin = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null
-  const [locating, setLocating] = useState(false)
-  const [problem, setProblem] = useState<string>()
 
   const setPin = (next: Pin | null): void => {
     form.setValue('lat', next?.lat ?? null, { shouldDirty: true })
     form.setValue('lng', next?.lng ?? null, { shouldDirty: true })
   }
 
-  const pinHere = async (): Promise<void> => {
-    setLocating(true)
-    const found = await locate()
-    setLocating(false)
-    if ('pin' in found) {
-      setProblem(undefined)
-      setPin(found.pin)
-    } else {
-      setProblem(t(`location.${found.problem}`))
-    }
-  }
+  const { find, busy, problem } = useLocate(setPin)
 
   const hint = pin ? CAN_DRAW_MAP && t('business.movePinHint') : !problem && t('business.pinHint')
   return (
@@ -42,7 +31,7 @@ const PinField = ({ form }: Pick<BusinessForm, 'form'>): ReactElement => {
       {problem ? <Banner tone="warning" icon="location-off" message={problem} /> : null}
       <View>
         <View style={layout.wrap}>
-          <Button small variant="secondary" icon="my-location" label={t('business.useLocation')} busy={locating} onPress={pinHere} />
+          <Button small variant="secondary" icon="my-location" label={t('business.useLocation')} busy={busy} onPress={find} />
           {pin && <Button small variant="text" label={t('business.removePin')} onPress={() => setPin(null)} />}
         </View>
         <FieldNote helper={hint || undefined} />

@@ -1,0 +1,35 @@
+import { endpoints } from '@rental/contract'
+import { useEffect, useRef } from 'react'
+import { useSocketEvent } from '@/context/SocketContext'
+import { useT } from '@/hooks/useT'
+import { call } from '@/services/api'
+import { previewOf } from '@/services/chat'
+import { deliverLocally, pushService } from '@/services/push'
+
+/** Keeps the phone registered for push until sign-out, and feeds the local service from the socket. */
+export const usePush = (): void => {
+  const t = useT()
+  const recorded = useRef(false)
+
+  useEffect(() => {
+    void pushService.register()
+    return () => void pushService.unregister()
+  }, [])
+
+  // A failed call is made again at the next connection.
+  useSocketEvent('connect', async () => {
+    recorded.current ||= await call(endpoints.addDevice, { body: { token: await pushService.register() } }).then(() => true, () => false)
+  })
+
+  useSocketEvent('booking:changed', ({ id, state }) => {
+    if (state === 'requested') {
+      deliverLocally({ kind: 'request', id })
+    }
+  })
+
+  useSocketEvent('message:new', (message) => {
+    if (message.sender === 'renter') {
+      deliverLocally({ kind: 'message', id: message.chat_channel_id, preview: previewOf(message, t) })
+    }
+  })
+}
