@@ -1,4 +1,4 @@
-import type { BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
+import type { BlockReason, BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
 import type { BookingState, Day, Language } from '@rental/rules'
 import type { Generated, Kysely } from 'kysely'
 
@@ -77,7 +77,7 @@ export interface UnitBlocksTable {
   car_unit_id: string
   first_day: Day
   last_day: Day | null
-  reason: 'service' | 'repair' | 'rented_outside' | 'own_use'
+  reason: BlockReason
   note: string | null
 }
 
@@ -86,8 +86,19 @@ export interface AllotmentOverridesTable {
   business_id: string
   car_model_id: string
   date: Day
-  open_units: number
+  open_units: number | null
   note: string | null
+}
+
+export interface AllotmentEditsTable {
+  id: Generated<string>
+  position: Generated<number>
+  business_id: string
+  car_model_ids: string[]
+  dates: Day[]
+  replaced: unknown
+  undone: Generated<boolean>
+  created_at: Instant
 }
 
 export interface RentersTable {
@@ -200,6 +211,7 @@ export interface Tables {
   car_units: CarUnitsTable
   unit_blocks: UnitBlocksTable
   allotment_overrides: AllotmentOverridesTable
+  allotment_edits: AllotmentEditsTable
   renters: RentersTable
   conversations: ConversationsTable
   messages: MessagesTable

@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@rental/rules'
 import type { Database } from '../database/connect'
 import { forgetOldLimits } from '../middlewares/rateLimits'
 import { recordExpiries } from '../models/expiry'
+import { forgetOldEdits } from '../models/overrides'
 import { forgetExpiredSessions } from '../models/sessions'
 import { forgetExpiredCodes } from '../models/signInCodes'
 import type { Services } from '../services'
@@ -16,6 +17,7 @@ export const startJobs = ({ db, broadcast }: Services, database: Database): (() 
     repeat('Upkeep', 10 * MINUTE_MS, async () => {
       broadcast.endSessions(await forgetExpiredSessions(db, Date.now()))
       await forgetExpiredCodes(db, Date.now())
+      await forgetOldEdits(db, Date.now())
       await forgetOldLimits(db, Date.now())
       await database.upkeep?.()
     }),

@@ -3,13 +3,14 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../database/tables'
 import type { Scope } from './scope'
 
-const LAST_DAY = '9999-12-31'
+export const fromToday = ({ clock }: Scope): DayRange => ({ from: clock.today, to: '9999-12-31' })
 
 const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`
 
-const jsonRows = (query: RawBuilder<unknown>): RawBuilder<unknown> => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`
+export const jsonRows = (query: RawBuilder<unknown>): RawBuilder<unknown> => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`
 
-const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
+/** A condition on `unit_blocks k` of the model `c`. */
+export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
   sql`k.car_model_id = c.id and coalesce(k.last_day, 'infinity') >= ${from} and k.first_day <= ${to}`
 
 const outings = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
@@ -19,7 +20,6 @@ const outings = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
   where ${meetsRange(range)}`)
 
 interface StockQuery {
-  carIds: string[]
   /** The days for which blocks, overrides and holds are read. */
   range: DayRange
   /** Also reads the holds that ended before the range. */
@@ -28,23 +28,26 @@ interface StockQuery {
   past?: boolean
 }
 
+/** The columns of a `Stock`, for the model `c`. */
+export const stockColumns = ({ range, everyHold, past }: StockQuery): RawBuilder<unknown> => sql`
+  ${jsonRows(sql`
+    select id, plate, added_on as "addedOn", retired_on as "retiredOn" from car_units where car_model_id = c.id order by position`)} as units,
+  ${jsonRows(sql`
+    select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)} as blocks,
+  ${jsonRows(sql`
+    select date, open_units as "openUnits", note from allotment_overrides
+    where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
+  ${jsonRows(sql`
+    select id, car_unit_id as "unitId", state, ${epochMs('start_at')} as start, ${epochMs('end_at')} as "end",
+      first_day as "from", last_day as "to", picked_up_on as "pickedUpOn"
+    from bookings where car_model_id = c.id and state in ('accepted', 'picked_up')
+      ${everyHold ? sql`` : sql`and first_day <= ${range.to} and (last_day >= ${range.from} or state = 'picked_up')`}`)} as holds,
+  ${past ? outings(range) : sql`'[]'::json`} as outings`
+
 /** One statement, so one consistent picture even without the lock. Its cost follows live bookings, not history. */
-const readStocks = async (db: Db, owner: RawBuilder<boolean>, { carIds, range, everyHold, past }: StockQuery): Promise<Map<string, Stock>> => {
+const readStocks = async (db: Db, owner: RawBuilder<boolean>, { carIds, ...query }: StockQuery & { carIds: string[] }): Promise<Map<string, Stock>> => {
   const { rows } = await sql<Stock & { id: string }>`
-    select c.id,
-      ${jsonRows(sql`
-        select id, plate, added_on as "addedOn", retired_on as "retiredOn" from car_units where car_model_id = c.id order by position`)} as units,
-      ${jsonRows(sql`
-        select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)} as blocks,
-      ${jsonRows(sql`
-        select date, open_units as "openUnits", note from allotment_overrides
-        where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
-      ${jsonRows(sql`
-        select id, car_unit_id as "unitId", state, ${epochMs('start_at')} as start, ${epochMs('end_at')} as "end",
-          first_day as "from", last_day as "to", picked_up_on as "pickedUpOn"
-        from bookings where car_model_id = c.id and state in ('accepted', 'picked_up')
-          ${everyHold ? sql`` : sql`and first_day <= ${range.to} and (last_day >= ${range.from} or state = 'picked_up')`}`)} as holds,
-      ${past ? outings(range) : sql`'[]'::json`} as outings
+    select c.id, ${stockColumns(query)}
     from car_models c
     where ${owner} and ${carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`}`.execute(db)
   return new Map(rows.map(({ id, ...stock }) => [id, stock]))
@@ -65,7 +68,7 @@ export const loadStocks = async (scope: Scope, carIds: string[], range: DayRange
 
 /** One model from today on, with all its live bookings: enough to choose a unit or to make room. */
 export const loadStockAhead = async (scope: Scope, carId: string): Promise<Stock> =>
-  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds: [carId], range: { from: scope.clock.today, to: LAST_DAY }, everyHold: true }))(carId)
+  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds: [carId], range: fromToday(scope), everyHold: true }))(carId)
 
 /** For the marketplace's search, which spans businesses. */
 export const loadOfferedStocks = async (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>

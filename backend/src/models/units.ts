@@ -31,6 +31,13 @@ const updateUnits = async ({ db, businessId }: Scope, by: 'id' | 'car_model_id',
   await db.updateTable('car_units').set(changes).where('business_id', '=', businessId).where(by, '=', id).where('retired_on', 'is', null).execute()
 }
 
+/** Those that are not retired. */
+export const countUnits = async ({ db, businessId }: Scope, carId: string): Promise<number> => {
+  const { count } = await db.selectFrom('car_units').select(db.fn.countAll<number>().as('count'))
+    .where('business_id', '=', businessId).where('car_model_id', '=', carId).where('retired_on', 'is', null).executeTakeFirstOrThrow()
+  return count
+}
+
 /** `field` is where the caller sent the plates, for the error. */
 export const insertUnits = (scope: Scope, carId: string, plates: string[], field: 'plate' | 'plates'): Promise<{ id: string }[]> =>
   storingPlates(scope, { field, plates }, () => scope.db.insertInto('car_units')

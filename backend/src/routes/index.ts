@@ -1,12 +1,15 @@
 import { endpoints } from '@rental/contract'
 import { Router } from 'express'
 import * as accounts from '../controllers/accounts'
+import * as blocks from '../controllers/blocks'
 import * as bookingActions from '../controllers/bookingActions'
 import * as bookings from '../controllers/bookings'
 import * as business from '../controllers/business'
+import * as calendars from '../controllers/calendars'
 import * as cars from '../controllers/cars'
 import * as chat from '../controllers/chat'
 import * as marketplace from '../controllers/marketplace'
+import * as overrides from '../controllers/overrides'
 import * as signIn from '../controllers/signIn'
 import * as staff from '../controllers/staff'
 import * as units from '../controllers/units'
@@ -15,12 +18,15 @@ import { type Controllers, handle } from './route'
 
 const controllers: Partial<Controllers> = {
   ...accounts,
+  ...blocks,
   ...bookingActions,
   ...bookings,
   ...business,
+  ...calendars,
   ...cars,
   ...chat,
   ...marketplace,
+  ...overrides,
   ...signIn,
   ...staff,
   ...units,

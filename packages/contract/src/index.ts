@@ -1,4 +1,5 @@
 import { accountEndpoints } from './accounts'
+import { allotmentEndpoints } from './allotment'
 import { bookingEndpoints } from './bookings'
 import { businessEndpoints } from './business'
 import { carEndpoints } from './cars'
@@ -8,6 +9,7 @@ import { reviewEndpoints } from './reviews'
 import { teamEndpoints } from './team'
 
 export * from './accounts'
+export * from './allotment'
 export * from './bookings'
 export * from './business'
 export * from './cars'
@@ -26,6 +28,7 @@ export * from './team'
 /** Every route of the API, by name. */
 export const endpoints = {
   ...accountEndpoints,
+  ...allotmentEndpoints,
   ...bookingEndpoints,
   ...businessEndpoints,
   ...carEndpoints,

@@ -19,7 +19,8 @@ export interface StockBlock {
 
 export interface StockOverride {
   date: Day
-  openUnits: number
+  /** Null: no limit, only a note. */
+  openUnits: number | null
   note: string | null
 }
 
@@ -78,10 +79,11 @@ export const inFleet = (unit: StockUnit, { from, to }: DayRange): boolean =>
 const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
   [firstPassing(dates, (date) => date >= from), firstPassing(dates, (date) => to !== null && date > to)]
 
-const countBooked = (stock: Stock, dates: Day[], clock: Clock): number[] => {
+/** How many of the ranges cover each of `dates`, which are in order. */
+export const countPerDay = (ranges: DayRange[], dates: Day[]): number[] => {
   const counts = dates.map(() => 0)
-  for (const hold of stock.holds) {
-    const [first, after] = indexesOf(dates, heldStay(hold, clock))
+  for (const range of ranges) {
+    const [first, after] = indexesOf(dates, range)
     for (let index = first; index < after; index += 1) {
       counts[index] = (counts[index] ?? 0) + 1
     }
@@ -116,30 +118,30 @@ const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
   return counts
 }
 
+/** An override never counts for more than is in service: the calendar must not show a car that Accept cannot give. */
+export const stockDay = (date: Day, inService: number, booked: number, override?: Omit<StockOverride, 'date'>): StockDay => {
+  const open = Math.min(override?.openUnits ?? inService, inService)
+  return {
+    date,
+    in_service: inService,
+    open,
+    booked,
+    free: Math.max(0, open - booked),
+    short: Math.max(0, booked - open),
+    override: override?.openUnits ?? null,
+    note: override?.note ?? null,
+  }
+}
+
 /**
  * The calendar of one model. Fleet, the marketplace's search and Accept all read their numbers here.
  * A caller with many models can pass the range's `dates`, in order, so that they are listed once.
  */
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
   const inServiceCounts = countInService(stock, dates, clock)
-  const bookedCounts = countBooked(stock, dates, clock)
+  const bookedCounts = countPerDay(stock.holds.map((hold) => heldStay(hold, clock)), dates)
   const overrides = new Map(stock.overrides.map((override) => [override.date, override]))
-  return dates.map((date, index) => {
-    const override = overrides.get(date)
-    const inService = inServiceCounts[index] ?? 0
-    const open = Math.min(override?.openUnits ?? inService, inService)
-    const booked = bookedCounts[index] ?? 0
-    return {
-      date,
-      in_service: inService,
-      open,
-      booked,
-      free: Math.max(0, open - booked),
-      short: Math.max(0, booked - open),
-      override: override?.openUnits ?? null,
-      note: override?.note ?? null,
-    }
-  })
+  return dates.map((date, index) => stockDay(date, inServiceCounts[index] ?? 0, bookedCounts[index] ?? 0, overrides.get(date)))
 }
 
 /** The part of a range that can still be sold. Empty (`from` after `to`) when it is all past. */

@@ -1,0 +1,55 @@
+import { type BlockPreview, blockPeriod, withinReach } from '@rental/contract'
+import { previewBlock as outcomeOf, type Stock, type StockBlock, type StockUnit } from '@rental/rules'
+import type { z } from 'zod'
+import { findBlock, insertBlock, liftBlock, loadBlocks } from '../models/blocks'
+import { briefBookingsById } from '../models/bookingDetail'
+import { findCar } from '../models/cars'
+import { type Scope, withStockLock } from '../models/scope'
+import { fromToday, loadStockAhead } from '../models/stock'
+import type { Controller } from '../routes/route'
+import { checked, found, invalid } from '../utils/errors'
+
+/** The block as the rules see it, and its unit. Saving and previewing refuse the same things. */
+const allowedBlock = ({ clock }: Scope, stock: Stock, period: z.output<typeof blockPeriod>): { unit: StockUnit, block: StockBlock } => {
+  const unit = found(stock.units.find(({ id }) => id === period.unit_id))
+  if (unit.retiredOn) {
+    throw invalid('unit_id', 'unit_retired')
+  }
+  const { from, to = null } = checked(blockPeriod.check(...withinReach(clock.today)), period)
+  return { unit, block: { unitId: unit.id, from, to } }
+}
+
+export const listBlocks: Controller<'listBlocks'> = async ({ scope, params }) =>
+  ({ blocks: await loadBlocks(scope, found(await findCar(scope, params.id)).id, fromToday(scope)) })
+
+export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, query }) => {
+  const stock = await loadStockAhead(scope, found(await findCar(scope, params.id)).id)
+  const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, stock, query()).block, scope.clock)
+  const describe = async (ids: string[]): Promise<BlockPreview['still_out']> =>
+    (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({ id, renter_name, start_at, end_at }))
+  const spares = new Map(atRisk.map(({ hold, spare }) => [hold.id, spare?.plate]))
+  return {
+    at_risk: (await describe([...spares.keys()])).map((booking) => ({ ...booking, spare_plate: spares.get(booking.id) ?? null })),
+    still_out: await describe(stillOut.map((hold) => hold.id)),
+    short_days: shortDays.map(({ date, short }) => ({ date, short })),
+  }
+}
+
+export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast, params, body }) => {
+  const created = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
+    const stock = await loadStockAhead(locked, found(carId))
+    const { reason, note = null, ...period } = body()
+    const { unit, block: { from, to } } = allowedBlock(locked, stock, period)
+    const { id } = await insertBlock(locked, { car_model_id: params.id, car_unit_id: unit.id, first_day: from, last_day: to, reason, note })
+    return { id, unit_id: unit.id, plate: unit.plate, from, to, reason, note }
+  })
+  broadcast.stockChanged(scope.businessId, [params.id])
+  return created
+}
+
+export const endBlock: Controller<'endBlock'> = async ({ scope, broadcast, params }) => {
+  await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
+    await liftBlock(locked, found(await findBlock(locked, found(carId), params.block_id)).id)
+  })
+  broadcast.stockChanged(scope.businessId, [params.id])
+}

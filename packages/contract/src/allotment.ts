@@ -1,0 +1,164 @@
+import { addDays, type Day, dayCount, editedDays } from '@rental/rules'
+import { z } from 'zod'
+import { defineEndpoints } from './endpoint'
+import { dayField, idField, optionalText, under } from './fields'
+import { LIMITS } from './limits'
+import { PROBLEMS } from './problems'
+
+/** How many days a calendar shows unless asked for others. */
+export const CALENDAR_DAYS = 30
+
+interface Period {
+  from: Day
+  to?: Day | null
+}
+
+/** A check that waits until the fields themselves are sound, so that each fault has one message. */
+const rule = <Value>(passes: (value: Value) => boolean, fault: ReturnType<typeof under>): z.core.$ZodCheck<Value> =>
+  z.refine<Value>(passes, { ...fault, when: ({ issues }) => issues.length === 0 })
+
+const PERIOD_RULES = [
+  rule<Period>(({ from, to }) => !to || to >= from, under('to', 'reversed_range')),
+  rule<Period>(({ from, to }) => !to || dayCount({ from, to }) <= LIMITS.rangeDays, under('to', 'range_too_long')),
+]
+
+export const calendarRange = z.object({ from: dayField, to: dayField }).check(...PERIOD_RULES)
+
+const calendarQuery = z.object({ from: dayField.optional(), to: dayField.optional() })
+
+/** The days on which an override or a block may lie. The server and the forms both add these checks to a body's schema. */
+export const withinReach = (today: Day): z.core.$ZodCheck<Period>[] => {
+  const horizon = addDays(today, LIMITS.horizonDays)
+  return [
+    rule(({ from }) => from >= today, under('from', 'in_the_past')),
+    rule(({ from }) => from <= horizon, under('from', 'too_far_ahead')),
+    rule(({ to }) => !to || to <= horizon, under('to', 'too_far_ahead')),
+  ]
+}
+
+export const fleetCloseBody = calendarRange.safeExtend({
+  /** 1 is Monday and 7 is Sunday. */
+  weekdays: z.array(z.int().min(1).max(7)).max(7).nullish(),
+  note: optionalText(LIMITS.noteLength),
+}).check(rule((edit) => editedDays(edit).length > 0, under('weekdays', 'no_days')))
+
+export const overrideBody = fleetCloseBody.safeExtend({
+  /** `all` sets no limit, so it also covers units added later, and keeps the note. Null removes the note too. */
+  open_units: z.union([z.int(PROBLEMS.open_units).min(0, PROBLEMS.open_units), z.literal('all'), z.null()], PROBLEMS.open_units),
+})
+export type OverrideBody = z.output<typeof overrideBody>
+
+export const atMostUnits = (unitCount: number): z.core.$ZodCheck<Pick<OverrideBody, 'open_units'>> =>
+  rule(({ open_units }) => typeof open_units !== 'number' || open_units <= unitCount, under('open_units', 'open_units'))
+
+export const blockReasonSchema = z.enum(['service', 'repair', 'rented_outside', 'own_use'])
+export type BlockReason = z.infer<typeof blockReasonSchema>
+
+/** With no `to`, a block lasts until further notice. */
+export const blockPeriod = z.object({ unit_id: idField, from: dayField, to: dayField.nullish() }).check(...PERIOD_RULES)
+
+export const blockBody = blockPeriod.safeExtend({ reason: blockReasonSchema.default('service'), note: optionalText(LIMITS.noteLength) })
+
+export const blockSchema = z.object({
+  id: z.string(),
+  unit_id: z.string(),
+  plate: z.string(),
+  from: z.string(),
+  to: z.string().nullable(),
+  reason: blockReasonSchema,
+  note: z.string().nullable(),
+})
+export type Block = z.infer<typeof blockSchema>
+
+const blockedBooking = z.object({ id: z.string(), renter_name: z.string(), start_at: z.string(), end_at: z.string() })
+
+export const blockPreviewSchema = z.object({
+  /** The accepted bookings that the block would put at risk, each with a unit that could take it, if there is one. */
+  at_risk: z.array(blockedBooking.extend({ spare_plate: z.string().nullable() })),
+  /** The renter who has the unit during the block. */
+  still_out: z.array(blockedBooking),
+  /** The days that would be shorter than they are now. */
+  short_days: z.array(z.object({ date: z.string(), short: z.int() })),
+})
+export type BlockPreview = z.infer<typeof blockPreviewSchema>
+
+export const calendarDaySchema = z.object({
+  date: z.string(),
+  in_service: z.int(),
+  open: z.int(),
+  booked: z.int(),
+  free: z.int(),
+  short: z.int(),
+  override: z.int().nullable(),
+  note: z.string().nullable(),
+  /** Pending requests that touch the day. */
+  requests: z.int(),
+})
+export type CalendarDay = z.infer<typeof calendarDaySchema>
+
+export const calendarSchema = z.object({ days: z.array(calendarDaySchema), blocks: z.array(blockSchema) })
+export type Calendar = z.infer<typeof calendarSchema>
+
+export const fleetRowSchema = z.object({
+  car_model_id: z.string(),
+  make: z.string(),
+  model: z.string(),
+  year: z.int(),
+  active: z.boolean(),
+  /** Of the units that are not retired. */
+  plates: z.array(z.string()),
+  days: z.array(calendarDaySchema),
+})
+export type FleetRow = z.infer<typeof fleetRowSchema>
+
+export const timelineBookingSchema = blockedBooking.extend({
+  unit_id: z.string(),
+  state: z.enum(['accepted', 'picked_up']),
+  overdue: z.boolean(),
+  at_risk: z.boolean(),
+})
+export type TimelineBooking = z.infer<typeof timelineBookingSchema>
+
+export const timelineSchema = z.object({
+  units: z.array(z.object({ id: z.string(), plate: z.string() })),
+  bookings: z.array(timelineBookingSchema),
+  blocks: z.array(blockSchema),
+})
+export type Timeline = z.infer<typeof timelineSchema>
+
+/** Names a saved change of overrides, for undoing it. */
+const savedEdit = z.object({ edit_id: z.string() })
+
+export const allotmentEndpoints = defineEndpoints({
+  readCalendar: {
+    method: 'get', path: '/cars/:id/allotment', access: 'member', summary: 'One model by days: 30 from today unless asked, at most 366',
+    query: calendarQuery, response: calendarSchema,
+  },
+  writeOverrides: {
+    method: 'put', path: '/cars/:id/allotment', access: 'owner', summary: 'Set or clear the open units of a range of days',
+    body: overrideBody, response: calendarSchema.extend(savedEdit.shape),
+  },
+  readFleetCalendar: {
+    method: 'get', path: '/allotment', access: 'member', summary: 'Every model by days',
+    query: calendarQuery, response: z.object({ cars: z.array(fleetRowSchema) }),
+  },
+  closeFleet: { method: 'post', path: '/allotment/close', access: 'owner', summary: 'Close every model for a range of days', body: fleetCloseBody, response: savedEdit },
+  undoEdit: { method: 'post', path: '/allotment/edits/:id/undo', access: 'owner', summary: 'Undo an edit, unless a later one changed any of its days' },
+  readTimeline: {
+    method: 'get', path: '/cars/:id/timeline', access: 'member', summary: 'The units of one model, with their live bookings and blocks',
+    query: calendarQuery, response: timelineSchema,
+  },
+  listBlocks: {
+    method: 'get', path: '/cars/:id/blocks', access: 'member', summary: 'The blocks that have not ended, soonest first',
+    response: z.object({ blocks: z.array(blockSchema) }),
+  },
+  previewBlock: {
+    method: 'get', path: '/cars/:id/block-preview', access: 'member', summary: 'What a block would do, without saving it',
+    query: blockPeriod, response: blockPreviewSchema,
+  },
+  createBlock: {
+    method: 'post', path: '/cars/:id/blocks', access: 'member', summary: 'Take a unit out for some days, or until further notice', creates: true,
+    body: blockBody, response: blockSchema,
+  },
+  endBlock: { method: 'delete', path: '/cars/:id/blocks/:block_id', access: 'member', summary: 'End a block; the days that have passed stay blocked' },
+})
