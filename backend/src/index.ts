@@ -11,6 +11,11 @@ program.command('serve')
   .description('start the server')
   .action(async () => (await import('./setup/serve')).serve())
 
+program.command('seed')
+  .description('fill an empty database with one large business, for trying things at scale')
+  .option('--bookings <count>', 'how many bookings, over three years', '10000')
+  .action(async (options: { bookings: string }) => (await import('./setup/seed')).seed(options))
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof StartupError ? error.message : error)
   process.exit(1)

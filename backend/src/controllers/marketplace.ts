@@ -1,7 +1,5 @@
 import { type Booking, type Checked, type endpoints, LIMITS, type MarketplaceBooking } from '@rental/contract'
-import {
-  addDays, ANSWER_WINDOW_MS, billedDays, clockAt, DAY_MS, daysAhead, daysTouched, fullDays, MINUTE_MS, quote, type Span, stockDays, utcDay,
-} from '@rental/rules'
+import { addDays, billedDays, clockAt, DAY_MS, daysAhead, daysTouched, fullDays, MINUTE_MS, type Span, stockDays, utcDay } from '@rental/rules'
 import { violates } from '../database/connect'
 import type { Db } from '../database/tables'
 import { findBooking } from '../models/bookingView'
@@ -11,6 +9,7 @@ import { conversationForRequest } from '../models/conversations'
 import { findOffer, findScopeOf, OFFER_ORDER, type OfferRow, pageOfOffers } from '../models/offers'
 import { cursorAfter } from '../models/paging'
 import { countForRenter, findRenter, upsertRenter } from '../models/renters'
+import { requestTerms } from '../models/requestTerms'
 import { type Scope, scopeOf, withStockLock } from '../models/scope'
 import { loadOfferedStocks, loadStocks } from '../models/stock'
 import type { Controller } from '../routes/route'
@@ -86,28 +85,15 @@ const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewR
   if (driverPrice === null) {
     throw invalid('with_driver', 'no_driver')
   }
-  const touched = daysTouched(span, clock.zone)
-  const ahead = daysAhead(touched, clock)
+  const ahead = daysAhead(daysTouched(span, clock.zone), clock)
   const closed = stockDays((await loadStocks(scope, [offer.id], ahead))(offer.id), ahead, clock).filter((day) => day.open === 0)
   if (closed.length > 0) {
     throw new ApiError('no_unit_free', { details: { days: closed.map((day) => day.date) } })
   }
-  const price = quote(span, clock.zone, { dailyPrice: offer.daily_price, driverPrice, feePercent })
   await insertRequest(scope, {
     ...request,
     conversation_id: await conversationForRequest(scope, request.renter_id, request.id),
-    start_at: iso(span.start),
-    end_at: iso(span.end),
-    first_day: touched.from,
-    last_day: touched.to,
-    billed_days: price.days,
-    daily_price: offer.daily_price,
-    driver_price: driverPrice,
-    total: price.total,
-    platform_fee: price.platformFee,
-    created_at: iso(clock.now),
-    created_on: clock.today,
-    expires_at: iso(clock.now + ANSWER_WINDOW_MS),
+    ...requestTerms(span, { dailyPrice: offer.daily_price, driverPrice, feePercent }, clock),
   })
   return found(await findBooking(scope, request.id))
 }
