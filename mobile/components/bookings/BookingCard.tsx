@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native'
+import type { Booking } from '@rental/contract'
+import { netOf } from '@rental/rules'
+import { memo, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Avatar from '@/components/base/Avatar'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import StateChip from '@/components/base/StateChip'
+import Text from '@/components/base/Text'
+import Touchable from '@/components/base/Touchable'
+import BookingFlags from '@/components/bookings/BookingFlags'
+import { colors, layout, space } from '@/config/theme'
+import { useStanding } from '@/hooks/useBooking'
+import { carName } from '@/hooks/useCars'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+import { netKindOf } from '@/utils/bookingStanding'
+
+interface BookingCardProps {
+  booking: Booking
+  /** Leads with what the business keeps, for lists that add up to a figure in Statistics. */
+  showNet?: boolean
+  /** Called just before the booking opens, as for closing a dialog around the card. */
+  onOpen?: () => void
+  /** Under the card's own content: an action. */
+  children?: ReactNode
+}
+
+const BookingCard = ({ booking, showNet, onOpen, children }: BookingCardProps): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const navigation = useNavigation()
+  const standing = useStanding(booking)
+  const netKind = showNet && netKindOf(standing)
+  const open = (): void => {
+    onOpen?.()
+    navigation.navigate('BookingDetail', { id: booking.id })
+  }
+  return (
+    <Card rows testID={`booking-${booking.id}`} style={(standing.trouble || standing.atRisk) && styles.troubled}>
+      <Touchable onPress={open} style={styles.body}>
+        <View style={layout.row}>
+          <Avatar name={booking.renter.display_name} url={booking.renter.photo_url} size={40} />
+          <View style={layout.fill}>
+            <Text variant="title" numberOfLines={1}>{booking.renter.display_name}</Text>
+            <Text color="muted" numberOfLines={2}>{[carName(booking.car), booking.plate?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}</Text>
+          </View>
+          <StateChip state={standing.state} />
+        </View>
+        <View style={styles.facts}>
+          <View style={styles.dates}>
+            <Icon name="event" size={16} />
+            <Text style={styles.span}>{format.span(booking.start_at, booking.end_at)}</Text>
+          </View>
+          <BookingFlags booking={booking} standing={standing} />
+          <View style={styles.money}>
+            {netKind && <Text variant="caption" color="muted">{t(`bookings.net.${netKind}`)}</Text>}
+            <Text variant="title">{format.money(netKind ? netOf(booking) : booking.total)}</Text>
+            {netKind && <Text variant="caption" color="muted">{t('bookings.sums.ofTotal', { total: format.money(booking.total) })}</Text>}
+          </View>
+        </View>
+      </Touchable>
+      {children}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  troubled: { borderColor: colors.error },
+  body: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
+  facts: { ...layout.wrap, rowGap: 8 },
+  dates: { ...layout.row, gap: space.xs, width: '100%' },
+  span: { flexShrink: 1 },
+  money: { ...layout.wrap, alignItems: 'baseline', flexShrink: 1, marginLeft: 'auto' },
+})
+
+export default memo(BookingCard)

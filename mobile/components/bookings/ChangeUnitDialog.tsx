@@ -1,0 +1,58 @@
+import { endpoints } from '@rental/contract'
+import { type ReactElement, useState } from 'react'
+import Banner from '@/components/base/Banner'
+import Dialog from '@/components/base/Dialog'
+import QueryState from '@/components/base/QueryState'
+import Text from '@/components/base/Text'
+import UnitChoices, { type UnitOption } from '@/components/bookings/UnitChoices'
+import SaveError from '@/components/form/SaveError'
+import { useBookingAction } from '@/hooks/useBookingAction'
+import { useFormat } from '@/hooks/useFormat'
+import { useRead } from '@/hooks/useRead'
+import { useT } from '@/hooks/useT'
+import { useWrite } from '@/hooks/useWrite'
+import { call } from '@/services/api'
+import { toast } from '@/services/feedback'
+
+interface ChangeUnitDialogProps {
+  bookingId: string
+  onClose: () => void
+}
+
+const ChangeUnitDialog = ({ bookingId, onClose }: ChangeUnitDialogProps): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const query = useRead('bookings', endpoints.readBooking, { params: { id: bookingId } }, { staleTime: 0 })
+  const [picked, setPicked] = useState<UnitOption>()
+  const change = useWrite(useBookingAction<UnitOption>(bookingId, {
+    event: 'unit_changed',
+    send: (unit, params) => call(endpoints.changeBookingUnit, { params, body: { unit_id: unit.id } }),
+    holds: (booking, unit) => booking.car_unit_id === unit.id,
+    onDone: ({ plate }) => {
+      toast.success(t('bookings.unit.moved', { plate: plate ?? '' }))
+      onClose()
+    },
+    onBeaten: onClose,
+  }))
+
+  const accepted = query.data?.state === 'accepted'
+  const options = (accepted && query.data?.unit_options) || []
+  const unit = options.find(({ id }) => id === picked?.id) ?? options.at(0)
+  return (
+    <Dialog title={t('bookings.unit.changeTitle')} onClose={onClose} action={unit && { label: t('bookings.unit.changeTitle'), writes: true, busy: change.busy, onPress: () => change.run(unit) }}>
+      <SaveError write={change} />
+      <QueryState query={query}>
+        {({ renter, plate, start_at, end_at }) => (
+          <>
+            {plate && <Text color="muted">{t('bookings.unit.current', { name: renter.display_name, plate, span: format.span(start_at, end_at) })}</Text>}
+            {unit
+              ? <UnitChoices options={options} value={unit} onPick={setPicked} />
+              : <Banner tone="warning" message={t(accepted ? 'bookings.unit.none' : 'bookings.unit.fixed')} />}
+          </>
+        )}
+      </QueryState>
+    </Dialog>
+  )
+}
+
+export default ChangeUnitDialog
