@@ -18,15 +18,15 @@ interface BookingAction<Input> {
   /** Whether the booking holds what was sent: the same account may have sent something else from another phone. */
   holds?: (booking: Booking, input: Input) => boolean
   onDone: (booking: Booking) => void
-  /** Someone else was first, so there is nothing left to do. */
-  onBeaten?: () => void
+  /** Nothing is left to do: it is done, or someone else was first. */
+  onSettled?: () => void
 }
 
 /**
  * The options of a `useWrite` or `useSaveForm` that acts on a booking. An answer can be lost after the server has acted,
  * and a repeat is then refused as already handled, so in both cases the booking's history decides what happened.
  */
-export const useBookingAction = <Input>(id: string, { event, send, holds, onDone, onBeaten }: BookingAction<Input>): WriteOptions<Input, Booking> => {
+export const useBookingAction = <Input>(id: string, { event, send, holds, onDone, onSettled }: BookingAction<Input>): WriteOptions<Input, Booking> => {
   const client = useQueryClient()
   const { me } = useSession()
   const reportBeaten = useContext(BeatenContext)
@@ -38,12 +38,14 @@ export const useBookingAction = <Input>(id: string, { event, send, holds, onDone
       return booking
     } catch (error) {
       const failure = toFailure(error)
-      if (!failure.canRetry && failure.code !== 'already_handled') {
+      const mayHaveActed = failure.canRetry || failure.code === 'already_handled'
+      if (!mayHaveActed && failure.code !== 'no_unit_free') {
         throw failure
       }
-      const truth = await call(endpoints.readBooking, { params: { id } }).catch(() => Promise.reject(failure))
+      // "No unit free" is explained from the booking's stock, so without that it counts as unanswered.
+      const truth = await call(endpoints.readBooking, { params: { id } }).catch((unread: unknown) => Promise.reject(mayHaveActed ? failure : unread))
       client.setQueryData(bookingKey(id), truth)
-      if (truth.events.some(({ kind, user_id }) => kind === event && user_id === me.id) && (holds?.(truth, input) ?? true)) {
+      if (mayHaveActed && truth.events.some(({ kind, user_id }) => kind === event && user_id === me.id) && (holds?.(truth, input) ?? true)) {
         return truth
       }
       throw failure
@@ -56,13 +58,14 @@ export const useBookingAction = <Input>(id: string, { event, send, holds, onDone
     onDone: (booking) => {
       reportBeaten?.(false)
       onDone(booking)
+      onSettled?.()
     },
     onFail: ({ code }) => {
       if (code !== 'already_handled') {
         return false
       }
       reportBeaten?.(true)
-      onBeaten?.()
+      onSettled?.()
       return reportBeaten !== null
     },
   }

@@ -1,10 +1,44 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
+import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
+import AlreadyHandled from '@/components/bookings/actions/AlreadyHandled'
+import AnswerActions from '@/components/bookings/actions/AnswerActions'
+import { PickupActions, ReturnActions } from '@/components/bookings/actions/HandoverActions'
+import BookingBody from '@/components/bookings/detail/BookingBody'
+import type { UnitOption } from '@/components/bookings/UnitChoices'
+import { useBeaten } from '@/hooks/useBeaten'
+import { useBooking } from '@/hooks/useBooking'
+import { BeatenContext } from '@/hooks/useBookingAction'
+import { useLatestPassed } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
+import type { ScreenProps } from '@/navigation/routes'
+import { standingOf, turningPoints } from '@/utils/bookingStanding'
 
-const BookingDetailScreen = (): ReactElement => {
+const BookingDetail = ({ id }: { id: string }): ReactElement => {
   const t = useT()
-  return <Screen title={t('tabs.Bookings')} />
+  const query = useBooking(id)
+  const booking = query.error?.code === 'not_found' ? undefined : query.data
+  const now = useLatestPassed(booking ? turningPoints(booking) : [])
+  const [picked, setPicked] = useState<UnitOption>()
+  const [beaten, setBeaten] = useBeaten(query.isFetchedAfterMount ? booking : undefined)
+
+  const standing = booking && standingOf(booking, now)
+  const actions = booking && standing && (
+    (standing.state === 'requested' && <AnswerActions booking={booking} picked={picked} />)
+    || (standing.state === 'accepted' && <PickupActions booking={booking} standing={standing} />)
+    || (standing.state === 'picked_up' && <ReturnActions booking={booking} />)
+  )
+  const notice = booking && beaten && <AlreadyHandled booking={booking} />
+  return (
+    <BeatenContext value={setBeaten}>
+      <Screen title={t('bookings.detail.title')} onRefresh={query.refetch} footer={(notice || actions) && <>{notice}{actions}</>}>
+        <QueryState query={query}>{(data) => <BookingBody booking={data} standing={standingOf(data, now)} picked={picked} onPick={setPicked} />}</QueryState>
+      </Screen>
+    </BeatenContext>
+  )
 }
+
+/** A link or a banner can point the open screen at another booking, which must start afresh. */
+const BookingDetailScreen = ({ route: { params: { id } } }: ScreenProps<'BookingDetail'>): ReactElement => <BookingDetail key={id} id={id} />
 
 export default BookingDetailScreen

@@ -1,11 +1,19 @@
+import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
+import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
-import BusinessStatusBanner from '@/components/business/BusinessStatusBanner'
+import HomeList from '@/components/home/HomeList'
 import { useSession } from '@/context/SessionContext'
+import { useRead } from '@/hooks/useRead'
 
 const HomeScreen = (): ReactElement => {
   const { business } = useSession()
-  return <Screen title={business.name}><BusinessStatusBanner /></Screen>
+  const home = useRead('home', endpoints.readHome, {})
+  return (
+    <Screen title={business.name} scroll={false}>
+      <QueryState query={home}>{(data) => <HomeList home={data} onRefresh={home.refetch} />}</QueryState>
+    </Screen>
+  )
 }
 
 export default HomeScreen

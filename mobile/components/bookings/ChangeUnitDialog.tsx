@@ -28,11 +28,8 @@ const ChangeUnitDialog = ({ bookingId, onClose }: ChangeUnitDialogProps): ReactE
     event: 'unit_changed',
     send: (unit, params) => call(endpoints.changeBookingUnit, { params, body: { unit_id: unit.id } }),
     holds: (booking, unit) => booking.car_unit_id === unit.id,
-    onDone: ({ plate }) => {
-      toast.success(t('bookings.unit.moved', { plate: plate ?? '' }))
-      onClose()
-    },
-    onBeaten: onClose,
+    onDone: ({ plate }) => toast.success(t('bookings.unit.moved', { plate: plate ?? '' })),
+    onSettled: onClose,
   }))
 
   const accepted = query.data?.state === 'accepted'

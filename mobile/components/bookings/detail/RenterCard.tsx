@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Avatar from '@/components/base/Avatar'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import IconButton from '@/components/base/IconButton'
+import Row from '@/components/base/Row'
+import Tag from '@/components/base/Tag'
+import Text from '@/components/base/Text'
+import Touchable from '@/components/base/Touchable'
+import { colors, layout, space } from '@/config/theme'
+import type { ShownBooking } from '@/hooks/useBooking'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+
+const BADGES = ['id_verified', 'licence_verified', 'phone_verified'] as const
+
+const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { booking: ShownBooking }): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const navigation = useNavigation()
+  const { display_name: name, completed_count: completed, cancel_count: cancelled, avg_rating: rating } = renter
+  const known = completed !== undefined && cancelled !== undefined
+  const openProfile = (): void => navigation.navigate('RenterProfile', { id: renter.id })
+  return (
+    <Card rows>
+      <View style={styles.body}>
+        <View style={styles.top}>
+          <Touchable testID="renter-link" onPress={openProfile} style={styles.person}>
+            <Avatar name={name} url={renter.photo_url} />
+            <View style={layout.fill}>
+              <View style={styles.top}>
+                <Text variant="title" numberOfLines={1} style={styles.name}>{name}</Text>
+                <Icon name="chevron-right" size={20} />
+              </View>
+              {known && <Text color="muted">{t('bookings.renter.counts', { completed: format.number(completed), cancelled: format.number(cancelled) })}</Text>}
+            </View>
+          </Touchable>
+          <IconButton icon="chat" color={colors.primary} label={t('bookings.renter.chat', { name })} onPress={() => navigation.navigate('ChatThread', { id: conversation_id })} />
+        </View>
+        {known && (
+          <View style={layout.wrap}>
+            {BADGES.map((key) => {
+              const badge = t(`bookings.renter.badges.${key}`)
+              return (
+                <View key={key} accessible role="img" aria-label={t(renter[key] ? 'bookings.renter.verified' : 'bookings.renter.unverified', { badge })}>
+                  <Tag icon={renter[key] ? 'verified' : 'close'} tone={renter[key] ? 'success' : 'danger'} label={badge} />
+                </View>
+              )
+            })}
+            {typeof rating === 'number' && <Tag icon="star" label={format.number(rating, 1)} />}
+          </View>
+        )}
+      </View>
+      {state === 'returned' && known && (
+        <Row icon={review ? 'star' : 'star-outline'} title={review ? t('bookings.renter.rated', { rating: review.rating }) : t('bookings.renter.rate')} onPress={openProfile} />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 8, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  person: { ...layout.row, flex: 1 },
+  name: { flexShrink: 1 },
+})
+
+export default RenterCard

@@ -1,0 +1,116 @@
+import type { Booking } from '@rental/contract'
+import { netOf } from '@rental/rules'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Card from '@/components/base/Card'
+import CarPhoto from '@/components/base/CarPhoto'
+import Icon from '@/components/base/Icon'
+import StateChip from '@/components/base/StateChip'
+import Tag from '@/components/base/Tag'
+import Text from '@/components/base/Text'
+import BookingFlags from '@/components/bookings/BookingFlags'
+import { colors, layout, space, tones } from '@/config/theme'
+import { useSession } from '@/context/SessionContext'
+import { carName } from '@/hooks/useCars'
+import { useCountdown } from '@/hooks/useCountdown'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+import { netKindOf, type Standing } from '@/utils/bookingStanding'
+
+interface SummaryProps {
+  booking: Booking
+  standing: Standing
+}
+
+const Net = ({ booking, standing }: SummaryProps): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const { isOwner } = useSession()
+  const kind = netKindOf(standing)
+  const ahead = standing.state === 'requested' || kind === 'expected'
+  const label = (ahead && (isOwner ? 'owner' : 'staff')) || (kind === 'earned' ? 'returned' : 'lost')
+  return (
+    <View accessible style={styles.net}>
+      <Text variant="caption" color="muted" align="right">{t(`bookings.detail.net.${label}`)}</Text>
+      <Text variant="figure" color={label === 'lost' ? 'muted' : 'success'} align="right">{format.money(netOf(booking))}</Text>
+    </View>
+  )
+}
+
+const Countdown = (props: SummaryProps): ReactElement => {
+  const t = useT()
+  const { text, urgent, share } = useCountdown(props.booking.expires_at)
+  const ink = urgent ? tones.danger.text : colors.link
+  return (
+    <View style={{ backgroundColor: urgent ? tones.danger.background : colors.tint }}>
+      <View style={styles.lead}>
+        <View accessible>
+          <Text variant="caption" style={{ color: ink }}>{t('bookings.detail.answerWithin')}</Text>
+          <Text variant="figure" testID="countdown" style={[styles.digits, { color: ink }]}>{text}</Text>
+        </View>
+        <Net {...props} />
+      </View>
+      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: urgent ? colors.error : colors.brand }]} />
+    </View>
+  )
+}
+
+const Moment = ({ label, at, align }: { label: string, at: string, align?: 'right' }): ReactElement => {
+  const format = useFormat()
+  return (
+    <View accessible style={layout.fill}>
+      <Text variant="caption" color="muted" align={align}>{`${label} · ${format.time(at)}`}</Text>
+      <Text variant="title" align={align}>{format.day(format.dayOf(at))}</Text>
+    </View>
+  )
+}
+
+/** The deal: time left, money, car and dates. */
+const Summary = (props: SummaryProps): ReactElement => {
+  const t = useT()
+  const { booking, standing } = props
+  const delivered = booking.delivery_lat !== null
+  return (
+    <Card rows>
+      {standing.state === 'requested'
+        ? <Countdown {...props} />
+        : <View style={styles.lead}><View style={styles.flags}><StateChip state={standing.state} /><BookingFlags {...props} /></View><Net {...props} /></View>}
+      <View style={styles.deal}>
+        <View style={layout.row}>
+          <CarPhoto url={booking.car.photo} width={56} height={40} />
+          <View style={styles.car}>
+            <Text variant="title" numberOfLines={2}>{carName(booking.car)} <Text color="muted">{booking.car.year}</Text></Text>
+            {(booking.with_driver || delivered) && (
+              <View style={layout.wrap}>
+                {booking.with_driver && <Tag icon="person" tone="info" label={t('bookings.flags.driver')} />}
+                {delivered && <Tag icon="local-shipping" tone="info" label={t('bookings.flags.delivery')} />}
+              </View>
+            )}
+          </View>
+          {standing.state === 'requested' && <StateChip state="requested" />}
+        </View>
+        <View style={layout.row}>
+          <Moment label={t('bookings.detail.pickup')} at={booking.start_at} />
+          <View style={styles.length}>
+            <Text variant="caption" color="muted">{t('bookings.detail.days', { count: booking.price.days })}</Text>
+            <Icon name="east" size={20} color={colors.brand} />
+          </View>
+          <Moment label={t('bookings.detail.return')} at={booking.end_at} align="right" />
+        </View>
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  lead: { ...layout.wrap, paddingHorizontal: space.md, paddingVertical: space.sm },
+  flags: { alignItems: 'flex-start', gap: space.xs },
+  net: { marginLeft: 'auto' },
+  digits: { fontVariant: ['tabular-nums'] },
+  bar: { height: 3, marginTop: -3 },
+  deal: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  car: { flex: 1, gap: 2 },
+  length: { alignItems: 'center' },
+})
+
+export default Summary

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native'
+import type { Booking, Home } from '@rental/contract'
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import type { EmptyStateProps } from '@/components/base/EmptyState'
+import Icon from '@/components/base/Icon'
+import List from '@/components/base/List'
+import Text from '@/components/base/Text'
+import BookingCard from '@/components/bookings/BookingCard'
+import MoveButton from '@/components/bookings/MoveButton'
+import BusinessStatusBanner from '@/components/business/BusinessStatusBanner'
+import HomeFigures from '@/components/home/HomeFigures'
+import SectionFilter from '@/components/home/SectionFilter'
+import { type HomeSection, homeSections } from '@/components/home/sections'
+import { colors, layout, space } from '@/config/theme'
+import { bookingsOnHome } from '@/hooks/useBooking'
+import { useCars } from '@/hooks/useCars'
+import { useLatestPassed } from '@/hooks/useNow'
+import { useT } from '@/hooks/useT'
+import { turningPoints } from '@/utils/bookingStanding'
+
+/** About what fits on the screen; with more, the counts above the list are needed. */
+const CARDS_IN_VIEW = 3
+
+interface Line {
+  id: string
+  section: HomeSection
+  /** Without one, the line is the section's heading. */
+  booking?: Booking
+}
+
+const HomeList = ({ home, onRefresh }: { home: Home, onRefresh: () => unknown }): ReactElement => {
+  const t = useT()
+  const navigation = useNavigation()
+  const hasNoCars = useCars().data?.length === 0
+  const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)))
+  const filterable = sections.length > 1 && sections.flatMap(({ bookings }) => bookings).length > CARDS_IN_VIEW
+  const [only, setOnly] = useState<HomeSection['key']>()
+  if (only && !(filterable && sections.some(({ key }) => key === only))) {
+    setOnly(undefined)
+  }
+
+  const lines = sections.filter(({ key }) => !only || key === only)
+    .flatMap((section): Line[] => [{ id: section.key, section }, ...section.bookings.map((booking) => ({ id: booking.id, section, booking }))])
+
+  const renderLine = ({ section: { key, icon, alarming, bookings }, booking }: Line): ReactElement => (booking
+    ? <BookingCard booking={booking}>{key === 'atRisk' && <View style={styles.action}><MoveButton bookingId={booking.id} /></View>}</BookingCard>
+    : (
+        <View style={styles.heading}>
+          <Icon name={icon} size={20} color={alarming ? colors.error : colors.muted} />
+          <Text variant="title" role="heading" color={alarming ? 'error' : 'text'} style={layout.fill}>{t(`bookings.home.sections.${key}`)}</Text>
+          <Text variant="label" color="muted">{bookings.length}</Text>
+        </View>
+      ))
+
+  const empty: EmptyStateProps = hasNoCars
+    ? {
+        icon: 'directions-car',
+        title: t('bookings.home.noCarsTitle'),
+        message: t('bookings.home.noCarsMessage'),
+        action: { label: t('bookings.home.openFleet'), onPress: () => navigation.navigate('Tabs', { screen: 'Fleet' }) },
+      }
+    : { icon: 'task-alt', title: t('bookings.home.quietTitle'), message: t('bookings.home.quietMessage') }
+
+  const header = (
+    <View style={styles.header}>
+      <BusinessStatusBanner />
+      <HomeFigures home={home} />
+      {filterable && <SectionFilter sections={sections} value={only} onChange={setOnly} />}
+    </View>
+  )
+  return <List items={lines} renderItem={renderLine} ListHeaderComponent={header} empty={empty} onRefresh={onRefresh} />
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  heading: { ...layout.row, gap: 7, paddingTop: space.sm },
+  action: { paddingHorizontal: space.md, paddingVertical: 7 },
+})
+
+export default HomeList
