@@ -54,3 +54,10 @@ export const requestBooking = async (server, car, start_at, end_at, fields = {})
 
 export const acceptedBooking = async (server, member, car, start_at, end_at, { unit_id, ...fields } = {}) =>
   ok(member.post(`/bookings/${(await requestBooking(server, car, start_at, end_at, fields)).id}/accept`, { unit_id }))
+
+/** A rental of one day from `now`, handed over and taken back at once. */
+export const returnedBooking = async (server, member, car, { notes, ...fields } = {}) => {
+  const { id } = await acceptedBooking(server, member, car, new Date(server.now()).toISOString(), new Date(server.now() + 86_400_000).toISOString(), fields)
+  await ok(member.post(`/bookings/${id}/pickup`, { odometer_out: 1000 }))
+  return ok(member.post(`/bookings/${id}/return`, { odometer_in: 1000, notes }))
+}

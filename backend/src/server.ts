@@ -20,12 +20,12 @@ export interface RunningServer {
 }
 
 export const startServer = async (settings: Settings, database: Database): Promise<RunningServer> => {
-  const { db } = database
+  const { db, scrub } = database
   const io = createSocketServer()
   const tokens = await createTokens(settings.TOKEN_SECRET)
   const sendMail = createMailer(settings)
   const requestMails = createRequestMails(settings, sendMail)
-  const services: Services = { settings, db, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io) }
+  const services: Services = { settings, db, scrub, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io) }
 
   const listener = http.createServer(createApp(services))
   acceptSockets(io.attach(listener), services)

@@ -1,4 +1,5 @@
 import type { Settings } from './config/settings'
+import type { Database } from './database/connect'
 import type { Db } from './database/tables'
 import type { RequestMails } from './jobs/requestMails'
 import type { RateLimits } from './middlewares/rateLimits'
@@ -10,6 +11,7 @@ import type { Tokens } from './utils/tokens'
 export interface Services {
   settings: Settings
   db: Db
+  scrub: Database['scrub']
   tokens: Tokens
   limits: RateLimits
   sendMail: SendMail

@@ -8,7 +8,7 @@ import { mapPage } from '../models/paging'
 import { scopeOf, withBusinessLock } from '../models/scope'
 import { lockUser, readProfile } from '../models/users'
 import type { Controller } from '../routes/route'
-import { found, invalid } from '../utils/errors'
+import { ApiError, found, invalid } from '../utils/errors'
 import { iso } from '../utils/time'
 
 const toBusiness = ({ closed_at: _closedAt, ...business }: BusinessRow, settings: Settings): Business =>
@@ -23,6 +23,9 @@ export const readBusiness: Controller<'readBusiness'> = async ({ db, settings, u
 export const createBusiness: Controller<'createBusiness'> = ({ db, settings, user, body }) => db.transaction().execute(async (trx) => {
   const fields = body()
   const owner = await lockUser(trx, user.id)
+  if (owner.closed_at) {
+    throw new ApiError('unauthorized')
+  }
   if ((await readProfile(trx, user.id)).business_id) {
     throw invalid('name', 'business_exists')
   }

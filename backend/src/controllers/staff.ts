@@ -20,7 +20,9 @@ export const inviteStaff: Controller<'inviteStaff'> = async ({ db, scope, user, 
   await limits.invitationsPerBusiness.spend(scope.businessId)
   await limits.invitationsPerEmail.spend(email)
   const { language } = await readProfile(db, user.id)
-  await sendMail(email, mails[language].invitation(found(await findBusiness(scope)).name)).catch((cause: unknown) => {
+  const { name } = found(await findBusiness(scope))
+  // By this header the outbox's copy is erased with the business.
+  await sendMail(email, { ...mails[language].invitation(name), headers: { 'X-Business': scope.businessId } }).catch((cause: unknown) => {
     throw new ApiError('unavailable', { message: 'The invitation could not be mailed. Try again', cause })
   })
   const invitation = await addInvitation(scope, email)

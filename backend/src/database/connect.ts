@@ -8,6 +8,8 @@ export interface Database {
   db: Db
   /** Housekeeping that this engine does not do by itself. */
   upkeep?: () => Promise<void>
+  /** Removes from this engine's files what these tables' deleted and overwritten rows have left there. */
+  scrub?: (tables: readonly (keyof Tables)[]) => Promise<void>
   close: () => Promise<void>
 }
 

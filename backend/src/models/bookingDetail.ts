@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../utils/time'
 import { inStates } from './bookingStates'
 import { type BookingRow, type BookingView, selectBookings } from './bookingView'
+import { OWN_REVIEW } from './reviews'
 import type { Scope } from './scope'
 
 type DetailRow = BookingView & Pick<BookingDetail, 'events' | 'review' | 'last_odometer'> & { renter_profile: Renter }
@@ -15,7 +16,7 @@ const DETAILS = [
       (select email from users where id = user_id and closed_at is null) as user_email,
       (select plate from car_units where id = booking_events.car_unit_id) as plate
     from booking_events where booking_id = b.id order by position) e)`.as('events'),
-  sql<BookingDetail['review']>`(select json_build_object('rating', rating, 'note', note) from renter_reviews where booking_id = b.id)`.as('review'),
+  OWN_REVIEW,
   sql<number | null>`(select odometer from car_units where id = b.car_unit_id)`.as('last_odometer'),
 ] as const
 

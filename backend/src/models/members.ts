@@ -27,6 +27,13 @@ export const removeMember = ({ db, businessId }: Scope, memberId: string): Promi
   db.updateTable('members').set({ status: 'removed' })
     .where('business_id', '=', businessId).where('id', '=', memberId).where('status', '<>', 'removed').returningAll().executeTakeFirst()
 
+/** Ends every membership and invitation. Gives the ids of the users who were members. */
+export const removeAllMembers = async ({ db, businessId }: Scope): Promise<string[]> => {
+  const removed = await db.updateTable('members').set({ status: 'removed' })
+    .where('business_id', '=', businessId).where('status', '<>', 'removed').returning('user_id').execute()
+  return removed.flatMap((member) => member.user_id ?? [])
+}
+
 export const addOwner = async ({ db, businessId, clock }: Scope, user: UserRow): Promise<void> => {
   await db.insertInto('members')
     .values({ business_id: businessId, user_id: user.id, role: 'owner', invited_email: user.email, status: 'active', created_at: iso(clock.now) })

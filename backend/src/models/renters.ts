@@ -1,5 +1,5 @@
 import type { Renter } from '@rental/contract'
-import type { Insertable } from 'kysely'
+import { type Insertable, sql } from 'kysely'
 import type { Db, RentersTable } from '../database/tables'
 
 type History = Pick<Insertable<RentersTable>, 'member_since' | 'completed_count' | 'cancel_count' | 'avg_rating' | 'rating_count'>
@@ -17,4 +17,12 @@ export const findRenter = (db: Db, renterId: string): Promise<Renter | undefined
 
 export const countForRenter = async (db: Db, renterId: string, count: 'completed_count' | 'cancel_count'): Promise<void> => {
   await db.updateTable('renters').set(count, (row) => row(count, '+', 1)).where('id', '=', renterId).execute()
+}
+
+/** Rounding recovers the exact sum of the ratings so far, so the average does not drift however many are added. */
+export const addRating = async (db: Db, renterId: string, rating: number): Promise<void> => {
+  await db.updateTable('renters').set({
+    avg_rating: sql`(round((coalesce(avg_rating, 0) * rating_count)::numeric, 6) + ${rating})::float8 / (rating_count + 1)`,
+    rating_count: sql`rating_count + 1`,
+  }).where('id', '=', renterId).execute()
 }

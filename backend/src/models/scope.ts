@@ -16,6 +16,9 @@ export interface BusinessRef {
 
 export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({ db, businessId, clock: clockAt(Date.now(), zone) })
 
+/** Joins the transaction that is already open, if any, so that locks can be nested: the user's, the business's, then the stock's. */
+const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> => (db.isTransaction ? work(db) : db.transaction().execute(work))
+
 /**
  * Runs a write to the stock or the bookings of some car models, in one transaction and one at a time for each model.
  * The work gets the clock as it is after the wait, and the ids of the models that exist and are not deleted.
@@ -25,7 +28,7 @@ export const withStockLock = <Result>(
   scope: Scope,
   target: { carId: string } | { bookingId: string } | 'fleet',
   work: (locked: Scope, carIds: string[]) => Promise<Result>,
-): Promise<Result> => scope.db.transaction().execute(async (db) => {
+): Promise<Result> => inTransaction(scope.db, async (db) => {
   const which = target === 'fleet'
     ? sql`true`
     : 'carId' in target ? sql`id = ${target.carId}` : sql`id = (select car_model_id from bookings where id = ${target.bookingId})`
@@ -37,7 +40,7 @@ export const withStockLock = <Result>(
 
 /** Runs a write that depends on the business's zone or adds to its fleet, one at a time for each business. */
 export const withBusinessLock = <Result>(scope: Scope, work: (locked: Scope) => Promise<Result>): Promise<Result> =>
-  scope.db.transaction().execute(async (db) => {
+  inTransaction(scope.db, async (db) => {
     const { time_zone } = await db.selectFrom('businesses').select('time_zone').where('id', '=', scope.businessId).forNoKeyUpdate().executeTakeFirstOrThrow()
     return work(scopeOf(db, { businessId: scope.businessId, zone: time_zone }))
   })

@@ -8,8 +8,10 @@ import * as business from '../controllers/business'
 import * as calendars from '../controllers/calendars'
 import * as cars from '../controllers/cars'
 import * as chat from '../controllers/chat'
+import * as deletion from '../controllers/deletion'
 import * as marketplace from '../controllers/marketplace'
 import * as overrides from '../controllers/overrides'
+import * as renters from '../controllers/renters'
 import * as signIn from '../controllers/signIn'
 import * as staff from '../controllers/staff'
 import * as units from '../controllers/units'
@@ -25,8 +27,10 @@ const controllers: Partial<Controllers> = {
   ...calendars,
   ...cars,
   ...chat,
+  ...deletion,
   ...marketplace,
   ...overrides,
+  ...renters,
   ...signIn,
   ...staff,
   ...units,

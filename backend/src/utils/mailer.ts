@@ -6,6 +6,7 @@ import { writeWhole } from './files'
 export interface Mail {
   subject: string
   text: string
+  headers?: Record<string, string>
 }
 
 export type SendMail = (to: string, mail: Mail) => Promise<void>

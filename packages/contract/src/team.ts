@@ -17,6 +17,8 @@ export type Member = z.infer<typeof memberSchema>
 export const deletionRequestSchema = z.object({
   id: z.string(),
   user_id: z.string(),
+  /** Null once it has been erased. */
+  email: z.string().nullable(),
   created_at: z.string(),
   status: z.enum(['received', 'done']),
 })

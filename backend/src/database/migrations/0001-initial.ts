@@ -274,6 +274,19 @@ create table renter_reviews (
   created_at timestamptz not null
 );
 
+-- The planner's statistics hold sample values, which would outlive an erasure. None are taken of personal data.
+alter table users alter email set statistics 0, alter password_hash set statistics 0;
+alter table sign_in_codes alter email set statistics 0;
+alter table devices alter token set statistics 0;
+alter table members alter invited_email set statistics 0;
+alter table businesses alter name set statistics 0, alter address set statistics 0, alter lat set statistics 0, alter lng set statistics 0,
+  alter phone set statistics 0, alter bank_name set statistics 0, alter account_no set statistics 0;
+alter table messages alter text set statistics 0, alter lat set statistics 0, alter lng set statistics 0;
+alter table bookings alter notes set statistics 0, alter reject_reason set statistics 0, alter cancel_reason set statistics 0;
+alter table renter_reviews alter note set statistics 0;
+alter table unit_blocks alter note set statistics 0;
+alter table allotment_overrides alter note set statistics 0;
+
 -- The shapes of these two belong to rate-limiter-flexible and to Socket.IO's postgres adapter.
 create table rate_limits (key varchar(255) primary key, points int not null default 0, expire bigint);
 create table socket_io_attachments (id bigserial unique, created_at timestamptz default now(), payload bytea);

@@ -1,0 +1,24 @@
+import { endpoints } from '@rental/contract'
+import { findRenter } from '../models/renters'
+import { addReview, findRentals, findReviewTarget } from '../models/reviews'
+import type { Controller } from '../routes/route'
+import { ApiError, checked, found, invalid } from '../utils/errors'
+
+const reviewedBooking = endpoints.createReview.body.pick({ booking_id: true })
+
+export const readRenter: Controller<'readRenter'> = async ({ db, scope, params }) => {
+  const rentals = found(await findRentals(scope, params.id))
+  return { ...found(await findRenter(db, params.id)), rentals }
+}
+
+export const createReview: Controller<'createReview'> = async ({ scope, body, request }) => {
+  const booking = found(await findReviewTarget(scope, checked(reviewedBooking, request.body ?? {}).booking_id))
+  if (booking.state !== 'returned') {
+    throw invalid('booking_id', 'not_returned')
+  }
+  const review = !booking.review && await addReview(scope, { ...body(), renter_id: booking.renter_id })
+  if (!review) {
+    throw new ApiError('already_handled')
+  }
+  return review
+}
