@@ -11,6 +11,11 @@ program.command('serve')
   .description('start the server')
   .action(async () => (await import('./setup/serve')).serve())
 
+program.command('demo')
+  .description('start the server with a sample business and a simulated marketplace, in ./demo-data')
+  .option('--lan', 'listen on the local network, and start Expo for a phone')
+  .action(async (options: { lan?: boolean }) => (await import('./setup/demo')).demo(options))
+
 program.command('seed')
   .description('fill an empty database with one large business, for trying things at scale')
   .option('--bookings <count>', 'how many bookings, over three years', '10000')

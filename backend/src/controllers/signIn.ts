@@ -1,7 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { fitsPasswordHash } from '@rental/contract'
 import { DAY_MS } from '@rental/rules'
-import bcrypt from 'bcrypt'
 import { isLoopback } from '../config/settings'
 import type { Db } from '../database/tables'
 import { mails } from '../lang'
@@ -11,18 +10,15 @@ import { redeemCode, saveCode } from '../models/signInCodes'
 import { findUserByEmail, lockUser, readProfile, saveVerifiedUser, type UserRow } from '../models/users'
 import type { Controller } from '../routes/route'
 import { ApiError } from '../utils/errors'
+import { hashPassword, matchesHash } from '../utils/passwords'
 
 const TOKEN_LIFE_MS = 30 * DAY_MS
-const HASH_COST = 10
-
-/** Matches no password, and takes as long to say so as a real hash, so timing does not tell who has an account. */
-const DECOY_HASH = `$2b$${HASH_COST}$${'.'.repeat(53)}`
 
 const wrongCredentials = (): ApiError => new ApiError('unauthorized', { message: 'Wrong e-mail address, password or code' })
 
 const userByPassword = async (db: Db, email: string, password: string): Promise<UserRow | undefined> => {
   const user = await findUserByEmail(db, email)
-  return await bcrypt.compare(password, user?.password_hash ?? DECOY_HASH) && fitsPasswordHash(password) ? user : undefined
+  return await matchesHash(password, user?.password_hash) && fitsPasswordHash(password) ? user : undefined
 }
 
 export const sendCode: Controller<'sendCode'> = async ({ db, settings, tokens, limits, sendMail, body, request }) => {
@@ -46,7 +42,7 @@ export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast
   if (!known && !(code && await redeemCode(db, email, tokens.fingerprint(`${email} ${code}`), Date.now()))) {
     throw wrongCredentials()
   }
-  const newHash = new_password && await bcrypt.hash(new_password, HASH_COST)
+  const newHash = new_password && await hashPassword(new_password)
   const expiresAt = Date.now() + TOKEN_LIFE_MS
 
   const { sessionId, ended, me } = await db.transaction().execute(async (trx) => {

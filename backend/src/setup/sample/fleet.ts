@@ -81,7 +81,7 @@ export const createFleet = (world: World): SampleCar[] => {
     })
     const last = units.slice(1).at(-1)
     return {
-      row: { ...CATALOGUE[index % CATALOGUE.length] as CatalogueCar, id, business_id: world.businessId, year },
+      row: { ...CATALOGUE[index % CATALOGUE.length] as CatalogueCar, id, business_id: world.businessId, year, photos: world.photos?.slice(index, index + 1) ?? [] },
       units,
       blocks: units.slice(1).flatMap((unit) => blocksOf(world, unit)),
       overrides: last ? overridesOf(world, last, count - 1) : [],

@@ -11,7 +11,7 @@ import { createRandom } from './random'
 import { renterSupply, settleWithRenter } from './renters'
 import { everydayStories, todaysStories } from './stories'
 
-type SampleTable = 'users' | 'businesses' | 'members' | 'car_models' | 'car_units' | 'unit_blocks' | 'allotment_overrides'
+type SampleTable = 'users' | 'businesses' | 'members' | 'uploads' | 'car_models' | 'car_units' | 'unit_blocks' | 'allotment_overrides'
   | 'renters' | 'conversations' | 'messages' | 'bookings' | 'booking_events' | 'renter_reviews'
 
 /** Rows by table. A table comes after those that it refers to. */
@@ -30,14 +30,16 @@ const BUSINESS = {
   account_no: '0001234567',
 } as const
 
-const createTeam = ({ ownerEmail, staffEmail, userIds, businessId, openedOn, clock }: World): Pick<Sample, 'users' | 'businesses' | 'members'> => {
+const createBusiness = (world: World): Pick<Sample, 'users' | 'businesses' | 'members' | 'uploads'> => {
+  const { ownerEmail, staffEmail, passwordHash, photos = [], userIds, businessId, openedOn, clock } = world
   const created_at = iso(startOfDay(openedOn, clock.zone))
-  const users = [ownerEmail, staffEmail].map((email, index) => ({ id: userIds[index], email, created_at }))
+  const users = [ownerEmail, staffEmail].map((email, index) => ({ id: userIds[index], email, password_hash: passwordHash, created_at }))
   return {
     users,
     businesses: [{ ...BUSINESS, id: businessId, time_zone: clock.zone, created_at }],
     members: users.map(({ id, email }) =>
       ({ business_id: businessId, user_id: id, role: email === ownerEmail ? 'owner' : 'staff', invited_email: email, status: 'active', created_at })),
+    uploads: photos.map((url) => ({ url, business_id: businessId, user_id: userIds[0], created_at })),
   }
 }
 
@@ -60,7 +62,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
   const reviews = bookings.flatMap((booking) => settleWithRenter(world, booking))
 
   return {
-    ...createTeam(world),
+    ...createBusiness(world),
     car_models: fleet.map((car) => car.row),
     car_units: fleet.flatMap((car) => car.units.map((unit) => unit.row)),
     unit_blocks: fleet.flatMap((car) => car.blocks),

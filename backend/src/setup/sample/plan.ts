@@ -12,6 +12,10 @@ export interface SamplePlan {
   feePercent: number
   ownerEmail: string
   staffEmail: string
+  /** With none, the two sign in by code. */
+  passwordHash?: string
+  /** One uploaded picture for each of the first models. */
+  photos?: string[]
 }
 
 /** What every part of the generator works from. */

@@ -24,7 +24,7 @@ export const inventRenter = (random: Random, before: Day): Renter => {
     id: randomUUID(),
     display_name: `${random.pick(GIVEN_NAMES)} ${random.pick(FAMILY_NAMES)}`,
     photo_url: null,
-    // No Indonesian mobile number starts with 0800, so a tap on Call rings nobody.
+    // 800 is no mobile prefix, so a tap on Call cannot ring a real person's phone.
     phone: `+62 800 0000 ${random.int(1000, 9999)}`,
     id_verified: random.chance(0.92),
     licence_verified: random.chance(0.85),
