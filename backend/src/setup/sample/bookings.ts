@@ -20,7 +20,8 @@ export interface SampleBooking {
 /** A unit has one booking on a day, a late return included, so no day is overbooked and no handover waits for a car. */
 const takeUnit = ({ random, clock }: World, { car, span, createdAt, cancelledAt, returnedAt }: Story): SampleUnit | undefined => {
   const days = eachDay(daysTouched({ start: span.start, end: Math.max(span.end, returnedAt + 1) }, clock.zone))
-  const free = car.units.filter((unit) => days.every((day) => (unit.takenUntil.get(day) ?? 0) < createdAt))
+  const requestedOn = dayOf(createdAt, clock.zone)
+  const free = car.units.filter((unit) => unit.row.added_on <= requestedOn && days.every((day) => (unit.takenUntil.get(day) ?? 0) < createdAt))
   const unit = free.length > 0 ? random.pick(free) : undefined
   if (unit) {
     takeDays(unit, days, cancelledAt)

@@ -42,15 +42,12 @@ const nowAndThen = ({ random, clock }: World, firstDay: Day, meanGap: number): D
 
 const lasting = (from: Day, days: number): DayRange => ({ from, to: addDays(from, days - 1) })
 
-const createUnit = (world: World, carId: string, number: number, addedOn: Day): SampleUnit => {
-  const { random, businessId, openedOn } = world
+const createUnit = ({ random, businessId }: World, carId: string, number: number, addedOn: Day): SampleUnit => {
   const plate = `AB ${1001 + number * 7 + random.int(0, 6)} ${random.pick([...'ABEFHJKNQ'])}${random.pick([...'ADEHNSUXY'])}`
-  const unit = {
+  return {
     row: { id: randomUUID(), business_id: businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: addedOn, odometer: null },
-    takenUntil: new Map<Day, number>(),
+    takenUntil: new Map(),
   }
-  takeDays(unit, eachDay({ from: openedOn, to: addDays(addedOn, -1) }))
-  return unit
 }
 
 const blocksOf = (world: World, unit: SampleUnit): SampleCar['blocks'] => nowAndThen(world, unit.row.added_on, 80).map((from) => {
