@@ -20,7 +20,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/logo.png' },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     'expo-font',
     ['expo-localization', { supportedLocales: ['en', 'id'] }],
