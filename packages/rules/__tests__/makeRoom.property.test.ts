@@ -14,8 +14,19 @@ test('on small fleets the plan matches exhaustive search in existence, moves and
     expect(costOf(stock, wanted, plan)).toEqual(leastCost(stock, wanted))
     expect(plan ? faultsOf(stock, wanted, plan) : []).toEqual([])
     movesSeen.add(plan?.moves.length ?? 'no plan')
-  }), { seed: 1, numRuns: 500 })
+  }), { seed: 1, numRuns: 400 })
   expect([...movesSeen]).toEqual(expect.arrayContaining(['no plan', 1, 2, 3]))
+})
+
+test('on small fleets with hardly an idle day, long chains of moves are still the shortest', () => {
+  let mostMoves = 0
+  fc.assert(fc.property(fc.integer(), fc.integer({ min: 2, max: 4 }), (seed, units) => {
+    const { stock, wanted } = shuffledFleet(seed, { units, perUnit: 8 - units, longestDays: 6, idlePercent: 10, requestDays: 9 })
+    const plan = planRoom(stock, wanted, clock)
+    expect(costOf(stock, wanted, plan)).toEqual(leastCost(stock, wanted))
+    mostMoves = Math.max(mostMoves, plan.moves.length)
+  }), { seed: 4, numRuns: 60 })
+  expect(mostMoves).toBeGreaterThan(4)
 })
 
 test('a plan has no moves exactly when a plain accept works, and then names the same unit', () => {

@@ -27,6 +27,8 @@ export type Placements = Map<Piece, Lane>
 
 export const byStart = (a: Span, b: Span): number => a.start - b.start
 
+export const lengthOf = ({ start, end }: Span): number => end - start
+
 export const pieceOf = (id: string, { start, end, from, to }: Stay, home: Lane | null): Piece => ({ id, start, end, from, to, home })
 
 export const lanesOf = (stock: Stock, clock: Clock): Lane[] => {

@@ -1,8 +1,8 @@
 import { spansOverlap } from '../zones'
-import { admits, type Landing, landingOn, type Lane, newTurnarounds, type Piece, type Placements } from './lanes'
+import { admits, type Landing, landingOn, type Lane, lengthOf, newTurnarounds, type Piece, type Placements } from './lanes'
 
 /** A step is about one look at one unit or booking. Counting steps, not time, keeps the plan the same on every machine. */
-const MAX_STEPS = 100_000
+const MAX_STEPS = 30_000
 const WIDENING = 4
 
 /** A plan in the making: `piece` has just landed, after those of the drafts before it. */
@@ -10,16 +10,13 @@ interface Draft {
   before: Draft | null
   piece: Piece
   landing: Landing
-  /** How many bookings have lost their unit and have no new one yet, and their length in all. */
-  waiting: number
+  /** The length of the bookings that have lost their unit and have no new one yet; 0 in a finished plan. */
   waitingMs: number
   /** An estimate, for ranking. */
   turnarounds: number
 }
 
-const lengthOf = (piece: Piece): number => piece.end - piece.start
-
-const byPromise = (a: Draft, b: Draft): number => a.waiting - b.waiting || a.waitingMs - b.waitingMs || a.turnarounds - b.turnarounds
+const byPromise = (a: Draft, b: Draft): number => a.waitingMs - b.waitingMs || a.turnarounds - b.turnarounds
 
 const historyOf = (last: Draft | null): Draft[] => {
   const history: Draft[] = []
@@ -51,14 +48,14 @@ export const searchBetter = (lanes: Lane[], request: Piece, known: Placements | 
     return landings
   }
 
-  /** Each way to land the longest waiting booking that could still beat the best plan. */
+  /** Each way to land the earliest waiting booking that could still beat the best plan. */
   const extend = (before: Draft | null): Draft[] => {
     const history = historyOf(before)
     const pushedOut = new Set([request])
     history.forEach((draft) => draft.landing.inTheWay.forEach((other) => pushedOut.add(other)))
     const waiting = new Set(pushedOut)
     history.forEach((draft) => waiting.delete(draft.piece))
-    const piece = [...waiting].reduce((a, b) => (lengthOf(b) > lengthOf(a) ? b : a))
+    const piece = [...waiting].reduce((a, b) => (b.start < a.start ? b : a))
     const taken = new Set(history.filter((draft) => spansOverlap(draft.piece, piece)).map((draft) => draft.landing.lane))
     const spare = (best?.size ?? Infinity) - pushedOut.size - (bestTurnarounds === 0 ? 1 : 0)
     const drafts: Draft[] = []
@@ -73,7 +70,7 @@ export const searchBetter = (lanes: Lane[], request: Piece, known: Placements | 
       }
       if (pushed <= spare && !taken.has(landing.lane)) {
         const turnarounds = (before?.turnarounds ?? 0) + landing.turnarounds
-        drafts.push({ before, piece, landing, waiting: waiting.size - 1 + pushed, waitingMs, turnarounds })
+        drafts.push({ before, piece, landing, waitingMs, turnarounds })
       }
       steps += 1 + landing.inTheWay.length / 4
     }
@@ -98,7 +95,7 @@ export const searchBetter = (lanes: Lane[], request: Piece, known: Placements | 
     while (drafts.length > 0) {
       exhaustive &&= drafts.length <= width
       const beam = drafts.sort(byPromise).slice(0, width)
-      const finished = beam.filter((draft) => draft.waiting === 0)
+      const finished = beam.filter((draft) => draft.waitingMs === 0)
       if (finished.length > 0) {
         finished.forEach(consider)
         break

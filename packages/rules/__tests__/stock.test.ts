@@ -1,0 +1,66 @@
+import { expect, test } from '@jest/globals'
+import fc from 'fast-check'
+import { fullDays, heldStay, stockDays } from '../src'
+import { accepted, at, block, clock, day, override, pickedUp, stockOf, unit } from './fixtures'
+import { smallCase } from './fleets'
+
+const calendar = (stock, from, to) => stockDays(stock, { from: day(from), to: day(to) }, clock)
+const figures = (stock, name, from = 0, to = 3) => calendar(stock, from, to).map((each) => each[name])
+
+test('a booking takes every day that it touches, but not the one at whose midnight it ends', () => {
+  const stock = stockOf(['A', 'B'], { holds: [accepted('a', 'A', at(1, 10), at(2, 10)), accepted('b', 'B', at(2, 10), at(3))] })
+  expect(figures(stock, 'free')).toEqual([2, 1, 0, 2])
+})
+
+test('an overdue car holds today and no later day', () => {
+  expect(figures(stockOf(['A'], { holds: [pickedUp('a', 'A', at(-3), at(-1, 10))] }), 'free')).toEqual([0, 1, 1, 1])
+})
+
+test('a unit counts from the day it is added until the day before it is retired', () => {
+  expect(figures(stockOf([unit('A', { addedOn: day(-3), retiredOn: day(-1) })]), 'in_service', -4, 0)).toEqual([0, 1, 1, 0, 0])
+})
+
+test('blocks include both ends, may have no end, and take a unit out once where they overlap', () => {
+  const stock = stockOf(['A', 'B'], { blocks: [block('A', 1, 2), block('A', 2, 2), block('B', 2, null)] })
+  expect(figures(stock, 'in_service')).toEqual([2, 1, 0, 1])
+})
+
+test('a blocked unit that is out with a renter is subtracted once', () => {
+  const stock = stockOf(['A', 'B'], { blocks: [block('A', 0, 2)], holds: [pickedUp('a', 'A', at(-1), at(1, 10))] })
+  expect(figures(stock, 'in_service')).toEqual([2, 2, 1, 2])
+  expect(figures(stock, 'free')).toEqual([1, 1, 1, 2])
+})
+
+test('returning a blocked unit changes today and no past day', () => {
+  const stock = stockOf(['A'], { blocks: [block('A', -3, null)], outings: [{ unitId: 'A', from: day(-2), to: day(0) }] })
+  expect(figures(stock, 'open', -3, 0)).toEqual([0, 1, 1, 0])
+})
+
+test('an override never opens more than is in service', () => {
+  const stock = stockOf(['A', 'B'], { blocks: [block('A', 1, 1)], overrides: [override(0, 1), override(1, 2)] })
+  expect(figures(stock, 'open')).toEqual([1, 1, 2, 2])
+})
+
+test('closing a booked day makes it short', () => {
+  const stock = stockOf(['A', 'B'], { overrides: [override(1, 0, 'Nyepi')], holds: [accepted('a', 'A', at(1), at(2))] })
+  expect(calendar(stock, 1, 1)).toEqual([{ date: day(1), in_service: 2, open: 0, booked: 1, free: 0, short: 1, override: 0, note: 'Nyepi' }])
+})
+
+test('full days are named from today on', () => {
+  const stock = stockOf(['A'], { overrides: [override(-1, 0), override(1, 0)], holds: [accepted('a', 'A', at(3), at(5))] })
+  expect(fullDays(stock, { from: day(-1), to: day(3) }, clock)).toEqual([day(1), day(3)])
+  expect(fullDays(stock, { from: day(-2), to: day(-1) }, clock)).toEqual([])
+})
+
+test('any window of the calendar matches counting each day by its definition', () => {
+  fc.assert(fc.property(smallCase, fc.nat(8), fc.nat(8), ({ stock }, from, length) => {
+    for (const { date, in_service, booked } of calendar(stock, from, from + length)) {
+      const covers = (range) => range.from <= date && date <= (range.to ?? date)
+      const held = stock.holds.filter((hold) => covers(heldStay(hold, clock)))
+      const isOut = (id) => held.some((hold) => hold.unitId === id && hold.state === 'picked_up')
+      const isBlocked = (id) => stock.blocks.some((each) => each.unitId === id && covers(each))
+      expect(booked).toBe(held.length)
+      expect(in_service).toBe(stock.units.filter(({ id, retiredOn }) => !retiredOn && (isOut(id) || !isBlocked(id))).length)
+    }
+  }), { seed: 1, numRuns: 300 })
+})
