@@ -13,15 +13,29 @@ export interface Database {
   close: () => Promise<void>
 }
 
+/** What every session is started with, on both engines. */
+export const SESSION_OPTIONS = [
+  // Compiling takes longer than any of our statements.
+  'jit=off',
+  // The default suits spinning disks, and makes the planner read small tables whole for each row that it joins.
+  'random_page_cost=1.1',
+  'timezone=UTC',
+  'datestyle=ISO',
+].flatMap((option) => ['-c', option])
+
 const { builtins } = pg.types
 const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date
+
+/** `2027-03-03 02:00:00.5+00` is ISO but for its punctuation, and going through a `Date` costs a tenth of a list's time. */
+const isoInstant = (text: string): string =>
+  text.endsWith('+00') ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z` : parseInstant(text).toISOString()
 
 /** Rows come back as the API sends them: days and instants as ISO text, money as numbers. */
 const types = new pg.TypeOverrides()
 types.setTypeParser(builtins.DATE, String)
 types.setTypeParser(builtins.INT8, Number)
 types.setTypeParser(builtins.NUMERIC, Number)
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseInstant(text).toISOString())
+types.setTypeParser(builtins.TIMESTAMPTZ, isoInstant)
 
 const MOST_PREPARED = 400
 const MOST_PREPARED_VALUES = 60

@@ -1,11 +1,10 @@
 import path from 'node:path'
 import type { Settings } from '../config/settings'
-import { connect, type Database } from './connect'
+import { connect, type Database, SESSION_OPTIONS } from './connect'
 import { migrate } from './migrate'
 
 const openServer = (connectionString: string): Database => {
-  // JIT compilation takes longer than any of our statements.
-  const db = connect({ connectionString, max: 10, keepAlive: true, options: '-c jit=off' })
+  const db = connect({ connectionString, max: 10, keepAlive: true, options: SESSION_OPTIONS.join(' ') })
   return { db, close: () => db.destroy() }
 }
 

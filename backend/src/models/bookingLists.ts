@@ -1,5 +1,5 @@
 import type { Booking, bookingsQuery, Page } from '@rental/contract'
-import { ACTIVE_STATES, addDays, type BookingState, startOfDay } from '@rental/rules'
+import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startOfDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
 import { iso } from '../utils/time'
@@ -19,6 +19,8 @@ const ORDERS: Partial<Record<BookingState, Order<BookingView>>> = {
   picked_up: byTime('b', 'end_at', 'asc'),
 }
 
+const createdBy = (day: Day, { zone }: Clock): RawBuilder<boolean> => sql`b.created_at < ${iso(startOfDay(addDays(day, 1), zone))}`
+
 const conditionsOf = (filter: Filter, { clock }: Scope): RawBuilder<boolean>[] => [
   filter.state?.length ? inStates(filter.state, clock) : undefined,
   filter.car_model_id && sql<boolean>`b.car_model_id = ${filter.car_model_id}`,
@@ -26,9 +28,10 @@ const conditionsOf = (filter: Filter, { clock }: Scope): RawBuilder<boolean>[] =
   filter.on && sql<boolean>`b.first_day <= ${filter.on}
     and (b.last_day >= ${filter.on} or (b.state = 'picked_up' and ${filter.on <= clock.today}))`,
   filter.created_from && sql<boolean>`b.created_at >= ${iso(startOfDay(filter.created_from, clock.zone))}`,
-  filter.created_to && sql<boolean>`b.created_at < ${iso(startOfDay(addDays(filter.created_to, 1), clock.zone))}`,
+  filter.created_to && createdBy(filter.created_to, clock),
   filter.returned_from && sql<boolean>`b.state = 'returned' and b.returned_on >= ${filter.returned_from}`,
-  filter.returned_to && sql<boolean>`b.state = 'returned' and b.returned_on <= ${filter.returned_to}`,
+  // It was created before it was returned. Saying so lets the newest-first index skip all that came later.
+  filter.returned_to && sql<boolean>`b.state = 'returned' and b.returned_on <= ${filter.returned_to} and ${createdBy(filter.returned_to, clock)}`,
 ].filter((condition) => typeof condition === 'object')
 
 export const pageOfBookings = async (scope: Scope, filter: Filter): Promise<Page<Booking>> => {

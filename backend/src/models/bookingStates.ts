@@ -20,21 +20,23 @@ const inState = (state: BookingState, { now }: Clock): RawBuilder<boolean> => {
 export const inStates = (states: readonly BookingState[], clock: Clock): RawBuilder<boolean> =>
   sql`(${sql.join([...new Set(states)].sort().map((state) => inState(state, clock)), sql` or `)})`
 
-/**
- * The ids of accepted bookings whose unit is blocked on one of their days ahead, or is held today by an overdue booking.
- * It starts from the blocks and the overdue cars, which are few.
- */
-export const atRiskIds = ({ businessId, clock }: Scope): RawBuilder<string> => sql`(
-  select a.id
-  from (
-    select car_unit_id, greatest(first_day, ${clock.today}::date) as first_day, coalesce(last_day, 'infinity') as last_day
-    from unit_blocks where business_id = ${businessId} and coalesce(last_day, 'infinity') >= ${clock.today}
-    union all
-    select car_unit_id, ${clock.today}::date, ${clock.today}::date
-    from bookings where business_id = ${businessId} and state = 'picked_up' and end_at <= ${iso(clock.now)}
-  ) gone cross join lateral (
-    select id from bookings
-    where car_unit_id = gone.car_unit_id and state = 'accepted' and end_at > ${iso(clock.now)}
-      and first_day <= gone.last_day and last_day >= gone.first_day
-    offset 0
-  ) a)`
+/** The days from today on when a unit cannot be given: it is blocked, or for today it is overdue. */
+const unitsGone = ({ businessId, clock }: Scope): RawBuilder<unknown> => sql`(
+  select car_unit_id, greatest(first_day, ${clock.today}::date) as first_day, coalesce(last_day, 'infinity') as last_day
+  from unit_blocks where business_id = ${businessId} and coalesce(last_day, 'infinity') >= ${clock.today}
+  union all
+  select car_unit_id, ${clock.today}::date, ${clock.today}::date
+  from bookings where business_id = ${businessId} and state = 'picked_up' and end_at <= ${iso(clock.now)}) gone`
+
+const needsGoneUnit = ({ clock }: Scope): RawBuilder<boolean> => sql`
+  b.state = 'accepted' and b.end_at > ${iso(clock.now)} and b.car_unit_id = gone.car_unit_id and b.first_day <= gone.last_day and b.last_day >= gone.first_day`
+
+// At risk: accepted, and its unit is gone on one of its days. `offset 0` holds the planner to the order written.
+
+/** For the rows of a page: it looks only at each one's own unit. */
+export const isAtRisk = (scope: Scope): RawBuilder<boolean> =>
+  sql`(b.state = 'accepted' and exists (select from ${unitsGone(scope)} where ${needsGoneUnit(scope)} offset 0))`
+
+/** For the whole business: it starts from the blocks and the overdue cars, which are few. */
+export const atRiskIds = (scope: Scope): RawBuilder<string> =>
+  sql`(select a.id from ${unitsGone(scope)} cross join lateral (select b.id from bookings b where ${needsGoneUnit(scope)} offset 0) a)`

@@ -2,7 +2,7 @@ import type { Booking } from '@rental/contract'
 import { type Clock, isOverdue, stateAt } from '@rental/rules'
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
 import type { BookingsTable, Tables } from '../database/tables'
-import { atRiskIds } from './bookingStates'
+import { isAtRisk } from './bookingStates'
 import type { Scope } from './scope'
 
 export type BookingRow = Selectable<BookingsTable>
@@ -22,7 +22,7 @@ const SUMMARIES = [
 /** The business's bookings as `b`, with all that `toBooking` needs. */
 export const selectBookings = (scope: Scope): BookingQuery =>
   scope.db.selectFrom('bookings as b').selectAll('b').select(SUMMARIES)
-    .select(sql<boolean>`(b.state = 'accepted' and b.id in ${atRiskIds(scope)})`.as('at_risk'))
+    .select(isAtRisk(scope).as('at_risk'))
     .where('b.business_id', '=', scope.businessId)
 
 export const toBooking = (row: BookingView, { now }: Clock): Booking => ({

@@ -1,4 +1,4 @@
-import { idField, instantField, type Page } from '@rental/contract'
+import { idField, instantField, LIMITS, type Page } from '@rental/contract'
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely'
 import { z } from 'zod'
 import { invalid } from '../utils/errors'
@@ -41,7 +41,9 @@ export const readPage = async <DB, Table extends keyof DB, Row>(
   order: Order<NoInfer<Row>>,
   { cursor, limit }: PageRequest,
 ): Promise<Page<Row>> => {
-  let page = order.columns.reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query).limit(limit + 1)
+  // The database plans a statement anew at each call while its limit is a parameter, so the usual one is a literal.
+  const rowsWanted = limit === LIMITS.page.default ? sql.lit(limit + 1) : limit + 1
+  let page = order.columns.reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query).limit(rowsWanted)
   if (cursor) {
     const place = order.placeSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' ')).data
     if (!place) {

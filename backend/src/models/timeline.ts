@@ -2,13 +2,13 @@ import type { Timeline, TimelineBooking } from '@rental/contract'
 import { type DayRange, isOverdue } from '@rental/rules'
 import { sql } from 'kysely'
 import { loadBlocks } from './blocks'
-import { atRiskIds } from './bookingStates'
+import { isAtRisk } from './bookingStates'
 import type { Scope } from './scope'
 
 const liveBookings = async (scope: Scope, carId: string, range: DayRange): Promise<TimelineBooking[]> => {
   const { db, businessId, clock } = scope
   const { rows } = await sql<Omit<TimelineBooking, 'overdue'>>`
-    select b.id, b.car_unit_id as unit_id, b.state, b.start_at, b.end_at, b.id in ${atRiskIds(scope)} as at_risk,
+    select b.id, b.car_unit_id as unit_id, b.state, b.start_at, b.end_at, ${isAtRisk(scope)} as at_risk,
       (select display_name from renters where id = b.renter_id) as renter_name
     from bookings b
     where b.business_id = ${businessId} and b.car_model_id = ${carId} and b.state in ('accepted', 'picked_up')

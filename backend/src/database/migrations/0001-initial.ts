@@ -127,6 +127,7 @@ create table unit_blocks (
   foreign key (car_model_id, car_unit_id) references car_units (car_model_id, id)
 );
 create index on unit_blocks (car_model_id, coalesce(last_day, 'infinity'));
+create index on unit_blocks (car_unit_id, coalesce(last_day, 'infinity'));
 create index on unit_blocks (business_id, coalesce(last_day, 'infinity'));
 
 create table allotment_overrides (
@@ -248,6 +249,7 @@ create index on bookings (business_id, expires_at, id) where state = 'requested'
 create index on bookings (business_id, start_at, id) where state = 'accepted';
 create index on bookings (business_id, end_at, id) where state = 'picked_up';
 create index on bookings (car_model_id, first_day) where state in ('accepted', 'picked_up');
+create index on bookings (car_unit_id, last_day, first_day) where state = 'accepted';
 create index on bookings (business_id, created_at, id);
 create index on bookings (conversation_id, created_at);
 create index bookings_earnings on bookings (business_id, returned_on) include (total, platform_fee) where state = 'returned';
