@@ -1,4 +1,4 @@
-import { type Car, endpoints, LIMITS } from '@rental/contract'
+import { type Car, endpoints, LIMITS, type Unit } from '@rental/contract'
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query'
 import { useRead } from '@/hooks/useRead'
 import { call } from '@/services/api'
@@ -24,3 +24,5 @@ export const useCar = (id: string): UseQueryResult<Car> => {
 }
 
 export const carName = ({ make, model }: { make: string, model: string }): string => `${make} ${model}`
+
+export const liveUnits = ({ units }: Car): Unit[] => units.filter((unit) => unit.status !== 'retired')

@@ -3,8 +3,8 @@ import { useRef } from 'react'
 import { useT } from '@/hooks/useT'
 import { confirm } from '@/services/confirm'
 
-/** Asks before a screen with unsaved input is left. Returns a function that leaves without asking, to call after saving. */
-export const useDiscardGuard = (dirty: boolean): (() => void) => {
+/** Asks before a screen with unsaved input is left. Returns a function that leaves without asking, to call after saving: it goes back, unless given another way to `leave`. */
+export const useDiscardGuard = (dirty: boolean, leave?: () => void): (() => void) => {
   const t = useT()
   const navigation = useNavigation()
   const lifted = useRef(false)
@@ -18,7 +18,7 @@ export const useDiscardGuard = (dirty: boolean): (() => void) => {
     lifted.current = true
     // The user may have left while the save was under way.
     if (navigation.isFocused()) {
-      navigation.goBack()
+      (leave ?? navigation.goBack)()
     }
   }
 }

@@ -6,6 +6,7 @@ import Navigator, { Stack } from '@/navigation/Navigator'
 import { memberLinks } from '@/navigation/routes'
 import Tabs from '@/navigation/Tabs'
 import AllotmentScreen from '@/screens/AllotmentScreen'
+import BlockUnitScreen from '@/screens/BlockUnitScreen'
 import BookingDetailScreen from '@/screens/BookingDetailScreen'
 import BookingListScreen from '@/screens/BookingListScreen'
 import BusinessProfileScreen from '@/screens/BusinessProfileScreen'
@@ -13,6 +14,8 @@ import CarDetailScreen from '@/screens/CarDetailScreen'
 import CarFormScreen from '@/screens/CarFormScreen'
 import CarStatisticsScreen from '@/screens/CarStatisticsScreen'
 import ChatThreadScreen from '@/screens/ChatThreadScreen'
+import CloseFleetScreen from '@/screens/CloseFleetScreen'
+import EditDaysScreen from '@/screens/EditDaysScreen'
 import FleetOverviewScreen from '@/screens/FleetOverviewScreen'
 import RenterProfileScreen from '@/screens/RenterProfileScreen'
 import SettingsScreen from '@/screens/SettingsScreen'
@@ -31,12 +34,15 @@ const MemberScreens = (): ReactElement => {
       <Stack.Screen name="CarDetail" component={CarDetailScreen} />
       <Stack.Screen name="CarForm" component={CarFormScreen} />
       <Stack.Screen name="Allotment" component={AllotmentScreen} />
+      <Stack.Screen name="BlockUnit" component={BlockUnitScreen} />
       <Stack.Screen name="UnitTimeline" component={UnitTimelineScreen} />
       <Stack.Screen name="FleetOverview" component={FleetOverviewScreen} />
       <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       {isOwner && (
         <>
+          <Stack.Screen name="EditDays" component={EditDaysScreen} />
+          <Stack.Screen name="CloseFleet" component={CloseFleetScreen} />
           <Stack.Screen name="CarStatistics" component={CarStatisticsScreen} />
           <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />

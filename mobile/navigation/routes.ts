@@ -26,8 +26,11 @@ export type StackParams = {
   /** Without an id it adds a car. */
   CarForm: { id?: string } | undefined
   Allotment: { carId: string, date?: Day }
-  UnitTimeline: { carId: string }
-  FleetOverview: undefined
+  EditDays: { carId: string, date?: Day }
+  BlockUnit: { carId: string, date?: Day }
+  UnitTimeline: { carId: string, date?: Day }
+  FleetOverview: { date?: Day } | undefined
+  CloseFleet: { date?: Day } | undefined
   CarStatistics: { carId: string, from: Day, to: Day }
   ChatThread: { id: string }
   Settings: undefined
@@ -67,8 +70,11 @@ export const memberLinks = linksTo({
   CarDetail: 'cars/:id',
   CarForm: 'car-form/:id?',
   Allotment: 'cars/:carId/allotment',
+  EditDays: 'cars/:carId/allotment/edit',
+  BlockUnit: 'cars/:carId/block',
   UnitTimeline: 'cars/:carId/timeline',
   FleetOverview: 'fleet/overview',
+  CloseFleet: 'fleet/close',
   CarStatistics: 'cars/:carId/statistics',
   ChatThread: 'chats/:id',
   Settings: 'settings',

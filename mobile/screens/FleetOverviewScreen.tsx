@@ -1,10 +1,75 @@
-import type { ReactElement } from 'react'
+import { endpoints, type FleetRow } from '@rental/contract'
+import { type ReactElement, useDeferredValue, useState } from 'react'
+import DayPager from '@/components/allotment/DayPager'
+import DayTable from '@/components/allotment/DayTable'
+import { CalendarKey } from '@/components/allotment/Key'
+import { OverviewDays, OverviewLabel } from '@/components/allotment/OverviewRow'
+import UndoBar from '@/components/allotment/UndoBar'
+import Button from '@/components/base/Button'
+import EmptyState from '@/components/base/EmptyState'
+import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
+import TextField from '@/components/form/TextField'
+import { useSession } from '@/context/SessionContext'
+import { useDayAhead, useDayWindow } from '@/hooks/useDayWindow'
+import { useLastEdit } from '@/hooks/useLastEdit'
+import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import type { ScreenProps } from '@/navigation/routes'
+import { nameMatches, plateMatches } from '@/utils/carSearch'
 
-const FleetOverviewScreen = (): ReactElement => {
+const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'FleetOverview'>): ReactElement => {
   const t = useT()
-  return <Screen title={t('allotment.title')} />
+  const { isOwner } = useSession()
+  const window = useDayWindow(useDayAhead(params?.date))
+  const query = useRead('allotment', endpoints.readFleetCalendar, { query: window.range })
+  const lastEdit = useLastEdit()
+  const [typed, setTyped] = useState('')
+  const search = useDeferredValue(typed)
+
+  const plateFound = (car: FleetRow): string | undefined => (nameMatches(car, search) ? undefined : car.plates.find((plate) => plateMatches(plate, search)))
+
+  const table = (cars: FleetRow[]): ReactElement => {
+    const found = cars.filter((car) => nameMatches(car, search) || plateFound(car))
+    if (found.length === 0) {
+      const why = cars.length > 0 ? 'noMatch' : 'empty'
+      return <EmptyState icon={cars.length > 0 ? 'search-off' : 'directions-car'} title={t(`allotment.overview.${why}`)} message={t(`allotment.overview.${why}Hint`)} />
+    }
+    return (
+      <>
+        <DayTable
+          range={window.range}
+          items={found}
+          keyOf={(car) => car.car_model_id}
+          corner={t('allotment.overview.cars', { count: found.length })}
+          label={(car) => <OverviewLabel car={car} plate={plateFound(car)} />}
+          row={(car) => <OverviewDays car={car} />}
+          onRefresh={query.refetch}
+        />
+        <CalendarKey days={found.flatMap((car) => car.days)} />
+      </>
+    )
+  }
+
+  const footer = isOwner && query.data?.cars.length !== 0 && (
+    <>
+      {lastEdit && <UndoBar key={lastEdit.id} edit={lastEdit} />}
+      <Button small writes variant="secondary" icon="lock" label={t('allotment.edit.fleetTitle')} onPress={() => navigation.navigate('CloseFleet', { date: window.range.from })} />
+    </>
+  )
+
+  return (
+    <Screen
+      title={t('allotment.overview.title')}
+      subtitle={t('allotment.overview.subtitle')}
+      scroll={false}
+      top={<TextField label={t('allotment.overview.search')} value={typed} onChangeText={setTyped} autoCorrect={false} returnKeyType="search" clearButtonMode="while-editing" />}
+      footer={footer}
+    >
+      <DayPager window={window} />
+      <QueryState key={window.range.from} query={query}>{({ cars }) => table(cars)}</QueryState>
+    </Screen>
+  )
 }
 
 export default FleetOverviewScreen

@@ -10,12 +10,13 @@ import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import UnitDialog from '@/components/fleet/UnitDialog'
 import { layout } from '@/config/theme'
+import { liveUnits } from '@/hooks/useCars'
 import { useT } from '@/hooks/useT'
 
 const UnitList = ({ car }: { car: Car }): ReactElement => {
   const t = useT()
   const [open, setOpen] = useState<{ unit?: Unit } | null>(null)
-  const kept = car.units.filter((unit) => unit.status !== 'retired')
+  const kept = liveUnits(car)
   const retired = car.units.filter((unit) => unit.status === 'retired')
 
   return (

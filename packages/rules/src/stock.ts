@@ -65,7 +65,7 @@ export interface StockDay {
 export const heldStay = (hold: Hold, clock: Clock): Stay =>
   isOverdue(hold.state, hold.end, clock.now) ? { ...hold, end: clock.endOfToday, to: clock.today } : hold
 
-export const blockMeets = (block: StockBlock, range: DayRange): boolean =>
+export const blockMeets = (block: Omit<StockBlock, 'unitId'>, range: DayRange): boolean =>
   rangesMeet({ from: block.from, to: block.to ?? range.to }, range)
 
 export const isBlocked = (blocks: StockBlock[], unitId: string, range: DayRange): boolean =>

@@ -1,0 +1,83 @@
+import { blockBody, blockReasonSchema, type Car, endpoints, withinReach } from '@rental/contract'
+import type { Day, DayRange } from '@rental/rules'
+import { type ReactElement, useState } from 'react'
+import { useWatch } from 'react-hook-form'
+import BlockOutcome from '@/components/allotment/BlockOutcome'
+import PeriodFields from '@/components/allotment/PeriodFields'
+import UnitPicker from '@/components/allotment/UnitPicker'
+import Card from '@/components/base/Card'
+import QueryState from '@/components/base/QueryState'
+import Screen from '@/components/base/Screen'
+import SwitchRow from '@/components/base/SwitchRow'
+import Tag from '@/components/base/Tag'
+import FormChoice from '@/components/form/FormChoice'
+import FormText from '@/components/form/FormText'
+import SaveFooter from '@/components/form/SaveFooter'
+import { carName, liveUnits } from '@/hooks/useCars'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useToday } from '@/hooks/useNow'
+import { useRead } from '@/hooks/useRead'
+import { useSaveForm } from '@/hooks/useSaveForm'
+import { useT } from '@/hooks/useT'
+import { call } from '@/services/api'
+import { toast } from '@/services/feedback'
+import { STALE_AFTER } from '@/services/queryKeys'
+
+/** The screen that blocks a unit. Save waits until the bookings at risk are on show. */
+const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
+  const t = useT()
+  const units = liveUnits(car)
+  const params = { id: car.id }
+  const schema = blockBody.check(...withinReach(useToday()))
+  const [lastDay, setLastDay] = useState(day)
+
+  const save = useSaveForm({
+    schema,
+    defaults: { unit_id: (units.length === 1 && units[0]?.id) || '', from: day, to: day, reason: 'service', note: '' },
+    send: (body) => call(endpoints.createBlock, { params, body }),
+    stale: STALE_AFTER.stock,
+    onDone: () => {
+      toast.success(atRisk > 0 ? t('allotment.block.savedAtRisk', { count: atRisk }) : t('allotment.block.saved'))
+      leave()
+    },
+  })
+  const { form, control } = save
+  const { errors } = form.formState
+  const { unit_id = '', from = day, to = null, note } = useWatch({ control })
+  const leave = useDiscardGuard(Boolean(note?.trim()))
+
+  const sound = schema.safeParse({ unit_id, from, to }).success
+  const preview = useRead('allotment', endpoints.previewBlock, { params, query: { unit_id, from, to } }, { enabled: sound, staleTime: 0, gcTime: 0 })
+  const atRisk: number = preview.data?.at_risk.length ?? 0
+
+  const setPeriod = (range: DayRange, openEnded: boolean): void => {
+    setLastDay(range.to)
+    form.setValue('from', range.from)
+    form.setValue('to', openEnded ? null : range.to)
+    void form.trigger(['from', 'to'])
+  }
+
+  return (
+    <Screen
+      title={t('allotment.block.title')}
+      subtitle={carName(car)}
+      footer={(
+        <>
+          {atRisk > 0 && <Tag tone="danger" icon="warning" label={t('allotment.block.atRisk', { count: atRisk })} />}
+          <SaveFooter save={save} disabled={sound && !preview.data} />
+        </>
+      )}
+    >
+      <UnitPicker units={units} value={unit_id} error={errors.unit_id && t('allotment.block.chooseUnit')} onPick={(id) => form.setValue('unit_id', id, { shouldValidate: true })} />
+      <FormChoice control={control} name="reason" label={t('allotment.block.reason')} options={blockReasonSchema.options.map((value) => ({ value, label: t(`allotment.block.reasons.${value}`) }))} />
+      <PeriodFields value={{ from, to: lastDay }} openEnded={to === null} errors={errors} onChange={(range) => setPeriod(range, to === null)} />
+      <Card rows>
+        <SwitchRow title={t('allotment.block.openEnded')} value={to === null} onChange={(openEnded) => setPeriod({ from, to: lastDay }, openEnded)} />
+      </Card>
+      <FormText control={control} name="note" label={t('allotment.edit.note')} />
+      {sound && <QueryState query={preview}>{(data) => <BlockOutcome preview={data} />}</QueryState>}
+    </Screen>
+  )
+}
+
+export default BlockEditor

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native'
+import type { FleetRow } from '@rental/contract'
+import { memo, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import DayCell from '@/components/allotment/DayCell'
+import { CELL_TEXT } from '@/components/allotment/DayMarks'
+import { COLUMN_WIDTH } from '@/components/allotment/DayTable'
+import Text from '@/components/base/Text'
+import { carName } from '@/hooks/useCars'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+
+/** `plate` is the one that a search found. */
+export const OverviewLabel = ({ car, plate }: { car: FleetRow, plate?: string }): ReactElement => {
+  const t = useT()
+  return (
+    <>
+      <Text {...CELL_TEXT} variant="label">{car.model}</Text>
+      <Text {...CELL_TEXT} variant="caption" color={plate || !car.active ? 'link' : 'muted'}>
+        {plate ?? (car.active ? `${car.make} ${car.year}` : t('allotment.overview.hidden'))}
+      </Text>
+    </>
+  )
+}
+
+const Days = ({ car }: { car: FleetRow }): ReactElement[] => {
+  const format = useFormat()
+  const navigation = useNavigation()
+  return car.days.map((day) => (
+    <DayCell
+      key={day.date}
+      day={day}
+      name={`${carName(car)}, ${format.day(day.date)}`}
+      onPress={() => navigation.navigate('Allotment', { carId: car.car_model_id, date: day.date })}
+      style={styles.cell}
+    />
+  ))
+}
+
+/** A refetch keeps the rows that did not change, so a live update redraws only its own. */
+export const OverviewDays = memo(Days)
+
+const styles = StyleSheet.create({
+  cell: { width: COLUMN_WIDTH - 2, marginHorizontal: 1, marginVertical: 2 },
+})

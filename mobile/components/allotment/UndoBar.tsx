@@ -1,0 +1,54 @@
+import { endpoints } from '@rental/contract'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Button from '@/components/base/Button'
+import Icon from '@/components/base/Icon'
+import IconButton from '@/components/base/IconButton'
+import Text from '@/components/base/Text'
+import SaveError from '@/components/form/SaveError'
+import { colors, layout, space } from '@/config/theme'
+import { useFormat } from '@/hooks/useFormat'
+import { type LastEdit, lastEditStore } from '@/hooks/useLastEdit'
+import { useT } from '@/hooks/useT'
+import { useWrite } from '@/hooks/useWrite'
+import { call } from '@/services/api'
+import { toast } from '@/services/feedback'
+import { STALE_AFTER } from '@/services/queryKeys'
+
+const dismiss = (): void => lastEditStore.set(null)
+
+/** Stays until it is used or closed, so there is time to check the calendar first. */
+const UndoBar = ({ edit }: { edit: LastEdit }): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const undo = useWrite({
+    send: () => call(endpoints.undoEdit, { params: { id: edit.id } }),
+    stale: STALE_AFTER.stock,
+    success: t('allotment.edit.undone'),
+    onDone: dismiss,
+    onFail: ({ code }) => {
+      if (code === 'already_handled') {
+        toast.error(t('allotment.edit.cannotUndo'))
+        dismiss()
+      }
+      return code === 'already_handled'
+    },
+  })
+  return (
+    <>
+      <SaveError write={undo} />
+      <View aria-live="polite" style={styles.bar}>
+        <Icon name="check-circle" size={20} color={colors.success} />
+        <Text variant="label" style={layout.fill}>{t(edit.carId ? 'allotment.edit.saved' : 'allotment.edit.fleetSaved', { days: format.dayRange(edit) })}</Text>
+        <Button small writes variant="text" label={t('allotment.edit.undo')} busy={undo.busy} onPress={undo.run} />
+        <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { ...layout.row, gap: space.xs, marginVertical: -space.xs, marginRight: -space.sm },
+})
+
+export default UndoBar

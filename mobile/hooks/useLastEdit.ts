@@ -1,0 +1,22 @@
+import type { DayRange } from '@rental/rules'
+import { useEffect } from 'react'
+import { createStore, useStore } from '@/utils/store'
+
+export interface LastEdit extends DayRange {
+  id: string
+  /** Absent when the whole fleet was closed. */
+  carId?: string
+}
+
+export const lastEditStore = createStore<LastEdit | null>(null)
+
+/** The edit just saved for this car, or for the fleet. Undo is offered until its screen is left. */
+export const useLastEdit = (carId?: string): LastEdit | null => {
+  const edit = useStore(lastEditStore)
+  useEffect(() => () => {
+    if (lastEditStore.get()?.carId === carId) {
+      lastEditStore.set(null)
+    }
+  }, [carId])
+  return edit?.carId === carId ? edit : null
+}

@@ -1,0 +1,54 @@
+import type { CalendarDay } from '@rental/contract'
+import { addDays, type Day, type DayRange, type StockDay, weekdayOf } from '@rental/rules'
+
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
+
+/** A day that falls on this weekday, to get its name from. */
+export const dayOnWeekday = (weekday: number): Day => addDays('2023-12-31', weekday)
+
+export type DayState = 'short' | 'closed' | 'offRoad' | 'soldOut'
+
+/** Why a day has nothing free; null while it has. */
+export const stateOf = ({ free, short, open, in_service, override }: StockDay): DayState | null => {
+  if (free > 0) {
+    return null
+  }
+  if (short > 0) {
+    return 'short'
+  }
+  if (open > 0) {
+    return 'soldOut'
+  }
+  return in_service === 0 && override !== 0 ? 'offRoad' : 'closed'
+}
+
+/** Rows from Monday to Sunday, with gaps before the first day and after the last. */
+export const inWeeks = (days: CalendarDay[]): (CalendarDay | undefined)[][] => {
+  const lead = days[0] ? weekdayOf(days[0].date) - 1 : 0
+  return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) => WEEKDAYS.map((weekday) => days[week * 7 + weekday - 1 - lead]))
+}
+
+const SUMMED = ['in_service', 'open', 'booked', 'free', 'short', 'requests'] as const
+
+/** Several models' calendars of the same days, added up. */
+export const totalDays = ([first = [], ...others]: CalendarDay[][]): CalendarDay[] => first.map((day, index) => {
+  const total = others.length > 0 ? { ...day, override: null, note: null } : day
+  for (const days of others) {
+    SUMMED.forEach((figure) => (total[figure] += days[index]?.[figure] ?? 0))
+  }
+  return total
+})
+
+/** Joins days that follow each other and read the same. */
+export const runsOf = <Item extends { date: Day }>(items: Item[], reading: (item: Item) => string | number): (DayRange & { first: Item })[] => {
+  const runs: (DayRange & { first: Item })[] = []
+  for (const item of items) {
+    const run = runs.at(-1)
+    if (run && addDays(run.to, 1) === item.date && reading(run.first) === reading(item)) {
+      run.to = item.date
+    } else {
+      runs.push({ from: item.date, to: item.date, first: item })
+    }
+  }
+  return runs
+}
