@@ -23,6 +23,8 @@ const securityHeaders = helmet({
 
 export const createApp = (services: Services): Express => express()
   .disable('etag')
+  // Only a declared proxy may say who the client is. Anyone else could dodge the rate limits that way.
+  .set('trust proxy', services.settings.TLS_PROXY ?? false)
   .use((_request, response, next) => {
     // The app corrects its countdowns by this header, so it comes from the clock that expires requests.
     response.setHeader('Date', new Date().toUTCString())

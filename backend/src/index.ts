@@ -1,6 +1,9 @@
-import { program } from 'commander'
+import { businessStatusSchema } from '@rental/contract'
+import { Option, program } from 'commander'
 import dotenv from 'dotenv'
-import { StartupError } from './utils/errors'
+import type { AdminTasks } from './setup/admin'
+import { ApiError, StartupError } from './utils/errors'
+import { describeFault, traceFault } from './utils/logger'
 
 dotenv.config({ quiet: true })
 
@@ -21,7 +24,39 @@ program.command('seed')
   .option('--bookings <count>', 'how many bookings, over three years', '10000')
   .action(async (options: { bookings: string }) => (await import('./setup/seed')).seed(options))
 
-await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof StartupError ? error.message : error)
+const admin = program.command('admin')
+  .description('review businesses and deletion requests, on the running server')
+  .option('--demo', 'talk to the demo that was started from this folder')
+  .option('--url <address>', 'the server\'s address, where HOST and PORT do not give it')
+const adminTasks = async (): Promise<AdminTasks> => (await import('./setup/admin')).adminTasks(admin.opts())
+
+admin.command('businesses')
+  .description('list businesses, newest first')
+  .addOption(new Option('--status <status>', 'only those with this status').choices(businessStatusSchema.options))
+  .action(async (options: { status?: string }) => (await adminTasks()).listBusinesses(options))
+
+admin.command('activate <business-id>')
+  .description('let a business take bookings')
+  .action(async (id: string) => (await adminTasks()).setStatus(id, 'active'))
+
+admin.command('suspend <business-id>')
+  .description('hide a business\'s cars and stop it from accepting bookings')
+  .action(async (id: string) => (await adminTasks()).setStatus(id, 'suspended'))
+
+admin.command('deletions')
+  .description('list deletion requests, newest first')
+  .action(async () => (await adminTasks()).listDeletions())
+
+admin.command('complete <request-id>')
+  .description('complete a deletion request: erase the person\'s data for good')
+  .action(async (id: string) => (await adminTasks()).completeDeletion(id))
+
+/** Node would print every property of an error, which for pg includes rows and connection settings. */
+const fail = (error: unknown): never => {
+  const fromOutside = error instanceof ApiError || (error instanceof Error && 'syscall' in error)
+  console.error(error instanceof StartupError ? error.message : (fromOutside ? describeFault : traceFault)(error))
   process.exit(1)
-})
+}
+
+process.on('uncaughtException', fail)
+await program.parseAsync().catch(fail)

@@ -1,43 +1,57 @@
-import { once } from 'node:events'
-import http from 'node:http'
-import { type AddressInfo, isIPv6 } from 'node:net'
+import { setTimeout } from 'node:timers/promises'
 import { createApp } from './app'
 import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
 import { startJobs } from './jobs'
 import { createRequestMails } from './jobs/requestMails'
+import { answerCalls, createListener, listen } from './listener'
 import { createRateLimits } from './middlewares/rateLimits'
+import { keepCurrency } from './models/currency'
 import { createBroadcast } from './realtime/broadcast'
-import { acceptSockets, createSocketServer } from './realtime/sockets'
+import { startRelay } from './realtime/relay'
+import { acceptSockets, createSocketServer, dropSockets } from './realtime/sockets'
 import type { Services } from './services'
+import { InFlight } from './utils/inFlight'
 import { createMailer } from './utils/mailer'
 import { createTokens } from './utils/tokens'
 
+/** By then the app has given up on its call. */
+const CALLS_WAIT_MS = 15_000
+const SOCKETS_WAIT_MS = 1000
+
 export interface RunningServer {
   url: string
-  /** Finishes the calls in flight, then closes the database. */
+  /** Takes no new calls, finishes those in flight, then closes the database. */
   close: () => Promise<void>
 }
 
-export const startServer = async (settings: Settings, database: Database): Promise<RunningServer> => {
+const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> => Promise.race([work, setTimeout(ms, undefined, { ref: false })])
+
+export const startServer = async (settings: Settings, database: Database, listener = createListener(settings)): Promise<RunningServer> => {
   const { db, scrub } = database
+  await keepCurrency(db, settings)
   const io = createSocketServer()
+  const relay = settings.DATABASE_URL ? await startRelay(io, settings.DATABASE_URL) : undefined
   const tokens = await createTokens(settings.TOKEN_SECRET)
   const sendMail = createMailer(settings)
   const requestMails = createRequestMails(settings, sendMail)
-  const services: Services = { settings, db, scrub, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io) }
+  const inFlight = new InFlight()
+  const services: Services = { settings, db, scrub, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io), inFlight }
 
-  const listener = http.createServer(createApp(services))
+  const cutConnections = answerCalls(listener, createApp(services), inFlight)
   acceptSockets(io.attach(listener), services)
-  await once(listener.listen(settings.PORT, settings.HOST), 'listening')
+  const url = await listen(listener, settings)
   const stopJobs = startJobs(services, database)
 
   return {
-    url: `http://${isIPv6(settings.HOST) ? `[${settings.HOST}]` : settings.HOST}:${(listener.address() as AddressInfo).port}`,
+    url,
     close: async () => {
-      await Promise.all([stopJobs(), io.close()])
-      await requestMails.close()
-      await database.close()
+      listener.close()
+      await atMost(CALLS_WAIT_MS, Promise.all([inFlight.finish(), stopJobs()]))
+      await atMost(SOCKETS_WAIT_MS, Promise.resolve(relay?.flush()).then(() => dropSockets(io)))
+      cutConnections()
+      await Promise.all([io.close(), requestMails.close()])
+      await Promise.all([relay?.close(), database.close()])
     },
   }
 }

@@ -4,6 +4,7 @@ import type { Db } from './database/tables'
 import type { RequestMails } from './jobs/requestMails'
 import type { RateLimits } from './middlewares/rateLimits'
 import type { Broadcast } from './realtime/broadcast'
+import type { InFlight } from './utils/inFlight'
 import type { SendMail } from './utils/mailer'
 import type { Tokens } from './utils/tokens'
 
@@ -17,4 +18,5 @@ export interface Services {
   sendMail: SendMail
   requestMails: RequestMails
   broadcast: Broadcast
+  inFlight: InFlight
 }

@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto'
 import fs from 'node:fs'
 import path from 'node:path'
+import { StartupError } from '../utils/errors'
 
-type Secrets = Record<'MARKETPLACE_KEY' | 'ADMIN_KEY' | 'TOKEN_SECRET', string>
+export type Secrets = Record<'MARKETPLACE_KEY' | 'ADMIN_KEY' | 'TOKEN_SECRET', string>
 
 const randomSecret = (): string => randomBytes(32).toString('base64url')
 
@@ -22,14 +23,31 @@ const createSecretsFile = (file: string): void => {
   }
 }
 
+const secretsFile = (dataDir: string): string => path.join(dataDir, 'secrets.json')
+
+/** Those in the data folder, if a server has ever started there. */
+export const keptSecrets = (dataDir: string): Secrets | undefined => {
+  const file = secretsFile(dataDir)
+  try {
+    return JSON.parse(fs.readFileSync(file, 'utf8')) as Secrets
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException
+    if (code === 'ENOENT') {
+      return undefined
+    }
+    // A parser's message would quote the file.
+    throw new StartupError(`${file} cannot be read: ${code ?? 'it is not JSON'}.`)
+  }
+}
+
 /** The given secrets, and for the rest those kept in the data folder, which are made at first start. */
 export const loadSecrets = (dataDir: string, given: Partial<Secrets>): Secrets => {
-  const file = path.join(dataDir, 'secrets.json')
+  const file = secretsFile(dataDir)
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 })
   if (!fs.existsSync(file)) {
     createSecretsFile(file)
   }
-  const kept = JSON.parse(fs.readFileSync(file, 'utf8')) as Secrets
+  const kept = keptSecrets(dataDir) as Secrets
   return {
     MARKETPLACE_KEY: given.MARKETPLACE_KEY ?? kept.MARKETPLACE_KEY,
     ADMIN_KEY: given.ADMIN_KEY ?? kept.ADMIN_KEY,

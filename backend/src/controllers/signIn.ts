@@ -30,7 +30,8 @@ export const sendCode: Controller<'sendCode'> = async ({ db, settings, tokens, l
   await sendMail(email, mails[language].signInCode(code)).catch((cause: unknown) => {
     throw new ApiError('unavailable', { message: 'The code could not be mailed. Try again', cause })
   })
-  if (!settings.SMTP_URL && isLoopback(settings.HOST)) {
+  const behindProxy = settings.TLS_PROXY || request.get('X-Forwarded-For') || request.get('Forwarded')
+  if (!settings.SMTP_URL && isLoopback(settings.HOST) && !behindProxy) {
     console.log(`Sign-in code for ${email}: ${code}`)
   }
 }

@@ -56,11 +56,18 @@ const outOfReach = (cause: unknown): never => {
   throw new ApiError('unavailable', { cause })
 }
 
+/** pg's error for `query_timeout` has no code. */
+const timedOut = (error: unknown): boolean => error instanceof Error && error.message === 'Query read timeout'
+
 const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     client.query({ name: statementName(text, values), text, values }).catch((error: unknown) => {
       if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? '')) {
         throw error
+      }
+      if (timedOut(error)) {
+        // The statement still holds the connection, so a rollback, or the pool's next user, would wait behind it.
+        void client.end()
       }
       return outOfReach(error)
     })

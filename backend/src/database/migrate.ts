@@ -1,4 +1,5 @@
 import { type Migration, Migrator, sql } from 'kysely'
+import { StartupError } from '../utils/errors'
 import initial from './migrations/0001-initial'
 import type { Db } from './tables'
 
@@ -7,18 +8,34 @@ const SCRIPTS: Record<string, string> = {
   '0001-initial': initial,
 }
 
-const migrations = Object.fromEntries(Object.entries(SCRIPTS).map(([name, script]): [string, Migration] => [name, {
-  up: async (db) => {
-    for (const statement of script.split(/;\n/).filter((text) => text.trim())) {
-      await sql.raw(statement).execute(db)
-    }
-  },
-}]))
+/** The formats of data that this version knows, oldest first. */
+export const FORMATS = Object.keys(SCRIPTS)
+
+/** Runs these migrations' statements, and records nothing. */
+export const applyFormats = async (db: Db, names: string[]): Promise<void> => {
+  for (const statement of names.flatMap((name) => SCRIPTS[name]?.split(/;\n/) ?? []).filter((text) => text.trim())) {
+    await sql.raw(statement).execute(db)
+  }
+}
+
+/** The last migration that has run on this database, if any. */
+export const storedFormat = async (db: Db): Promise<string | undefined> => {
+  const { rows } = await sql`select where to_regclass('kysely_migration') is not null`.execute(db)
+  return rows.length > 0 ? (await sql<{ name: string }>`select name from kysely_migration order by name desc limit 1`.execute(db)).rows[0]?.name : undefined
+}
+
+const migrations = Object.fromEntries(FORMATS.map((name): [string, Migration] => [name, { up: (db) => applyFormats(db, [name]) }]))
 
 /** Runs in one transaction and under a lock, so several processes may start together. */
 export const migrate = async (db: Db): Promise<void> => {
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest()
-  if (error) {
-    throw error
+  const stored = await storedFormat(db)
+  if (stored && !FORMATS.includes(stored)) {
+    throw new StartupError('This database was written by a newer version of Car Rental Owner. Run that version, or restore an earlier backup.')
+  }
+  if (stored !== FORMATS.at(-1)) {
+    const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest()
+    if (error) {
+      throw error
+    }
   }
 }

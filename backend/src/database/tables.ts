@@ -199,6 +199,7 @@ export interface RenterReviewsTable {
 }
 
 export interface Tables {
+  currency: { one_row: Generated<true>, code: string, decimals: number }
   users: UsersTable
   sign_in_codes: { email: string, fingerprint: string, tries: number, expires_at: Instant }
   sessions: { id: Generated<string>, user_id: string, expires_at: Instant }

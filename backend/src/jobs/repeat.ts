@@ -1,4 +1,4 @@
-import { logger } from '../utils/logger'
+import { describeFault, logger } from '../utils/logger'
 
 /** Runs a task after each pause, never twice at once. Gives the function that stops it and waits for the run in flight. */
 export const repeat = (name: string, pauseMs: number, task: () => Promise<void>): (() => Promise<void>) => {
@@ -10,7 +10,7 @@ export const repeat = (name: string, pauseMs: number, task: () => Promise<void>)
       failing = false
     } catch (error) {
       if (!failing) {
-        logger.warn(`${name} failed and will be tried again: ${String(error)}`)
+        logger.warn(`${name} failed and will be tried again: ${describeFault(error)}`)
       }
       failing = true
     }

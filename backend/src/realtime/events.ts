@@ -26,6 +26,9 @@ export const answerEvents = (socket: Socket, services: Services, token: string):
     await allowance.consume(socket.id).catch(() => {
       throw new ApiError('rate_limited')
     })
+    if (services.inFlight.closing) {
+      throw new ApiError('unavailable', { message: 'The server is shutting down' })
+    }
     const answered = turn.then(() => run(name, payload))
     turn = answered.catch(() => undefined)
     return answered
@@ -33,9 +36,11 @@ export const answerEvents = (socket: Socket, services: Services, token: string):
 
   socket.onAny(async (name: string, ...values: unknown[]) => {
     const acknowledge = values.at(-1)
+    const done = services.inFlight.begin()
     const ack = await answer(name, values[0]).catch((error: unknown): Ack => ({ ok: false, ...toApiError(error).body }))
     if (typeof acknowledge === 'function') {
       acknowledge(ack)
     }
+    done()
   })
 }

@@ -9,6 +9,12 @@ import { answerEvents } from './events'
 
 export const createSocketServer = (): SocketServer => new Server({ serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes, cors: { origin: '*' } })
 
+/** Closes this process's sockets once their last packets have left. Clients come back by themselves, are checked again, and refetch. */
+export const dropSockets = (io: SocketServer): Promise<unknown> =>
+  Promise.all([...io.sockets.sockets.values()].map((socket) => new Promise((resolve) => {
+    socket.once('disconnect', resolve).conn.close()
+  })))
+
 const tokenOf = (socket: Socket): string => {
   const token: unknown = socket.handshake.auth.token
   return typeof token === 'string' ? token : ''

@@ -17,7 +17,7 @@ export const seed = async (options: { bookings: string }): Promise<void> => {
     throw new StartupError(`--bookings must be a whole number from 0 to ${MOST_BOOKINGS}.`)
   }
   const settings = loadSettings(process.env)
-  const database = await openDatabase(settings)
+  const database = await openDatabase(settings, { patient: true })
   await storeSample(database, () => generateSample({ ...LARGE_BUSINESS, bookings: count.value, now: Date.now(), feePercent: settings.PLATFORM_FEE_PERCENT }))
     .finally(database.close)
   console.log(`Added one business with ${count.value} bookings. Sign in as ${LARGE_BUSINESS.ownerEmail} with a one-time code.`)

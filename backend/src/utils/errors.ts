@@ -1,6 +1,6 @@
 import { type ErrorBody, type ErrorCode, ERRORS, fieldErrors, type Problem, PROBLEMS } from '@rental/contract'
 import type { z } from 'zod'
-import { logger } from './logger'
+import { describeFault, logger, traceFault } from './logger'
 
 interface Refusal extends Pick<ErrorBody, 'fields' | 'details'> {
   message?: string
@@ -47,7 +47,7 @@ export const checked = <Schema extends z.ZodType>(schema: Schema, input: unknown
 export const toApiError = (error: unknown): ApiError => {
   const answer = error instanceof ApiError ? error : new ApiError('internal', { cause: error })
   if (answer.status >= 500) {
-    logger.error(answer.cause instanceof Error ? answer.cause.stack ?? answer.cause.message : answer.message)
+    logger.error(answer.status === 500 ? traceFault(answer.cause) : describeFault(answer))
   }
   return answer
 }

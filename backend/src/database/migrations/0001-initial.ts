@@ -2,6 +2,13 @@
 export default `
 create extension if not exists btree_gist;
 
+-- One row: what every amount of money here is counted in.
+create table currency (
+  one_row boolean primary key default true check (one_row),
+  code text not null,
+  decimals int not null
+);
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   email text not null unique,
