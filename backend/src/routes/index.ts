@@ -13,6 +13,7 @@ import * as marketplace from '../controllers/marketplace'
 import * as overrides from '../controllers/overrides'
 import * as renters from '../controllers/renters'
 import * as signIn from '../controllers/signIn'
+import * as stats from '../controllers/stats'
 import * as staff from '../controllers/staff'
 import * as units from '../controllers/units'
 import type { Services } from '../services'
@@ -32,6 +33,7 @@ const controllers: Partial<Controllers> = {
   ...overrides,
   ...renters,
   ...signIn,
+  ...stats,
   ...staff,
   ...units,
 }

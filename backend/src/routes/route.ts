@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
 import { type AnswerOf, type Checked, type Endpoint, type endpoints, idField, type ParamsOf } from '@rental/contract'
 import type { Request, RequestHandler, Response } from 'express'
 import { type Caller, guards } from '../middlewares/access'
@@ -16,7 +18,10 @@ export type Call<E extends Endpoint> = Services & Caller<E['access']> & {
   response: Response
 }
 
-export type Controller<Name extends keyof Endpoints> = (call: Call<Endpoints[Name]>) => Promise<AnswerOf<Endpoints[Name]>>
+/** A file is given a piece at a time, so its size costs no memory. */
+type Result<E extends Endpoint> = E extends { produces: string } ? AsyncIterable<string> : AnswerOf<E>
+
+export type Controller<Name extends keyof Endpoints> = (call: Call<Endpoints[Name]>) => Promise<Result<Endpoints[Name]>>
 
 /** Controllers under the names of their endpoints. */
 export type Controllers = { [Name in keyof Endpoints]: Controller<Name> }
@@ -29,6 +34,14 @@ const readIds = (request: Request): Record<string, string> =>
 
 /** A parameter with no value, as in `?cursor=&limit=`, counts as left out. */
 const givenQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
+
+/** A failure part way drops the connection, so half a file is never taken for the whole. A caller who leaves is no fault. */
+const sendFile = (pieces: AsyncIterable<string>, response: Response): Promise<void> =>
+  pipeline(Readable.from(pieces, { highWaterMark: 1 }), response).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+      throw error
+    }
+  })
 
 /** The way of every call: guard, body, controller, answer. */
 export const handle = (services: Services, endpoint: Endpoint, controller: (call: never) => Promise<unknown>): RequestHandler =>
@@ -49,7 +62,7 @@ export const handle = (services: Services, endpoint: Endpoint, controller: (call
     if (!endpoint.response) {
       response.status(204).end()
     } else if (endpoint.produces) {
-      response.type(endpoint.produces).send(answer)
+      await sendFile(answer as AsyncIterable<string>, response.type(endpoint.produces))
     } else {
       response.json(answer)
     }

@@ -6,6 +6,7 @@ import { carEndpoints } from './cars'
 import { chatEndpoints } from './chat'
 import { marketplaceEndpoints } from './marketplace'
 import { reviewEndpoints } from './reviews'
+import { statsEndpoints } from './stats'
 import { teamEndpoints } from './team'
 
 export * from './accounts'
@@ -23,6 +24,7 @@ export * from './problems'
 export * from './renters'
 export * from './reviews'
 export * from './socket'
+export * from './stats'
 export * from './team'
 
 /** Every route of the API, by name. */
@@ -35,5 +37,6 @@ export const endpoints = {
   ...chatEndpoints,
   ...marketplaceEndpoints,
   ...reviewEndpoints,
+  ...statsEndpoints,
   ...teamEndpoints,
 }

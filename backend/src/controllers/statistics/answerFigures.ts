@@ -1,0 +1,47 @@
+import type { Headline, Stats } from '@rental/contract'
+import { BOOKING_STATES, type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
+import type { Slice } from '../../models/earnings'
+import { answerGroups, expiredSlots } from '../../models/requestFigures'
+import type { Scope } from '../../models/scope'
+
+export interface AnswerFigures {
+  headline: Pick<Headline,
+    | 'bookings_by_state' | 'missed_earnings' | 'accepted_requests' | 'decided_requests' | 'acceptance_rate'
+    | 'answered_requests' | 'total_response_seconds' | 'avg_response_seconds'>
+  panels: Pick<Stats, 'response_bands' | 'expired_by_hour'>
+}
+
+const countOf = (groups: { count: number }[]): number => sumOf(groups, (group) => group.count)
+
+/** How the requests that came in a period were answered. */
+export const readAnswerFigures = async (scope: Scope, slice: Slice): Promise<AnswerFigures> => {
+  const [groups, slots] = await Promise.all([answerGroups(scope, slice), expiredSlots(scope, slice)])
+  const stored = Object.fromEntries(BOOKING_STATES.map((state) => [state, countOf(groups.filter((group) => group.state === state))])) as Record<BookingState, number>
+  const expired = countOf(slots)
+  const byState = { ...stored, expired, requested: stored.requested + stored.expired - expired }
+  const accepted = sumOf(EVER_ACCEPTED_STATES, (state) => byState[state])
+  const answered = accepted + byState.rejected
+  const seconds = sumOf(groups, (group) => Math.round(group.seconds * 1000)) / 1000
+  const byHour = Array.from({ length: 24 }, () => 0)
+  for (const { start, count } of slots) {
+    const hour = new Date(wallClock(start, scope.clock.zone)).getUTCHours()
+    byHour[hour] = (byHour[hour] ?? 0) + count
+  }
+  return {
+    headline: {
+      bookings_by_state: byState,
+      missed_earnings: sumOf(slots, (slot) => slot.missed),
+      accepted_requests: accepted,
+      decided_requests: answered + expired,
+      acceptance_rate: ratioOf(accepted, answered + expired),
+      answered_requests: answered,
+      total_response_seconds: seconds,
+      avg_response_seconds: ratioOf(seconds, answered),
+    },
+    panels: {
+      expired_by_hour: byHour,
+      response_bands: RESPONSE_BAND_ENDS.map((to_minutes, index) =>
+        ({ from_minutes: RESPONSE_BAND_ENDS[index - 1] ?? 0, to_minutes, count: countOf(groups.filter((group) => group.band === index)) })),
+    },
+  }
+}

@@ -1,0 +1,28 @@
+import { type endpoints, exportName, statsPeriod } from '@rental/contract'
+import { laterDay, presetPeriod } from '@rental/rules'
+import type { Slice } from '../models/earnings'
+import { everHadCar } from '../models/fleetHistory'
+import { inSnapshot } from '../models/scope'
+import type { Call, Controller } from '../routes/route'
+import { ApiError, checked } from '../utils/errors'
+import { earningsCsv } from './statistics/earningsCsv'
+import { readReport } from './statistics/report'
+
+const sliceOf = async ({ scope, query }: Pick<Call<typeof endpoints.readStats>, 'scope' | 'query'>): Promise<Slice> => {
+  const { from, to = laterDay(scope.clock.today, from ?? ''), car_model_id: carId } = query()
+  if (carId && !await everHadCar(scope, carId)) {
+    throw new ApiError('not_found')
+  }
+  return { ...checked(statsPeriod, { from: from ?? presetPeriod('month', to).from, to }), carId }
+}
+
+export const readStats: Controller<'readStats'> = async (call) => {
+  const slice = await sliceOf(call)
+  return inSnapshot(call.scope, (scope) => readReport(scope, slice))
+}
+
+export const exportStats: Controller<'exportStats'> = async (call) => {
+  const slice = await sliceOf(call)
+  call.response.setHeader('Content-Disposition', `attachment; filename="${exportName(slice)}"`)
+  return earningsCsv(call.scope, slice, call.settings)
+}

@@ -1,0 +1,3 @@
+export * from './periods'
+export * from './requests'
+export * from './usage'
