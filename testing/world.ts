@@ -61,3 +61,12 @@ export const returnedBooking = async (server, member, car, { notes, ...fields } 
   await ok(member.post(`/bookings/${id}/pickup`, { odometer_out: 1000 }))
   return ok(member.post(`/bookings/${id}/return`, { odometer_in: 1000, notes }))
 }
+
+/** A rental that runs its course: the clock moves to its start, and then to its return. */
+export const completedBooking = async (server, member, car, start_at, end_at, { returned_at = end_at, kilometres = 200, ...fields } = {}) => {
+  const { id } = await acceptedBooking(server, member, car, start_at, end_at, fields)
+  await server.setClock(start_at)
+  await ok(member.post(`/bookings/${id}/pickup`, { odometer_out: 1000 }))
+  await server.setClock(returned_at)
+  return ok(member.post(`/bookings/${id}/return`, { odometer_in: 1000 + kilometres }))
+}
