@@ -52,6 +52,9 @@ const statementName = (text: string, values: unknown[]): string | undefined => {
 /** SQLSTATE classes: connection, rolled back by the server, out of resources, shutting down or timed out, I/O. */
 const PASSING_FAULT = /^(08|40|53|57|58)/
 
+/** An error that the database itself sent. Known by its shape, since the embedded engine throws a class of its own. */
+const isRefusal = (error: unknown): error is pg.DatabaseError => error instanceof Error && 'severity' in error
+
 const outOfReach = (cause: unknown): never => {
   throw new ApiError('unavailable', { cause })
 }
@@ -62,7 +65,7 @@ const timedOut = (error: unknown): boolean => error instanceof Error && error.me
 const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
   const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     client.query({ name: statementName(text, values), text, values }).catch((error: unknown) => {
-      if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? '')) {
+      if (isRefusal(error) && !PASSING_FAULT.test(error.code ?? '')) {
         throw error
       }
       if (timedOut(error)) {
@@ -87,4 +90,4 @@ export const connect = (config: pg.PoolConfig): Db => {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: wrapped }) })
 }
 
-export const violates = (error: unknown, constraint: string): boolean => error instanceof pg.DatabaseError && error.constraint === constraint
+export const violates = (error: unknown, constraint: string): boolean => isRefusal(error) && error.constraint === constraint
