@@ -38,6 +38,9 @@ export const createApp = (services: Services): Express => express()
     await sql`select 1`.execute(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })
   })
+  .get('/openapi.json', async (_request, response) => {
+    response.json((await import('./routes/openapi')).openApiDocument)
+  })
   .use(apiRouter(services))
   .use(filesRouter(services.settings))
   .use(() => {

@@ -24,6 +24,14 @@ program.command('seed')
   .option('--bookings <count>', 'how many bookings, over three years', '10000')
   .action(async (options: { bookings: string }) => (await import('./setup/seed')).seed(options))
 
+program.command('backup <file>')
+  .description('write the database and the uploads to one new .tar.gz file')
+  .action(async (file: string) => (await import('./setup/backup/backup')).backup(file))
+
+program.command('restore <file>')
+  .description('fill an empty database, embedded or PostgreSQL, from a backup')
+  .action(async (file: string) => (await import('./setup/backup/restore')).restore(file))
+
 const admin = program.command('admin')
   .description('review businesses and deletion requests, on the running server')
   .option('--demo', 'talk to the demo that was started from this folder')

@@ -1,18 +1,13 @@
 import fs from 'node:fs/promises'
 import path from 'node:path'
 import type { Settings } from '../config/settings'
+import { unlessMissing } from './files'
 import { uploadsDir } from './images'
 import { outboxDir } from './mailer'
 
 export const eraseImages = async (settings: Settings, urls: string[]): Promise<void> => {
   for (const url of urls) {
     await fs.rm(path.join(uploadsDir(settings), path.basename(url)), { force: true })
-  }
-}
-
-const unlessMissing = (error: NodeJS.ErrnoException): undefined => {
-  if (error.code !== 'ENOENT') {
-    throw error
   }
 }
 

@@ -12,3 +12,9 @@ export const writeWhole = async (file: string, content: Parameters<typeof fs.wri
     await fs.rm(draft, { force: true })
   }
 }
+
+export const unlessMissing = (error: NodeJS.ErrnoException): undefined => {
+  if (error.code !== 'ENOENT') {
+    throw error
+  }
+}

@@ -8,7 +8,7 @@ import { writeWhole } from './files'
 const LONGEST_SIDE = 1600
 const PHOTO_DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`)
 
-export const uploadsDir = (settings: Settings): string => path.join(settings.DATA_DIR, 'uploads')
+export const uploadsDir = (settings: Pick<Settings, 'DATA_DIR'>): string => path.join(settings.DATA_DIR, 'uploads')
 
 /** An upright JPEG with no metadata, so with no GPS position. sharp is loaded at the first upload, to keep start-up short. */
 const reencode = async (bytes: Buffer): Promise<Buffer> => {

@@ -16,6 +16,8 @@ export interface Endpoint {
   response?: z.ZodType
   /** Answers 201. */
   creates?: true
+  /** A repeat of a create answers 200, with what the first call made. */
+  repeatable?: true
   /** The body is multipart, with an image in the field `file`. */
   upload?: true
   /** The answer is text of this media type, not JSON. */

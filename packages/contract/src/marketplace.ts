@@ -56,7 +56,7 @@ export const marketplaceEndpoints = defineEndpoints({
     query: searchQuery, response: pageOf(offeredCarSchema),
   },
   requestBooking: {
-    method: 'post', path: '/marketplace/bookings', access: 'marketplace', summary: 'Create a request; a repeated id answers 200 with the first', creates: true,
+    method: 'post', path: '/marketplace/bookings', access: 'marketplace', summary: 'Create a request; a repeated id answers 200 with the first', creates: true, repeatable: true,
     body: requestBody, response: marketplaceBookingSchema,
   },
   readMarketplaceBooking: { method: 'get', path: '/marketplace/bookings/:id', access: 'marketplace', summary: 'One booking', response: marketplaceBookingSchema },

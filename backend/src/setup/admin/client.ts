@@ -7,6 +7,7 @@ import { keptSecrets } from '../../config/secrets'
 import { DEMO_FOLDER, type GivenSettings, isLoopback, readSettings } from '../../config/settings'
 import { originOf, readCertificate } from '../../listener'
 import { StartupError } from '../../utils/errors'
+import { parseJson } from '../../utils/json'
 import { describeFault } from '../../utils/logger'
 
 /** Erasing a large business rewrites its tables. */
@@ -38,14 +39,6 @@ const trusting = (file: string): https.RequestOptions => {
     ca: [...tls.rootCertificates, pem],
     allowPartialTrustChain: true,
     checkServerIdentity: (host, peer) => (peer.fingerprint256 === fingerprint256 ? undefined : tls.checkServerIdentity(host, peer)),
-  }
-}
-
-const parseJson = (body: string): unknown => {
-  try {
-    return JSON.parse(body)
-  } catch {
-    return undefined
   }
 }
 

@@ -21,7 +21,7 @@ export const checkingKeysOnce = async (db: Db, load: () => Promise<void>): Promi
   const { rows: keys } = await sql<{ remove: string, restore: string }>`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as restore
-    from pg_constraint where contype = 'f' and conrelid = any(array['bookings', 'booking_events', 'renter_reviews', 'messages']::regclass[])`.execute(db)
+    from pg_constraint where contype = 'f' and connamespace = to_regnamespace(quote_ident(current_schema()))`.execute(db)
   await sql`set constraints all immediate`.execute(db)
   for (const { remove } of keys) {
     await sql.raw(remove).execute(db)
