@@ -1,6 +1,5 @@
-import { once } from 'node:events'
-import { io } from 'socket.io-client'
 import { ok } from '../../testing/client'
+import { openSocket } from '../../testing/sockets'
 import { acceptedBooking, createCar, createOwner, createStaff, requestBooking } from '../../testing/world'
 import { eventually, faultedFields, HOUR, march, MINUTE, serverForFile } from './support/suite'
 
@@ -110,20 +109,14 @@ describe('GET /home', () => {
 
 describe('booking:changed', () => {
   it('reaches the business and the marketplace, for requests, answers and expiry, and no other business', async () => {
-    const listeners = await Promise.all([owner, server.marketplace, await createOwner(server)].map(async ({ token }) => {
-      const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true })
-      const heard = []
-      socket.on('booking:changed', (change) => heard.push(change))
-      await once(socket, 'connect')
-      return { socket, heard }
-    }))
+    const sockets = await Promise.all([owner, server.marketplace, await createOwner(server)].map(({ token }) => openSocket(server, token)))
     const [answered, ignored] = [await accepted(march(10), march(11)), await request(march(10), march(11))]
     await server.advanceClock(HOUR)
 
     const changes = [[answered, 'requested'], [answered, 'accepted'], [ignored, 'requested'], [ignored, 'expired']].map(([{ id }, state]) => ({ id, state }))
-    await eventually(() => expect(listeners[0].heard).toEqual(changes))
-    await eventually(() => expect(listeners[1].heard).toEqual(expect.arrayContaining(changes)))
-    expect(listeners[2].heard).toEqual([])
-    listeners.forEach(({ socket }) => socket.close())
+    await eventually(() => expect(sockets[0].heard('booking:changed')).toEqual(changes))
+    await eventually(() => expect(sockets[1].heard('booking:changed')).toEqual(expect.arrayContaining(changes)))
+    expect(sockets[2].heard('booking:changed')).toEqual([])
+    sockets.forEach((socket) => socket.close())
   })
 })

@@ -43,9 +43,12 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
   }
 
   it('50 simultaneous accepts of one booking give one 200 and 49 409s', async () => {
-    const booking = await request(await createCar(here, { units: 50 }))
-    expect(tally(await times(50, (index) => accept(booking, either(index))))).toEqual({ 200: 1, already_handled: 49 })
-    expect(await history(booking)).toEqual(['requested', 'accepted'])
+    // Several rounds, since the first one is slowed by opening connections and may not race at all.
+    for (let round = 0; round < 5; round += 1) {
+      const booking = await request(await createCar(here, { units: 50 }))
+      expect(tally(await times(50, (index) => accept(booking, either(index))))).toEqual({ 200: 1, already_handled: 49 })
+      expect(await history(booking)).toEqual(['requested', 'accepted'])
+    }
   })
 
   it('50 requests for 3 open units give exactly 3', async () => {

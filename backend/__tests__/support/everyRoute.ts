@@ -1,0 +1,113 @@
+// A call that succeeds, for every route and socket event. The access table and the bad-input sweep both start from these.
+import { randomUUID } from 'node:crypto'
+import { endpoints, pathTo } from '@rental/contract'
+import sharp from 'sharp'
+import { ok } from '../../../testing/client'
+import { acceptedBooking, BUSINESS, CAR, createCar, createOwner, createRenter, newEmail, PASSWORD, requestBooking, signUp } from '../../../testing/world'
+import { march } from './suite'
+
+const DAYS = { from: '2027-03-20', to: '2027-03-21' }
+
+/** An owner whose requests send no mail, so that nothing changes behind a test's back. */
+export const quietOwner = async (server) => {
+  const owner = await createOwner(server)
+  await ok(owner.patch('/me', { notifications: { request_emails: false } }))
+  return owner
+}
+
+export const samplesFor = (server, owner) => {
+  const car = () => createCar(owner, { units: 2 })
+  const requested = async () => requestBooking(server, await car(), march(10), march(12))
+  const accepted = async () => acceptedBooking(server, owner, await car(), march(3), march(5))
+  const pickedUp = async () => ok(owner.post(`/bookings/${(await accepted()).id}/pickup`, { odometer_out: 10 }))
+  const returned = async () => ok(owner.post(`/bookings/${(await pickedUp()).id}/return`, { odometer_in: 20 }))
+  const conversation = async () => ({ id: (await requested()).conversation_id })
+  const block = ({ units }) => ({ unit_id: units[0].id, ...DAYS })
+  const plate = () => randomUUID().slice(0, 8)
+
+  const plain = (parts = {}) => async () => parts
+  const on = (make, parts = () => ({})) => async () => {
+    const thing = await make()
+    return { params: { id: thing.id }, ...await parts(thing) }
+  }
+  const withBody = (make, body) => on(make, () => ({ body }))
+  const inChannel = (fields) => async () => ({ body: { chat_channel_id: (await conversation()).id, ...fields } })
+
+  return {
+    sendCode: async () => ({ body: { email: newEmail() } }),
+    login: plain({ body: { email: owner.email, password: PASSWORD } }),
+    logout: plain(),
+    readMe: plain(),
+    updateMe: plain({ body: { language: 'id' } }),
+    addDevice: plain({ body: { token: 'local-device' } }),
+    readBusiness: plain(),
+    createBusiness: plain({ body: BUSINESS }),
+    updateBusiness: plain({ body: { city: 'Bogor' } }),
+    listCars: plain(),
+    createCar: async () => ({ body: { ...CAR, plates: [plate()] } }),
+    readCar: on(car),
+    updateCar: withBody(car, { seats: 5 }),
+    deleteCar: on(car),
+    addUnit: on(car, () => ({ body: { plate: plate() } })),
+    updateUnit: on(car, ({ id, units }) => ({ params: { id, unit_id: units[0].id }, body: { plate: plate() } })),
+    upload: async () => ({ file: await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer() }),
+    readCalendar: on(car),
+    writeOverrides: withBody(car, { ...DAYS, open_units: 1 }),
+    readFleetCalendar: plain(),
+    closeFleet: plain({ body: DAYS }),
+    undoEdit: on(async () => ({ id: (await ok(owner.put(`/cars/${(await car()).id}/allotment`, { ...DAYS, open_units: 1 }))).edit_id })),
+    readTimeline: on(car),
+    listBlocks: on(car),
+    previewBlock: on(car, (own) => ({ query: block(own) })),
+    createBlock: on(car, (own) => ({ body: block(own) })),
+    endBlock: on(car, async (own) => ({ params: { id: own.id, block_id: (await ok(owner.post(`/cars/${own.id}/blocks`, block(own)))).id } })),
+    readHome: plain(),
+    listBookings: plain(),
+    readBooking: on(requested),
+    acceptBooking: withBody(requested, {}),
+    rejectBooking: withBody(requested, { reason: 'No driver' }),
+    pickUpBooking: withBody(accepted, { odometer_out: 10 }),
+    returnBooking: withBody(pickedUp, { odometer_in: 20 }),
+    cancelBooking: withBody(accepted, {}),
+    changeBookingUnit: on(accepted, async ({ id }) => ({ body: { unit_id: (await ok(owner.get(`/bookings/${id}`))).unit_options[0].id } })),
+    readRenter: on(async () => (await requested()).renter),
+    createReview: async () => ({ body: { booking_id: (await returned()).id, rating: 5 } }),
+    readStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
+    exportStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
+    listConversations: plain(),
+    readConversation: on(conversation),
+    listMessages: on(conversation),
+    listStaff: plain(),
+    inviteStaff: async () => ({ body: { email: newEmail() } }),
+    removeStaff: on(() => ok(owner.post('/staff/invite', { email: newEmail() }))),
+    requestDeletion: plain(),
+    putRenter: withBody(() => ({ id: randomUUID() }), { display_name: 'Bayu' }),
+    searchCars: plain({ query: { start_at: march(10), end_at: march(11) } }),
+    requestBooking: async () => ({
+      body: { id: randomUUID(), car_model_id: (await car()).id, renter_id: (await createRenter(server)).id, start_at: march(10), end_at: march(11) },
+    }),
+    readMarketplaceBooking: on(requested),
+    cancelAsRenter: on(accepted),
+    listMessagesAsRenter: on(conversation),
+    sendMessageAsRenter: withBody(conversation, { client_id: 'first', text: 'Halo' }),
+    adminListBusinesses: plain(),
+    adminSetBusinessStatus: withBody(() => owner.business, { status: 'active' }),
+    adminListDeletionRequests: plain(),
+    adminCompleteDeletion: on(async () => ok((await signUp(server)).post('/deletion-requests'))),
+    'channel:join': inChannel(),
+    'message:send': inChannel({ client_id: 'first', text: 'Halo' }),
+    'conversation:read': inChannel(),
+  }
+}
+
+export const callRoute = (client, name, { params, query = {}, body, file }) => {
+  const request = client[endpoints[name].method](pathTo(endpoints[name], params), body).query(query)
+  return file ? request.attach('file', file, 'photo.png') : request
+}
+
+/** Gives the function that sums up every stored row, but for the counts of tries. */
+export const watchRows = async (server) => {
+  const tables = await server.sql("select tablename from pg_tables where schemaname = 'public' and tablename not in ('rate_limits', 'sign_in_codes', 'socket_io_attachments')")
+  const statement = `select ${tables.map(({ tablename }) => `(select sum(hashtext(t::text)) from ${tablename} t) as ${tablename}`).join(', ')}`
+  return async () => (await server.sql(statement))[0]
+}
