@@ -50,6 +50,13 @@ describe('POST /auth/login', () => {
     await login({ email, password: PASSWORD }).expect(200)
   })
 
+  it('gives a new account the language that it was made in, and leaves an old one its own', async () => {
+    const email = newEmail()
+    await ok(login({ email, code: await mailCode(email), language: 'id' }))
+    const { token } = await ok(login({ email, code: await mailCode(email), language: 'en' }))
+    expect((await ok(clientOf(server.url, token).get('/me'))).language).toBe('id')
+  })
+
   it('does not take the stand-in code 000000 by itself', async () => {
     await login({ email: newEmail(), code: '000000' }).expect(401)
   })

@@ -41,13 +41,11 @@ export interface UncheckedInput {
   query?: object
   body?: unknown
   signal?: AbortSignal
-  /** For a session that has not started yet. */
-  token?: string
 }
 
 /** `call` for code that is generic over routes. */
-export const send = async <Result>(endpoint: Endpoint, { params, query, body, signal, token: given }: UncheckedInput = {}): Promise<Result> => {
-  const token = endpoint.access === 'public' ? null : given ?? tokenStore.get()
+export const send = async <Result>(endpoint: Endpoint, { params, query, body, signal }: UncheckedInput = {}): Promise<Result> => {
+  const token = endpoint.access === 'public' ? null : tokenStore.get()
   try {
     const response = await http.request<Result>({
       method: endpoint.method,

@@ -37,7 +37,7 @@ export const sendCode: Controller<'sendCode'> = async ({ db, settings, tokens, l
 }
 
 export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast, body }) => {
-  const { email, password, code, new_password } = body()
+  const { email, password, code, new_password, language } = body()
   await limits.failedSignIns.spend(email)
   const known = password === undefined ? undefined : await userByPassword(db, email, password)
   if (!known && !(code && await redeemCode(db, email, tokens.fingerprint(`${email} ${code}`), Date.now()))) {
@@ -47,7 +47,7 @@ export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast
   const expiresAt = Date.now() + TOKEN_LIFE_MS
 
   const { sessionId, ended, me } = await db.transaction().execute(async (trx) => {
-    const user = known ? await lockUser(trx, known.id) : await saveVerifiedUser(trx, email, newHash, Date.now())
+    const user = known ? await lockUser(trx, known.id) : await saveVerifiedUser(trx, { email, language, password_hash: newHash }, Date.now())
     if (user.closed_at || (known && known.password_hash !== user.password_hash)) {
       throw wrongCredentials()
     }

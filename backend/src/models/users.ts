@@ -11,8 +11,8 @@ export const findUserByEmail = (db: Db, email: string): Promise<UserRow | undefi
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst()
 
 /** Only for an address whose code has just been entered. Without a new password, the present one stays. */
-export const saveVerifiedUser = (db: Db, email: string, passwordHash: string | undefined, now: number): Promise<UserRow> =>
-  db.insertInto('users').values({ email, password_hash: passwordHash, created_at: iso(now) })
+export const saveVerifiedUser = (db: Db, user: { email: string, language?: Language, password_hash?: string }, now: number): Promise<UserRow> =>
+  db.insertInto('users').values({ ...user, created_at: iso(now) })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ password_hash: sql`coalesce(excluded.password_hash, users.password_hash)` }))
     .returningAll().executeTakeFirstOrThrow()
 

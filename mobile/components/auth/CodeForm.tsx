@@ -20,7 +20,7 @@ const CodeForm = ({ claim, onBack }: { claim: Claim, onBack: () => void }): Reac
   const save = useSaveForm({
     schema,
     defaults: { code: '' },
-    send: ({ code }) => signIn({ email: claim.email, new_password: claim.new_password, code }, claim.signingUp),
+    send: ({ code }) => signIn({ email: claim.email, new_password: claim.new_password, code }),
     refusals: { unauthorized: () => ['code', t('auth.wrongCode')] },
   })
   const resend = useWrite({ send: () => requestCode(claim.email), success: t('auth.resent'), toastFailures: true, onDone: () => save.form.reset() })

@@ -15,7 +15,6 @@ import { requestCode, signIn } from '@/services/account'
 export interface Claim {
   email: string
   new_password?: string
-  signingUp: boolean
 }
 
 const PASSWORD_FIELDS = {
@@ -45,7 +44,7 @@ const CredentialsForm = ({ hidden, onCodeSent }: CredentialsFormProps): ReactEle
         return signIn({ email, password })
       }
       await requestCode(email)
-      onCodeSent({ email, new_password: mode === 'code' ? undefined : password, signingUp: mode === 'signUp' })
+      onCodeSent({ email, new_password: mode === 'code' ? undefined : password })
     },
     refusals: { unauthorized: () => ['password', t('auth.wrongPassword')] },
   })

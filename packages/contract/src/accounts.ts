@@ -24,6 +24,8 @@ export const loginBody = z.object({
   password: z.string().min(1, PROBLEMS.required).max(1000).optional(),
   code: codeField.optional(),
   new_password: newPasswordField.optional(),
+  /** Used only when this sign-in makes the account. */
+  language: z.enum(LANGUAGES).optional(),
 })
   .refine((body) => (body.password === undefined) !== (body.code === undefined), under('password', 'password_or_code'))
   .refine((body) => body.new_password === undefined || body.code !== undefined, under('code', 'required'))
