@@ -19,7 +19,7 @@ import * as units from '../controllers/units'
 import type { Services } from '../services'
 import { type Controllers, handle } from './route'
 
-const controllers: Partial<Controllers> = {
+const controllers: Controllers = {
   ...accounts,
   ...blocks,
   ...bookingActions,
@@ -42,10 +42,7 @@ const controllers: Partial<Controllers> = {
 const apiRouter = (services: Services): Router => {
   const router = Router()
   for (const [name, endpoint] of Object.entries(endpoints)) {
-    const controller = controllers[name as keyof Controllers]
-    if (controller) {
-      router[endpoint.method](endpoint.path, handle(services, endpoint, controller))
-    }
+    router[endpoint.method](endpoint.path, handle(services, endpoint, controllers[name as keyof Controllers]))
   }
   return router
 }
