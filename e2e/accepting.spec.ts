@@ -15,6 +15,10 @@ const pendingRequest = async (server, units = 1) => {
   return { owner, car, request: await requestBooking(server, car, FROM, TO) }
 }
 
+/** Leaves a unit free on each day of the request, but neither on all of them. */
+const splitAcrossUnits = (server, owner, car) => Promise.all(['2027-03-10', '2027-03-12'].map((day, index) =>
+  acceptedBooking(server, owner, car, jakarta(`${day} 08:00`), jakarta(`${day} 18:00`), { unit_id: car.units[index].id })))
+
 /** The screen then hears of no change, as when a change and a tap cross on the way. */
 const muteLiveUpdates = async (page) => {
   await page.route(/socket\.io/, (route) => route.abort())
@@ -140,8 +144,7 @@ test('a chosen unit that was taken meanwhile is never swapped in silence', async
 
 test('making room shows the move and applies it with the accept', async ({ app, server }) => {
   const { owner, car, request } = await pendingRequest(server, 2)
-  const early = await acceptedBooking(server, owner, car, jakarta('2027-03-10 08:00'), jakarta('2027-03-10 18:00'), { unit_id: car.units[0].id })
-  const late = await acceptedBooking(server, owner, car, jakarta('2027-03-12 08:00'), jakarta('2027-03-12 18:00'), { unit_id: car.units[1].id })
+  const [early, late] = await splitAcrossUnits(server, owner, car)
   await app.open(owner, `bookings/${request.id}`)
   await expect(app.text(/^B (1111 AA → B 2222 BB|2222 BB → B 1111 AA)$/)).toBeVisible()
   await app.button('Accept and move 1 booking').click()
@@ -150,6 +153,18 @@ test('making room shows the move and applies it with the accept', async ({ app, 
   expect(accepted.state).toBe('accepted')
   expect(first.plate).toBe(second.plate)
   expect(accepted.plate).not.toBe(first.plate)
+})
+
+test('an accept that turns out to need a move asks first', async ({ app, page, server }) => {
+  const { owner, car, request } = await pendingRequest(server, 2)
+  await muteLiveUpdates(page)
+  await app.open(owner, `bookings/${request.id}`)
+  await expect(app.text('B 1111 AA')).toBeVisible()
+  await splitAcrossUnits(server, owner, car)
+  await app.button('Accept').click()
+  await expect(app.text('No unit free')).toBeVisible()
+  await expect(app.button('Accept and move 1 booking')).toBeEnabled()
+  expect((await read(owner, request)).state).toBe('requested')
 })
 
 test('a request that would be shut out is a link, and Back returns to the first', async ({ app, server }) => {

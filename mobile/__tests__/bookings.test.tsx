@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { ok } from '../../testing/client'
 import { acceptedBooking, createCar, createOwner, createStaff, jakarta, requestBooking } from '../../testing/world'
 import { device, fill, navigate, press, renderApp, server, setNetwork } from './support/app'
@@ -161,6 +161,6 @@ describe('handing over', () => {
     await ok(owner.post(`/bookings/${request.id}/pickup`, { odometer_out: 1 }))
     await server.setClock(jakarta('2027-03-06 12:30'))
     await renderApp(owner)
-    await waitFor(() => expect(screen.getByText('Overdue by 1 d 3 h')).toBeOnTheScreen())
+    expect(await screen.findByText('Overdue by 1 d 3 h')).toBeOnTheScreen()
   })
 })

@@ -7,6 +7,8 @@ export interface Standing {
   trouble: 'overdue' | 'noShow' | 'late' | null
   atRisk: boolean
   pickupOpen: boolean
+  /** The booked time is over. A very short rental can end before its request expires. */
+  ended: boolean
 }
 
 export const pickupOpensAt = (booking: Booking): number => Date.parse(booking.start_at) - EARLY_PICKUP_MS
@@ -27,11 +29,13 @@ const troubleOf = ({ state, start_at, end_at }: Booking, now: number): Standing[
 
 export const standingOf = (booking: Booking, now: number): Standing => {
   const trouble = troubleOf(booking, now)
+  const timing = pickupTimingProblem({ start: Date.parse(booking.start_at), end: Date.parse(booking.end_at) }, now)
   return {
     state: stateAt(booking.state, Date.parse(booking.expires_at), now),
     trouble,
     atRisk: booking.at_risk && trouble !== 'noShow',
-    pickupOpen: pickupTimingProblem({ start: Date.parse(booking.start_at), end: Date.parse(booking.end_at) }, now) === null,
+    pickupOpen: timing === null,
+    ended: timing === 'too_late',
   }
 }
 

@@ -33,25 +33,31 @@ const BookingCard = ({ booking, showNet, onOpen, children }: BookingCardProps): 
   const navigation = useNavigation()
   const standing = useStanding(booking)
   const netKind = showNet && netKindOf(standing)
+  const troubled = standing.trouble !== null || standing.atRisk
   const open = (): void => {
     onOpen?.()
     navigation.navigate('BookingDetail', { id: booking.id })
   }
   return (
-    <Card rows testID={`booking-${booking.id}`} style={(standing.trouble || standing.atRisk) && styles.troubled}>
+    <Card rows testID={`booking-${booking.id}`} style={troubled && styles.troubled}>
       <Touchable onPress={open} style={styles.body}>
         <View style={layout.row}>
           <Avatar name={booking.renter.display_name} url={booking.renter.photo_url} size={40} />
           <View style={layout.fill}>
-            <Text variant="title" numberOfLines={1}>{booking.renter.display_name}</Text>
-            <Text color="muted" numberOfLines={2}>{[carName(booking.car), booking.plate?.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ')}</Text>
+            <View style={layout.row}>
+              <Text variant="title" numberOfLines={1} style={layout.fill}>{booking.renter.display_name}</Text>
+              <StateChip state={standing.state} />
+            </View>
+            <View style={styles.line}>
+              <Text color="muted" numberOfLines={1} style={styles.shrinking}>{carName(booking.car)}</Text>
+              {booking.plate && <Text variant="label" color="muted">{`· ${booking.plate}`}</Text>}
+            </View>
           </View>
-          <StateChip state={standing.state} />
         </View>
         <View style={styles.facts}>
-          <View style={styles.dates}>
+          <View style={[styles.line, (troubled || netKind || standing.state === 'requested') && styles.ownRow]}>
             <Icon name="event" size={16} />
-            <Text style={styles.span}>{format.span(booking.start_at, booking.end_at)}</Text>
+            <Text style={styles.shrinking}>{format.span(booking.start_at, booking.end_at)}</Text>
           </View>
           <BookingFlags booking={booking} standing={standing} />
           <View style={styles.money}>
@@ -68,11 +74,12 @@ const BookingCard = ({ booking, showNet, onOpen, children }: BookingCardProps): 
 
 const styles = StyleSheet.create({
   troubled: { borderColor: colors.error },
-  body: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
+  body: { gap: 8, paddingHorizontal: space.md, paddingVertical: space.sm },
   facts: { ...layout.wrap, rowGap: 8 },
-  dates: { ...layout.row, gap: space.xs, width: '100%' },
-  span: { flexShrink: 1 },
-  money: { ...layout.wrap, alignItems: 'baseline', flexShrink: 1, marginLeft: 'auto' },
+  line: { ...layout.row, gap: space.xs, maxWidth: '100%' },
+  ownRow: { width: '100%' },
+  shrinking: { flexShrink: 1 },
+  money: { ...layout.wrap, alignItems: 'baseline', justifyContent: 'flex-end', rowGap: 0, flexShrink: 1, marginLeft: 'auto' },
 })
 
 export default memo(BookingCard)

@@ -1,5 +1,6 @@
 import { endpoints } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
 import Banner from '@/components/base/Banner'
 import Dialog from '@/components/base/Dialog'
 import QueryState from '@/components/base/QueryState'
@@ -41,7 +42,11 @@ const ChangeUnitDialog = ({ bookingId, onClose }: ChangeUnitDialogProps): ReactE
       <QueryState query={query}>
         {({ renter, plate, start_at, end_at }) => (
           <>
-            {plate && <Text color="muted">{t('bookings.unit.current', { name: renter.display_name, plate, span: format.span(start_at, end_at) })}</Text>}
+            <View>
+              <Text variant="label">{renter.display_name}</Text>
+              <Text color="muted">{format.span(start_at, end_at)}</Text>
+              {plate && <Text color="muted">{t('bookings.unit.current', { plate })}</Text>}
+            </View>
             {unit
               ? <UnitChoices options={options} value={unit} onPick={setPicked} />
               : <Banner tone="warning" message={t(accepted ? 'bookings.unit.none' : 'bookings.unit.fixed')} />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { Booking, Home } from '@rental/contract'
+import { type Booking, endpoints, type Home } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { EmptyStateProps } from '@/components/base/EmptyState'
@@ -14,8 +14,8 @@ import SectionFilter from '@/components/home/SectionFilter'
 import { type HomeSection, homeSections } from '@/components/home/sections'
 import { colors, layout, space } from '@/config/theme'
 import { bookingsOnHome } from '@/hooks/useBooking'
-import { useCars } from '@/hooks/useCars'
 import { useLatestPassed } from '@/hooks/useNow'
+import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { turningPoints } from '@/utils/bookingStanding'
 
@@ -32,8 +32,8 @@ interface Line {
 const HomeList = ({ home, onRefresh }: { home: Home, onRefresh: () => unknown }): ReactElement => {
   const t = useT()
   const navigation = useNavigation()
-  const hasNoCars = useCars().data?.length === 0
   const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)))
+  const hasNoCars = useRead('cars', endpoints.listCars, { query: { limit: 1 } }, { enabled: sections.length === 0 }).data?.items.length === 0
   const filterable = sections.length > 1 && sections.flatMap(({ bookings }) => bookings).length > CARDS_IN_VIEW
   const [only, setOnly] = useState<HomeSection['key']>()
   if (only && !(filterable && sections.some(({ key }) => key === only))) {

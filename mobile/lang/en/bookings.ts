@@ -31,7 +31,7 @@ export const bookings = {
     quietTitle: 'Nothing needs you right now',
     quietMessage: 'New requests appear here by themselves, with today’s pickups and returns.',
     noCarsTitle: 'Start with your fleet',
-    noCarsMessage: 'Renters can send requests once you have a car on offer.',
+    noCarsMessage: 'Requests come once you offer a car.',
     openFleet: 'Open Fleet',
   },
   detail: {
@@ -94,7 +94,7 @@ export const bookings = {
     change: 'Change',
     changeTitle: 'Change unit',
     chooseTitle: 'Choose a unit',
-    current: '%{name} has %{plate} for %{span}.',
+    current: 'Now on %{plate}',
     none: 'No other unit is free for these dates.',
     fixed: 'Only an accepted booking can change its unit.',
     taken: '%{plate} is no longer free, so Accept gives %{instead}.',
@@ -103,7 +103,7 @@ export const bookings = {
   },
   accept: {
     action: 'Accept',
-    andMove: { one: 'Accept and move 1 booking', other: 'Accept and move %{count} bookings' },
+    andMove: { one: 'Accept and move 1\u00a0booking', other: 'Accept and move %{count}\u00a0bookings' },
     done: 'Accepted on %{plate}',
     fullDays: { one: 'This day is full. Tap it to open Allotment.', other: '%{count} days are full. Tap one to open Allotment.' },
   },
@@ -112,7 +112,7 @@ export const bookings = {
     title: 'Reject this request?',
     quick: 'Quick reasons',
     reason: 'Reason',
-    hint: 'Tap a reason or write your own. The renter may see it.',
+    hint: 'Or write your own. The renter may see it.',
     confirm: 'Reject request',
     done: 'Request rejected',
     /** Sent as they stand here, whatever the language: rewording one splits its row in Statistics. */

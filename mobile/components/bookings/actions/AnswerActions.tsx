@@ -34,7 +34,7 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Un
   const pickLost = picked !== undefined && options.length > 0 && !options.some(({ id }) => id === picked.id)
   // Only the user's own choice is named. Otherwise the server picks, so a suggestion that was taken meanwhile does no harm.
   const body: AcceptBody = moves.length > 0 ? { make_room: true } : { unit_id: options.find(({ id }) => id === picked?.id)?.id }
-  const refused = accept.failure?.code === 'no_unit_free' ? accept.failure : undefined
+  const refused = accept.failure?.code === 'no_unit_free'
   // A refusal holds for the stock that it was given on; the booking has been read again since.
   const stillNoRoom = options.length === 0 && moves.length === 0
 
@@ -43,6 +43,7 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Un
       {status !== 'active' && <Banner tone="warning" title={t(`business.${status}.title`)} message={t('errors.business_not_active')} />}
       {pickLost && <Banner tone="warning" message={t('bookings.unit.taken', { plate: picked.plate, instead: options[0]?.plate ?? '' })} />}
       {refused && stillNoRoom && <NoUnitFree carId={booking.car_model_id} fullDays={(booking.days ?? []).filter(({ free }) => free === 0).map(({ date }) => date)} />}
+      {refused && moves.length > 0 && <Banner tone="warning" title={t('errors.no_unit_free')} message={t('bookings.stock.moves', { count: moves.length })} />}
       {!refused && <SaveError write={{ ...accept, retry: () => accept.run(body) }} />}
       <ActionPair
         decline={{ label: t('bookings.reject.action'), disabled: accept.busy, onPress: () => setRejecting(true) }}

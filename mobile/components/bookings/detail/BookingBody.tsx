@@ -33,7 +33,7 @@ const BookingBody = ({ booking, standing, ...choice }: BookingBodyProps): ReactE
         <Summary booking={booking} standing={standing} />
         <StandingNotes booking={booking} standing={standing} />
         <RenterCard booking={booking} />
-        {standing.state === 'requested' && <Outlook booking={booking} {...choice} />}
+        {standing.state === 'requested' && !standing.ended && <Outlook booking={booking} {...choice} />}
         {booking.plate && <Card rows><UnitRow plate={booking.plate} note={t('bookings.unit.assigned')} onChange={canChangeUnit ? () => setChangingUnit(true) : undefined} /></Card>}
       </View>
       <Handover booking={booking} />

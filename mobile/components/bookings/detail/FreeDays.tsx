@@ -20,6 +20,8 @@ const MOST_CELLS = 6
 /** More would be too narrow for gaps between them. */
 const MOST_SPACED_BARS = 70
 const BAR_HEIGHT = 26
+/** Faded, so that the tight days draw the eye. */
+const ROOMY_BAR = `${colors.success}66`
 
 const toneOf = (free: number): { background: string, text: string } => [tones.danger, tones.warning][free] ?? tones.success
 
@@ -33,7 +35,7 @@ const Cells = ({ days, onOpen }: DaysProps): ReactElement => {
         return (
           <Touchable key={date} aria-label={t('bookings.stock.day', { day: format.day(date), count: free })} onPress={() => onOpen(date)} style={[styles.cell, { backgroundColor: background }]}>
             <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color: text }}>{format.day(date, 'ddd D')}</Text>
-            <Text variant={free > 0 ? 'heading' : 'label'} numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.count, { color: text }]}>
+            <Text variant={free > 0 ? 'heading' : 'caption'} weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.count, { color: text }]}>
               {free > 0 ? free : t(open > 0 ? 'bookings.stock.full' : 'bookings.stock.closed')}
             </Text>
           </Touchable>
@@ -61,7 +63,7 @@ const Bars = ({ days, onOpen }: DaysProps): ReactElement => {
       <View style={[styles.bars, days.length <= MOST_SPACED_BARS && styles.spaced]}>
         {days.map(({ date, free }) => (
           <View key={date} style={[styles.slot, { backgroundColor: free === 0 ? tones.danger.background : colors.page }]}>
-            <View style={{ height: Math.max(3, BAR_HEIGHT * free / Math.max(most, 2)), backgroundColor: [colors.error, colors.brand][free] ?? colors.success }} />
+            <View style={{ height: Math.max(3, BAR_HEIGHT * free / Math.max(most, 2)), backgroundColor: [colors.error, colors.brand][free] ?? ROOMY_BAR }} />
           </View>
         ))}
       </View>

@@ -3,7 +3,6 @@ import { netOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import Card from '@/components/base/Card'
 import PinMap from '@/components/base/PinMap'
-import Row from '@/components/base/Row'
 import Section from '@/components/base/Section'
 import Text from '@/components/base/Text'
 import ValueRow from '@/components/base/ValueRow'
@@ -50,13 +49,20 @@ export const Price = ({ booking }: { booking: Booking }): ReactElement => {
 
 export const Place = ({ booking: { delivery_lat, delivery_lng } }: { booking: Booking }): ReactElement => {
   const t = useT()
-  const { address, lat, lng } = useSession().business
+  const { name, address, lat, lng } = useSession().business
   if (delivery_lat !== null && delivery_lng !== null) {
-    return <Section title={t('bookings.detail.deliveryPlace')}><PinMap pin={{ lat: delivery_lat, lng: delivery_lng }} label={t('bookings.detail.deliverHere')} /></Section>
+    return (
+      <Section title={t('bookings.detail.deliveryPlace')}>
+        <Card><PinMap pin={{ lat: delivery_lat, lng: delivery_lng }} label={t('bookings.detail.deliverHere')} /></Card>
+      </Section>
+    )
   }
   return (
     <Section title={t('bookings.detail.pickupPlace')}>
-      {lat !== null && lng !== null ? <PinMap pin={{ lat, lng }} label={address} /> : <Card rows><Row icon="place" title={address} /></Card>}
+      <Card>
+        <Text selectable>{address}</Text>
+        {lat !== null && lng !== null && <PinMap pin={{ lat, lng }} label={name} />}
+      </Card>
     </Section>
   )
 }

@@ -31,7 +31,7 @@ const Net = ({ booking, standing }: SummaryProps): ReactElement => {
   const label = (ahead && (isOwner ? 'owner' : 'staff')) || (kind === 'earned' ? 'returned' : 'lost')
   return (
     <View accessible style={styles.net}>
-      <Text variant="caption" color="muted" align="right">{t(`bookings.detail.net.${label}`)}</Text>
+      <Text variant="caption" align="right">{t(`bookings.detail.net.${label}`)}</Text>
       <Text variant="figure" color={label === 'lost' ? 'muted' : 'success'} align="right">{format.money(netOf(booking))}</Text>
     </View>
   )
@@ -59,7 +59,7 @@ const Moment = ({ label, at, align }: { label: string, at: string, align?: 'righ
   const format = useFormat()
   return (
     <View accessible style={layout.fill}>
-      <Text variant="caption" color="muted" align={align}>{`${label} · ${format.time(at)}`}</Text>
+      <Text color="muted" align={align}>{label} <Text variant="label">{format.time(at)}</Text></Text>
       <Text variant="title" align={align}>{format.day(format.dayOf(at))}</Text>
     </View>
   )
@@ -78,15 +78,7 @@ const Summary = (props: SummaryProps): ReactElement => {
       <View style={styles.deal}>
         <View style={layout.row}>
           <CarPhoto url={booking.car.photo} width={56} height={40} />
-          <View style={styles.car}>
-            <Text variant="title" numberOfLines={2}>{carName(booking.car)} <Text color="muted">{booking.car.year}</Text></Text>
-            {(booking.with_driver || delivered) && (
-              <View style={layout.wrap}>
-                {booking.with_driver && <Tag icon="person" tone="info" label={t('bookings.flags.driver')} />}
-                {delivered && <Tag icon="local-shipping" tone="info" label={t('bookings.flags.delivery')} />}
-              </View>
-            )}
-          </View>
+          <Text variant="title" numberOfLines={2} style={layout.fill}>{carName(booking.car)} <Text color="muted">{booking.car.year}</Text></Text>
           {standing.state === 'requested' && <StateChip state="requested" />}
         </View>
         <View style={layout.row}>
@@ -97,6 +89,12 @@ const Summary = (props: SummaryProps): ReactElement => {
           </View>
           <Moment label={t('bookings.detail.return')} at={booking.end_at} align="right" />
         </View>
+        {(booking.with_driver || delivered) && (
+          <View style={layout.wrap}>
+            {booking.with_driver && <Tag icon="person" tone="info" label={t('bookings.flags.driver')} />}
+            {delivered && <Tag icon="local-shipping" tone="info" label={t('bookings.flags.delivery')} />}
+          </View>
+        )}
       </View>
     </Card>
   )
@@ -109,7 +107,6 @@ const styles = StyleSheet.create({
   digits: { fontVariant: ['tabular-nums'] },
   bar: { height: 3, marginTop: -3 },
   deal: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
-  car: { flex: 1, gap: 2 },
   length: { alignItems: 'center' },
 })
 
