@@ -11,6 +11,10 @@ export const bundleServer = async (entryPoints: Record<string, string>, outdir: 
     outExtension: { '.js': '.mjs' },
     bundle: true,
     splitting: true,
+    // Node keeps the source in memory. Names and short lines stay, for stack traces.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 200,
     platform: 'node',
     format: 'esm',
     target: 'node20',

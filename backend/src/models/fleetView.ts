@@ -15,11 +15,10 @@ export const loadFleetView = async (scope: Scope, cars: CarRow[]): Promise<(car:
   const stockOf = await loadStocks(scope, cars.map((car) => car.id), todayOnly(clock))
   return (car) => {
     const stock = stockOf(car.id)
-    return {
-      ...toCarModel(car),
+    return Object.assign(toCarModel(car), {
       units: stock.units.map((unit) => toUnit(stock, unit, clock)),
-      free_today: stockDays(stock, todayOnly(clock), clock)[0]?.free ?? 0,
-    }
+      free_today: stockDays(stock, todayOnly(clock), clock, [clock.today])[0]?.free ?? 0,
+    })
   }
 }
 
