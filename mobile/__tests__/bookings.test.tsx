@@ -104,6 +104,21 @@ describe('accepting', () => {
   })
 })
 
+test('a filtered list adds up earnings for the owner, and not for staff', async () => {
+  const { owner, request } = await pendingRequest()
+  await ok(owner.post(`/bookings/${request.id}/accept`, {}))
+  await ok(owner.post(`/bookings/${request.id}/pickup`, { odometer_out: 1 }))
+  await ok(owner.post(`/bookings/${request.id}/return`, { odometer_in: 2 }))
+  const march = { title: 'March', filter: { returned_from: '2027-03-01', returned_to: '2027-03-31' } }
+  await renderApp(owner, 'BookingList', march)
+  await screen.findByText('Earned on 1 booking')
+  expect(screen.getAllByText(/^Rp.810,000$/)).toHaveLength(2)
+
+  await renderApp(await createStaff(server, owner), 'BookingList', march)
+  await screen.findByText(/^Rp.900,000$/)
+  expect(screen.queryByText(/810,000/)).toBeNull()
+})
+
 describe('rejecting', () => {
   test('needs a reason, and takes the user\'s own words', async () => {
     const { owner, request } = await pendingRequest()

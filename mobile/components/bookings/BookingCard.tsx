@@ -50,7 +50,7 @@ const BookingCard = ({ booking, showNet, onOpen, children }: BookingCardProps): 
             </View>
             <View style={styles.line}>
               <Text color="muted" numberOfLines={1} style={styles.shrinking}>{carName(booking.car)}</Text>
-              {booking.plate && <Text variant="label" color="muted">{`· ${booking.plate}`}</Text>}
+              {booking.plate && <Text variant="label" color="muted" numberOfLines={1} style={styles.plate}>{`· ${booking.plate}`}</Text>}
             </View>
           </View>
         </View>
@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
   facts: { ...layout.wrap, rowGap: 8 },
   line: { ...layout.row, gap: space.xs, maxWidth: '100%' },
   ownRow: { width: '100%' },
+  plate: { flexShrink: 0, maxWidth: '70%' },
   shrinking: { flexShrink: 1 },
   money: { ...layout.wrap, alignItems: 'baseline', justifyContent: 'flex-end', rowGap: 0, flexShrink: 1, marginLeft: 'auto' },
 })
