@@ -4,10 +4,10 @@ import pg from 'pg'
 /** With TEST_DATABASE_URL set, every test server gets a database of its own on that PostgreSQL. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL
 
-const onPostgres = async (serverUrl, statement) => {
+export const onPostgres = async (serverUrl, statement) => {
   const client = new pg.Client(serverUrl)
   await client.connect()
-  await client.query(statement).finally(() => client.end())
+  return (await client.query(statement).finally(() => client.end())).rows
 }
 
 export const createDatabase = async (serverUrl = POSTGRES_URL) => {
@@ -17,3 +17,5 @@ export const createDatabase = async (serverUrl = POSTGRES_URL) => {
   url.pathname = name
   return { url: url.href, drop: () => onPostgres(serverUrl, `drop database ${name} with (force)`) }
 }
+
+export const describeOnPostgres = (...suite) => (POSTGRES_URL ? describe : describe.skip)(...suite)

@@ -4,7 +4,7 @@ import { bundleServer } from '../backend/scripts/bundle'
 
 const OUT = 'testing/dist'
 
-await bundleServer({ index: 'backend/src/index.ts', standIn: 'testing/standIn.mts' }, OUT)
+await bundleServer({ index: 'backend/src/index.ts', standIn: 'testing/standIn.mts', clock: 'testing/clock.mts' }, OUT)
 
 // A new embedded database takes seconds to make, so tests start from an image, made again when the schema changes.
 const sources = ['backend/src/database/migrate.ts', 'node_modules/@electric-sql/pglite/package.json',

@@ -15,6 +15,26 @@ export const projectPath = (...parts) => path.join(process.env.PROJECT_ROOT, ...
 
 export const temporaryFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'rental-test-'))
 
+/** The ways into a running server. */
+export const serverAt = (url, dataDir) => {
+  /** The outbox's mails to an address, as raw text, oldest first. */
+  const mailsTo = (email) => {
+    const outbox = path.join(dataDir, 'outbox')
+    return (fs.existsSync(outbox) ? fs.readdirSync(outbox) : []).filter((name) => name.endsWith('.eml')).map((name) => path.join(outbox, name))
+      .sort((a, b) => fs.statSync(a).mtimeMs - fs.statSync(b).mtimeMs)
+      .map((file) => fs.readFileSync(file, 'utf8')).filter((mail) => mail.split(/\r?\n/).includes(`To: ${email}`))
+  }
+  return {
+    url,
+    dataDir,
+    anonymous: clientOf(url),
+    marketplace: clientOf(url, KEYS.MARKETPLACE_KEY),
+    admin: clientOf(url, KEYS.ADMIN_KEY),
+    mailsTo,
+    lastCode: (email) => mailsTo(email).map((mail) => /^Subject: (\d{6})/m.exec(mail)?.[1]).findLast(Boolean),
+  }
+}
+
 /**
  * Starts the real server in a child process. `env` adds settings; give two servers one DATABASE_URL to share a database.
  * Its clock stands still unless `frozen` is false.
@@ -47,12 +67,9 @@ export const startTestServer = async ({ env = {}, now = START, frozen = true } =
 
   let setTo = { now: 0, at: 0 }
   const server = {
-    url,
-    dataDir,
+    ...serverAt(url, dataDir),
+    pid: child.pid,
     databaseUrl: env.DATABASE_URL ?? database?.url,
-    anonymous: clientOf(url),
-    marketplace: clientOf(url, KEYS.MARKETPLACE_KEY),
-    admin: clientOf(url, KEYS.ADMIN_KEY),
     /** All that it has printed. */
     output: () => output,
     now: () => Math.round(setTo.now + (frozen ? 0 : performance.now() - setTo.at)),
@@ -64,14 +81,6 @@ export const startTestServer = async ({ env = {}, now = START, frozen = true } =
     /** Makes a code work for this address without a mail: the stand-in's `000000`. */
     plantCode: (email, code = '000000') => ask('plantCode', email, code),
     sql: (text, values = []) => ask('sql', text, values),
-    /** The outbox's mails to an address, as raw text, oldest first. */
-    mailsTo: (email) => {
-      const outbox = path.join(dataDir, 'outbox')
-      return (fs.existsSync(outbox) ? fs.readdirSync(outbox) : []).filter((name) => name.endsWith('.eml')).map((name) => path.join(outbox, name))
-        .sort((a, b) => fs.statSync(a).mtimeMs - fs.statSync(b).mtimeMs)
-        .map((file) => fs.readFileSync(file, 'utf8')).filter((mail) => mail.split(/\r?\n/).includes(`To: ${email}`))
-    },
-    lastCode: (email) => server.mailsTo(email).map((mail) => /^Subject: (\d{6})/m.exec(mail)?.[1]).findLast(Boolean),
     /** The clean shutdown that a signal starts. `stop` must still follow. */
     close: () => ask('close'),
     stop: async () => {

@@ -1,8 +1,8 @@
 import { io } from 'socket.io-client'
 
 /** A connected socket. `heard(event)` lists the payloads so far; `ask` gives an event's acknowledgement. A refusal throws its code. */
-export const openSocket = async (server, token) => {
-  const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false })
+export const openSocket = async (server, token, options = {}) => {
+  const socket = io(server.url, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false, ...options })
   const log = []
   socket.onAny((event, payload) => log.push({ event, payload }))
   await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject))

@@ -7,13 +7,7 @@ import { openDatabase } from '../backend/src/database/open'
 import { saveCode } from '../backend/src/models/signInCodes'
 import { startServer } from '../backend/src/server'
 import { createTokens } from '../backend/src/utils/tokens'
-
-const RealDate = Date
-let readClock = RealDate.now
-globalThis.Date = new Proxy(RealDate, {
-  construct: (target, values, newTarget) => Reflect.construct(target, values.length > 0 ? values : [readClock()], newTarget),
-  get: (target, name) => (name === 'now' ? () => readClock() : Reflect.get(target, name)),
-})
+import { setClock } from './clock.mjs'
 
 const openInMemory = async () => {
   const { openEmbedded } = await import('../backend/src/database/embedded')
@@ -26,10 +20,7 @@ const server = await startServer(settings, database)
 const tokens = await createTokens(settings.TOKEN_SECRET)
 
 const commands = {
-  setClock: (now, frozen) => {
-    const offset = now - RealDate.now()
-    readClock = frozen ? () => now : () => RealDate.now() + offset
-  },
+  setClock,
   plantCode: (email, code) => saveCode(database.db, email, tokens.fingerprint(`${email} ${code}`), Date.now()),
   close: server.close,
   sql: async (text, values) => (await database.db.executeQuery(CompiledQuery.raw(text, values))).rows,

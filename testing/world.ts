@@ -17,8 +17,8 @@ export const CAR = { make: 'Toyota', model: 'Avanza', year: 2022, transmission: 
 
 /** A signed-in user: a client, with `email`, `token`, `role` and `business_id`. */
 export const signUp = async (server, email = newEmail()) => {
-  await server.plantCode(email)
-  const session = await ok(server.anonymous.post('/auth/login', { email, code: '000000', new_password: PASSWORD }))
+  const code = await (server.plantCode ? server.plantCode(email).then(() => '000000') : ok(server.anonymous.post('/auth/code', { email })).then(() => server.lastCode(email)))
+  const session = await ok(server.anonymous.post('/auth/login', { email, code, new_password: PASSWORD }))
   return { ...clientOf(server.url, session.token), ...session, email }
 }
 

@@ -42,13 +42,11 @@ const requireEmpty = async (db: Db): Promise<void> => {
   }
 }
 
-/** Replaces the empty tables with those that these migrations make. */
-const rebuildTables = async (db: Db, formats: string[]): Promise<void> => {
-  const tables = sql.join(Object.keys(await listTables(db)).map((table) => sql.id(table)))
+const dropEmptyTables = async (db: Db, names: string[]): Promise<void> => {
+  const tables = sql.join(names.map((table) => sql.id(table)))
   await sql`lock table ${tables}`.execute(db)
   await requireEmpty(db)
   await sql`drop table ${tables}`.execute(db)
-  await applyFormats(db, formats)
 }
 
 /** No name from the archive reaches SQL or the disk unless it is a table that we have, or has the exact form of an upload's. */
@@ -68,7 +66,9 @@ const loadEntry = async (db: Db, tables: Manifest['tables'], staging: string, en
 /** In one transaction: the tables as they were at the backup, its rows, then the migrations since. */
 const load = async (db: Db, manifest: Manifest, entries: AsyncIterable<Entry>, staging: string): Promise<void> => {
   const known = FORMATS.indexOf(manifest.format) + 1
-  await rebuildTables(db, FORMATS.slice(0, known))
+  const found = await listTables(db)
+  await dropEmptyTables(db, Object.keys(found))
+  await applyFormats(db, FORMATS.slice(0, known))
   const tables = await listTables(db)
   if (!isDeepStrictEqual(tables, manifest.tables)) {
     throw damaged(`its tables are not those of ${manifest.format}`)
@@ -82,6 +82,9 @@ const load = async (db: Db, manifest: Manifest, entries: AsyncIterable<Entry>, s
   })
   await advanceSequences(db)
   await applyFormats(db, FORMATS.slice(known))
+  if (!isDeepStrictEqual(await listTables(db), found)) {
+    throw new StartupError('This database holds another program\'s tables, so nothing was restored. Give the server a database of its own.')
+  }
 }
 
 /**
