@@ -14,6 +14,8 @@ export const colors = {
   /** The outline of a control, which needs a contrast of 3. */
   outline: '#8c8c8c',
   disabled: '#e6e6e6',
+  /** The lines and tracks behind a chart. */
+  grid: '#efefef',
   text: '#333333',
   muted: '#6b6b6b',
   error: '#d32f2f',
@@ -41,6 +43,17 @@ export const stateColors: Record<BookingState, { background: string, text: strin
   rejected: tones.danger,
   cancelled: tones.danger,
   expired: tones.neutral,
+}
+
+/** A chart needs a different colour for each state, where chips share some. In the order of a chart's legend. */
+export const stateFills: Record<BookingState, string> = {
+  returned: '#2e8b57',
+  picked_up: '#8fd1a8',
+  accepted: '#3d84c6',
+  requested: colors.brand,
+  cancelled: '#f0a8a5',
+  rejected: colors.error,
+  expired: colors.outline,
 }
 
 export const space = { xs: 5, sm: 10, md: 15, lg: 20 } as const

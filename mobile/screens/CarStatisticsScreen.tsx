@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
-import Screen from '@/components/base/Screen'
-import { useT } from '@/hooks/useT'
+import ReportScreen from '@/components/statistics/ReportScreen'
+import type { ScreenProps } from '@/navigation/routes'
 
-const CarStatisticsScreen = (): ReactElement => {
-  const t = useT()
-  return <Screen title={t('tabs.Statistics')} />
-}
+/** A link may leave the period out. */
+const CarStatisticsScreen = ({ route: { params: { carId, from, to } } }: ScreenProps<'CarStatistics'>): ReactElement =>
+  <ReportScreen carId={carId} initial={from && to ? { from, to } : undefined} />
 
 export default CarStatisticsScreen

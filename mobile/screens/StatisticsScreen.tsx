@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react'
-import Screen from '@/components/base/Screen'
-import { useT } from '@/hooks/useT'
+import ReportScreen from '@/components/statistics/ReportScreen'
 
-const StatisticsScreen = (): ReactElement => {
-  const t = useT()
-  return <Screen title={t('tabs.Statistics')} />
-}
+const StatisticsScreen = (): ReactElement => <ReportScreen />
 
 export default StatisticsScreen

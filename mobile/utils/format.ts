@@ -19,7 +19,7 @@ export interface Format {
   amount: (minorUnits: number) => string
   /** `12,500` or `4.5` */
   number: (value: number, decimals?: number) => string
-  /** `85%` from 0.85, and `–` from null. */
+  /** `85%` from 0.85, and `–` from null. Only none is `0%`, and only all is `100%`. */
   percent: (ratio: number | null) => string
   /** `Wed 6 Jan`, with the year when it is not this one; or any moment pattern. */
   day: (day: Day, pattern?: string) => string
@@ -29,6 +29,8 @@ export interface Format {
   dayOf: (instant: Instant) => Day
   /** `14:30` */
   time: (instant: Instant) => string
+  /** `09:00` from 9. */
+  hour: (hour: number) => string
   /** `Wed 6 Jan, 14:30` */
   dateTime: (instant: Instant) => string
   /** The time for today; else `6 Jan, 14:30`. */
@@ -69,7 +71,14 @@ export const createFormat = (business: Currency & { time_zone: string }, languag
       const amount = number(value / size, 2).replace(/[.,]?0{1,2}$/, '')
       return unit ? t(`units.${unit}`, { amount }) : amount
     },
-    percent: (ratio) => (ratio === null ? '–' : `${Math.round(ratio * 100)}%`),
+    percent: (ratio) => {
+      if (ratio === null) {
+        return '–'
+      }
+      const whole = Math.round(ratio * 100)
+      return whole % 100 === 0 && whole !== ratio * 100 ? (whole === 0 ? '<1%' : '>99%') : `${whole}%`
+    },
+    hour: (hour) => `${twoDigits(hour)}${language === 'id' ? '.' : ':'}00`,
     dayRange: ({ from, to }) => {
       if (from === to) {
         return shortDay(from)

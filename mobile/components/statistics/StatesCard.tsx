@@ -1,0 +1,65 @@
+import { type BookingState, sumOf } from '@rental/rules'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { PieChart } from 'react-native-gifted-charts'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import Text from '@/components/base/Text'
+import Touchable from '@/components/base/Touchable'
+import CardTitle from '@/components/statistics/CardTitle'
+import Note from '@/components/statistics/Note'
+import { colors, layout, radius, sizes, space, stateFills } from '@/config/theme'
+import { useReport } from '@/hooks/useReport'
+
+const IN_ORDER = Object.keys(stateFills) as BookingState[]
+
+const StatesCard = (): ReactElement => {
+  const { t, format, stats: { bookings_by_state: counts }, openCreated } = useReport()
+  const states = IN_ORDER.filter((state) => counts[state] > 0)
+  const total = sumOf(states, (state) => counts[state])
+  if (total === 0) {
+    return <Card><CardTitle title={t('statistics.states.title')} /><Note icon="inbox" text={t('statistics.states.none')} /></Card>
+  }
+  const centre = (): ReactElement => (
+    <>
+      <Text variant="figure" align="center" allowFontScaling={false}>{format.number(total)}</Text>
+      <Text variant="caption" color="muted" align="center" allowFontScaling={false}>{t('statistics.states.total', { count: total })}</Text>
+    </>
+  )
+  return (
+    <Card>
+      <CardTitle title={t('statistics.states.title')} about={t('statistics.states.about')} />
+      <View accessible role="img" aria-label={`${format.number(total)} ${t('statistics.states.total', { count: total })}`} style={styles.ring}>
+        <PieChart
+          donut
+          data={states.map((state) => ({ value: counts[state], color: stateFills[state] }))}
+          radius={76}
+          innerRadius={54}
+          strokeWidth={states.length > 1 ? 1 : 0}
+          strokeColor={colors.card}
+          centerLabelComponent={centre}
+        />
+      </View>
+      <View>
+        {states.map((state) => (
+          <Touchable key={state} aria-label={`${t(`states.${state}`)}: ${format.number(counts[state])}`} onPress={() => openCreated(state)} style={styles.row}>
+            <View style={[styles.dot, { backgroundColor: stateFills[state] }]} />
+            <Text style={layout.fill}>{t(`states.${state}`)}</Text>
+            <Text variant="label">{format.number(counts[state])}</Text>
+            <Text color="muted" align="right" style={styles.share}>{format.percent(counts[state] / total)}</Text>
+            <Icon name="chevron-right" size={20} />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', paddingVertical: space.xs },
+  row: { ...layout.row, minHeight: sizes.touch, marginRight: -space.sm },
+  dot: { width: 12, height: 12, borderRadius: radius.round },
+  share: { minWidth: 40 },
+})
+
+export default StatesCard
