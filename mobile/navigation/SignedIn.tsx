@@ -1,6 +1,6 @@
 import { endpoints } from '@rental/contract'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { type ReactElement, useEffect, useMemo } from 'react'
+import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 import { SessionContext } from '@/context/SessionContext'
 import { SocketProvider } from '@/context/SocketContext'
 import { useRead } from '@/hooks/useRead'
@@ -28,11 +28,13 @@ const SignedIn = (): ReactElement => {
   const language = me?.language
   useEffect(() => language && languageStore.set(language), [language])
 
-  // Someone who has been removed keeps nothing of that business.
+  // Someone who has been removed keeps nothing of that business, even if they have joined another since.
+  const shownId = useRef(businessId)
   useEffect(() => {
-    if (businessId === null) {
-      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'me' })
+    if (businessId === null || (shownId.current && shownId.current !== businessId)) {
+      client.removeQueries({ predicate: ({ queryKey: [root, id] }) => root !== 'me' && id !== businessId })
     }
+    shownId.current = businessId
   }, [businessId, client])
 
   const session = useMemo(() => (me && business ? { me, business, isOwner: me.role === 'owner' } : null), [me, business])

@@ -1,10 +1,39 @@
+import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
+import Button from '@/components/base/Button'
+import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
+import Section from '@/components/base/Section'
+import Text from '@/components/base/Text'
+import RentalCard from '@/components/renter/RentalCard'
+import RenterSummary from '@/components/renter/RenterSummary'
+import { useDial } from '@/hooks/useDial'
+import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import type { ScreenProps } from '@/navigation/routes'
 
-const RenterProfileScreen = (): ReactElement => {
+const RenterProfileScreen = ({ route: { params: { id } } }: ScreenProps<'RenterProfile'>): ReactElement => {
   const t = useT()
-  return <Screen title={t('renter.title')} />
+  const dial = useDial()
+  // No event tells of a colleague's rating, or of what the renter did elsewhere.
+  const query = useRead('renters', endpoints.readRenter, { params: { id } }, { staleTime: 0 })
+  const phone = query.data?.phone
+
+  return (
+    <Screen title={t('renter.title')} onRefresh={query.refetch} footer={phone && <Button icon="call" label={t('renter.call', { phone })} onPress={() => dial(phone)} />}>
+      <QueryState query={query}>
+        {(renter) => (
+          <>
+            <RenterSummary renter={renter} />
+            <Section title={t('renter.rentals')}>
+              {renter.rentals.length === 0 && <Text color="muted">{t('renter.noRentals')}</Text>}
+              {renter.rentals.map((rental) => <RentalCard key={rental.id} rental={rental} />)}
+            </Section>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  )
 }
 
 export default RenterProfileScreen

@@ -1,3 +1,18 @@
 export const renter = {
   title: 'Renter',
+  memberSince: 'Member since %{date}',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+  ratings: { one: '1 rating', other: '%{count} ratings' },
+  noRatings: 'No ratings',
+  call: 'Call %{phone}',
+  cannotCall: 'This device cannot make calls',
+  rentals: 'Past rentals with you',
+  noRentals: 'This renter has not rented from you before.',
+  rate: 'Rate this rental',
+  rateHint: 'Other owners see only the average. The note stays with your team. A rating cannot be changed.',
+  rating: 'Rating',
+  stars: '%{count} of 5',
+  note: 'Note (optional)',
+  rated: 'Rating saved',
 }

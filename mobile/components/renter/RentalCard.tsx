@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import type { RenterProfile } from '@rental/contract'
+import { type ReactElement, useState } from 'react'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import Row from '@/components/base/Row'
+import StateChip from '@/components/base/StateChip'
+import RatingDialog from '@/components/renter/RatingDialog'
+import { colors } from '@/config/theme'
+import { carName } from '@/hooks/useCars'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+
+const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  const navigation = useNavigation()
+  const [rating, setRating] = useState(false)
+  const { id, state, review } = rental
+  const summary = `${format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) })} · ${format.money(rental.total)}`
+  return (
+    <>
+      <Card rows testID={`rental-${id}`}>
+        <Row title={carName(rental.car)} subtitle={summary} right={<StateChip state={state} />} onPress={() => navigation.navigate('BookingDetail', { id })} />
+        {review
+          ? <Row left={<Icon name="star" color={colors.brand} />} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
+          : state === 'returned' && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
+      </Card>
+      {rating && !review && <RatingDialog bookingId={id} summary={`${carName(rental.car)} · ${summary}`} onClose={() => setRating(false)} />}
+    </>
+  )
+}
+
+export default RentalCard

@@ -1,0 +1,68 @@
+import type { Renter } from '@rental/contract'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Avatar from '@/components/base/Avatar'
+import Card from '@/components/base/Card'
+import Icon from '@/components/base/Icon'
+import Tag from '@/components/base/Tag'
+import Text from '@/components/base/Text'
+import { colors, layout, space } from '@/config/theme'
+import { useFormat } from '@/hooks/useFormat'
+import { useT } from '@/hooks/useT'
+
+const BADGES = ['id_verified', 'licence_verified', 'phone_verified'] as const
+
+const Figure = ({ value, label, starred }: { value: string, label: string, starred?: boolean }): ReactElement => (
+  <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
+    <View style={styles.value}>
+      {starred && <Icon name="star" size={20} color={colors.brand} />}
+      <Text variant="figure">{value}</Text>
+    </View>
+    <Text variant="caption" color="muted" align="center">{label}</Text>
+  </View>
+)
+
+const RenterSummary = ({ renter }: { renter: Renter }): ReactElement => {
+  const t = useT()
+  const format = useFormat()
+  return (
+    <Card rows>
+      <View style={styles.person}>
+        <View style={styles.identity}>
+          <Avatar name={renter.display_name} url={renter.photo_url} size={72} />
+          <View style={layout.fill}>
+            <Text variant="heading" role="heading">{renter.display_name}</Text>
+            <Text color="muted">{t('renter.memberSince', { date: format.day(renter.member_since, 'D MMMM YYYY') })}</Text>
+          </View>
+        </View>
+        <View style={layout.wrap}>
+          {BADGES.map((key) => (
+            <Tag
+              key={key}
+              icon={renter[key] ? 'verified' : 'close'}
+              tone={renter[key] ? 'success' : 'danger'}
+              label={t(renter[key] ? 'bookings.renter.verified' : 'bookings.renter.unverified', { badge: t(`bookings.renter.badges.${key}`) })}
+            />
+          ))}
+        </View>
+      </View>
+      <View style={styles.figures}>
+        <Figure value={format.number(renter.completed_count)} label={t('renter.completed')} />
+        <Figure value={format.number(renter.cancel_count)} label={t('renter.cancelled')} />
+        {renter.avg_rating === null
+          ? <Figure value="–" label={t('renter.noRatings')} />
+          : <Figure starred value={format.number(renter.avg_rating, 1)} label={t('renter.ratings', { count: renter.rating_count })} />}
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  person: { gap: space.md, padding: space.md },
+  identity: { ...layout.row, gap: space.md },
+  figures: { flexDirection: 'row', padding: space.md },
+  figure: { flex: 1, alignItems: 'center' },
+  value: { ...layout.row, gap: 2 },
+})
+
+export default RenterSummary

@@ -1,0 +1,36 @@
+import { endpoints, type Member } from '@rental/contract'
+import type { ReactElement } from 'react'
+import Card from '@/components/base/Card'
+import IconButton from '@/components/base/IconButton'
+import Row from '@/components/base/Row'
+import { colors } from '@/config/theme'
+import { useT } from '@/hooks/useT'
+import { useWrite } from '@/hooks/useWrite'
+import { call } from '@/services/api'
+import { confirm } from '@/services/confirm'
+
+const MemberCard = ({ member: { id, role, status, invited_email: email } }: { member: Member }): ReactElement => {
+  const t = useT()
+  const joined = status === 'active'
+  const remove = useWrite({ send: () => call(endpoints.removeStaff, { params: { id } }), stale: ['staff'], toastFailures: true })
+
+  const ask = async (): Promise<void> => {
+    const kind = joined ? 'active' : 'pending'
+    if (await confirm({ title: t(`settings.staff.${kind}.question`), message: t(`settings.staff.${kind}.message`, { email }), action: t('settings.staff.removeAction'), danger: true })) {
+      await remove.run()
+    }
+  }
+
+  return (
+    <Card rows>
+      <Row
+        icon={joined ? 'person-outline' : 'mail-outline'}
+        title={email}
+        subtitle={t(joined ? `settings.roles.${role}` : 'settings.staff.invited')}
+        right={role === 'staff' && <IconButton writes icon="delete-outline" color={colors.error} label={t('settings.staff.remove', { email })} disabled={remove.busy} onPress={ask} />}
+      />
+    </Card>
+  )
+}
+
+export default MemberCard
