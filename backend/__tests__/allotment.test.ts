@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { PROBLEMS } from '@rental/contract'
-import { addDays } from '@rental/rules'
 import { ok } from '../../testing/client'
-import { START, startTestServer } from '../../testing/server'
-import { acceptedBooking, createCar, createOwner, createStaff, jakarta, requestBooking } from '../../testing/world'
+import { START } from '../../testing/server'
+import { openSocket } from '../../testing/sockets'
+import { until } from '../../testing/until'
+import { acceptedBooking, createCar, createOwner, createStaff, requestBooking } from '../../testing/world'
+import { at, day } from '../../testing/days'
+import { serverForFile } from './support/suite'
 
-const TODAY = '2027-03-03'
-const day = (offset) => addDays(TODAY, offset)
-const at = (offset, time = '10:00') => jakarta(`${day(offset)} ${time}`)
+const server = serverForFile()
 
-let server, owner, car
-beforeAll(async () => {
-  server = await startTestServer()
-})
-afterAll(() => server.stop())
+let owner, car
 beforeEach(async () => {
   await server.setClock(START)
   owner = await createOwner(server)
@@ -220,6 +217,13 @@ describe('POST /allotment/edits/:id/undo', () => {
     expect(await year()).toEqual(before)
   }, 120_000)
 
+  it('still restores the earlier days when the edit was sent twice', async () => {
+    await ok(put(1, 2, 2))
+    await ok(put(1, 2, 0, { note: 'Closed' }))
+    await undo(await ok(put(1, 2, 0, { note: 'Closed' }))).expect(204)
+    expect(await column('open', 1, 2)).toEqual([2, 2])
+  })
+
   it('leaves a day that has passed as it was', async () => {
     await server.setClock(at(0, '23:59'))
     await ok(put(0, 1, 2))
@@ -257,4 +261,16 @@ describe('POST /allotment/edits/:id/undo', () => {
     await undo({ edit_id: randomUUID() }).expect(404)
     expect(await column('open', 1, 1)).toEqual([0])
   })
+})
+
+it('tells the business\'s open apps of each edit, close, undo and block', async () => {
+  const second = await createCar(owner)
+  const socket = await openSocket(server, (await createStaff(server, owner)).token)
+  await ok(put(1, 1, 0))
+  await ok(undo(await ok(closeFleet(2, 2))))
+  const block = await ok(owner.post(`/cars/${car.id}/blocks`, { unit_id: car.units[0].id, from: day(1) }))
+  await ok(owner.delete(`/cars/${car.id}/blocks/${block.id}`))
+  const both = [car.id, second.id].sort()
+  await until(() => expect(socket.heard('stock:changed').map((change) => change.car_model_ids)).toEqual([[car.id], both, both, [car.id], [car.id]]))
+  socket.close()
 })

@@ -9,7 +9,6 @@ export interface EditOutcome {
   changes: { date: string, before: number, after: number }[]
   /** For each car, the days that the edit makes shorter than they are. */
   short: { name?: string, days: CalendarDay[] }[]
-  shortDayCount: number
 }
 
 const withEdit = (days: CalendarDay[], changes: DayChange[]): CalendarDay[] => {
@@ -34,7 +33,6 @@ const outcomeOf = (calendars: NamedCalendar[], edit: OverrideBody): EditOutcome 
   return {
     changes: totalOf(edited).map(({ date, open }, index) => ({ date, before: before[index]?.open ?? 0, after: open })).filter(({ date }) => changedDates.has(date)),
     short,
-    shortDayCount: new Set(short.flatMap(({ days }) => days.map(({ date }) => date))).size,
   }
 }
 

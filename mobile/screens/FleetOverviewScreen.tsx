@@ -6,6 +6,7 @@ import { CalendarKey } from '@/components/allotment/Key'
 import { OverviewDays, OverviewLabel } from '@/components/allotment/OverviewRow'
 import UndoBar from '@/components/allotment/UndoBar'
 import Button from '@/components/base/Button'
+import Dialog from '@/components/base/Dialog'
 import EmptyState from '@/components/base/EmptyState'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
@@ -25,6 +26,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
   const query = useRead('allotment', endpoints.readFleetCalendar, { query: window.range })
   const lastEdit = useLastEdit()
   const [typed, setTyped] = useState('')
+  const [keyShown, setKeyShown] = useState(false)
   const search = useDeferredValue(typed)
 
   const plateFound = (car: FleetRow): string | undefined => (nameMatches(car, search) ? undefined : car.plates.find((plate) => plateMatches(plate, search)))
@@ -36,18 +38,15 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
       return <EmptyState icon={cars.length > 0 ? 'search-off' : 'directions-car'} title={t(`allotment.overview.${why}`)} message={t(`allotment.overview.${why}Hint`)} />
     }
     return (
-      <>
-        <DayTable
-          range={window.range}
-          items={found}
-          keyOf={(car) => car.car_model_id}
-          corner={t('allotment.overview.cars', { count: found.length })}
-          label={(car) => <OverviewLabel car={car} plate={plateFound(car)} />}
-          row={(car) => <OverviewDays car={car} />}
-          onRefresh={query.refetch}
-        />
-        <CalendarKey days={found.flatMap((car) => car.days)} />
-      </>
+      <DayTable
+        range={window.range}
+        items={found}
+        keyOf={(car) => car.car_model_id}
+        corner={t('allotment.overview.cars', { count: found.length })}
+        label={(car) => <OverviewLabel car={car} plate={plateFound(car)} />}
+        row={(car) => <OverviewDays car={car} />}
+        onRefresh={query.refetch}
+      />
     )
   }
 
@@ -62,12 +61,18 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
     <Screen
       title={t('allotment.overview.title')}
       subtitle={t('allotment.overview.subtitle')}
+      actions={[{ icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) }]}
       scroll={false}
       top={<TextField label={t('allotment.overview.search')} value={typed} onChangeText={setTyped} autoCorrect={false} returnKeyType="search" clearButtonMode="while-editing" />}
       footer={footer}
     >
       <DayPager window={window} />
       <QueryState key={window.range.from} query={query}>{({ cars }) => table(cars)}</QueryState>
+      {keyShown && (
+        <Dialog title={t('allotment.key.title')} onClose={() => setKeyShown(false)}>
+          <CalendarKey listed days={query.data?.cars.flatMap((car) => car.days)} />
+        </Dialog>
+      )}
     </Screen>
   )
 }

@@ -40,7 +40,10 @@ export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast,
     const stock = await loadStockAhead(locked, found(carId))
     const { reason, note = null, ...period } = body()
     const { unit, block: { from, to } } = allowedBlock(locked, stock, period)
-    const { id } = await insertBlock(locked, { car_model_id: params.id, car_unit_id: unit.id, first_day: from, last_day: to, reason, note })
+    // A retry after a lost answer must not leave a twin that keeps the unit out once the first is ended.
+    const twin = (await loadBlocks(locked, params.id, { from, to: from }))
+      .find((other) => other.unit_id === unit.id && other.from === from && other.to === to && other.reason === reason && other.note === note)
+    const { id } = twin ?? await insertBlock(locked, { car_model_id: params.id, car_unit_id: unit.id, first_day: from, last_day: to, reason, note })
     return { id, unit_id: unit.id, plate: unit.plate, from, to, reason, note }
   })
   broadcast.stockChanged(scope.businessId, [params.id])

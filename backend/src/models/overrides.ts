@@ -16,9 +16,27 @@ export interface Cells {
 const inCells = ({ businessId }: Scope, { carIds, dates }: Cells): RawBuilder<boolean> =>
   sql`business_id = ${businessId} and car_model_id = any(${carIds}::uuid[]) and date = any(${dates}::date[])`
 
-/** Gives the id of the edit. What it replaces stays in the database, so that an undo of any size is a call with no body. */
+/** The business's latest edit, if it wrote just this. It wrote all its cells alike, so one of them tells. */
+const findRepeated = async (scope: Scope, { carIds, dates }: Cells, { openUnits, note }: DaySetting): Promise<string | undefined> => {
+  const { rows: [edit] } = await sql<{ id: string }>`
+    select e.id
+    from (select * from allotment_edits where business_id = ${scope.businessId} order by position desc limit 1) e
+      left join allotment_overrides o on o.car_model_id = e.car_model_ids[1] and o.date = e.dates[1]
+    where not e.undone and e.car_model_ids = ${carIds}::uuid[] and e.dates = ${dates}::date[]
+      and o.open_units is not distinct from ${openUnits}::int and o.note is not distinct from ${note}::text`.execute(scope.db)
+  return edit?.id
+}
+
+/**
+ * Gives the id of the edit. What it replaces stays in the database, so that an undo of any size is a call with no body.
+ * A retry after a lost answer gets the first try's id, or its undo would restore nothing.
+ */
 export const saveOverrides = async (scope: Scope, cells: Cells, { openUnits, note }: DaySetting): Promise<string> => {
   const { db, businessId, clock } = scope
+  const repeated = await findRepeated(scope, cells, { openUnits, note })
+  if (repeated) {
+    return repeated
+  }
   const { id } = await db
     .with('replaced', (query) => query.deleteFrom('allotment_overrides').where(inCells(scope, cells)).returning(['car_model_id', 'date', 'open_units', 'note']))
     .insertInto('allotment_edits')

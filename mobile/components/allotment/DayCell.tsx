@@ -46,7 +46,7 @@ const DayCell = ({ day, name, onPress, selected, children, style }: DayCellProps
         {look && <Icon name={look.icon} size={13} color={tone?.text} />}
         <Text {...CELL_TEXT} variant="figure" testID="free" style={[styles.free, tone && { color: tone.text }]}>{free}</Text>
       </View>
-      <Text {...CELL_TEXT} color="muted" style={[styles.ratio, open > 99 && styles.longRatio, tone && { color: tone.text }]}>{booked}/{open}</Text>
+      <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, tone && { color: tone.text }]}>{booked}/{open}</Text>
       {requests > 0 && <View style={styles.requests}><RequestsMark count={requests} /></View>}
       {override !== null && <View style={styles.override}><OverrideMark /></View>}
       {selected && <View style={styles.ring} />}

@@ -43,7 +43,7 @@ const DayHeading = ({ day }: { day: Day }): ReactElement => {
 }
 
 /** Rows by days. The dates stay on top and the labels on the left, and only the rows near the screen are drawn. */
-const DayTable = <Item,>({ range, items, keyOf, corner, label, row, backdrop, onRefresh }: DayTableProps<Item>): ReactElement => {
+const DayTable = <Item extends object>({ range, items, keyOf, corner, label, row, backdrop, onRefresh }: DayTableProps<Item>): ReactElement => {
   const [scrolled] = useState(() => new Animated.Value(0))
   const refreshControl = usePullToRefresh(onRefresh)
   const days = eachDay(range)
@@ -88,7 +88,7 @@ const DayTable = <Item,>({ range, items, keyOf, corner, label, row, backdrop, on
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  table: { flex: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   backdrop: { position: 'absolute', inset: 0, left: LABEL_WIDTH, flexDirection: 'row' },
   head: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   heading: { width: COLUMN_WIDTH, alignItems: 'center', paddingVertical: 4 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import ShortDays from '@/components/allotment/ShortDays'
+import ShortDays, { countShortDays } from '@/components/allotment/ShortDays'
 import Card from '@/components/base/Card'
 import Section from '@/components/base/Section'
 import Tag from '@/components/base/Tag'
@@ -15,12 +15,12 @@ import { runsOf } from '@/utils/calendar'
 const SHOWN = 6
 
 /** Stands over Save, so that it is seen without scrolling. */
-export const OutcomeLine = ({ outcome: { changes, shortDayCount } }: { outcome: EditOutcome }): ReactElement => {
+export const OutcomeLine = ({ outcome: { changes, short } }: { outcome: EditOutcome }): ReactElement => {
   const t = useT()
   return (
     <View aria-live="polite" testID="outcome" style={styles.line}>
       <Text variant="label">{changes.length > 0 ? t('allotment.edit.changes', { count: changes.length }) : t('allotment.edit.noChange')}</Text>
-      {shortDayCount > 0 && <Tag tone="danger" icon="warning" label={t('allotment.edit.goShort', { count: shortDayCount })} />}
+      {short.length > 0 && <Tag tone="danger" icon="warning" label={t('allotment.edit.goShort', { count: countShortDays(short) })} />}
     </View>
   )
 }

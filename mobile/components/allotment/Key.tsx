@@ -8,26 +8,32 @@ import { layout, space, tones } from '@/config/theme'
 import { useT } from '@/hooks/useT'
 import { type DayState, stateOf } from '@/utils/calendar'
 
-/** Explains marks: each is followed by its meaning. */
-export const Key = ({ entries }: { entries: [mark: ReactNode, meaning: string][] }): ReactElement => (
-  <View aria-hidden style={styles.key}>
+interface KeyProps {
+  entries: [mark: ReactNode, meaning: string][]
+  /** One under the other, for a dialog. */
+  listed?: boolean
+}
+
+export const Key = ({ entries, listed }: KeyProps): ReactElement => (
+  <View aria-hidden={!listed} style={listed ? styles.list : styles.key}>
     {entries.map(([mark, meaning]) => (
       <View key={meaning} style={styles.entry}>
-        {mark}
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>{meaning}</Text>
+        <View style={listed && styles.column}>{mark}</View>
+        <Text variant={listed ? 'body' : 'caption'} color={listed ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>{meaning}</Text>
       </View>
     ))}
   </View>
 )
 
 /** The rare state, no unit in service, is explained only where one of the `days` is in it. */
-export const CalendarKey = ({ days = [] }: { days?: CalendarDay[] }): ReactElement => {
+export const CalendarKey = ({ days = [], listed }: Pick<KeyProps, 'listed'> & { days?: CalendarDay[] }): ReactElement => {
   const t = useT()
   const rare: DayState[] = days.some((day) => stateOf(day) === 'offRoad') ? ['offRoad'] : []
   const states = (['soldOut', 'short', 'closed', ...rare] as const).map((state): [ReactNode, string] =>
     [<Icon key={state} name={STATE_LOOKS[state].icon} size={13} color={tones[STATE_LOOKS[state].tone].text} />, t(`allotment.state.${state}`)])
   return (
     <Key
+      listed={listed}
       entries={[
         [<Text key="free" variant="label" weight="bold">2</Text>, t('allotment.key.free')],
         [<Text key="ratio" variant="caption">1/3</Text>, t('allotment.key.ratio')],
@@ -40,6 +46,8 @@ export const CalendarKey = ({ days = [] }: { days?: CalendarDay[] }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  key: { ...layout.wrap, justifyContent: 'center', columnGap: space.sm + 2, rowGap: 2, paddingHorizontal: space.xs, paddingVertical: 8 },
-  entry: { ...layout.row, gap: 4 },
+  key: { ...layout.wrap, justifyContent: 'center', columnGap: 9, rowGap: 2, paddingVertical: 8 },
+  list: { gap: space.sm },
+  column: { width: 36, alignItems: 'center' },
+  entry: { ...layout.row, gap: 3 },
 })

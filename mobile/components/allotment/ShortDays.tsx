@@ -12,6 +12,8 @@ interface ShortDaysProps {
   cars: { name?: string, days: { date: Day, short: number }[] }[]
 }
 
+export const countShortDays = (cars: ShortDaysProps['cars']): number => new Set(cars.flatMap(({ days }) => days.map(({ date }) => date))).size
+
 /** Warns of the days that a change would leave with more bookings than open units. */
 const ShortDays = ({ cars }: ShortDaysProps): ReactElement | null => {
   const t = useT()
@@ -20,7 +22,7 @@ const ShortDays = ({ cars }: ShortDaysProps): ReactElement | null => {
   const lines = runs.slice(0, SHOWN)
     .map((run) => t('allotment.edit.shortBy', { days: [run.name, format.dayRange(run)].filter(Boolean).join(', '), count: run.first.short }))
     .concat(runs.length > SHOWN ? t('allotment.more', { count: runs.length - SHOWN }) : [])
-  const count = new Set(cars.flatMap(({ days }) => days.map(({ date }) => date))).size
+  const count = countShortDays(cars)
   return count > 0 ? <Banner tone="danger" icon="warning" title={t('allotment.edit.goShort', { count })} message={lines.join('\n')} /> : null
 }
 

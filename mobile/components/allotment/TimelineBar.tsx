@@ -17,8 +17,8 @@ export const BAR_LOOKS = {
 } as const satisfies Record<string, { icon: IconName, tone: Tone }>
 
 const NARROWEST = 22
-const NAMED_FROM = 46
-const LABEL_ROOM = 110
+const NAMED_FROM = 60
+const LABEL_ROOM = 120
 
 const Stripes = (): ReactElement => {
   const id = useId()
@@ -35,6 +35,7 @@ interface TimelineBarProps {
   /** In days from the first one on show. */
   start: number
   end: number
+  /** Cut to its first word on a bar too short for all of it. */
   text: string
   /** What a screen reader says. */
   label: string
@@ -57,7 +58,7 @@ const TimelineBar = ({ kind, start, end, text, label, scrolled, onPress }: Timel
         {isBlock && <Stripes />}
         <Animated.View style={[styles.words, width < NAMED_FROM && styles.iconOnly, follow]}>
           <Icon name={icon} size={13} color={ink} />
-          {width >= NAMED_FROM && <Text {...CELL_TEXT} variant="caption" weight="semibold" style={[styles.text, { color: ink }]}>{text}</Text>}
+          {width >= NAMED_FROM && <Text {...CELL_TEXT} variant="caption" weight="semibold" style={[styles.text, { color: ink }]}>{slack > 0 ? text : text.split(' ')[0]}</Text>}
         </Animated.View>
       </View>
     </Touchable>

@@ -1,5 +1,5 @@
 import type { Block, TimelineBooking } from '@rental/contract'
-import { DAY_MS, dayCount, type DayRange, daysBetween, eachDay, MINUTE_MS, wallClock, weekdayOf } from '@rental/rules'
+import { DAY_MS, dayCount, type DayRange, daysBetween, eachDay, MINUTE_MS, type Span, spansOverlap, wallClock, weekdayOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { type Animated, StyleSheet, View } from 'react-native'
 import { COLUMN_WIDTH } from '@/components/allotment/DayTable'
@@ -39,19 +39,24 @@ export const TimelineRow = ({ range, plate, bookings, blocks, scrolled, onOpenBo
   const format = useFormat()
   const today = useToday()
   const zone = useSession().business.time_zone
-  const clipped = (start: number, end: number): { start: number, end: number } => ({ start: Math.max(0, start), end: Math.min(dayCount(range), end) })
+  const clipped = (start: number, end: number): Span => ({ start: Math.max(0, start), end: Math.min(dayCount(range), end) })
+
+  const daysOf = ({ overdue, start_at, end_at }: TimelineBooking): Span =>
+    clipped(placeOf(Date.parse(start_at), range, zone), overdue ? daysBetween(range.from, today) + 1 : placeOf(Date.parse(end_at), range, zone))
 
   const blockBar = (block: Block): ReactElement => {
     const reason = t(`allotment.block.reasons.${block.reason}`)
     const days = clipped(daysBetween(range.from, block.from), daysBetween(range.from, block.to ?? range.to) + 1)
-    return <TimelineBar key={block.id} kind="blocked" {...days} text={reason} label={`${plate}: ${t('allotment.timeline.blocked')}, ${reason}`} scrolled={scrolled} onPress={() => onOpenBlock(block)} />
+    const isCovered = bookings.some((booking) => spansOverlap(daysOf(booking), days))
+    const label = `${plate}: ${t('allotment.timeline.blocked')}, ${reason}`
+    return <TimelineBar key={block.id} kind="blocked" {...days} text={isCovered ? '' : reason} label={label} scrolled={scrolled} onPress={() => onOpenBlock(block)} />
   }
 
-  const bookingBar = ({ id, state, overdue, at_risk, renter_name, start_at, end_at }: TimelineBooking): ReactElement => {
+  const bookingBar = (booking: TimelineBooking): ReactElement => {
+    const { id, state, overdue, at_risk, renter_name, start_at, end_at } = booking
     const trouble = overdue ? 'overdue' : at_risk ? 'atRisk' : undefined
-    const days = clipped(placeOf(Date.parse(start_at), range, zone), overdue ? daysBetween(range.from, today) + 1 : placeOf(Date.parse(end_at), range, zone))
     const label = `${plate}: ${renter_name}, ${format.span(start_at, end_at)}, ${t(trouble ? `allotment.timeline.${trouble}` : `states.${state}`)}`
-    return <TimelineBar key={id} kind={trouble ?? state} {...days} text={renter_name} label={label} scrolled={scrolled} onPress={() => onOpenBooking(id)} />
+    return <TimelineBar key={id} kind={trouble ?? state} {...daysOf(booking)} text={renter_name} label={label} scrolled={scrolled} onPress={() => onOpenBooking(id)} />
   }
 
   return <>{blocks.map(blockBar)}{bookings.map(bookingBar)}</>

@@ -39,7 +39,10 @@ const UndoBar = ({ edit }: { edit: LastEdit }): ReactElement => {
       <SaveError write={undo} />
       <View aria-live="polite" style={styles.bar}>
         <Icon name="check-circle" size={20} color={colors.success} />
-        <Text variant="label" style={layout.fill}>{t(edit.carId ? 'allotment.edit.saved' : 'allotment.edit.fleetSaved', { days: format.dayRange(edit) })}</Text>
+        <View style={styles.texts}>
+          <Text variant="label">{t(edit.carId ? 'allotment.edit.saved' : 'allotment.edit.fleetSaved')}</Text>
+          <Text variant="caption" color="muted">{format.dayRange(edit)}</Text>
+        </View>
         <Button small writes variant="text" label={t('allotment.edit.undo')} busy={undo.busy} onPress={undo.run} />
         <IconButton icon="close" label={t('common.close')} onPress={dismiss} />
       </View>
@@ -49,6 +52,7 @@ const UndoBar = ({ edit }: { edit: LastEdit }): ReactElement => {
 
 const styles = StyleSheet.create({
   bar: { ...layout.row, gap: space.xs, marginVertical: -space.xs, marginRight: -space.sm },
+  texts: { flex: 1, paddingLeft: space.xs },
 })
 
 export default UndoBar

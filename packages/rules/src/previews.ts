@@ -36,7 +36,7 @@ export const previewEdit = (days: StockDay[], selection: DaySelection, setting: 
 }
 
 export interface BlockOutcome {
-  /** Soonest first. No two are offered the same spare unit for the same time. */
+  /** They share a unit, so they never overlap and cannot compete for a spare. */
   atRisk: { hold: Hold, spare: StockUnit | null }[]
   stillOut: Hold[]
   /** The days that would be shorter than they are now. */
@@ -47,20 +47,11 @@ export const previewBlock = (stock: Stock, block: StockBlock, clock: Clock): Blo
   const blocked = { ...stock, blocks: [...stock.blocks, block] }
   const covered = stock.holds
     .filter((hold) => hold.unitId === block.unitId && heldStay(hold, clock).end > clock.now && blockMeets(block, daysAhead(heldStay(hold, clock), clock)))
-    .sort((a, b) => a.start - b.start)
-
-  let moved = blocked
-  const atRisk = covered.filter((hold) => hold.state === 'accepted').map((hold) => {
-    const [spare = null] = suitableUnits(moved, hold, clock)
-    moved = { ...moved, holds: moved.holds.map((other) => (other === hold && spare ? { ...hold, unitId: spare.id } : other)) }
-    return { hold, spare }
-  })
-
   const lastBooked = stock.holds.reduce((last, hold) => laterDay(last, hold.to), clock.today)
   const range = { from: block.from, to: earlierDay(block.to ?? lastBooked, lastBooked) }
   const before = stockDays(stock, range, clock)
   return {
-    atRisk,
+    atRisk: covered.filter((hold) => hold.state === 'accepted').map((hold) => ({ hold, spare: suitableUnits(blocked, hold, clock)[0] ?? null })),
     stillOut: covered.filter((hold) => hold.state === 'picked_up'),
     shortDays: stockDays(blocked, range, clock).filter((day, index) => day.short > (before[index]?.short ?? 0)),
   }
