@@ -103,6 +103,16 @@ test('losing a race shows "Already handled" and who did what', async ({ app, pag
   await expect(app.button('Accept')).toBeHidden()
 })
 
+test('an accept from another phone of the same account is "Already handled" too', async ({ app, page, server }) => {
+  const { owner, request } = await pendingRequest(server)
+  await muteLiveUpdates(page)
+  await app.open(owner, `bookings/${request.id}`)
+  await expect(app.text('B 1111 AA')).toBeVisible()
+  await ok(owner.post(`/bookings/${request.id}/accept`))
+  await app.button('Accept').click()
+  await expect(page.getByRole('alert')).toContainText(/Already handled.*Accepted by/)
+})
+
 test('when the answer to an accept is lost, the screen finds out that it worked', async ({ app, page, server }) => {
   const { owner, request } = await pendingRequest(server)
   await muteLiveUpdates(page)

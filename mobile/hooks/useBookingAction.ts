@@ -1,6 +1,6 @@
 import { type Booking, type BookingDetail, type BookingEvent, endpoints } from '@rental/contract'
 import { useQueryClient } from '@tanstack/react-query'
-import { createContext, useContext } from 'react'
+import { createContext, useContext, useRef } from 'react'
 import { useSession } from '@/context/SessionContext'
 import { bookingKey } from '@/hooks/useBooking'
 import type { WriteOptions } from '@/hooks/useWrite'
@@ -30,6 +30,7 @@ export const useBookingAction = <Input>(id: string, { event, send, holds, onDone
   const client = useQueryClient()
   const { me } = useSession()
   const reportBeaten = useContext(BeatenContext)
+  const wentUnanswered = useRef(false)
 
   const sendAndVerify = async (input: Input): Promise<Booking> => {
     try {
@@ -38,14 +39,15 @@ export const useBookingAction = <Input>(id: string, { event, send, holds, onDone
       return booking
     } catch (error) {
       const failure = toFailure(error)
-      const mayHaveActed = failure.canRetry || failure.code === 'already_handled'
-      if (!mayHaveActed && failure.code !== 'no_unit_free') {
+      wentUnanswered.current ||= failure.canRetry
+      const unclear = failure.canRetry || failure.code === 'already_handled'
+      if (!unclear && failure.code !== 'no_unit_free') {
         throw failure
       }
       // "No unit free" is explained from the booking's stock, so without that it counts as unanswered.
-      const truth = await call(endpoints.readBooking, { params: { id } }).catch((unread: unknown) => Promise.reject(mayHaveActed ? failure : unread))
+      const truth = await call(endpoints.readBooking, { params: { id } }).catch((unread: unknown) => Promise.reject(unclear ? failure : unread))
       client.setQueryData(bookingKey(id), truth)
-      if (mayHaveActed && truth.events.some(({ kind, user_id }) => kind === event && user_id === me.id) && (holds?.(truth, input) ?? true)) {
+      if (wentUnanswered.current && truth.events.some(({ kind, user_id }) => kind === event && user_id === me.id) && (holds?.(truth, input) ?? true)) {
         return truth
       }
       throw failure
