@@ -3,6 +3,7 @@ import PushBanners from '@/components/chat/PushBanners'
 import { useSession } from '@/context/SessionContext'
 import { useLiveUpdates } from '@/hooks/useLiveUpdates'
 import Navigator, { Stack } from '@/navigation/Navigator'
+import OfflineLists from '@/navigation/OfflineLists'
 import { memberLinks } from '@/navigation/routes'
 import Tabs from '@/navigation/Tabs'
 import AllotmentScreen from '@/screens/AllotmentScreen'
@@ -26,7 +27,7 @@ const MemberScreens = (): ReactElement => {
   const { isOwner } = useSession()
   useLiveUpdates()
   return (
-    <Navigator links={memberLinks} overlay={<PushBanners />}>
+    <Navigator links={memberLinks} overlay={<><PushBanners /><OfflineLists /></>}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="BookingList" component={BookingListScreen} />

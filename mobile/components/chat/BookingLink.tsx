@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/base/Card'
@@ -7,17 +6,18 @@ import Icon from '@/components/base/Icon'
 import StateChip from '@/components/base/StateChip'
 import Text from '@/components/base/Text'
 import { layout, space } from '@/config/theme'
+import { useBooking } from '@/hooks/useBooking'
+import { carName } from '@/hooks/useCars'
 import { useFormat } from '@/hooks/useFormat'
-import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 
 const BookingLink = ({ id }: { id: string }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const navigation = useNavigation()
-  const booking = useRead('bookings', endpoints.readBooking, { params: { id } }).data
+  const booking = useBooking(id).data
   const open = t('chat.openBooking')
-  const car = booking && `${booking.car.make} ${booking.car.model}`
+  const car = booking && carName(booking.car)
   const period = booking && format.span(booking.start_at, booking.end_at)
   return (
     <Card label={booking && [open, car, period, t(`states.${booking.state}`)].join(', ')} onPress={() => navigation.navigate('BookingDetail', { id })} style={styles.card}>

@@ -7,6 +7,7 @@ import IconButton from '@/components/base/IconButton'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
 import { colors, layout, radius, space } from '@/config/theme'
+import { carName } from '@/hooks/useCars'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { navigationRef } from '@/navigation/routes'
@@ -21,7 +22,7 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const renter = useRead('conversations', endpoints.readConversation, { params }, { enabled: !isRequest }).data?.renter
 
   const [title, line] = isRequest
-    ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${booking.car.make} ${booking.car.model}` : t('chat.tapToAnswer')]
+    ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${carName(booking.car)}` : t('chat.tapToAnswer')]
     : [renter ? t('chat.messageFrom', { name: renter.display_name }) : t('chat.newMessage'), push.preview]
 
   const open = (): void => {
