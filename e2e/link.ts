@@ -20,7 +20,7 @@ export const controlLink = async (page) => {
     mend: () => Object.assign(link, { httpIsUp: true, socketIsUp: true, losesAnswers: false }),
   }
 
-  await page.route((url) => !url.pathname.startsWith('/app/'), (route) => (link.httpIsUp ? route.continue() : route.abort()))
+  await page.route((url) => !url.pathname.startsWith('/app'), (route) => (link.httpIsUp ? route.continue() : route.abort()))
   await page.routeWebSocket(/socket\.io/, (socket) => {
     if (!link.socketIsUp) {
       void socket.close()

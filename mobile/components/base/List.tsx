@@ -9,7 +9,7 @@ export interface ListProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderCo
   renderItem: (item: Item) => ReactElement
   empty: EmptyStateProps
   onRefresh: () => unknown
-  /** The first item stands at the bottom, as in a chat. There is then no pull to refresh. */
+  /** The first item stands at the bottom, as in a chat. Items then keep their own distance, and there is no pull to refresh. */
   fromBottom?: boolean
   ref?: Ref<FlatList<Item>>
 }
@@ -28,13 +28,15 @@ const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh
     inverted={fromBottom && items.length > 0}
     maintainVisibleContentPosition={fromBottom ? FOLLOW_NEWEST : undefined}
     onEndReachedThreshold={1}
-    contentContainerStyle={styles.content}
+    contentContainerStyle={[styles.content, fromBottom && styles.gapless]}
     {...list}
   />
 )
 
 const styles = StyleSheet.create({
   content: { ...layout.column, flexGrow: 1, gap: space.sm, padding: space.md },
+  // The list measures its items but not the gaps, and on the web an inverted one scrolls no further than it has measured.
+  gapless: { gap: 0 },
 })
 
 export default List

@@ -2,7 +2,7 @@ import { LIMITS, type MessageDraft } from '@rental/contract'
 import { useQueryClient } from '@tanstack/react-query'
 import { nanoid } from 'nanoid/non-secure'
 import { type ReactElement, useRef, useState } from 'react'
-import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native'
+import { ActivityIndicator, Platform, StyleSheet, TextInput, View } from 'react-native'
 import IconButton from '@/components/base/IconButton'
 import Text from '@/components/base/Text'
 import SharePinDialog from '@/components/chat/SharePinDialog'
@@ -103,6 +103,8 @@ const styles = StyleSheet.create({
     fontFamily: fonts.regular,
     fontSize: typography.large.fontSize,
     color: colors.text,
+    // On phones the field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 })
 

@@ -23,7 +23,7 @@ const MessageBubble = ({ message: { sender, text, image_url, location, created_a
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: '82%', gap: 2, paddingHorizontal: space.sm + 2, paddingVertical: 8, borderWidth: 1, borderRadius: radius.control },
+  bubble: { maxWidth: '82%', gap: 2, marginTop: space.xs, paddingHorizontal: space.sm + 2, paddingVertical: 8, borderWidth: 1, borderRadius: radius.control },
   own: { alignSelf: 'flex-end', borderBottomRightRadius: 2, borderColor: colors.brand, backgroundColor: colors.tint },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: 2, borderColor: colors.border, backgroundColor: colors.card },
   media: { width: 250, paddingHorizontal: 8 },
