@@ -72,11 +72,13 @@ test('a photo and the pickup pin are sent, and a photo over 10 MB is not', async
   expect(await chat.stored()).toMatchObject([{ image_url: expect.stringMatching(/^\/uploads\//) }, { location: { lat: -6.26012, lng: 106.81345 } }])
 })
 
-test('older messages load as the thread is scrolled, and a reply returns to the newest', async ({ app, page, server }) => {
+test('older messages load as the thread is scrolled, also when a new one interrupts, and a reply returns to the newest', async ({ app, page, server }) => {
   const chat = await createChat(server)
   for (let number = 1; number <= 100; number += 1) {
     await chat.say(`Line ${number}`)
   }
+  // The first older page never arrives: a new message comes in its place.
+  await page.route(/messages\?cursor=/, () => chat.say('Meanwhile'), { times: 1 })
   await app.open(chat.owner, `chats/${chat.id}`)
   await expect(app.text('Line 100')).toBeInViewport()
   await expect(app.text('Line 1')).toHaveCount(0)
@@ -84,7 +86,7 @@ test('older messages load as the thread is scrolled, and a reply returns to the 
   await expect(async () => {
     await page.mouse.wheel(0, -1500)
     await expect(app.text('Line 1')).toBeInViewport({ timeout: 300 })
-  }).toPass({ intervals: [50] })
+  }).toPass({ intervals: [50], timeout: 45_000 })
 
   await send(app, 'Back at the end')
   await expect(bubbles(page).filter({ hasText: 'Back at the end' })).toBeInViewport()

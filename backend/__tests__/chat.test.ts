@@ -2,14 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { PROBLEMS } from '@rental/contract'
 import { createChat, picture } from '../../testing/chat'
 import { ok } from '../../testing/client'
-import { startTestServer } from '../../testing/server'
 import { createOwner, jakarta, requestBooking } from '../../testing/world'
+import { serverForFile } from './support/suite'
 
-let server
-beforeAll(async () => {
-  server = await startTestServer()
-})
-afterAll(() => server.stop())
+const server = serverForFile()
 
 describe('GET /conversations', () => {
   it('lists the latest message first, with unread counts, a page at a time', async () => {

@@ -5,8 +5,8 @@ import { SMTPServer } from 'smtp-server'
 import { ok } from '../../testing/client'
 import { POSTGRES_URL } from '../../testing/postgres'
 import { START, startTestServer } from '../../testing/server'
-import { until } from '../../testing/until'
 import { createCar, createOwner, createRenter, createStaff, jakarta, newEmail, requestBooking } from '../../testing/world'
+import { eventually } from './support/suite'
 
 /** A real SMTP server. While `stalled` is a list, it leaves connections there without a greeting. */
 const startSmtp = async () => {
@@ -46,7 +46,7 @@ afterEach(() => Promise.all([server.stop(), smtp.stop()]))
 
 const request = (car, fields?, on = server) => requestBooking(on, car, jakarta('2027-03-10 23:30'), jakarta('2027-03-12 23:30'), fields)
 
-const mailed = (count) => until(() => expect(smtp.mails.length).toBeGreaterThanOrEqual(count))
+const mailed = (count) => eventually(() => expect(smtp.mails.length).toBeGreaterThanOrEqual(count))
 
 /** Who has been mailed, once the server has shut down and no more can come. */
 const finalRecipients = async (count) => {
@@ -131,7 +131,7 @@ describe('the mail about a request', () => {
     smtp.refuses = owner.email
     await request(await createCar(owner))
     expect(await finalRecipients(1)).toEqual([staff.email])
-    await until(() => expect(server.output()).toContain('was not sent'))
+    await eventually(() => expect(server.output()).toContain('was not sent'))
     expect(server.output()).not.toContain(owner.email)
   })
 
@@ -139,7 +139,7 @@ describe('the mail about a request', () => {
     const car = await createCar(await createOwner(server))
     smtp.stalled = []
     await Promise.all(Array.from({ length: 10 }, () => request(car)))
-    await until(() => expect(smtp.stalled.length).toBeGreaterThanOrEqual(4))
+    await eventually(() => expect(smtp.stalled.length).toBeGreaterThanOrEqual(4))
     await request(car)
     expect([smtp.stalled.length, smtp.mails.length]).toEqual([4, 0])
     smtp.resume()
@@ -151,7 +151,7 @@ describe('the mail about a request', () => {
     smtp.stalled = []
     for (let count = 1; count <= 5; count += 1) {
       await request(car)
-      await until(() => expect(smtp.stalled).toHaveLength(Math.min(count, 4)))
+      await eventually(() => expect(smtp.stalled).toHaveLength(Math.min(count, 4)))
     }
     await server.setClock(Date.parse(START) + 3_600_000)
     smtp.resume()
@@ -162,7 +162,7 @@ describe('the mail about a request', () => {
     const car = await createCar(await createOwner(server))
     await smtp.stop()
     const { id } = await request(car)
-    await until(() => expect(server.output()).toContain(`A mail about request ${id} was not sent`))
+    await eventually(() => expect(server.output()).toContain(`A mail about request ${id} was not sent`))
     expect(await request(car)).toMatchObject({ state: 'requested' })
   })
 

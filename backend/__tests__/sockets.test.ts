@@ -2,16 +2,12 @@ import { randomUUID } from 'node:crypto'
 import { LIMITS } from '@rental/contract'
 import { createChat, picture } from '../../testing/chat'
 import { ok } from '../../testing/client'
-import { KEYS, startTestServer } from '../../testing/server'
+import { KEYS } from '../../testing/server'
 import { openSocket } from '../../testing/sockets'
-import { until } from '../../testing/until'
 import { createOwner, createStaff } from '../../testing/world'
+import { eventually, serverForFile } from './support/suite'
 
-let server
-beforeAll(async () => {
-  server = await startTestServer()
-})
-afterAll(() => server.stop())
+const server = serverForFile()
 
 const connect = ({ token }) => openSocket(server, token)
 const send = (socket, chat, fields) => socket.ask('message:send', { chat_channel_id: chat.id, client_id: randomUUID(), ...fields })
@@ -170,7 +166,7 @@ describe('the handshake', () => {
       await Promise.race(attempts)
       await ok(owner.delete(`/staff/${staff.member_id}`))
       const sockets = await Promise.all(attempts)
-      await until(() => expect(sockets.filter((socket) => socket.connected)).toHaveLength(0))
+      await eventually(() => expect(sockets.filter((socket) => socket.connected)).toHaveLength(0))
     }
   })
 })

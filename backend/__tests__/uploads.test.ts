@@ -4,18 +4,16 @@ import { crc32 } from 'node:zlib'
 import { PROBLEMS } from '@rental/contract'
 import sharp from 'sharp'
 import { picture } from '../../testing/chat'
-import { startTestServer } from '../../testing/server'
 import { createOwner } from '../../testing/world'
+import { serverForFile } from './support/suite'
 
 const TEN_MB = 10 * 1024 * 1024
 
-let server
+const server = serverForFile()
 let owner
 beforeAll(async () => {
-  server = await startTestServer()
   owner = await createOwner(server)
 })
-afterAll(() => server.stop())
 
 const upload = (bytes, name = 'photo.jpg') => owner.post('/uploads').attach('file', bytes, name)
 const storedAs = async (bytes) => (await server.anonymous.get((await upload(bytes).expect(201)).body.url).expect('Content-Type', 'image/jpeg')).body

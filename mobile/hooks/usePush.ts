@@ -1,6 +1,6 @@
 import { endpoints } from '@rental/contract'
 import { useEffect, useRef } from 'react'
-import { useSocketEvent } from '@/context/SocketContext'
+import { useSocket, useSocketEvent } from '@/context/SocketContext'
 import { useT } from '@/hooks/useT'
 import { call } from '@/services/api'
 import { previewOf } from '@/services/chat'
@@ -9,6 +9,7 @@ import { deliverLocally, pushService } from '@/services/push'
 /** Keeps the phone registered for push until sign-out, and feeds the local service from the socket. */
 export const usePush = (): void => {
   const t = useT()
+  const { connected } = useSocket()
   const recorded = useRef(false)
 
   useEffect(() => {
@@ -17,9 +18,14 @@ export const usePush = (): void => {
   }, [])
 
   // A failed call is made again at the next connection.
-  useSocketEvent('connect', async () => {
-    recorded.current ||= await call(endpoints.addDevice, { body: { token: await pushService.register() } }).then(() => true, () => false)
-  })
+  useEffect(() => {
+    if (connected && !recorded.current) {
+      recorded.current = true
+      pushService.register().then((token) => call(endpoints.addDevice, { body: { token } })).catch(() => {
+        recorded.current = false
+      })
+    }
+  }, [connected])
 
   useSocketEvent('booking:changed', ({ id, state }) => {
     if (state === 'requested') {
