@@ -26,9 +26,10 @@ export const toMessage = (row: MessageRow): Message => ({
   created_at: iso(Date.parse(row.created_at)),
 })
 
-export const findThread = async (scope: Scope, conversationId: string): Promise<Thread | undefined> =>
-  await scope.db.selectFrom('conversations').select('id').where('id', '=', conversationId).where('business_id', '=', scope.businessId).executeTakeFirst()
-    && { ...scope, conversationId }
+export const findThread = async (scope: Scope, conversationId: string): Promise<Thread | undefined> => {
+  const own = await scope.db.selectFrom('conversations').select('id').where('id', '=', conversationId).where('business_id', '=', scope.businessId).executeTakeFirst()
+  return own && { ...scope, conversationId }
+}
 
 export const pageOfMessages = async ({ db, conversationId }: Thread, page: PageRequest): Promise<Page<Message>> =>
   mapPage(await readPage(db.selectFrom('messages').selectAll().where('conversation_id', '=', conversationId), byPosition('messages', 'desc'), page), toMessage)

@@ -11,12 +11,14 @@ export class ChatEmitter extends EventEmitter {
   refusal = null
   position = 1_000_000
 
+  /** The app's call only starts trying: the test decides when it is `accept`ed. */
   connect() {
-    setImmediate(() => {
-      this.connected = true
-      this.emit('connect')
-    })
     return this
+  }
+
+  accept() {
+    this.connected = true
+    this.emit('connect')
   }
 
   disconnect() {
