@@ -89,8 +89,7 @@ test('signing out, also offline, wipes the cache, and the next user sees none of
 
   await link.cut()
   await expect(app.text(OFFLINE_BAR)).toBeVisible()
-  await app.button('Sign out').click()
-  await page.getByTestId('dialog').getByRole('button', { name: 'Sign out' }).click()
+  await app.button(/^Sign out/).click()
   await expect(app.button('Sign in')).toBeVisible()
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([])
 

@@ -96,6 +96,13 @@ describe('POST /marketplace/conversations/:id/messages', () => {
     expect((await say('Second')).created_at).toBe(first.created_at)
   })
 
+  it('is refused once the owner has asked for deletion', async () => {
+    const { owner, booking, path } = await createChat(server)
+    await ok(owner.post(`/bookings/${booking.id}/reject`, { reason: 'Closing down' }))
+    await ok(owner.post('/deletion-requests'))
+    await server.marketplace.post(path, { client_id: 'late', text: 'Halo?' }).expect(404)
+  })
+
   it('refuses what is not one message, and stores nothing', async () => {
     const { path, stored, unread } = await createChat(server)
     const foreign = await ok((await createOwner(server)).post('/uploads').attach('file', await picture().png().toBuffer(), 'a.png'))

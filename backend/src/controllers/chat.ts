@@ -1,9 +1,10 @@
 import type { Db } from '../database/tables'
+import { findBusiness } from '../models/businesses'
 import { findConversation, pageOfConversations } from '../models/conversations'
 import { findThread, pageOfMessages, type Thread } from '../models/messages'
 import { findScopeOf } from '../models/offers'
 import type { Controller } from '../routes/route'
-import { found } from '../utils/errors'
+import { ApiError, found } from '../utils/errors'
 import { postMessage } from './postMessage'
 
 const renterThread = async (db: Db, conversationId: string): Promise<Thread> =>
@@ -17,5 +18,11 @@ export const listMessages: Controller<'listMessages'> = async ({ scope, params, 
 
 export const listMessagesAsRenter: Controller<'listMessagesAsRenter'> = async ({ db, params, query }) => pageOfMessages(await renterThread(db, params.id), query())
 
-export const sendMessageAsRenter: Controller<'sendMessageAsRenter'> = async ({ db, broadcast, params, body }) =>
-  postMessage(broadcast, await renterThread(db, params.id), { sender: 'renter', user_id: null }, body())
+/** A business whose owner has asked for deletion takes no more messages: nobody would read or erase them. */
+export const sendMessageAsRenter: Controller<'sendMessageAsRenter'> = async ({ db, broadcast, params, body }) => {
+  const thread = await renterThread(db, params.id)
+  if (found(await findBusiness(thread)).closed_at) {
+    throw new ApiError('not_found')
+  }
+  return postMessage(broadcast, thread, { sender: 'renter', user_id: null }, body())
+}
