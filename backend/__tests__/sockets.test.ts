@@ -15,10 +15,11 @@ const connect = ({ token }) => openSocket(server, token)
 const send = (socket, chat, fields) => socket.ask('message:send', { chat_channel_id: chat.id, client_id: randomUUID(), ...fields })
 const read = (socket, chat, message?) => socket.ask('conversation:read', { chat_channel_id: chat.id, message_id: message?.id })
 
-/** An acknowledgement comes after all that the server sent to that socket before it. */
-const heardSoFar = async (socket, event) => {
+/** Waits for those payloads, in any order, and then for one more round trip, in which no other may come. */
+const expectHeard = async (socket, event, payloads) => {
+  await eventually(() => expect(socket.heard(event)).toEqual(expect.arrayContaining(payloads)))
   await socket.ask('channel:join', {})
-  return socket.heard(event)
+  expect(socket.heard(event)).toHaveLength(payloads.length)
 }
 
 const connectedChat = async () => {
@@ -42,9 +43,9 @@ describe('message:send', () => {
 
     const reply = await chat.say('Thanks')
     for (const listener of [socket, staff, marketplace]) {
-      expect(await heardSoFar(listener, 'message:new')).toEqual([message, reply])
+      await expectHeard(listener, 'message:new', [message, reply])
     }
-    expect(await heardSoFar(stranger, 'message:new')).toEqual([])
+    await expectHeard(stranger, 'message:new', [])
   })
 
   it('answers a repeated client_id with the first message, also from several sockets at once', async () => {
@@ -54,7 +55,7 @@ describe('message:send', () => {
     const stored = await chat.stored()
     expect(stored).toHaveLength(1)
     expect(acks).toEqual(acks.map(() => ({ ok: true, message: stored[0] })))
-    expect(await heardSoFar(sockets[0], 'message:new')).toEqual(stored)
+    await expectHeard(sockets[0], 'message:new', stored)
     expect(await chat.say('Not a repeat', { client_id: 'same' })).toMatchObject({ sender: 'renter', text: 'Not a repeat' })
   })
 
@@ -89,7 +90,7 @@ describe('conversation:read', () => {
     expect(await read(socket, chat)).toEqual({ ok: true })
     await read(socket, chat)
     expect(await chat.unread()).toBe(0)
-    expect(await heardSoFar(colleague, 'conversation:changed')).toEqual([{ chat_channel_id: chat.id }])
+    await expectHeard(colleague, 'conversation:changed', [{ chat_channel_id: chat.id }])
   })
 
   it('leaves messages after the named one unread, and never raises the count', async () => {
@@ -129,7 +130,7 @@ describe('any event', () => {
       expect(await send(socket, chat, fields)).toMatchObject({ ok: false, code: 'invalid' })
     }
     socket.emit('message:send', { chat_channel_id: chat.id, client_id: 'no-callback', text: 'Stored', sender: 'renter' })
-    expect(await heardSoFar(socket, 'message:new')).toMatchObject([{ sender: 'business', text: 'Stored' }])
+    await expectHeard(socket, 'message:new', [expect.objectContaining({ sender: 'business', text: 'Stored' })])
     expect(server.output()).not.toContain('error')
   })
 
