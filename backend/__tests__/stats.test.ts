@@ -1,27 +1,21 @@
 import { statsSchema } from '@rental/contract'
 import { ok } from '../../testing/client'
-import { START, startTestServer } from '../../testing/server'
 import { acceptedBooking, completedBooking, createCar, createOwner, createStaff, jakarta, requestBooking, signInAgain } from '../../testing/world'
+import { march, MINUTE, serverForFile } from './support/suite'
 
-const MINUTE = 60_000
 const MARCH = 'from=2027-03-01&to=2027-03-31'
 const NO_BOOKINGS = { requested: 0, accepted: 0, rejected: 0, expired: 0, picked_up: 0, returned: 0, cancelled: 0 }
 
-let server
+const server = serverForFile()
 let owner
-beforeAll(async () => {
-  server = await startTestServer()
-})
 beforeEach(async () => {
-  await server.setClock(START)
   owner = await createOwner(server)
 })
-afterAll(() => server.stop())
 
 const stats = (query = MARCH) => ok(owner.get(`/stats?${query}`))
-const march = (time) => jakarta(`2027-03-${time}`)
-const request = (car, start = '10 10:00', end = '12 10:00') => requestBooking(server, car, march(start), march(end))
-const rent = (car, start, end, options?) => completedBooking(server, owner, car, march(start), march(end), options)
+const at = (time) => march(...time.split(' '))
+const request = (car, start = '10 10:00', end = '12 10:00') => requestBooking(server, car, at(start), at(end))
+const rent = (car, start, end, options?) => completedBooking(server, owner, car, at(start), at(end), options)
 
 describe('GET /stats', () => {
   it('gives an empty business zeros for sums and null for ratios', async () => {
@@ -70,23 +64,23 @@ describe('GET /stats', () => {
 
   it('leaves a no-show out of what is to come, and keeps an overdue car in it', async () => {
     const car = await createCar(owner, { units: 2 })
-    await acceptedBooking(server, owner, car, march('03 10:00'), march('04 10:00'))
-    const out = await acceptedBooking(server, owner, car, march('03 10:00'), march('05 10:00'))
+    await acceptedBooking(server, owner, car, at('03 10:00'), at('04 10:00'))
+    const out = await acceptedBooking(server, owner, car, at('03 10:00'), at('05 10:00'))
     await ok(owner.post(`/bookings/${out.id}/pickup`, { odometer_out: 0 }))
     expect(await stats()).toMatchObject({ upcoming_earnings: 1_215_000, upcoming_bookings: 2, no_shows: 0, booked_unit_days: 5 })
 
-    await server.setClock(march('08 09:00'))
+    await server.setClock(at('08 09:00'))
     expect(await stats()).toMatchObject({ upcoming_earnings: 810_000, upcoming_bookings: 1, no_shows: 1, booked_unit_days: 6 })
   })
 
   it('names the sold-out days, the reasons given and the units that stood', async () => {
     const [wanted, spare] = [await createCar(owner), await createCar(owner, { model: 'Innova' })]
-    await acceptedBooking(server, owner, wanted, march('10 10:00'), march('11 10:00'))
+    await acceptedBooking(server, owner, wanted, at('10 10:00'), at('11 10:00'))
     for (const [reason, start, end] of [['Fully booked', '11 12:00', '13 12:00'], ['fully BOOKED ', '09 12:00', '10 12:00'], ['Too far', '20 12:00', '21 12:00']]) {
       await ok(owner.post(`/bookings/${(await request(wanted, start, end)).id}/reject`, { reason }))
     }
     await ok(owner.post(`/cars/${wanted.id}/blocks`, { unit_id: wanted.units[0].id, from: '2027-03-05', to: '2027-03-05' }))
-    await server.setClock(march('10 09:00'))
+    await server.setClock(at('10 09:00'))
 
     const answer = await stats()
     expect(answer.reject_reasons).toEqual([{ reason: 'Fully booked', count: 2 }, { reason: 'Too far', count: 1 }])
@@ -122,7 +116,7 @@ describe('GET /stats', () => {
     const car = await createCar(owner, { units: 12 })
     const ids = []
     for (const _ of car.units) {
-      ids.push((await acceptedBooking(server, owner, car, march('03 10:00'), march('05 10:00'))).id)
+      ids.push((await acceptedBooking(server, owner, car, at('03 10:00'), at('05 10:00'))).id)
       await ok(owner.post(`/bookings/${ids.at(-1)}/pickup`, { odometer_out: 0 }))
     }
 

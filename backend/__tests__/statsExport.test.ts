@@ -1,27 +1,22 @@
 import { parse } from 'csv-parse/sync'
 import { ok } from '../../testing/client'
-import { START, startTestServer } from '../../testing/server'
-import { completedBooking, createCar, createOwner, createRenter, jakarta } from '../../testing/world'
+import { completedBooking, createCar, createOwner, createRenter } from '../../testing/world'
+import { march, serverForFile } from './support/suite'
 
 const MARCH = 'from=2027-03-01&to=2027-03-31'
 
-let server
+const server = serverForFile({ env: { CURRENCY: 'EUR', CURRENCY_DECIMALS: '2' } })
 let owner
 let car
-beforeAll(async () => {
-  server = await startTestServer({ env: { CURRENCY: 'EUR', CURRENCY_DECIMALS: '2' } })
-})
 beforeEach(async () => {
-  await server.setClock(START)
   owner = await createOwner(server)
   car = await createCar(owner, { daily_price: 50_005, plates: ['B 1234 XY'] })
 })
-afterAll(() => server.stop())
 
 const rows = async (query = MARCH) => parse((await owner.get(`/stats/export?${query}`).expect(200)).text, { bom: true, columns: true })
 
 const rentOn = async (day, display_name = 'Sari Wulandari', model = car) => completedBooking(
-  server, owner, model, jakarta(`2027-03-${day} 00:30`), jakarta(`2027-03-${day} 06:00`), { renter_id: (await createRenter(server, { display_name })).id },
+  server, owner, model, march(day, '00:30'), march(day, '06:00'), { renter_id: (await createRenter(server, { display_name })).id },
 )
 
 describe('GET /stats/export', () => {

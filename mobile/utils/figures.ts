@@ -30,7 +30,7 @@ const SHARE = {
 } satisfies Partial<Figure>
 
 /** In milliseconds: to the second below a minute, and to the minute from there on. */
-const roundedWait = (seconds: number): number => (Math.abs(seconds) < 60 ? Math.round(seconds) * 1000 : Math.round(seconds / 60) * MINUTE_MS)
+const roundedWait = (seconds: number): number => (seconds < 60 ? Math.round(seconds) * 1000 : Math.round(seconds / 60) * MINUTE_MS)
 
 const FIGURES: Record<FigureName, Figure> = {
   earnings: {
@@ -55,7 +55,7 @@ const FIGURES: Record<FigureName, Figure> = {
   response: {
     value: (period) => period.avg_response_seconds,
     text: (seconds, { format }) => format.duration(roundedWait(seconds)),
-    difference: (now, before) => roundedWait(now - before),
+    difference: (now, before) => roundedWait(now) - roundedWait(before),
     moved: (size, { format }) => format.duration(size),
     lowerIsBetter: true,
     parts: ({ total_response_seconds: seconds, answered_requests }, { t, format }) => [

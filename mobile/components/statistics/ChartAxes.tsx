@@ -3,10 +3,16 @@ import { StyleSheet, View } from 'react-native'
 import Text from '@/components/base/Text'
 import { colors, space } from '@/config/theme'
 
-/** The room for the values on the left, and for the ticks below. */
-export const GUTTER = { left: 48, bottom: 22 }
+/** The room under the bars. */
+export const TICKS_HEIGHT = 22
 
 const LETTER_WIDTH = 7
+
+/** Steps that keep to the rhythm of hours, weeks and months. */
+const TICK_STEPS = [2, 3, 6, 7, 12, 14, 21, 28]
+
+/** The room that the longest of these labels needs. */
+export const labelsWidth = (labels: string[]): number => Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH + space.xs
 
 interface ChartAxesProps {
   /** One for each line, from the bottom up. */
@@ -21,8 +27,8 @@ interface ChartAxesProps {
 
 const ChartAxes = ({ levels, ticks, anchor, width, height }: ChartAxesProps): ReactElement => {
   const column = width / ticks.length
-  const tickWidth = Math.max(...ticks.map((tick) => tick.length)) * LETTER_WIDTH + space.xs
-  const every = tickWidth <= column ? 1 : Math.ceil((tickWidth + space.md) / column)
+  const tickWidth = labelsWidth(ticks)
+  const every = tickWidth <= column ? 1 : TICK_STEPS.find((step) => step * column >= tickWidth + space.sm) ?? ticks.length
   return (
     <>
       {levels.map((level, index) => (
@@ -42,7 +48,7 @@ const ChartAxes = ({ levels, ticks, anchor, width, height }: ChartAxesProps): Re
 const styles = StyleSheet.create({
   line: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.grid },
   base: { backgroundColor: colors.border },
-  level: { position: 'absolute', top: -8, left: -GUTTER.left - space.sm, width: GUTTER.left + space.xs, fontSize: 11 },
+  level: { position: 'absolute', top: -8, left: -65, width: 60, fontSize: 11 },
   tick: { position: 'absolute', width: 60, alignItems: 'center' },
   small: { fontSize: 11 },
 })

@@ -1,9 +1,9 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react'
+import { type ReactElement, useRef, useState } from 'react'
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
-import ChartAxes, { GUTTER } from '@/components/statistics/ChartAxes'
+import ChartAxes, { labelsWidth, TICKS_HEIGHT } from '@/components/statistics/ChartAxes'
 import ColumnPlot from '@/components/statistics/ColumnPlot'
 import { colors, layout, radius, sizes, space } from '@/config/theme'
 import { axisValues } from '@/utils/charts'
@@ -42,10 +42,12 @@ const spoken = ({ name, text, detail }: Column): string => `${name}: ${text}${de
 
 /** Bars in a card. A tap or a slide picks a column, the highest at first, and its exact value stands below. */
 const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height = 110 }: ColumnChartProps): ReactElement => {
-  const width = Math.min(useWindowDimensions().width, sizes.content) - MARGINS - GUTTER.left
-  const drawn = JSON.stringify([columns.map((column) => column.value), columns.map((column) => column.behind ?? 0)])
-  const [values, behind] = useMemo(() => JSON.parse(drawn) as [number[], number[]], [drawn])
+  const values = columns.map((column) => column.value)
+  const behind = columns.map((column) => column.behind ?? 0)
   const levels = axisValues(most ?? Math.max(...values, ...behind))
+  const labels = levels.map((level) => axisText(level))
+  const gutter = labelsWidth(labels) + space.xs
+  const width = Math.min(useWindowDimensions().width, sizes.content) - MARGINS - gutter
   const [chosen, setChosen] = useState<number>()
   const index = chosen ?? values.lastIndexOf(Math.max(...values))
   const picked = columns[index]
@@ -79,7 +81,7 @@ const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height =
         accessible
         role="img"
         aria-label={`${title}. ${columns.map(spoken).join('; ')}`}
-        style={[styles.plot, { width, height: height + GUTTER.bottom }]}
+        style={{ width, height: height + TICKS_HEIGHT, marginLeft: gutter }}
         onStartShouldSetResponder={() => true}
         onResponderGrant={({ nativeEvent }) => void (touchedAt.current = nativeEvent.pageX)}
         onResponderMove={(event) => Math.abs(event.nativeEvent.pageX - touchedAt.current) > SLIDE && pick(event)}
@@ -87,7 +89,7 @@ const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height =
       >
         <View aria-hidden style={styles.drawing}>
           <View style={[styles.picked, { height, width: width / columns.length, left: index * width / columns.length }]} />
-          <ChartAxes levels={levels.map((level) => axisText(level))} ticks={columns.map((column) => column.tick)} anchor={anchor} width={width} height={height} />
+          <ChartAxes levels={labels} ticks={columns.map((column) => column.tick)} anchor={anchor} width={width} height={height} />
           {hasBehind && <ColumnPlot {...plot} values={behind} fill={0.84} color={colors.border} />}
           <ColumnPlot {...plot} values={values} fill={hasBehind ? 0.5 : 0.68} color={colors.brand} />
         </View>
@@ -101,7 +103,6 @@ const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height =
 
 const styles = StyleSheet.create({
   chart: { gap: space.xs, paddingTop: space.sm },
-  plot: { marginLeft: GUTTER.left },
   drawing: { flex: 1, pointerEvents: 'none' },
   picked: { position: 'absolute', borderTopLeftRadius: 3, borderTopRightRadius: 3, backgroundColor: colors.tint },
   readout: { ...layout.row, gap: space.xs, minHeight: sizes.touch, paddingHorizontal: space.sm, paddingVertical: 6, borderRadius: radius.card, backgroundColor: colors.tint },

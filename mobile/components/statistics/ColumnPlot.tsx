@@ -23,7 +23,7 @@ const ColumnPlot = ({ values, most, width, height, fill, color }: ColumnPlotProp
   const barWidth = Math.min(column, WIDEST_BAR / 0.8) * fill
   const corner = Math.min(3, barWidth / 2)
   return (
-    <View style={styles.layer}>
+    <View style={[styles.layer, { left: (column - barWidth) / 2 }]}>
       <BarChart
         // A small amount must not look like none.
         data={values.map((value) => ({ value: value > 0 ? Math.max(value, 2 * most / height) : 0, frontColor: value > 0 ? color : 'transparent' }))}
@@ -32,7 +32,7 @@ const ColumnPlot = ({ values, most, width, height, fill, color }: ColumnPlotProp
         height={height}
         barWidth={barWidth}
         spacing={column - barWidth}
-        initialSpacing={(column - barWidth) / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={corner}
         barBorderTopRightRadius={corner}
@@ -49,7 +49,8 @@ const ColumnPlot = ({ values, most, width, height, fill, color }: ColumnPlotProp
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: -HEADROOM, left: 0, right: 0 },
+  layer: { position: 'absolute', top: -HEADROOM, right: 0 },
 })
 
-export default memo(ColumnPlot)
+// A finger that slides over the chart changes no bar.
+export default memo(ColumnPlot, (before, after) => JSON.stringify(before) === JSON.stringify(after))

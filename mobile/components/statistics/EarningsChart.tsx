@@ -20,7 +20,7 @@ const EarningsChart = (): ReactElement => {
     value: row.earnings,
     behind: row.previous.earnings,
     text: format.money(row.earnings),
-    detail: compares ? [format.dayRange(row.previous), format.money(row.previous.earnings)] : undefined,
+    detail: compares ? [t('statistics.chart.against', { range: format.dayRange(row.previous) }), format.money(row.previous.earnings)] : undefined,
     onOpen: row.earnings > 0 ? () => openReturned({ range: row }) : undefined,
   }))
   return (

@@ -1,4 +1,4 @@
-import { type Day, IDLE_DAYS, sumOf } from '@rental/rules'
+import { type Day, daysBetween, IDLE_DAYS, sumOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import Button from '@/components/base/Button'
 import Card from '@/components/base/Card'
@@ -16,14 +16,13 @@ import { useReport } from '@/hooks/useReport'
 import { rejectReasonText } from '@/utils/rejectReasons'
 
 const FIRST_ROWS = 3
-const NAMED_DAYS = 3
 
 const MissedPanel = (): ReactElement => {
   const { t, format, counted, stats, isDeleted, openCreated, openAllotment } = useReport()
   const today = useToday()
   const { expired, rejected } = stats.bookings_by_state
   const { sold_out, idle_units } = stats
-  const names = new Map(stats.top_cars.map((car) => [car.car_model_id, carName(car)]))
+  const names = new Map(stats.top_cars.map((car) => [car.car_model_id, `${carName(car)} ${car.year}`]))
   const reasons = [
     ...stats.reject_reasons.map(({ reason, count }) => ({ title: rejectReasonText(reason, t), count })),
     { title: t('statistics.missed.otherReasons'), count: rejected - sumOf(stats.reject_reasons, (reason) => reason.count) },
@@ -32,9 +31,11 @@ const MissedPanel = (): ReactElement => {
   const toAllotment = (carId: string, date?: Day): { hint?: string, onPress?: () => void } =>
     (isDeleted(carId) ? {} : { hint: t('statistics.missed.opensAllotment'), onPress: () => openAllotment(carId, date) })
 
-  const latestOf = (dates: Day[]): string => {
-    const days = dates.slice(-NAMED_DAYS).map((day) => format.dayRange({ from: day, to: day })).join(', ')
-    return dates.length > NAMED_DAYS ? t('statistics.missed.moreDays', { days, n: format.number(dates.length - NAMED_DAYS) }) : days
+  const daysText = (dates: Day[]): string => {
+    const to = dates.at(-1) ?? today
+    const from = dates.find((date, index) => daysBetween(date, to) === dates.length - 1 - index) ?? to
+    const range = format.dayRange({ from, to })
+    return `${counted('statistics.days', dates.length)} · ${from === dates[0] ? range : t('statistics.missed.latestRun', { range })}`
   }
 
   return (
@@ -62,7 +63,7 @@ const MissedPanel = (): ReactElement => {
               key={id}
               title={names.get(id) ?? ''}
               value={counted('statistics.missed.turnedAway', requests)}
-              detail={latestOf(dates)}
+              detail={daysText(dates)}
               {...toAllotment(id, dates.find((date) => date >= today))}
             />
           )}

@@ -42,7 +42,7 @@ const ReportScreen = ({ carId, initial }: { carId?: string, initial?: DayRange }
   }
 
   return (
-    <Screen title={car ? carName(car) : t('tabs.Statistics')} subtitle={car && t('tabs.Statistics')} top={segments} onRefresh={query.refetch}>
+    <Screen title={car ? `${carName(car)} ${car.year}` : t('tabs.Statistics')} subtitle={car && t('tabs.Statistics')} top={segments} onRefresh={query.refetch}>
       <QueryState query={query}>
         {(stats) => <ReportContext key={stats.from + stats.to} value={{ stats, carId }}><Panels /></ReportContext>}
       </QueryState>

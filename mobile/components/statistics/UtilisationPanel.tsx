@@ -12,7 +12,7 @@ import { stretchNames } from '@/utils/charts'
 type Usage = Pick<Stats, 'booked_unit_days' | 'open_unit_days' | 'utilisation'>
 
 const UtilisationPanel = (): ReactElement => {
-  const { t, format, stats } = useReport()
+  const { t, format, counted, stats } = useReport()
   const counts = (usage: Usage): Record<string, string> => ({ booked: format.number(usage.booked_unit_days), open: format.number(usage.open_unit_days) })
   const columnOf = (usage: Usage, names: Pick<Column, 'tick' | 'name'>): Column => ({
     ...names,
@@ -39,7 +39,7 @@ const UtilisationPanel = (): ReactElement => {
               {chartOf(
                 t('statistics.usage.overTime'),
                 stats.series.map((row) => columnOf(row, stretchNames(row, stats, format))),
-                t('statistics.usage.summary', { ...counts(stats), billed: format.number(stats.billed_days) }),
+                t('statistics.usage.summary', { ...counts(stats), billed: counted('statistics.days', stats.billed_days) }),
               )}
               {chartOf(t('statistics.usage.byWeekday'), weekdays)}
             </>
