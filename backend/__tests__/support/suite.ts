@@ -25,19 +25,7 @@ export const tally = (values) => values.reduce((counts, value) => ({ ...counts, 
 /** The names of the fields that a 422 faults. */
 export const faultedFields = async (request) => Object.keys((await request.expect(422)).body.fields).sort()
 
-export const eventually = async (check) => {
-  const deadline = Date.now() + 20_000
-  for (;;) {
-    try {
-      return await check()
-    } catch (error) {
-      if (Date.now() > deadline) {
-        throw error
-      }
-      await new Promise((resolve) => setTimeout(resolve, 25))
-    }
-  }
-}
+export { until as eventually } from '../../../testing/until'
 
 export const MINUTE = 60_000
 export const HOUR = 60 * MINUTE
