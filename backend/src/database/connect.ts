@@ -53,7 +53,7 @@ const statementName = (text: string, values: unknown[]): string | undefined => {
 const PASSING_FAULT = /^(08|40|53|57|58)/
 
 /** An error that the database itself sent. Known by its shape, since the embedded engine throws a class of its own. */
-const isRefusal = (error: unknown): error is pg.DatabaseError => error instanceof Error && 'severity' in error
+export const isRefusal = (error: unknown): error is pg.DatabaseError => error instanceof Error && 'severity' in error
 
 const outOfReach = (cause: unknown): never => {
   throw new ApiError('unavailable', { cause })

@@ -3,8 +3,8 @@ import path from 'node:path'
 import { isDeepStrictEqual } from 'node:util'
 import { uploadUrlField } from '@rental/contract'
 import { sql } from 'kysely'
-import pg from 'pg'
 import { readSettings } from '../../config/settings'
+import { isRefusal } from '../../database/connect'
 import { applyFormats, FORMATS, migrate } from '../../database/migrate'
 import { openUnmigrated } from '../../database/open'
 import type { Db } from '../../database/tables'
@@ -78,7 +78,7 @@ const load = async (db: Db, manifest: Manifest, entries: AsyncIterable<Entry>, s
       await loadEntry(db, tables, staging, entry)
     }
   }).catch((error: unknown) => {
-    throw error instanceof pg.DatabaseError ? damaged(describeFault(error)) : error
+    throw isRefusal(error) ? damaged(describeFault(error)) : error
   })
   await advanceSequences(db)
   await applyFormats(db, FORMATS.slice(known))
