@@ -40,3 +40,11 @@ export const isAtRisk = (scope: Scope): RawBuilder<boolean> =>
 /** For the whole business: it starts from the blocks and the overdue cars, which are few. */
 export const atRiskIds = (scope: Scope): RawBuilder<string> =>
   sql`(select a.id from ${unitsGone(scope)} cross join lateral (select b.id from bookings b where ${needsGoneUnit(scope)} offset 0) a)`
+
+/**
+ * A table of the bookings stored in these states and of the requests that have expired but are not yet recorded.
+ * Each half can be read from an index alone, which the `or` of `inStates` rules out.
+ */
+export const withLapsed = (stored: readonly BookingState[], clock: Clock): RawBuilder<unknown> => sql`(
+  select * from bookings where state in (${sql.join(stored.map((state) => sql.lit(state)))})
+  union all select * from bookings b where b.state = 'requested' and not ${inState('requested', clock)})`

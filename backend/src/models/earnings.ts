@@ -34,35 +34,22 @@ export interface DayEarnings {
 }
 
 /** Days with no return have no row. */
-export const earningsByDay = async (scope: Scope, slice: Slice): Promise<DayEarnings[]> => (await sql<DayEarnings>`
+export const earningsByDay = (scope: Scope, slice: Slice): RawBuilder<DayEarnings> => sql`
   select b.returned_on as day, sum(${NET}) as earnings, sum(b.platform_fee) as fees, count(*) as rentals, sum(b.billed_days) as billed_days
-  from bookings b where ${earnedIn(scope, slice)} group by 1`.execute(scope.db)).rows
+  from bookings b where ${earnedIn(scope, slice)} group by 1`
 
 export interface UnitEarnings {
+  id: string
   earnings: number
   rentals: number
   kilometres: number
 }
 
-export const earningsByUnit = async (scope: Scope, slice: Slice): Promise<Map<string, UnitEarnings>> => {
-  const { rows } = await sql<UnitEarnings & { id: string }>`
-    select b.car_unit_id as id, sum(${NET}) as earnings, count(*) as rentals, sum(b.odometer_in - b.odometer_out) as kilometres
-    from bookings b where ${earnedIn(scope, slice)} group by 1`.execute(scope.db)
-  return new Map(rows.map(({ id, ...earned }) => [id, earned]))
-}
+export const earningsByUnit = (scope: Scope, slice: Slice): RawBuilder<UnitEarnings> => sql`
+  select b.car_unit_id as id, sum(${NET}) as earnings, count(*) as rentals, sum(b.odometer_in - b.odometer_out) as kilometres
+  from bookings b where ${earnedIn(scope, slice)} group by 1`
 
-export interface Upcoming {
-  upcoming_earnings: number
-  upcoming_bookings: number
-  no_shows: number
-}
-
-/** An overdue car still counts, since it earns when it comes back. A no-show can no longer be picked up, so it never will. */
-export const readUpcoming = (scope: Scope, carId?: string): Promise<Upcoming> => {
-  const noShow = sql`(b.state = 'accepted' and b.end_at <= ${iso(scope.clock.now)})`
-  return scope.db.selectFrom('bookings as b').select([
-    sql<number>`coalesce(sum(${NET}) filter (where not ${noShow}), 0)`.as('upcoming_earnings'),
-    sql<number>`count(*) filter (where not ${noShow})`.as('upcoming_bookings'),
-    sql<number>`count(*) filter (where ${noShow})`.as('no_shows'),
-  ]).where(ofFleet(scope, carId)).where(sql<boolean>`(b.state = 'accepted' or b.state = 'picked_up')`).executeTakeFirstOrThrow()
-}
+/** The bookings that are accepted or out, as no-shows and the rest. An overdue car earns when it comes back; a no-show never will. */
+export const liveBookings = (scope: Scope, carId?: string): RawBuilder<{ no_show: boolean, count: number, net: number }> => sql`
+  select b.state = 'accepted' and b.end_at <= ${iso(scope.clock.now)} as no_show, count(*) as count, sum(${NET}) as net
+  from bookings b where ${ofFleet(scope, carId)} and (b.state = 'accepted' or b.state = 'picked_up') group by 1`

@@ -1,7 +1,7 @@
 import type { CarFigures } from '@rental/contract'
-import type { Day, DayRange, Runs, Stock } from '@rental/rules'
+import type { Day, DayRange, Returned, Runs, Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { inStates } from './bookingStates'
+import { withLapsed } from './bookingStates'
 import { ofFleet, type Slice } from './earnings'
 import type { Scope } from './scope'
 import { stockColumns } from './stock'
@@ -15,26 +15,26 @@ const modelsOf = ({ businessId }: Scope, carId?: string): RawBuilder<boolean> =>
 export const everHadCar = async (scope: Scope, carId: string): Promise<boolean> =>
   await scope.db.selectFrom('car_models as c').select('c.id').where(modelsOf(scope, carId)).executeTakeFirst() !== undefined
 
-/** Every model that the business ever had, in the order added, with its stock on these days. */
-export const loadModels = async (scope: Scope, { carId, ...range }: Slice): Promise<ModelHistory[]> => (await sql<ModelHistory>`
-  select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range, past: true })}
-  from car_models c where ${modelsOf(scope, carId)} order by c.position`.execute(scope.db)).rows
+/** Every model that the business ever had, in the order added, with its stock on these days. The outings follow from `returnedRuns`. */
+export const modelHistories = (scope: Scope, { carId, ...range }: Slice): RawBuilder<ModelHistory> => sql`
+  select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range })}
+  from car_models c where ${modelsOf(scope, carId)} order by c.position`
 
-const runsOf = (lastDay: string, origin: Day): RawBuilder<Runs> =>
-  sql`to_json(array_agg(b.first_day - ${origin}::date)) as firsts, to_json(array_agg(${sql.ref(lastDay)} - ${origin}::date)) as lasts`
-
-const byId = async (scope: Scope, query: RawBuilder<Runs & { id: string }>): Promise<Map<string, Runs>> =>
-  new Map((await query.execute(scope.db)).rows.map((row) => [row.id, row]))
+const runsOf = (first: RawBuilder<Day>, last: RawBuilder<Day>, origin: Day, filter = sql``): RawBuilder<Runs> => {
+  const places = (day: RawBuilder<Day>): RawBuilder<number[]> => sql`coalesce(array_agg(${day} - ${origin}::date) ${filter}, '{}')`
+  return sql`json_build_object('firsts', ${places(first)}, 'lasts', ${places(last)})`
+}
 
 /** For each unit, the days that it spent on bookings since returned, counted from the slice's first day. */
-export const returnedRuns = (scope: Scope, { from, to, carId }: Slice): Promise<Map<string, Runs>> => byId(scope, sql`
+export const returnedRuns = (scope: Scope, { from, to, carId }: Slice): RawBuilder<Returned & { id: string }> => sql`
   select u.id, runs.* from car_models c join car_units u on u.car_model_id = c.id cross join lateral (
-    select ${runsOf('b.held_to_day', from)} from bookings b
-    where b.car_unit_id = u.id and b.state = 'returned' and b.held_to_day >= ${from} and b.first_day <= ${to} having count(*) > 0
-  ) runs where ${modelsOf(scope, carId)}`)
+    select ${runsOf(sql`greatest(b.first_day, b.picked_up_on)`, sql`b.held_to_day`, from)} as out,
+      ${runsOf(sql`b.first_day`, sql`b.held_to_day`, from, sql`filter (where b.picked_up_on > b.first_day)`)} as late
+    from bookings b where b.car_unit_id = u.id and b.state = 'returned' and b.held_to_day >= ${from} and b.first_day <= ${to}
+  ) runs where ${modelsOf(scope, carId)}`
 
 /** For each model, the days that its rejected and expired requests had asked for, counted from the first of `days`. */
-export const turnedDownRuns = (scope: Scope, { from, to, carId }: Slice, days: DayRange): Promise<Map<string, Runs>> => byId(scope, sql`
-  select b.car_model_id as id, ${runsOf('b.last_day', days.from)} from bookings b
-  where ${ofFleet(scope, carId)} and ${inStates(['rejected', 'expired'], scope.clock)} and b.last_day >= ${from} and b.first_day <= ${to}
-  group by 1`)
+export const turnedDownRuns = (scope: Scope, { from, to, carId }: Slice, days: DayRange): RawBuilder<{ id: string, runs: Runs }> => sql`
+  select b.car_model_id as id, ${runsOf(sql`b.first_day`, sql`b.last_day`, days.from)} as runs
+  from ${withLapsed(['rejected', 'expired'], scope.clock)} b
+  where ${ofFleet(scope, carId)} and b.last_day >= ${from} and b.first_day <= ${to} group by 1`

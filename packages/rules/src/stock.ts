@@ -76,7 +76,7 @@ export const inFleet = (unit: StockUnit, { from, to }: DayRange): boolean =>
   unit.addedOn <= from && (unit.retiredOn === null || unit.retiredOn > to)
 
 /** Where a run of days lies among `dates`: its first index, and the one after its last. */
-const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
+export const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
   [firstPassing(dates, (date) => date >= from), firstPassing(dates, (date) => to !== null && date > to)]
 
 /** How many of the ranges cover each of `dates`, which are in order. */

@@ -1,8 +1,6 @@
 import type { Headline, Stats } from '@rental/contract'
 import { BOOKING_STATES, type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
-import type { Slice } from '../../models/earnings'
-import { answerGroups, expiredSlots } from '../../models/requestFigures'
-import type { Scope } from '../../models/scope'
+import type { AnswerGroup, ExpiredSlot } from '../../models/requestFigures'
 
 export interface AnswerFigures {
   headline: Pick<Headline,
@@ -14,8 +12,7 @@ export interface AnswerFigures {
 const countOf = (groups: { count: number }[]): number => sumOf(groups, (group) => group.count)
 
 /** How the requests that came in a period were answered. */
-export const readAnswerFigures = async (scope: Scope, slice: Slice): Promise<AnswerFigures> => {
-  const [groups, slots] = await Promise.all([answerGroups(scope, slice), expiredSlots(scope, slice)])
+export const answerFigures = (groups: AnswerGroup[], slots: ExpiredSlot[], zone: string): AnswerFigures => {
   const stored = Object.fromEntries(BOOKING_STATES.map((state) => [state, countOf(groups.filter((group) => group.state === state))])) as Record<BookingState, number>
   const expired = countOf(slots)
   const byState = { ...stored, expired, requested: stored.requested + stored.expired - expired }
@@ -24,7 +21,7 @@ export const readAnswerFigures = async (scope: Scope, slice: Slice): Promise<Ans
   const seconds = sumOf(groups, (group) => Math.round(group.seconds * 1000)) / 1000
   const byHour = Array.from({ length: 24 }, () => 0)
   for (const { start, count } of slots) {
-    const hour = new Date(wallClock(start, scope.clock.zone)).getUTCHours()
+    const hour = new Date(wallClock(start, zone)).getUTCHours()
     byHour[hour] = (byHour[hour] ?? 0) + count
   }
   return {

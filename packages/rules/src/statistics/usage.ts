@@ -1,6 +1,6 @@
-import { addDays, type Day, type DayRange, daysBetween, earlierDay, laterDay } from '../days'
+import { addDays, type Day, type DayRange, earlierDay, laterDay } from '../days'
 import { isNoShow } from '../lifecycle'
-import { heldStay, type Stock, stockDays, type StockUnit } from '../stock'
+import { heldStay, indexesOf, type Outing, type Stock, stockDays, type StockUnit } from '../stock'
 import type { Clock } from '../zones'
 
 /** The days that are reported on, in order. A place is an index into `dates`. */
@@ -17,10 +17,20 @@ export interface Runs {
   lasts: number[]
 }
 
+/** What one unit did on bookings that have since been returned. */
+export interface Returned {
+  /** The days that it was with the renter. */
+  out: Runs
+  /** The whole of those bookings that were picked up after their first day. */
+  late: Runs
+}
+
 /** One model, with a value for each place. */
 export interface Usage {
   /** For each unit, 1 where a booking held it. */
   held: Map<string, Uint8Array>
+  /** For each unit, 1 where it was blocked. */
+  blocked: Map<string, Uint8Array>
   booked: number[]
   /** Never less than `booked`, so utilisation cannot pass 100%. */
   open: number[]
@@ -29,59 +39,76 @@ export interface Usage {
 /** A unit that stands for this many days in a row is worth the owner's notice. */
 export const IDLE_DAYS = 7
 
-const mark = (marks: Uint8Array | undefined, first: number, last: number): void => {
-  marks?.fill(1, Math.max(0, first), Math.max(0, last + 1))
+/** Calls `visit` with each place of each run that lies among the days. */
+const eachPlace = ({ firsts, lasts }: Runs, { dates }: Days, visit: (place: number, run: number) => void): void => {
+  for (let run = 0; run < firsts.length; run += 1) {
+    const last = Math.min(lasts[run] ?? -1, dates.length - 1)
+    for (let place = Math.max(firsts[run] ?? 0, 0); place <= last; place += 1) {
+      visit(place, run)
+    }
+  }
 }
 
-const markRange = (marks: Uint8Array | undefined, days: Days, { from, to }: DayRange): void =>
-  mark(marks, daysBetween(days.from, from), daysBetween(days.from, to))
+const marksByUnit = (units: StockUnit[], ranges: Outing[], days: Days): Map<string, Uint8Array> => {
+  const marks = new Map(units.map((unit) => [unit.id, new Uint8Array(days.dates.length)]))
+  for (const range of ranges) {
+    marks.get(range.unitId)?.fill(1, ...indexesOf(days.dates, range))
+  }
+  return marks
+}
 
 /** A unit counts once a day, also when one renter returns it and the next takes it. A no-show holds nothing. */
-export const usageOf = (stock: Stock, returnedByUnit: Map<string, Runs>, days: Days, clock: Clock): Usage => {
-  const held = new Map(stock.units.map((unit) => [unit.id, new Uint8Array(days.dates.length)]))
-  for (const hold of stock.holds.filter(({ state, end }) => !isNoShow(state, end, clock.now))) {
-    markRange(held.get(hold.unitId), days, heldStay(hold, clock))
-  }
+export const usageOf = (stock: Stock, returnedByUnit: Map<string, Returned>, days: Days, clock: Clock): Usage => {
+  const stays = stock.holds.filter(({ state, end }) => !isNoShow(state, end, clock.now)).map((hold) => ({ ...heldStay(hold, clock), unitId: hold.unitId }))
+  const held = marksByUnit(stock.units, stays, days)
+  const blocked = marksByUnit(stock.units, stock.blocks.map((block) => ({ ...block, to: block.to ?? days.to })), days)
   const booked = days.dates.map(() => 0)
+  const outings: Outing[] = []
   for (const [unitId, marks] of held) {
-    const runs = returnedByUnit.get(unitId)
-    runs?.firsts.forEach((first, index) => mark(marks, first, runs.lasts[index] ?? first))
+    const returned = returnedByUnit.get(unitId)
+    const isBlocked = blocked.get(unitId)
+    if (returned) {
+      eachPlace(returned.late, days, (place) => (marks[place] = 1))
+      eachPlace(returned.out, days, (place) => {
+        marks[place] = 1
+        if (isBlocked?.[place]) {
+          outings.push({ unitId, from: addDays(days.from, place), to: addDays(days.from, place) })
+        }
+      })
+    }
     for (let place = 0; place < marks.length; place += 1) {
       booked[place] = (booked[place] ?? 0) + (marks[place] ?? 0)
     }
   }
-  return { held, booked, open: stockDays(stock, days, clock, days.dates).map((day, place) => Math.max(day.open, booked[place] ?? 0)) }
+  const open = stockDays({ ...stock, outings }, days, clock, days.dates).map((day, place) => Math.max(day.open, booked[place] ?? 0))
+  return { held, blocked, booked, open }
 }
 
 /** The longest run of days within `range` on which a unit was in the fleet with no booking and no block; the latest of equals. */
-export const longestIdleRun = (unit: StockUnit, stock: Stock, usage: Usage, days: Days, range: DayRange): DayRange & { days: number } | null => {
-  const busy = Uint8Array.from(usage.held.get(unit.id) ?? [])
-  for (const block of stock.blocks.filter(({ unitId }) => unitId === unit.id)) {
-    markRange(busy, days, { from: block.from, to: block.to ?? days.to })
-  }
-  const end = daysBetween(days.from, earlierDay(range.to, unit.retiredOn ? addDays(unit.retiredOn, -1) : range.to))
-  let longest = { length: 0, last: 0 }
-  for (let place = daysBetween(days.from, laterDay(range.from, unit.addedOn)), length = 0; place <= end; place += 1) {
-    length = busy[place] ? 0 : length + 1
+export const longestIdleRun = (unit: StockUnit, usage: Usage, days: Days, range: DayRange): DayRange & { days: number } | null => {
+  const [held, blocked] = [usage.held.get(unit.id), usage.blocked.get(unit.id)]
+  const [start, after] = indexesOf(days.dates, {
+    from: laterDay(range.from, unit.addedOn), to: earlierDay(range.to, unit.retiredOn ? addDays(unit.retiredOn, -1) : range.to),
+  })
+  let longest = { length: IDLE_DAYS, last: -1 }
+  for (let place = start, length = 0; place < after; place += 1) {
+    length = held?.[place] || blocked?.[place] ? 0 : length + 1
     longest = length >= longest.length ? { length, last: place } : longest
   }
   const { length, last } = longest
-  return length >= IDLE_DAYS ? { from: addDays(days.from, last - length + 1), to: addDays(days.from, last), days: length } : null
+  return last < 0 ? null : { from: addDays(days.from, last - length + 1), to: addDays(days.from, last), days: length }
 }
 
 /** The days on which every open unit was booked and that some of these requests had asked for, and how many of them had. */
 export const soldOutDays = ({ booked, open }: Usage, turnedDown: Runs, days: Days, range: DayRange): { dates: Day[], requests: number } => {
-  const [start, end] = [daysBetween(days.from, range.from), daysBetween(days.from, range.to)]
-  const wanted = new Uint8Array(days.dates.length)
-  const requests = turnedDown.firsts.filter((first, index) => {
-    let met = false
-    for (let place = Math.max(first, start); place <= Math.min(turnedDown.lasts[index] ?? first, end); place += 1) {
-      if (booked[place] && booked[place] === open[place]) {
-        wanted[place] = 1
-        met = true
-      }
+  const [start, after] = indexesOf(days.dates, range)
+  const places = new Set<number>()
+  const requests = new Set<number>()
+  eachPlace(turnedDown, days, (place, request) => {
+    if (place >= start && place < after && booked[place] && booked[place] === open[place]) {
+      places.add(place)
+      requests.add(request)
     }
-    return met
   })
-  return { dates: days.dates.filter((_, place) => wanted[place]), requests: requests.length }
+  return { dates: days.dates.filter((_, place) => places.has(place)), requests: requests.size }
 }
