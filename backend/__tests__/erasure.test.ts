@@ -1,6 +1,4 @@
 // The real `serve` command on a real DATA_DIR, whose every byte is searched: with the embedded database that includes tables, indexes and WAL.
-import { spawn } from 'node:child_process'
-import { once } from 'node:events'
 import fs from 'node:fs'
 import path from 'node:path'
 import { PGlite } from '@electric-sql/pglite'
@@ -10,7 +8,8 @@ import pg from 'pg'
 import sharp from 'sharp'
 import { clientOf, ok } from '../../testing/client'
 import { createDatabase, POSTGRES_URL } from '../../testing/postgres'
-import { KEYS, projectPath, temporaryFolder } from '../../testing/server'
+import { runProgram } from '../../testing/program'
+import { KEYS, temporaryFolder } from '../../testing/server'
 import { openSocket } from '../../testing/sockets'
 import { BUSINESS, createCar, PASSWORD, requestBooking, returnedBooking } from '../../testing/world'
 
@@ -30,27 +29,20 @@ const NAMESAKE_EMAIL = `di${STAFF_EMAIL}`
 
 const dataDir = temporaryFolder()
 let database
-let child
+let program
 let server
 
 const start = async () => {
-  child = spawn(process.execPath, [projectPath('testing/dist/index.mjs'), 'serve'], { cwd: dataDir, env: { ...KEYS, PORT: '0', DATA_DIR: dataDir, DATABASE_URL: database?.url } })
-  let errors = ''
-  child.stderr.on('data', (text) => (errors += text))
-  const url = await new Promise((resolve, reject) => {
-    child.stdout.on('data', (text) => /Listening on \S+/.test(text) && resolve(/Listening on (\S+)/.exec(text)[1]))
-    child.once('exit', () => reject(new Error(`The server did not start:\n${errors}`)))
-  })
+  program = runProgram(['serve'], { cwd: dataDir, env: { ...KEYS, DATA_DIR: dataDir, DATABASE_URL: database?.url } })
+  const url = await program.prints(/Listening on (\S+)/)
   server = { url, now: Date.now, anonymous: clientOf(url), admin: clientOf(url, KEYS.ADMIN_KEY), marketplace: clientOf(url, KEYS.MARKETPLACE_KEY) }
 }
 
-const kill = () => child.exitCode === null && child.kill('SIGKILL') && once(child, 'close')
-
 const AS_THE_SERVER_OPENS_IT = { extensions: { btree_gist }, startParams: [...PGlite.defaultStartParams, '-c', 'wal_recycle=off'] }
 
-/** Kills the server, runs a statement on its database, and starts it again. */
+/** Stops the server, runs a statement on its database, and starts it again. */
 const whileDown = async (statement) => {
-  await kill()
+  await program.stop()
   const client = database ? new pg.Client(database.url) : await PGlite.create(path.join(dataDir, 'database'), AS_THE_SERVER_OPENS_IT)
   await client.connect?.()
   const { rows } = await client.query(statement)
@@ -143,7 +135,7 @@ beforeAll(async () => {
 }, 300_000)
 
 afterAll(async () => {
-  await kill()
+  await program.stop()
   await database?.drop()
   fs.rmSync(dataDir, { recursive: true, force: true })
 })

@@ -24,7 +24,6 @@ const MemberCard = ({ member: { id, role, status, invited_email: email } }: { me
   return (
     <Card rows>
       <Row
-        icon={joined ? 'person-outline' : 'mail-outline'}
         title={email}
         subtitle={t(joined ? `settings.roles.${role}` : 'settings.staff.invited')}
         right={role === 'staff' && <IconButton writes icon="delete-outline" color={colors.error} label={t('settings.staff.remove', { email })} disabled={remove.busy} onPress={ask} />}

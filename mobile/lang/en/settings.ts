@@ -1,5 +1,5 @@
 export const settings = {
-  profileHint: 'Contact, pickup location and payout details',
+  profileHint: 'Contact, pickup and payout details',
   notifications: 'Notifications',
   switches: {
     requests: { title: 'New requests', hint: 'A banner while the app is open' },

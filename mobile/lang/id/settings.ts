@@ -2,7 +2,7 @@ import type { settings as english } from '@/lang/en/settings'
 import type { Translation } from '@/lang/types'
 
 export const settings: Translation<typeof english> = {
-  profileHint: 'Kontak, lokasi pengambilan, dan rekening',
+  profileHint: 'Kontak, lokasi, dan rekening',
   notifications: 'Notifikasi',
   switches: {
     requests: { title: 'Permintaan baru', hint: 'Tampil saat aplikasi terbuka' },
