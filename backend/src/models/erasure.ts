@@ -1,4 +1,4 @@
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../database/tables'
 import { saveBusiness } from './businesses'
 import { lockUser } from './users'
@@ -8,10 +8,25 @@ import { lockUser } from './users'
 /** The tables that have held a person's data. */
 export const PERSON_TABLES = ['users', 'members', 'sign_in_codes', 'devices'] as const satisfies (keyof Tables)[]
 
+/** Free text on rows that are kept. */
+const TYPED_TEXT = {
+  bookings: ['notes', 'reject_reason', 'cancel_reason'],
+  renter_reviews: ['note'],
+  unit_blocks: ['note'],
+  allotment_overrides: ['note'],
+} satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] }
+
 /** The tables that have held a business's details, or text that its members typed. */
-export const BUSINESS_TABLES = [
-  'businesses', 'messages', 'bookings', 'renter_reviews', 'unit_blocks', 'allotment_overrides', 'allotment_edits',
-] as const satisfies (keyof Tables)[]
+export const BUSINESS_TABLES = ['businesses', 'messages', 'allotment_edits', ...Object.keys(TYPED_TEXT) as (keyof Tables)[]] as const
+
+/** Rows for each statement, so that a long history stays inside the statement time-out. */
+const BATCH = sql.lit(5000)
+
+const untilNoneLeft = async (db: Db, statement: RawBuilder<unknown>): Promise<void> => {
+  if ((await statement.execute(db)).numAffectedRows) {
+    await untilNoneLeft(db, statement)
+  }
+}
 
 /** The owner's membership row outlives the erasure, so a repeat still finds the business. */
 export const findOwnedBusinessId = async (db: Db, userId: string): Promise<string | undefined> =>
@@ -35,10 +50,12 @@ export const eraseBusiness = async (db: Db, businessId: string): Promise<void> =
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
   await db.deleteFrom('uploads').where('business_id', '=', businessId).execute()
   await db.deleteFrom('allotment_edits').where('business_id', '=', businessId).execute()
-  await db.deleteFrom('messages').where('conversation_id', 'in', db.selectFrom('conversations').select('id').where('business_id', '=', businessId)).execute()
-  await db.updateTable('bookings').set({ notes: null, reject_reason: null, cancel_reason: null })
-    .where('business_id', '=', businessId).where(sql<boolean>`coalesce(notes, reject_reason, cancel_reason) is not null`).execute()
-  for (const table of ['renter_reviews', 'unit_blocks', 'allotment_overrides'] as const) {
-    await db.updateTable(table).set({ note: null }).where('business_id', '=', businessId).where('note', 'is not', null).execute()
+  await untilNoneLeft(db, sql`
+    delete from messages where id = any(array(
+      select m.id from messages m join conversations c on c.id = m.conversation_id where c.business_id = ${businessId} limit ${BATCH}))`)
+  for (const [table, columns] of Object.entries(TYPED_TEXT)) {
+    await untilNoneLeft(db, sql`
+      update ${sql.table(table)} set ${sql.join(columns.map((column) => sql`${sql.ref(column)} = null`))} where id = any(array(
+        select id from ${sql.table(table)} where business_id = ${businessId} and coalesce(${sql.join(columns.map(sql.ref))}) is not null limit ${BATCH}))`)
   }
 }
