@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
+import { Platform } from 'react-native'
 import { ok } from '../../testing/client'
 import { createCar, createOwner, createRenter, createStaff, jakarta, requestBooking, returnedBooking, signInAgain } from '../../testing/world'
 import { device, fill, press, renderApp, server, setNetwork } from './support/app'
@@ -49,19 +50,20 @@ describe('Renter Profile', () => {
 })
 
 describe('Settings', () => {
+  const SAVED_AS_OFF = Platform.select({ ios: { value: false, disabled: false }, android: { on: false, enabled: true } })
   const mailSwitch = () => screen.getByLabelText('Requests by e-mail')
 
   it('saves a switch, and takes back a change that fails', async () => {
     const owner = await createOwner(server)
     await renderApp(owner, 'Settings')
     fireEvent(mailSwitch(), 'valueChange', false)
-    await waitFor(() => expect(mailSwitch().props).toMatchObject({ value: false, disabled: false }))
+    await waitFor(() => expect(mailSwitch().props).toMatchObject(SAVED_AS_OFF))
     expect((await ok(owner.get('/me'))).notifications).toEqual({ requests: true, messages: true, request_emails: false })
 
     device.lose = (call) => call === 'PATCH /me' && 'request'
     fireEvent(mailSwitch(), 'valueChange', true)
     await screen.findByText(/^No answer from the server/)
-    await waitFor(() => expect(mailSwitch().props).toMatchObject({ value: false, disabled: false }))
+    await waitFor(() => expect(mailSwitch().props).toMatchObject(SAVED_AS_OFF))
 
     await press('Bahasa Indonesia', 'radio')
     await screen.findByRole('radio', { name: 'English', checked: true })
