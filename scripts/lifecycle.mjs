@@ -9,8 +9,14 @@ const { npm_command: command, npm_config_cache: cache = '' } = process.env
 // For a git URL, npm clones into its cache, and runs no other step before it packs the clone.
 const fromGit = fs.existsSync(cache) && fs.realpathSync('.').startsWith(fs.realpathSync(cache) + path.sep)
 
+// npm would link the global package to its temporary clone, and then delete that.
+if (fromGit && process.env.npm_config_global === 'true') {
+  console.error('npm cannot install this globally from a git URL. Run "npm pack" with that URL, then "npm install -g" with the file that it makes.')
+  process.exit(1)
+}
+
 if (fromGit || command === 'pack' || command === 'publish') {
-  // The outer command's options would reach the install that the builds need.
-  const env = { ...process.env, HUSKY: '0', npm_config_global: 'false', npm_config_location: 'project', npm_config_dry_run: 'false' }
+  // A dry run of the packing still needs a real install to build with.
+  const env = { ...process.env, npm_config_dry_run: 'false' }
   execFileSync(process.execPath, ['scripts/prepare.mjs', 'server', 'web'], { env, stdio: ['ignore', 2, 2] })
 }
