@@ -113,7 +113,7 @@ const expectGone = async (texts, kept) => {
 }
 
 beforeAll(async () => {
-  database = POSTGRES_URL && await createDatabase() || undefined
+  database = POSTGRES_URL ? await createDatabase() : undefined
   await start()
   const bystander = await openBusiness(BYSTANDER)
   photos.kept = await useEverything(bystander, 'Keys are at the desk')
