@@ -22,7 +22,8 @@ import { nameMatches, plateMatches } from '@/utils/carSearch'
 const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'FleetOverview'>): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
-  const window = useDayWindow(useDayAhead(params?.date))
+  const focus = useDayAhead(params?.date)
+  const window = useDayWindow(focus)
   const query = useRead('allotment', endpoints.readFleetCalendar, { query: window.range })
   const lastEdit = useLastEdit()
   const [typed, setTyped] = useState('')
@@ -40,6 +41,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
     return (
       <DayTable
         range={window.range}
+        focus={focus}
         items={found}
         keyOf={(car) => car.car_model_id}
         corner={t('allotment.overview.cars', { count: found.length })}

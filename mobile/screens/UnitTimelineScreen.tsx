@@ -33,7 +33,8 @@ const markOf = (kind: keyof typeof BAR_LOOKS): ReactNode => <Icon name={BAR_LOOK
 
 const UnitTimelineScreen = ({ navigation, route: { params: { carId, date } } }: ScreenProps<'UnitTimeline'>): ReactElement => {
   const t = useT()
-  const window = useDayWindow(useDayAhead(date))
+  const focus = useDayAhead(date)
+  const window = useDayWindow(focus)
   const { range } = window
   const { data: car } = useCar(carId)
   const query = useRead('allotment', endpoints.readTimeline, { params: { id: carId }, query: range })
@@ -44,6 +45,7 @@ const UnitTimelineScreen = ({ navigation, route: { params: { carId, date } } }: 
     <>
       <DayTable
         range={range}
+        focus={focus}
         items={units}
         keyOf={(unit) => unit.id}
         corner={t('allotment.timeline.units', { count: units.length })}

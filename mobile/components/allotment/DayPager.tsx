@@ -1,9 +1,8 @@
 import { CALENDAR_DAYS } from '@rental/contract'
-import { addDays, type Day, monthOf } from '@rental/rules'
+import { addDays, type Day } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import ChoiceChips from '@/components/base/ChoiceChips'
-import Dialog from '@/components/base/Dialog'
+import MonthDialog from '@/components/allotment/MonthDialog'
 import Icon from '@/components/base/Icon'
 import IconButton from '@/components/base/IconButton'
 import Text from '@/components/base/Text'
@@ -13,8 +12,6 @@ import type { DayWindow } from '@/hooks/useDayWindow'
 import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
-
-const monthsUntil = (day: Day, last: Day): Day[] => (day > last ? [] : [day, ...monthsUntil(monthOf(day, 1).from, last)])
 
 /** Names the days on show, and turns to others: 30 at a time, or straight to a month. */
 const DayPager = ({ window: { range, horizon, startAt } }: { window: DayWindow }): ReactElement => {
@@ -26,8 +23,6 @@ const DayPager = ({ window: { range, horizon, startAt } }: { window: DayWindow }
     setJumping(false)
     startAt(day)
   }
-  const months = monthsUntil(monthOf(today).from, horizon)
-  const years = [...new Set(months.map((month) => month.slice(0, 4)))]
 
   return (
     <View style={styles.bar}>
@@ -38,21 +33,7 @@ const DayPager = ({ window: { range, horizon, startAt } }: { window: DayWindow }
       {range.from > today && <IconButton icon="today" label={t('common.today')} color={colors.link} onPress={() => startAt(today)} />}
       <IconButton icon="chevron-left" label={t('allotment.earlier')} color={colors.text} disabled={range.from <= today} onPress={() => startAt(addDays(range.from, -CALENDAR_DAYS))} />
       <IconButton icon="chevron-right" label={t('allotment.later')} color={colors.text} disabled={range.to >= horizon} onPress={() => startAt(addDays(range.to, 1))} />
-      {jumping && (
-        <Dialog title={t('allotment.jump')} onClose={() => setJumping(false)}>
-          {years.map((year) => (
-            <View key={year}>
-              <Text variant="label" color="muted">{year}</Text>
-              <ChoiceChips
-                label={year}
-                options={months.filter((month) => month.startsWith(year)).map((month) => ({ value: month, label: format.day(month, 'MMM') }))}
-                value={monthOf(range.from).from}
-                onPick={jump}
-              />
-            </View>
-          ))}
-        </Dialog>
-      )}
+      {jumping && <MonthDialog reach={{ from: today, to: horizon }} shown={range.from} onPick={jump} onClose={() => setJumping(false)} />}
     </View>
   )
 }

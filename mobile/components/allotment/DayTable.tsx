@@ -1,9 +1,9 @@
 import { type Day, type DayRange, eachDay, weekdayOf } from '@rental/rules'
-import { type ReactElement, type ReactNode, useState } from 'react'
-import { Animated, FlatList, Platform, StyleSheet, View } from 'react-native'
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react'
+import { Animated, FlatList, Platform, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CELL_TEXT } from '@/components/allotment/DayMarks'
 import Text from '@/components/base/Text'
-import { colors, radius, space } from '@/config/theme'
+import { colors, radius, sizes, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
@@ -14,6 +14,8 @@ const LABEL_WIDTH = 112
 
 interface DayTableProps<Item> {
   range: DayRange
+  /** Scrolled into view, after the day before it, if it is in the range. */
+  focus: Day
   items: Item[]
   keyOf: (item: Item) => string
   /** Over the labels. */
@@ -43,22 +45,32 @@ const DayHeading = ({ day }: { day: Day }): ReactElement => {
 }
 
 /** Rows by days. The dates stay on top and the labels on the left, and only the rows near the screen are drawn. */
-const DayTable = <Item extends object>({ range, items, keyOf, corner, label, row, backdrop, onRefresh }: DayTableProps<Item>): ReactElement => {
-  const [scrolled] = useState(() => new Animated.Value(0))
+const DayTable = <Item extends object>({ range, focus, items, keyOf, corner, label, row, backdrop, onRefresh }: DayTableProps<Item>): ReactElement => {
   const refreshControl = usePullToRefresh(onRefresh)
   const days = eachDay(range)
+  const scroller = useRef<ScrollView>(null)
+  const width = LABEL_WIDTH + days.length * COLUMN_WIDTH
+  const farthest = width - Math.min(useWindowDimensions().width, sizes.content)
+  const focusX = Math.min(Math.max(0, days.indexOf(focus) - 1) * COLUMN_WIDTH, farthest)
+  // A phone cannot scroll before its first layout, so it starts there; the labels must start there too.
+  const [firstOffset] = useState({ x: focusX, y: 0 })
+  const [scrolled] = useState(() => new Animated.Value(focusX))
+  useEffect(() => scroller.current?.scrollTo({ x: focusX, animated: false }), [focusX])
   const pinned = [styles.label, { transform: [{ translateX: scrolled }] }]
   return (
     <Animated.ScrollView
+      ref={scroller}
       horizontal
+      contentOffset={firstOffset}
       bounces={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={1}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], { useNativeDriver: Platform.OS !== 'web' })}
       style={styles.table}
     >
-      <View style={{ width: LABEL_WIDTH + days.length * COLUMN_WIDTH }}>
+      <View style={{ width }}>
         <View style={styles.backdrop}>{backdrop}</View>
+        <Animated.View style={[pinned, styles.margin]} />
         <View style={styles.head}>
           <Animated.View style={pinned}><Text {...CELL_TEXT} variant="caption" color="muted">{corner}</Text></Animated.View>
           {days.map((day) => <DayHeading key={day} day={day} />)}
@@ -88,8 +100,9 @@ const DayTable = <Item extends object>({ range, items, keyOf, corner, label, row
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  table: { flex: 1, marginBottom: -1, borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   backdrop: { position: 'absolute', inset: 0, left: LABEL_WIDTH, flexDirection: 'row' },
+  margin: { position: 'absolute', top: 0, bottom: 0, zIndex: 0 },
   head: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.card },
   heading: { width: COLUMN_WIDTH, alignItems: 'center', paddingVertical: 4 },
   date: { minWidth: 26, alignItems: 'center', paddingVertical: 1, borderRadius: radius.round },

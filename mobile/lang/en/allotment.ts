@@ -78,9 +78,9 @@ export const allotment = {
     saved: 'Unit blocked',
     savedAtRisk: { one: 'Unit blocked. 1 booking to move on Home', other: 'Unit blocked. %{count} bookings to move on Home' },
     end: 'End block',
-    endHint: 'It stops counting from today. Past days stay as they were.',
+    endHint: 'If you end it, it stops counting from today. Past days stay as they were.',
     remove: 'Remove block',
-    removeHint: 'It has not begun, so it goes altogether.',
+    removeHint: 'It has not begun yet, so you can remove it altogether.',
     ended: 'Block lifted',
   },
   timeline: {

@@ -81,9 +81,9 @@ export const allotment: Translation<typeof english> = {
     saved: 'Unit diblokir',
     savedAtRisk: 'Unit diblokir. Pindahkan %{count} pesanan di Beranda',
     end: 'Akhiri blokir',
-    endHint: 'Blokir tidak berlaku lagi mulai hari ini. Tanggal yang sudah lewat tidak berubah.',
+    endHint: 'Jika diakhiri, blokir tidak berlaku lagi mulai hari ini. Tanggal yang sudah lewat tidak berubah.',
     remove: 'Hapus blokir',
-    removeHint: 'Blokir ini belum dimulai, jadi akan dihapus seluruhnya.',
+    removeHint: 'Blokir ini belum dimulai, jadi bisa dihapus seluruhnya.',
     ended: 'Blokir dicabut',
   },
   timeline: {
