@@ -37,3 +37,7 @@ test('durations keep their two largest units, and a countdown stops at zero', ()
   expect([45_000, 3_600_000, 12_000_000, 187_200_000].map(english.duration)).toEqual(['45 s', '1 h', '3 h 20 min', '2 d 4 h'])
   expect([3_600_000, 67_900, -5].map(english.countdown)).toEqual(['60:00', '01:07', '00:00'])
 })
+
+test('only none is 0%, and only all is 100%', () => {
+  expect([null, 0, 0.004, 0.005, 0.996, 1].map(english.percent)).toEqual(['–', '0%', '<1%', '1%', '>99%', '100%'])
+})

@@ -38,19 +38,19 @@ const FIGURES: Record<FigureName, Figure> = {
     text: (value, { format }) => format.money(value),
     difference: (now, before) => (before === 0 ? null : Math.round((now / before - 1) * 100)),
     moved: (size, { format }) => `${format.number(size)}%`,
-    parts: ({ gross, fees }, { t, format }) => [[t('statistics.money.gross'), format.money(gross)], [t('statistics.money.fees'), `− ${format.money(fees)}`]],
+    parts: ({ gross, fees }, { t, format }) => [[t('statistics.money.gross'), format.money(gross)], [t('statistics.money.fees'), `−\u00a0${format.money(fees)}`]],
   },
   utilisation: {
     ...SHARE,
     value: (period) => period.utilisation,
     parts: (period, { t, format }) =>
-      [[t('statistics.explain.booked'), format.number(period.booked_unit_days)], [t('statistics.explain.open'), `÷ ${format.number(period.open_unit_days)}`]],
+      [[t('statistics.explain.booked'), format.number(period.booked_unit_days)], [t('statistics.explain.open'), `÷\u00a0${format.number(period.open_unit_days)}`]],
   },
   acceptance: {
     ...SHARE,
     value: (period) => period.acceptance_rate,
     parts: (period, { t, format }) =>
-      [[t('statistics.explain.accepted'), format.number(period.accepted_requests)], [t('statistics.explain.decided'), `÷ ${format.number(period.decided_requests)}`]],
+      [[t('statistics.explain.accepted'), format.number(period.accepted_requests)], [t('statistics.explain.decided'), `÷\u00a0${format.number(period.decided_requests)}`]],
   },
   response: {
     value: (period) => period.avg_response_seconds,
@@ -60,7 +60,7 @@ const FIGURES: Record<FigureName, Figure> = {
     lowerIsBetter: true,
     parts: ({ total_response_seconds: seconds, answered_requests }, { t, format }) => [
       [t('statistics.explain.waited'), seconds < 600 ? t('units.seconds', { count: Math.round(seconds) }) : t('units.minutes', { count: format.number(seconds / 60) })],
-      [t('statistics.explain.answered'), `÷ ${format.number(answered_requests)}`],
+      [t('statistics.explain.answered'), `÷\u00a0${format.number(answered_requests)}`],
     ],
   },
 }

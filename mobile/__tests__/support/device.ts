@@ -12,6 +12,8 @@ const fresh = () => ({
   resizes: [],
   /** `success` or `warning`, in order. */
   haptics: [],
+  /** The files handed to the share sheet: `{ name, text, mimeType }`. */
+  shared: [],
   timeZone: 'Asia/Jakarta',
   hasNetwork: true,
   /** Each call that the app made, as `POST /cars`. */

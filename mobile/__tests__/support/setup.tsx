@@ -63,6 +63,15 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: async () => ({ coords: mockDevice.position }),
 }))
 
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  File: function File(_folder, name) {
+    const uri = { name }
+    return { uri, create: () => {}, write: (text) => Object.assign(uri, { text }) }
+  },
+}))
+jest.mock('expo-sharing', () => ({ shareAsync: async (file, { mimeType }) => mockDevice.shared.push({ ...file, mimeType }) }))
+
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: async () => ({ assets: mockDevice.pickedImages }) }))
 
 jest.mock('expo-image-manipulator', () => ({

@@ -12,14 +12,16 @@ interface ValueRowProps {
 
 const ValueRow = ({ label, value, strong }: ValueRowProps): ReactElement => (
   <View accessible style={styles.row}>
-    <Text variant={strong ? 'title' : 'body'} color={strong ? 'text' : 'muted'} style={styles.part}>{label}</Text>
-    <Text variant={strong ? 'title' : 'label'} align="right" style={styles.part}>{value}</Text>
+    <Text variant={strong ? 'title' : 'body'} color={strong ? 'text' : 'muted'} style={styles.label}>{label}</Text>
+    <Text variant={strong ? 'title' : 'label'} align="right" style={styles.value}>{value}</Text>
   </View>
 )
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: space.md },
-  part: { flexShrink: 1 },
+  label: { flexShrink: 1 },
+  // The label wraps first, so that an amount stays on one line.
+  value: { maxWidth: '70%' },
 })
 
 export default ValueRow

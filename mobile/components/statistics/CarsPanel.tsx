@@ -29,7 +29,7 @@ const CarsPanel = (): ReactElement => {
     return (
       <RankRow
         key={car.car_model_id}
-        left={<CarPhoto url={car.photo} width={44} height={44} />}
+        left={<CarPhoto url={car.photo} width={40} height={40} />}
         title={carName(car)}
         value={by === 'utilisation' ? format.percent(car.utilisation) : texts[by]}
         share={(car[by] ?? 0) / most}

@@ -1,3 +1,4 @@
+import type { DayRange } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Text from '@/components/base/Text'
@@ -15,12 +16,14 @@ const EarningsChart = (): ReactElement => {
     return <Note icon="payments" text={t('statistics.chart.noEarnings')} />
   }
   const compares = stats.previous.rentals > 0
+  const against = ({ from, to }: DayRange): string =>
+    t('statistics.period.against', { range: [...new Set([from, to])].map((day) => format.day(day, 'D MMM')).join(' – ') })
   const columns = stats.series.map((row): Column => ({
     ...stretchNames(row, stats, format),
     value: row.earnings,
     behind: row.previous.earnings,
     text: format.money(row.earnings),
-    detail: compares ? [t('statistics.chart.against', { range: format.dayRange(row.previous) }), format.money(row.previous.earnings)] : undefined,
+    detail: compares ? [against(row.previous), format.money(row.previous.earnings)] : undefined,
     onOpen: row.earnings > 0 ? () => openReturned({ range: row }) : undefined,
   }))
   return (

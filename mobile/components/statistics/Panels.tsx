@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/base/EmptyState'
 import Section from '@/components/base/Section'
 import Text from '@/components/base/Text'
@@ -11,6 +12,7 @@ import ResponsesCard from '@/components/statistics/ResponsesCard'
 import StatesCard from '@/components/statistics/StatesCard'
 import UnitsPanel from '@/components/statistics/UnitsPanel'
 import UtilisationPanel from '@/components/statistics/UtilisationPanel'
+import { space } from '@/config/theme'
 import { useCars } from '@/hooks/useCars'
 import { useReport } from '@/hooks/useReport'
 
@@ -22,10 +24,10 @@ const Panels = (): ReactElement => {
 
   return (
     <>
-      <Text variant="caption" color="muted" align="center">
+      <View accessible style={styles.period}>
         <Text variant="caption" weight="semibold">{format.dayRange(stats)}</Text>
-        {` ${t('statistics.period.against', { range: format.dayRange(stats.previous).replaceAll(' ', '\u00a0') })}`}
-      </Text>
+        <Text variant="caption" color="muted">{t('statistics.period.against', { range: format.dayRange(stats.previous) })}</Text>
+      </View>
       <Headlines />
       {isBlank
         ? (
@@ -51,5 +53,9 @@ const Panels = (): ReactElement => {
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  period: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xs, marginVertical: -space.xs },
+})
 
 export default Panels

@@ -33,13 +33,13 @@ const RankRow = ({ title, value, detail, share, left, hint, onPress }: RankRowPr
     </>
   )
   return onPress
-    ? <Touchable accessibilityHint={hint} onPress={() => onPress()} style={[styles.row, styles.opens]}>{content}<Icon name="chevron-right" size={20} /></Touchable>
+    ? <Touchable accessibilityHint={hint} onPress={() => onPress()} style={styles.row}>{content}<View style={styles.chevron}><Icon name="chevron-right" size={20} /></View></Touchable>
     : <View accessible style={styles.row}>{content}</View>
 }
 
 const styles = StyleSheet.create({
   row: { ...layout.row, minHeight: sizes.touch, paddingHorizontal: space.md, paddingVertical: space.sm },
-  opens: { paddingRight: space.xs },
+  chevron: { marginLeft: -space.xs, marginRight: -space.sm },
   body: { flex: 1, gap: space.xs },
   top: { flexDirection: 'row', gap: space.sm },
   track: { height: 6, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.grid },

@@ -4,7 +4,7 @@ export const statistics = {
     month: '30 days',
     year: '12 months',
     custom: 'Custom',
-    against: 'compared with %{range}',
+    against: 'vs %{range}',
     choose: 'Choose a period',
     from: 'From',
     to: 'To',
@@ -34,7 +34,7 @@ export const statistics = {
     decided: 'Accepted, rejected or expired',
     waited: 'Time waited in all',
     answered: 'Requests answered',
-    before: 'Period before (%{range})',
+    before: 'Before: %{range}',
   },
   rentals: { one: '1 rental', other: '%{n} rentals' },
   days: { one: '1 day', other: '%{n} days' },
@@ -44,7 +44,6 @@ export const statistics = {
   chart: {
     now: 'This period',
     before: 'Period before',
-    against: 'vs %{range}',
     noEarnings: 'No rental was returned in this period. Earnings count from the moment you mark a car as returned.',
   },
   money: {
@@ -58,7 +57,7 @@ export const statistics = {
     export: 'Export CSV',
     exporting: 'Preparing the file…',
     upcoming: 'Upcoming earnings',
-    upcomingFrom: { one: 'From 1 booking that is accepted or out now, in any period.', other: 'From %{n} bookings that are accepted or out now, in any period.' },
+    upcomingFrom: { one: 'From 1 booking, accepted or out, in any period.', other: 'From %{n} bookings, accepted or out, in any period.' },
     noUpcoming: 'No booking is waiting to start or to come back.',
     noShows: { one: '1 no-show is left out.', other: '%{n} no-shows are left out.' },
   },
@@ -108,7 +107,7 @@ export const statistics = {
   },
   responses: {
     title: 'Response times',
-    about: 'Minutes until you accepted or rejected. A request expires at 60.',
+    about: 'Minutes to your answer. A request expires at 60.',
     band: '%{from} to %{to} min',
     none: 'No request was answered in this period.',
   },
