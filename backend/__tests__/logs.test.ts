@@ -35,12 +35,12 @@ describe('the log', () => {
     await owner.patch('/business', { bank_name: 'BCA', account_no: ACCOUNT }).expect(500)
     await server.sql('alter table businesses alter phone type int using 0')
     await owner.patch('/business', { phone: ACCOUNT }).expect(500)
-    await server.sql('alter table users alter password_hash type uuid using null')
+    await server.sql('alter table users add constraint frozen check (false) not valid')
     await server.plantCode(owner.email)
     await server.anonymous.post('/auth/login', { email: owner.email, code: '000000', new_password: PASSWORD }).expect(500)
     await ok(server.anonymous.get('/health'))
 
-    await until(() => expect(server.output()).toMatch(/mail server refused: EAUTH 535.*23514 on spoiled.*22003.*22P02/s))
+    await until(() => expect(server.output()).toMatch(/mail server refused: EAUTH 535.*23514 on spoiled.*22003.*23514 on frozen/s))
     for (const secret of [owner.token, PASSWORD, '$2b$', ACCOUNT, SECRET, ...Object.values(KEYS)]) {
       expect(server.output()).not.toContain(secret)
     }
