@@ -14,11 +14,11 @@ import { WEEKDAYS } from '@/utils/calendar'
 import { typedAmount } from '@/utils/typedAmount'
 
 export const EDIT_ACTIONS = ['close', 'open', 'number', 'clear'] as const
-export type EditAction = (typeof EDIT_ACTIONS)[number]
+type EditAction = (typeof EDIT_ACTIONS)[number]
 
 const OPEN_UNITS = { close: 0, open: 'all', clear: null } as const
 
-export interface TypedEdit {
+interface TypedEdit {
   from: Day
   to: Day
   weekdays: number[]

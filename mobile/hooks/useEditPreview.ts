@@ -36,7 +36,7 @@ const outcomeOf = (calendars: NamedCalendar[], edit: OverrideBody): EditOutcome 
   }
 }
 
-export interface EditPreview {
+interface EditPreview {
   shownQuery: UseQueryResult<NamedCalendar[]>
   /** The days on show, as they would be after saving. */
   shownDays: CalendarDay[]

@@ -59,7 +59,7 @@ export const blockPeriod = z.object({ unit_id: idField, from: dayField, to: dayF
 
 export const blockBody = blockPeriod.safeExtend({ reason: blockReasonSchema.default('service'), note: optionalText(LIMITS.noteLength) })
 
-export const blockSchema = z.object({
+const blockSchema = z.object({
   id: z.string(),
   unit_id: z.string(),
   plate: z.string(),
@@ -72,7 +72,7 @@ export type Block = z.infer<typeof blockSchema>
 
 const blockedBooking = z.object({ id: z.string(), renter_name: z.string(), start_at: z.string(), end_at: z.string() })
 
-export const blockPreviewSchema = z.object({
+const blockPreviewSchema = z.object({
   /** The accepted bookings that the block would put at risk, each with a unit that could take it, if there is one. */
   at_risk: z.array(blockedBooking.extend({ spare_plate: z.string().nullable() })),
   /** The renter who has the unit during the block. */
@@ -82,7 +82,7 @@ export const blockPreviewSchema = z.object({
 })
 export type BlockPreview = z.infer<typeof blockPreviewSchema>
 
-export const calendarDaySchema = z.object({
+const calendarDaySchema = z.object({
   date: z.string(),
   in_service: z.int(),
   open: z.int(),
@@ -96,10 +96,10 @@ export const calendarDaySchema = z.object({
 })
 export type CalendarDay = z.infer<typeof calendarDaySchema>
 
-export const calendarSchema = z.object({ days: z.array(calendarDaySchema), blocks: z.array(blockSchema) })
+const calendarSchema = z.object({ days: z.array(calendarDaySchema), blocks: z.array(blockSchema) })
 export type Calendar = z.infer<typeof calendarSchema>
 
-export const fleetRowSchema = z.object({
+const fleetRowSchema = z.object({
   car_model_id: z.string(),
   make: z.string(),
   model: z.string(),
@@ -111,7 +111,7 @@ export const fleetRowSchema = z.object({
 })
 export type FleetRow = z.infer<typeof fleetRowSchema>
 
-export const timelineBookingSchema = blockedBooking.extend({
+const timelineBookingSchema = blockedBooking.extend({
   unit_id: z.string(),
   state: z.enum(['accepted', 'picked_up']),
   overdue: z.boolean(),
@@ -119,7 +119,7 @@ export const timelineBookingSchema = blockedBooking.extend({
 })
 export type TimelineBooking = z.infer<typeof timelineBookingSchema>
 
-export const timelineSchema = z.object({
+const timelineSchema = z.object({
   units: z.array(z.object({ id: z.string(), plate: z.string() })),
   bookings: z.array(timelineBookingSchema),
   blocks: z.array(blockSchema),

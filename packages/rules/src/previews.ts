@@ -4,7 +4,7 @@ import { suitableUnits } from './units'
 import type { Clock } from './zones'
 
 /** A range, narrowed to some weekdays if any are given. */
-export interface DaySelection extends DayRange {
+interface DaySelection extends DayRange {
   weekdays?: number[] | null
 }
 
