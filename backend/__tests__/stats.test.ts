@@ -115,7 +115,7 @@ describe('GET /stats', () => {
   it('gives one picture while cars are coming back', async () => {
     const car = await createCar(owner, { units: 12 })
     const ids = []
-    for (const _ of car.units) {
+    while (ids.length < car.units.length) {
       ids.push((await acceptedBooking(server, owner, car, at('03 10:00'), at('05 10:00'))).id)
       await ok(owner.post(`/bookings/${ids.at(-1)}/pickup`, { odometer_out: 0 }))
     }

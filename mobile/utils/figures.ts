@@ -74,7 +74,7 @@ export const figureParts = (name: FigureName, period: Headline, wording: Wording
 
 /** Against the period before. Null when either period has nothing to compare. */
 export const changeOf = (name: FigureName, report: Report): Change | null => {
-  const { value, difference, moved, lowerIsBetter = false } = FIGURES[name]
+  const { value, difference, moved, lowerIsBetter } = FIGURES[name]
   const [now, before] = [value(report.stats), value(report.stats.previous)]
   const size = now === null || before === null ? null : difference(now, before)
   if (size === null) {
@@ -82,7 +82,7 @@ export const changeOf = (name: FigureName, report: Report): Change | null => {
   }
   return size === 0
     ? { direction: 'same', good: true, amount: report.t('statistics.change.same') }
-    : { direction: size > 0 ? 'up' : 'down', good: size < 0 === lowerIsBetter, amount: moved(Math.abs(size), report) }
+    : { direction: size > 0 ? 'up' : 'down', good: lowerIsBetter ? size < 0 : size > 0, amount: moved(Math.abs(size), report) }
 }
 
 /** What a screen reader says for a headline card. */

@@ -37,7 +37,7 @@ const batchAfter = async (scope: Scope, slice: Slice, last?: ReturnedRental): Pr
  * The bookings returned in a period and by the scope's instant, oldest first. A returned booking never changes,
  * so the batches agree without a transaction, which a slow download would hold open.
  */
-export async function* returnedRentals(scope: Scope, slice: Slice): AsyncGenerator<ReturnedRental[]> {
+export const returnedRentals = async function* (scope: Scope, slice: Slice): AsyncGenerator<ReturnedRental[]> {
   let batch = await batchAfter(scope, slice)
   yield batch
   while (batch.length === BATCH) {

@@ -25,7 +25,7 @@ const usage = z.object({ booked_unit_days: z.int(), open_unit_days: z.int(), uti
 /** Of the bookings returned in a period. `earnings` is what is left after the platform's fee. */
 const takings = z.object({ earnings: z.int(), rentals: z.int() })
 
-export const headlineSchema = range.extend({
+const headlineSchema = range.extend({
   ...takings.shape,
   ...usage.shape,
   gross: z.int(),
@@ -45,7 +45,7 @@ export const headlineSchema = range.extend({
 })
 export type Headline = z.infer<typeof headlineSchema>
 
-export const carFiguresSchema = takings.extend({
+const carFiguresSchema = takings.extend({
   ...usage.shape,
   car_model_id: z.string(),
   make: z.string(),

@@ -2,10 +2,11 @@ import type { Headline, Stats } from '@rental/contract'
 import { BOOKING_STATES, type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
 import type { AnswerGroup, ExpiredSlot } from '../../models/requestFigures'
 
+type Acceptance = 'accepted_requests' | 'decided_requests' | 'acceptance_rate'
+type Waiting = 'answered_requests' | 'total_response_seconds' | 'avg_response_seconds'
+
 export interface AnswerFigures {
-  headline: Pick<Headline,
-    | 'bookings_by_state' | 'missed_earnings' | 'accepted_requests' | 'decided_requests' | 'acceptance_rate'
-    | 'answered_requests' | 'total_response_seconds' | 'avg_response_seconds'>
+  headline: Pick<Headline, 'bookings_by_state' | 'missed_earnings' | Acceptance | Waiting>
   panels: Pick<Stats, 'response_bands' | 'expired_by_hour'>
 }
 

@@ -11,7 +11,7 @@ const COLUMNS = [
 ]
 
 /** The file, a piece at a time. Times are the business's own and money is in whole currency units, as a spreadsheet reads them. */
-export async function* earningsCsv(scope: Scope, slice: Slice, { CURRENCY, CURRENCY_DECIMALS }: Settings): AsyncGenerator<string> {
+export const earningsCsv = async function* (scope: Scope, slice: Slice, { CURRENCY, CURRENCY_DECIMALS }: Settings): AsyncGenerator<string> {
   const local = (instant: string): string => iso(wallClock(Date.parse(instant), scope.clock.zone)).slice(0, 16).replace('T', ' ')
   const money = (minorUnits: number): string => (minorUnits / 10 ** CURRENCY_DECIMALS).toFixed(CURRENCY_DECIMALS)
   const toRow = (rental: ReturnedRental): (string | number)[] => [

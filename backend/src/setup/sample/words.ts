@@ -8,9 +8,9 @@ export const FAMILY_NAMES = [
   'Prasetyo', 'Pratama', 'Purnama', 'Rahman', 'Santoso', 'Saputra', 'Setiawan', 'Siregar', 'Sitompul', 'Tanjung', 'Utama', 'Wibowo', 'Wijaya', 'Yulianto',
 ]
 
-export const NO_CAR_FREE = 'No car free on these dates'
+export const NO_CAR_FREE = 'No car available'
 
-export const REJECT_REASONS = ['Documents are not verified', 'Delivery address is too far', 'No driver free on these dates', 'Too short notice']
+export const REJECT_REASONS = ['Renter not verified', 'Delivery too far', 'No driver available', 'Too short notice']
 
 export const CANCEL_REASONS = ['The renter asked by phone', 'The car needs a repair']
 
