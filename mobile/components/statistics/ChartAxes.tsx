@@ -28,7 +28,7 @@ interface ChartAxesProps {
 const ChartAxes = ({ levels, ticks, anchor, width, height }: ChartAxesProps): ReactElement => {
   const column = width / ticks.length
   const tickWidth = labelsWidth(ticks)
-  const every = tickWidth <= column ? 1 : TICK_STEPS.find((step) => step * column >= tickWidth + space.sm) ?? ticks.length
+  const every = tickWidth <= column ? 1 : TICK_STEPS.find((step) => step * column >= tickWidth + space.md) ?? ticks.length
   return (
     <>
       {levels.map((level, index) => (

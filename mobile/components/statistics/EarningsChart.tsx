@@ -17,7 +17,7 @@ const EarningsChart = (): ReactElement => {
   }
   const compares = stats.previous.rentals > 0
   const against = ({ from, to }: DayRange): string =>
-    t('statistics.period.against', { range: [...new Set([from, to])].map((day) => format.day(day, 'D MMM')).join(' – ') })
+    t('statistics.period.against', { range: `${from === to ? '' : `${format.day(from, 'D MMM')} – `}${format.dayRange({ from: to, to })}` })
   const columns = stats.series.map((row): Column => ({
     ...stretchNames(row, stats, format),
     value: row.earnings,
