@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import Avatar from '@/components/base/Avatar'
 import Card from '@/components/base/Card'
 import Icon from '@/components/base/Icon'
-import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
+import RenterBadges from '@/components/renter/RenterBadges'
 import { colors, layout, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-
-const BADGES = ['id_verified', 'licence_verified', 'phone_verified'] as const
 
 const Figure = ({ value, label, starred }: { value: string, label: string, starred?: boolean }): ReactElement => (
   <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
@@ -36,14 +34,7 @@ const RenterSummary = ({ renter }: { renter: Renter }): ReactElement => {
           </View>
         </View>
         <View style={layout.wrap}>
-          {BADGES.map((key) => (
-            <Tag
-              key={key}
-              icon={renter[key] ? 'verified' : 'close'}
-              tone={renter[key] ? 'success' : 'danger'}
-              label={t(renter[key] ? 'bookings.renter.verified' : 'bookings.renter.unverified', { badge: t(`bookings.renter.badges.${key}`) })}
-            />
-          ))}
+          <RenterBadges renter={renter} />
         </View>
       </View>
       <View style={styles.figures}>

@@ -33,7 +33,6 @@ export const loginBody = z.object({
 const membership = { role: roleSchema.nullable(), business_id: z.string().nullable() }
 
 export const sessionSchema = z.object({ token: z.string(), ...membership })
-export type Session = z.infer<typeof sessionSchema>
 
 export const notificationsSchema = z.object({
   /** A banner for each new request. */

@@ -9,12 +9,11 @@ import Row from '@/components/base/Row'
 import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
+import RenterBadges from '@/components/renter/RenterBadges'
 import { colors, layout, space } from '@/config/theme'
 import type { ShownBooking } from '@/hooks/useBooking'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-
-const BADGES = ['id_verified', 'licence_verified', 'phone_verified'] as const
 
 const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { booking: ShownBooking }): ReactElement => {
   const t = useT()
@@ -41,14 +40,7 @@ const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { b
         </View>
         {known && (
           <View style={layout.wrap}>
-            {BADGES.map((key) => {
-              const badge = t(`bookings.renter.badges.${key}`)
-              return (
-                <View key={key} accessible role="img" aria-label={t(renter[key] ? 'bookings.renter.verified' : 'bookings.renter.unverified', { badge })}>
-                  <Tag icon={renter[key] ? 'verified' : 'close'} tone={renter[key] ? 'success' : 'danger'} label={badge} />
-                </View>
-              )
-            })}
+            <RenterBadges brief renter={renter} />
             {typeof rating === 'number' && <Tag icon="star" label={format.number(rating, 1)} />}
           </View>
         )}
