@@ -7,7 +7,9 @@ import { iso } from '../utils/time'
 import type { BookingRow } from './bookingView'
 import { type Scope, withStockLock } from './scope'
 
-export type LockedBooking = BookingRow & { business_status: BusinessStatus }
+const LOCKED_COLUMNS = ['id', 'car_model_id', 'car_unit_id', 'renter_id', 'state', 'start_at', 'end_at', 'first_day', 'last_day', 'expires_at', 'odometer_out'] as const
+
+export type LockedBooking = Pick<BookingRow, (typeof LOCKED_COLUMNS)[number]> & { business_status: BusinessStatus }
 
 /** Who acts: a member, or with no user the renter. */
 export type Actor = { userId: string } | 'renter'
@@ -26,7 +28,7 @@ export const withBooking = <Result>(
   work: (locked: Scope, booking: LockedBooking) => Promise<Result>,
 ): Promise<Result> => withStockLock(scope, { bookingId }, async (locked) => {
   const { rows } = await sql<LockedBooking>`
-    select b.*, (select status from businesses where id = b.business_id) as business_status
+    select ${sql.raw(LOCKED_COLUMNS.join())}, (select status from businesses where id = b.business_id) as business_status
     from bookings b where b.id = ${bookingId} and b.business_id = ${locked.businessId} for no key update`.execute(locked.db)
   const booking = found(rows[0])
   if (!stateAllows(stateAt(booking.state, Date.parse(booking.expires_at), locked.clock.now), action)) {

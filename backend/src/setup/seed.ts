@@ -9,7 +9,7 @@ import { storeSample } from './sample/store'
 const MOST_BOOKINGS = 250_000
 
 /** 200 units in 40 models, over three years. */
-export const LARGE_BUSINESS = { ...SAMPLE_EMAILS, seed: 1, units: Array.from({ length: 40 }, (_, index) => 7 - index % 5), historyDays: 3 * 365 }
+const LARGE_BUSINESS = { ...SAMPLE_EMAILS, seed: 1, units: Array.from({ length: 40 }, (_, index) => 7 - index % 5), historyDays: 3 * 365 }
 
 export const seed = async (options: { bookings: string }): Promise<void> => {
   const count = parseAmount(options.bookings)
