@@ -10,12 +10,19 @@ const PHOTO_DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => 
 
 export const uploadsDir = (settings: Pick<Settings, 'DATA_DIR'>): string => path.join(settings.DATA_DIR, 'uploads')
 
-/** An upright JPEG with no metadata, so with no GPS position. sharp is loaded at the first upload, to keep start-up short. */
-const reencode = async (bytes: Buffer): Promise<Buffer> => {
-  const { default: sharp } = await import('sharp')
+let loadedSharp: Promise<(typeof import('sharp'))['default']> | undefined
+
+/** At the first upload, to keep start-up short. Only once, since blocking again would fail the images being read on other threads. */
+const loadSharp = (): NonNullable<typeof loadedSharp> => loadedSharp ??= import('sharp').then(({ default: sharp }) => {
   sharp.cache(false)
   sharp.block({ operation: ['VipsForeignLoad'] })
   sharp.unblock({ operation: PHOTO_DECODERS })
+  return sharp
+})
+
+/** An upright JPEG with no metadata, so with no GPS position. */
+const reencode = async (bytes: Buffer): Promise<Buffer> => {
+  const sharp = await loadSharp()
   try {
     return await sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
