@@ -1,5 +1,5 @@
 import type { CarFigures } from '@rental/contract'
-import type { Day, DayRange, Returned, Runs, Stock } from '@rental/rules'
+import { type Day, type DayRange, type Returned, RUN_LIMIT, type Runs, type Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { withLapsed } from './bookingStates'
 import { ofFleet, type Slice } from './earnings'
@@ -20,10 +20,8 @@ export const modelHistories = (scope: Scope, { carId, ...range }: Slice): RawBui
   select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range })}
   from car_models c where ${modelsOf(scope, carId)} order by c.position`
 
-const runsOf = (first: RawBuilder<Day>, last: RawBuilder<Day>, origin: Day, filter = sql``): RawBuilder<Runs> => {
-  const places = (day: RawBuilder<Day>): RawBuilder<number[]> => sql`coalesce(array_agg(${day} - ${origin}::date) ${filter}, '{}')`
-  return sql`json_build_object('firsts', ${places(first)}, 'lasts', ${places(last)})`
-}
+const runsOf = (first: RawBuilder<Day>, last: RawBuilder<Day>, origin: Day, filter = sql``): RawBuilder<Runs> =>
+  sql`coalesce(array_agg((${first} - ${origin}::date) * ${sql.lit(RUN_LIMIT)} + (${last} - ${first} + 1)) ${filter}, '{}')`
 
 /** For each unit, the days that it spent on bookings since returned, counted from the slice's first day. */
 export const returnedRuns = (scope: Scope, { from, to, carId }: Slice): RawBuilder<Returned & { id: string }> => sql`

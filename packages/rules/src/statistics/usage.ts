@@ -8,14 +8,14 @@ export interface Days extends DayRange {
   dates: Day[]
 }
 
+/** Longer than any rental, however overdue: 44 years. */
+export const RUN_LIMIT = 16_384
+
 /**
- * Runs of days, both ends included, as places that may lie beyond either end of the days.
+ * Runs of days, each as `first place × RUN_LIMIT + number of days`. A run may lie beyond either end of the days.
  * A large fleet has tens of thousands in a year, which as objects with dates would cost more than all else.
  */
-export interface Runs {
-  firsts: number[]
-  lasts: number[]
-}
+export type Runs = number[]
 
 /** What one unit did on bookings that have since been returned. */
 export interface Returned {
@@ -40,10 +40,13 @@ export interface Usage {
 export const IDLE_DAYS = 7
 
 /** Calls `visit` with each place of each run that lies among the days. */
-const eachPlace = ({ firsts, lasts }: Runs, { dates }: Days, visit: (place: number, run: number) => void): void => {
-  for (let run = 0; run < firsts.length; run += 1) {
-    const last = Math.min(lasts[run] ?? -1, dates.length - 1)
-    for (let place = Math.max(firsts[run] ?? 0, 0); place <= last; place += 1) {
+const eachPlace = (runs: Runs, { dates }: Days, visit: (place: number, run: number) => void): void => {
+  for (let run = 0; run < runs.length; run += 1) {
+    const packed = runs[run] ?? 0
+    const first = Math.floor(packed / RUN_LIMIT)
+    const length = packed - first * RUN_LIMIT
+    const after = Math.min(first + length, dates.length)
+    for (let place = Math.max(first, 0); place < after; place += 1) {
       visit(place, run)
     }
   }
