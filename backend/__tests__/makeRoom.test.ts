@@ -36,6 +36,14 @@ describe('POST /bookings/:id/accept with make_room', () => {
     expect(await placed()).toEqual(before)
   })
 
+  it('offers no move and no unit while the business may not accept', async () => {
+    const plain = await requestBooking(server, car, at(5), at(6))
+    await ok(server.admin.patch(`/admin/businesses/${owner.business_id}`, { status: 'suspended' }))
+    for (const { id } of [request, plain]) {
+      expect(await ok(owner.get(`/bookings/${id}`))).toMatchObject({ unit_options: [], moves: [] })
+    }
+  })
+
   it('takes its moves back when the accept itself fails', async () => {
     const before = await placed()
     await server.sql(`alter table bookings add constraint fault check (id <> '${request.id}' or state = 'requested')`)

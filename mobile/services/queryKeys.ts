@@ -7,7 +7,7 @@ export type QueryRoot = 'me' | 'business' | 'home' | 'cars' | 'bookings' | 'allo
 export const STALE_AFTER = {
   booking: ['home', 'bookings', 'cars', 'allotment', 'stats', 'renters', 'conversations'],
   stock: ['home', 'bookings', 'cars', 'allotment', 'stats'],
-  business: ['me', 'business'],
+  business: ['me', 'business', 'bookings'],
   chat: ['home', 'conversations'],
   /** Anything may have happened unheard. */
   gap: ['me', 'business', 'home', 'cars', 'bookings', 'allotment', 'stats', 'renters', 'conversations', 'messages', 'staff'],

@@ -1,7 +1,7 @@
 import type { BookingDetail } from '@rental/contract'
 import { acceptableUnits, daysAhead, fullDays, planRoom, type RoomPlan, type Stock, type StockDay, stockDays, type StockUnit } from '@rental/rules'
 import { briefBookingsById, pendingRequestsDuring } from '../models/bookingDetail'
-import type { BookingRow } from '../models/bookingView'
+import type { BookingRow, BookingToAnswer } from '../models/bookingView'
 import { stayOf } from '../models/bookingWrites'
 import type { Scope } from '../models/scope'
 import { loadStockAhead } from '../models/stock'
@@ -35,12 +35,12 @@ const shutOutBy = async (scope: Scope, stock: Stock, request: BookingRow, days: 
 }
 
 /** What answering a pending request would mean, as things stand. */
-export const outlookOf = async (scope: Scope, request: BookingRow): Promise<Outlook> => {
+export const outlookOf = async (scope: Scope, request: BookingToAnswer): Promise<Outlook> => {
   const { clock } = scope
   const stay = stayOf(request)
   const stock = await loadStockAhead(scope, request.car_model_id)
   const days = stockDays(stock, daysAhead(stay, clock), clock)
-  const open = stay.end > clock.now
+  const open = stay.end > clock.now && request.business_status === 'active'
   const units = open ? acceptableUnits(stock, stay, clock) : []
   const plan = open && units.length === 0 ? planRoom(stock, stay, clock) : null
   return {

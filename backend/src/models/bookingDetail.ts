@@ -3,11 +3,11 @@ import type { DayRange } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../utils/time'
 import { inStates } from './bookingStates'
-import { type BookingRow, type BookingView, selectBookings } from './bookingView'
+import { type BookingRow, type BookingToAnswer, type BookingView, BUSINESS_STATUS, selectBookings } from './bookingView'
 import { OWN_REVIEW } from './reviews'
 import type { Scope } from './scope'
 
-type DetailRow = BookingView & Pick<BookingDetail, 'events' | 'review' | 'last_odometer'> & { renter_profile: Renter }
+type DetailRow = BookingView & BookingToAnswer & Pick<BookingDetail, 'events' | 'review' | 'last_odometer'> & { renter_profile: Renter }
 
 const DETAILS = [
   sql<Renter>`(select to_json(r) from renters r where r.id = b.renter_id)`.as('renter_profile'),
@@ -17,6 +17,7 @@ const DETAILS = [
       (select plate from car_units where id = booking_events.car_unit_id) as plate
     from booking_events where booking_id = b.id order by position) e)`.as('events'),
   OWN_REVIEW,
+  BUSINESS_STATUS,
   sql<number | null>`(select odometer from car_units where id = b.car_unit_id)`.as('last_odometer'),
 ] as const
 

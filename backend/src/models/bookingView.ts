@@ -1,4 +1,4 @@
-import type { Booking } from '@rental/contract'
+import type { Booking, BusinessStatus } from '@rental/contract'
 import { type Clock, isOverdue, stateAt } from '@rental/rules'
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
 import type { BookingsTable, Tables } from '../database/tables'
@@ -6,6 +6,11 @@ import { isAtRisk } from './bookingStates'
 import type { Scope } from './scope'
 
 export type BookingRow = Selectable<BookingsTable>
+
+export type BookingToAnswer = BookingRow & { business_status: BusinessStatus }
+
+/** Of the booking `b`. Only an active business may accept. */
+export const BUSINESS_STATUS = sql<BusinessStatus>`(select status from businesses where id = b.business_id)`.as('business_status')
 
 export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate' | 'renter' | 'car'>
 

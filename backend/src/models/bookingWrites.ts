@@ -4,7 +4,7 @@ import { type Insertable, sql, type Updateable } from 'kysely'
 import type { BookingsTable } from '../database/tables'
 import { ApiError, found } from '../utils/errors'
 import { iso } from '../utils/time'
-import type { BookingRow } from './bookingView'
+import { type BookingRow, BUSINESS_STATUS } from './bookingView'
 import { type Scope, withStockLock } from './scope'
 
 const LOCKED_COLUMNS = ['id', 'car_model_id', 'car_unit_id', 'renter_id', 'state', 'start_at', 'end_at', 'first_day', 'last_day', 'expires_at', 'odometer_out'] as const
@@ -28,7 +28,7 @@ export const withBooking = <Result>(
   work: (locked: Scope, booking: LockedBooking) => Promise<Result>,
 ): Promise<Result> => withStockLock(scope, { bookingId }, async (locked) => {
   const { rows } = await sql<LockedBooking>`
-    select ${sql.raw(LOCKED_COLUMNS.join())}, (select status from businesses where id = b.business_id) as business_status
+    select ${sql.raw(LOCKED_COLUMNS.join())}, ${BUSINESS_STATUS}
     from bookings b where b.id = ${bookingId} and b.business_id = ${locked.businessId} for no key update`.execute(locked.db)
   const booking = found(rows[0])
   if (!stateAllows(stateAt(booking.state, Date.parse(booking.expires_at), locked.clock.now), action)) {

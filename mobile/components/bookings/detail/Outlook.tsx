@@ -7,6 +7,7 @@ import FreeDays from '@/components/bookings/detail/FreeDays'
 import OtherBookings from '@/components/bookings/detail/OtherBookings'
 import UnitRow from '@/components/bookings/detail/UnitRow'
 import UnitChoices, { type UnitOption } from '@/components/bookings/UnitChoices'
+import { useSession } from '@/context/SessionContext'
 import type { ShownBooking } from '@/hooks/useBooking'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
@@ -22,6 +23,7 @@ interface OutlookProps {
 const Outlook = ({ booking, picked, onPick }: OutlookProps): ReactElement => {
   const t = useT()
   const format = useFormat()
+  const mayAccept = useSession().business.status === 'active'
   const [choosing, setChoosing] = useState(false)
   const { days = [], unit_options: options = [], moves = [], shuts_out: shutOut = [] } = booking
   const chosen = options.find(({ id }) => id === picked?.id)
@@ -39,7 +41,7 @@ const Outlook = ({ booking, picked, onPick }: OutlookProps): ReactElement => {
           {unit && <UnitRow plate={unit.plate} note={t(`bookings.unit.${note}`)} onChange={options.length > 1 ? () => setChoosing(true) : undefined} />}
         </Card>
       )}
-      {days.length > 0 && !unit && moves.length === 0 && (
+      {mayAccept && days.length > 0 && !unit && moves.length === 0 && (
         <Banner tone="warning" title={t('bookings.stock.noRoom')} message={days.every(({ free }) => free > 0) ? t('bookings.stock.noSingleUnit') : undefined} />
       )}
       {moves.length > 0 && (
