@@ -34,6 +34,17 @@ describe('POST /cars', () => {
     expect((await ok(owner.get('/cars'))).items).toHaveLength(good.length)
   })
 
+  it.each([
+    ['Asia/Jakarta', '2027-12-31T17:00:00Z', 2029],
+    ['America/Los_Angeles', '2028-01-01T07:59:00Z', 2028],
+  ])('takes the newest year from the calendar in %s', async (time_zone, now, year) => {
+    await server.setClock(now)
+    const local = await createOwner(server, { time_zone })
+    const { id } = await createCar(local, { year })
+    expect(await faultedFields(local.post('/cars', { ...CAR, plates: ['B 1 A'], year: year + 1, seats: 1 }))).toEqual(['seats', 'year'])
+    expect(await faultedFields(local.patch(`/cars/${id}`, { year: year + 1 }))).toEqual(['year'])
+  })
+
   it('refuses a plate repeated in the list, names it, and stores nothing', async () => {
     const { body } = await owner.post('/cars', { ...CAR, plates: ['B 1 A', 'B 2 A', 'ｂ1\u00a0a'] }).expect(422)
     expect(body).toMatchObject({ code: 'duplicate_plate', fields: { plates: expect.any(String) }, details: { plate: 'ｂ1\u00a0a' } })

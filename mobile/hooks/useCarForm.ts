@@ -1,9 +1,10 @@
-import { type Car, carFields, endpoints, newCarBody } from '@rental/contract'
+import { type Car, carFields, endpoints, newCarBody, yearFieldOn } from '@rental/contract'
 import { firstDuplicatePlate, splitPlates } from '@rental/rules'
 import { useState } from 'react'
 import { z } from 'zod'
 import { useSession } from '@/context/SessionContext'
 import { useFormat } from '@/hooks/useFormat'
+import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
 import { call } from '@/services/api'
@@ -24,6 +25,7 @@ const changesTo = (car: Car, { plates: _, ...values }: Values): Partial<Values> 
 export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm => {
   const t = useT()
   const format = useFormat()
+  const today = useToday()
   const decimals = useSession().business.currency_decimals
   const [opened] = useState(car)
   const duplicateText = (plate = ''): string => t('fleet.form.duplicatePlate', { plate })
@@ -39,7 +41,7 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
   const { shape } = carFields
   return useSaveForm<Typed, Values, Car>({
     schema: carFields.extend({
-      year: typedAmount(shape.year),
+      year: typedAmount(yearFieldOn(today)),
       seats: typedAmount(shape.seats),
       daily_price: typedAmount(shape.daily_price, decimals),
       driver_price: typedAmount(shape.driver_price, decimals),

@@ -1,3 +1,4 @@
+import { endpoints, newCarBody, yearFieldOn } from '@rental/contract'
 import { requireOwner } from '../middlewares/access'
 import { hasActiveBookings } from '../models/bookingLists'
 import { findCar, insertCar, pageOfCars, saveCar } from '../models/cars'
@@ -7,7 +8,7 @@ import { type Scope, withBusinessLock, withStockLock } from '../models/scope'
 import { insertUnits, retireUnitsOf } from '../models/units'
 import { ownsUploads, recordUpload } from '../models/uploads'
 import type { Controller } from '../routes/route'
-import { ApiError, found, invalid } from '../utils/errors'
+import { ApiError, checked, found, invalid } from '../utils/errors'
 import { storeImage } from '../utils/images'
 import { iso } from '../utils/time'
 
@@ -27,8 +28,8 @@ export const listCars: Controller<'listCars'> = async ({ scope, query }) => {
 
 export const readCar: Controller<'readCar'> = async ({ scope, params }) => viewCar(scope, found(await findCar(scope, params.id)))
 
-export const createCar: Controller<'createCar'> = async ({ scope, broadcast, body }) => {
-  const { plates, ...fields } = body()
+export const createCar: Controller<'createCar'> = async ({ scope, broadcast, request }) => {
+  const { plates, ...fields } = checked(newCarBody.extend({ year: yearFieldOn(scope.clock.today) }), request.body ?? {})
   const car = await withBusinessLock(scope, async (locked) => {
     await checkPhotos(locked, fields.photos)
     const row = await insertCar(locked, fields)
@@ -39,14 +40,14 @@ export const createCar: Controller<'createCar'> = async ({ scope, broadcast, bod
   return car
 }
 
-export const updateCar: Controller<'updateCar'> = async ({ scope, member, broadcast, params, body, request }) => {
+export const updateCar: Controller<'updateCar'> = async ({ scope, member, broadcast, params, request }) => {
   const car = await withStockLock(scope, { carId: params.id }, async (locked) => {
     const current = found(await findCar(locked, params.id))
     const sent = (request.body ?? {}) as Record<string, unknown>
     if (OWNERS_FIELDS.some((field) => field in sent && sent[field] !== current[field])) {
       requireOwner(member)
     }
-    const changes = body()
+    const changes = checked(endpoints.updateCar.body.extend({ year: yearFieldOn(locked.clock.today).optional() }), sent)
     await checkPhotos(locked, changes.photos)
     return viewCar(locked, await saveCar(locked, current.id, changes))
   })

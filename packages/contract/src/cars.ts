@@ -1,4 +1,4 @@
-import { plateKey } from '@rental/rules'
+import { type Day, plateKey } from '@rental/rules'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import { integerIn, pageOf, pageQuery, requiredText, uploadUrlField } from './fields'
@@ -14,10 +14,15 @@ export type UnitStatus = z.infer<typeof unitStatusSchema>
 
 export const plateField = requiredText(LIMITS.plateLength).refine(plateKey, PROBLEMS.required)
 
+const yearField = z.int().min(LIMITS.firstYear, PROBLEMS.year)
+
+/** Up to next year by the business's calendar. The server and the form both put this in place of the body's own `year`. */
+export const yearFieldOn = (today: Day): z.ZodNumber => yearField.max(Number(today.slice(0, 4)) + 1, PROBLEMS.year)
+
 export const carFields = z.object({
   make: requiredText(LIMITS.nameLength),
   model: requiredText(LIMITS.nameLength),
-  year: z.int().min(LIMITS.firstYear, PROBLEMS.year).refine((year) => year <= new Date().getUTCFullYear() + 1, PROBLEMS.year),
+  year: yearField,
   transmission: transmissionSchema,
   seats: integerIn(LIMITS.seats, 'seats'),
   fuel: fuelSchema,
