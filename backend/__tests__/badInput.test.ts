@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { businessMessageBody, channelPayload, endpoints, readPayload } from '@rental/contract'
 import { openSocket } from '../../testing/sockets'
 import { signUp } from '../../testing/world'
@@ -96,6 +97,21 @@ describe('whole calls', () => {
     const { method, path } = endpoints[name]
     for (const id of ['1', '%00', '%E0%A4%A', "'or'1"]) {
       expect((await callerOf(name, owner)[method](path.replace(/:\w+/g, id))).body.code).toBe('not_found')
+    }
+  })
+
+  it.each([
+    ['createReview', 'body', 'booking_id', { rating: 9 }],
+    ['createBlock', 'body', 'unit_id', { from: 'soon' }],
+    ['previewBlock', 'query', 'unit_id', { from: 'soon' }],
+    ['readStats', 'query', 'car_model_id', { from: 'soon' }],
+    ['requestBooking', 'body', 'car_model_id', { start_at: 'soon' }],
+    ['requestBooking', 'body', 'renter_id', { start_at: 'soon' }],
+  ])('in %s, a %s whose %s is malformed or unknown is a 404, before any 422', async (name, part, field, fault) => {
+    const sample = await samplesFor(server, owner)[name]()
+    for (const id of ['1', randomUUID()]) {
+      const { body } = await callRoute(callerOf(name, owner), name, { ...sample, [part]: { ...sample[part], ...fault, [field]: id } })
+      expect([id, body.code]).toEqual([id, 'not_found'])
     }
   })
 

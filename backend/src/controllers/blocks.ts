@@ -7,24 +7,26 @@ import { findCar } from '../models/cars'
 import { type Scope, withStockLock } from '../models/scope'
 import { fromToday, loadStockAhead } from '../models/stock'
 import type { Controller } from '../routes/route'
-import { checked, found, invalid } from '../utils/errors'
+import { checked, found, invalid, namedId } from '../utils/errors'
 
-/** The block as the rules see it, and its unit. Saving and previewing refuse the same things. */
-const allowedBlock = ({ clock }: Scope, stock: Stock, period: z.output<typeof blockPeriod>): { unit: StockUnit, block: StockBlock } => {
-  const unit = found(stock.units.find(({ id }) => id === period.unit_id))
+const unitOf = (stock: Stock, unitId: string): StockUnit => found(stock.units.find(({ id }) => id === unitId))
+
+/** The block as the rules see it. Saving and previewing refuse the same things. */
+const allowedBlock = ({ clock }: Scope, unit: StockUnit, period: z.output<typeof blockPeriod>): StockBlock => {
   if (unit.retiredOn) {
     throw invalid('unit_id', 'unit_retired')
   }
   const { from, to = null } = checked(blockPeriod.check(...withinReach(clock.today)), period)
-  return { unit, block: { unitId: unit.id, from, to } }
+  return { unitId: unit.id, from, to }
 }
 
 export const listBlocks: Controller<'listBlocks'> = async ({ scope, params }) =>
   ({ blocks: await loadBlocks(scope, found(await findCar(scope, params.id)).id, fromToday(scope)) })
 
-export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, query }) => {
+export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, query, request }) => {
   const stock = await loadStockAhead(scope, found(await findCar(scope, params.id)).id)
-  const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, stock, query()).block, scope.clock)
+  const unit = unitOf(stock, namedId(request.query, 'unit_id') ?? query().unit_id)
+  const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, unit, query()), scope.clock)
   const describe = async (ids: string[]): Promise<BlockPreview['still_out']> =>
     (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({ id, renter_name, start_at, end_at }))
   const spares = new Map(atRisk.map(({ hold, spare }) => [hold.id, spare?.plate]))
@@ -35,11 +37,11 @@ export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, 
   }
 }
 
-export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast, params, body }) => {
+export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast, params, body, request }) => {
   const created = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
-    const stock = await loadStockAhead(locked, found(carId))
+    const unit = unitOf(await loadStockAhead(locked, found(carId)), namedId(request.body, 'unit_id') ?? body().unit_id)
     const { reason, note = null, ...period } = body()
-    const { unit, block: { from, to } } = allowedBlock(locked, stock, period)
+    const { from, to } = allowedBlock(locked, unit, period)
     // A retry after a lost answer must not leave a twin that keeps the unit out once the first is ended.
     const twin = (await loadBlocks(locked, params.id, { from, to: from }))
       .find((other) => other.unit_id === unit.id && other.from === from && other.to === to && other.reason === reason && other.note === note)

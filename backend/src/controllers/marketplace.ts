@@ -1,4 +1,4 @@
-import { type Booking, type Checked, type endpoints, LIMITS, type MarketplaceBooking } from '@rental/contract'
+import { type Booking, type Checked, type endpoints, idField, LIMITS, type MarketplaceBooking } from '@rental/contract'
 import { addDays, billedDays, clockAt, DAY_MS, daysAhead, daysTouched, fullDays, MINUTE_MS, type Span, stockDays, utcDay } from '@rental/rules'
 import { violates } from '../database/connect'
 import type { Db } from '../database/tables'
@@ -13,7 +13,7 @@ import { requestTerms } from '../models/requestTerms'
 import { type Scope, scopeOf, withStockLock } from '../models/scope'
 import { loadOfferedStocks, loadStocks } from '../models/stock'
 import type { Controller } from '../routes/route'
-import { ApiError, found, invalid } from '../utils/errors'
+import { ApiError, found, invalid, namedId } from '../utils/errors'
 import { iso } from '../utils/time'
 import { actOnBooking } from './actOnBooking'
 
@@ -79,7 +79,6 @@ export const searchCars: Controller<'searchCars'> = async ({ db, query }) => {
 const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewRequest, feePercent: number): Promise<Booking> => {
   const { db, clock } = scope
   const offer = found(await findOffer(db, request.car_model_id))
-  found(await findRenter(db, request.renter_id))
   const span = requestableSpan(start_at, end_at, clock.now, clock.zone)
   const driverPrice = request.with_driver ? offer.driver_price : 0
   if (driverPrice === null) {
@@ -98,17 +97,19 @@ const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewR
   return found(await findBooking(scope, request.id))
 }
 
-export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, requestMails, body, response }) => {
-  const request = body()
+export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, requestMails, body, request: { body: sent }, response }) => {
   const repeated = (first: Booking): MarketplaceBooking => {
     response.status(200)
     return forMarketplace(first)
   }
-  const earlier = await findAnyBooking(db, request.id)
+  const id = idField.safeParse(sent?.id).data
+  const earlier = id && await findAnyBooking(db, id)
   if (earlier) {
     return repeated(earlier)
   }
-  const { business } = found(await findOffer(db, request.car_model_id))
+  const { business } = found(await findOffer(db, namedId(sent, 'car_model_id') ?? body().car_model_id))
+  found(await findRenter(db, namedId(sent, 'renter_id') ?? body().renter_id))
+  const request = body()
   const scope = scopeOf(db, { businessId: business.id, zone: business.time_zone })
   try {
     const booking = await withStockLock(scope, { carId: request.car_model_id }, (locked) => placeRequest(locked, request, settings.PLATFORM_FEE_PERCENT))

@@ -1,10 +1,7 @@
-import { endpoints } from '@rental/contract'
 import { findRenter } from '../models/renters'
 import { addReview, findRentals, findReviewTarget } from '../models/reviews'
 import type { Controller } from '../routes/route'
-import { ApiError, checked, found, invalid } from '../utils/errors'
-
-const reviewedBooking = endpoints.createReview.body.pick({ booking_id: true })
+import { ApiError, found, invalid, namedId } from '../utils/errors'
 
 export const readRenter: Controller<'readRenter'> = async ({ db, scope, params }) => {
   const rentals = found(await findRentals(scope, params.id))
@@ -12,7 +9,7 @@ export const readRenter: Controller<'readRenter'> = async ({ db, scope, params }
 }
 
 export const createReview: Controller<'createReview'> = async ({ scope, body, request }) => {
-  const booking = found(await findReviewTarget(scope, checked(reviewedBooking, request.body ?? {}).booking_id))
+  const booking = found(await findReviewTarget(scope, namedId(request.body, 'booking_id') ?? body().booking_id))
   if (booking.state !== 'returned') {
     throw invalid('booking_id', 'not_returned')
   }

@@ -4,15 +4,16 @@ import type { Slice } from '../models/earnings'
 import { everHadCar } from '../models/fleetHistory'
 import { inSnapshot } from '../models/scope'
 import type { Call, Controller } from '../routes/route'
-import { ApiError, checked } from '../utils/errors'
+import { ApiError, checked, namedId } from '../utils/errors'
 import { earningsCsv } from './statistics/earningsCsv'
 import { readReport } from './statistics/report'
 
-const sliceOf = async ({ scope, query }: Pick<Call<typeof endpoints.readStats>, 'scope' | 'query'>): Promise<Slice> => {
-  const { from, to = laterDay(scope.clock.today, from ?? ''), car_model_id: carId } = query()
+const sliceOf = async ({ scope, query, request }: Pick<Call<typeof endpoints.readStats>, 'scope' | 'query' | 'request'>): Promise<Slice> => {
+  const carId = namedId(request.query, 'car_model_id')
   if (carId && !await everHadCar(scope, carId)) {
     throw new ApiError('not_found')
   }
+  const { from, to = laterDay(scope.clock.today, from ?? '') } = query()
   return { ...checked(statsPeriod, { from: from ?? presetPeriod('month', to).from, to }), carId }
 }
 

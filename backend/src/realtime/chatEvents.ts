@@ -1,9 +1,9 @@
-import { businessMessageBody, channelPayload, type ClientEvents, idField, readPayload } from '@rental/contract'
+import { businessMessageBody, channelPayload, type ClientEvents, readPayload } from '@rental/contract'
 import type { Socket } from 'socket.io'
 import { postMessage } from '../controllers/postMessage'
 import type { MemberCaller } from '../middlewares/access'
 import { findPosition, findThread, markReadUpTo, type Thread } from '../models/messages'
-import { checked, found } from '../utils/errors'
+import { checked, found, idOf } from '../utils/errors'
 import { type Broadcast, rooms } from './broadcast'
 
 export interface EventCall extends MemberCaller {
@@ -12,9 +12,8 @@ export interface EventCall extends MemberCaller {
   payload: unknown
 }
 
-/** A malformed id names nothing, as in a route. */
 const threadOf = async ({ scope, payload }: EventCall): Promise<Thread> =>
-  found(await findThread(scope, found(idField.safeParse(checked(channelPayload, payload).chat_channel_id).data)))
+  found(await findThread(scope, idOf(checked(channelPayload, payload).chat_channel_id)))
 
 /** Each gives what its acknowledgement carries beside `ok`. */
 export const chatEvents: Record<keyof ClientEvents, (call: EventCall) => Promise<object | void>> = {

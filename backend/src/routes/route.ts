@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
-import { type AnswerOf, type Checked, type Endpoint, type endpoints, idField, type ParamsOf } from '@rental/contract'
+import type { AnswerOf, Checked, Endpoint, endpoints, ParamsOf } from '@rental/contract'
 import type { Request, RequestHandler, Response } from 'express'
 import { type Caller, guards } from '../middlewares/access'
 import { readBody } from '../middlewares/bodies'
 import type { Services } from '../services'
-import { checked, found } from '../utils/errors'
+import { checked, idOf } from '../utils/errors'
 
 type Endpoints = typeof endpoints
 
@@ -28,9 +28,8 @@ export type Controllers = { [Name in keyof Endpoints]: Controller<Name> }
 
 const bearerToken = (request: Request): string => /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
 
-/** A malformed id names nothing, so it is a 404. */
 const readIds = (request: Request): Record<string, string> =>
-  Object.fromEntries(Object.entries(request.params).map(([name, value]) => [name, found(idField.safeParse(value).data)]))
+  Object.fromEntries(Object.entries(request.params).map(([name, value]) => [name, idOf(value)]))
 
 /** A parameter with no value, as in `?cursor=&limit=`, counts as left out. */
 const givenQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))

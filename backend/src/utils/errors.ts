@@ -1,4 +1,4 @@
-import { type ErrorBody, type ErrorCode, ERRORS, fieldErrors, type Problem, PROBLEMS } from '@rental/contract'
+import { type ErrorBody, type ErrorCode, ERRORS, fieldErrors, idField, type Problem, PROBLEMS } from '@rental/contract'
 import type { z } from 'zod'
 import { describeFault, logger, traceFault } from './logger'
 
@@ -34,6 +34,13 @@ export const found = <Thing>(thing: Thing | null | undefined): Thing => {
   }
   return thing
 }
+
+/** A malformed id names nothing, so it is a 404. */
+export const idOf = (text: unknown): string => found(idField.safeParse(text).data)
+
+/** The id that a body or a query gives in this field, if any. Read it before the other fields, so that 404 comes before 422. */
+export const namedId = (input: Record<string, unknown> | undefined, field: string): string | undefined =>
+  (typeof input?.[field] === 'string' && input[field] !== '' ? idOf(input[field]) : undefined)
 
 export const checked = <Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> => {
   const result = schema.safeParse(input)
