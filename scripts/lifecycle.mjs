@@ -1,5 +1,5 @@
 // npm's `prepare` step, which it runs after an install in a clone, before packing, and when installing from a git URL.
-// Only the last two need the builds.
+// The first sets up the pre-commit hook, and only the last two need the builds.
 import { execFileSync } from 'node:child_process'
 import fs from 'node:fs'
 import path from 'node:path'
@@ -19,4 +19,7 @@ if (fromGit || command === 'pack' || command === 'publish') {
   // A dry run of the packing still needs a real install to build with.
   const env = { ...process.env, npm_config_dry_run: 'false' }
   execFileSync(process.execPath, ['scripts/prepare.mjs', 'server', 'web'], { env, stdio: ['ignore', 2, 2] })
+} else if (!process.env.CI && fs.existsSync('node_modules/husky')) {
+  // It does nothing where there is no git, or with HUSKY=0.
+  (await import('husky')).default()
 }

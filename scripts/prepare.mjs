@@ -50,6 +50,8 @@ const build = (name) => {
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)))
 if (!isInstalled()) {
+  // Whoever only runs a command has not asked for a git hook.
+  process.env.HUSKY = '0'
   npm('Installing packages', 'install --no-save --include=dev --no-audit --no-fund')
 }
 process.argv.slice(2).forEach(build)
