@@ -61,6 +61,12 @@ describe('POST /bookings/:id/accept', () => {
     expect((await accepted(march(20), march(21))).car_unit_id).toBe(car.units[1].id)
   })
 
+  it('does not promise a car that left early for the time before its booked start', async () => {
+    await ok(act(await accepted(march(3), march(5), 0), 'pickup', { odometer_out: 0 }))
+    const booking = await request(march(3, '09:10'), march(3, '09:50'))
+    expect(await outcome(act(booking, 'accept', { unit_id: car.units[0].id }))).toBe('no_unit_free')
+  })
+
   it('refuses a rental that has already ended', async () => {
     const booking = await request(march(3, '09:00'), march(3, '09:30'))
     await server.advanceClock(30 * MINUTE)

@@ -40,8 +40,10 @@ const modelOf = (zone, unitIds) => {
     const open = Math.min(model.overrides[day] ?? Infinity, inService.length)
     return { open, booked: booked.length, free: Math.max(0, open - booked.length) }
   }
+  /** A car that left early is gone from now on. */
+  const goneHours = (booking) => [...model.hoursOf(booking), ...booking.state === 'picked_up' ? [server.now()] : []]
   model.fits = (unit, booking) => model.units.includes(unit) && !model.daysOf(booking).some((day) => model.blocked(unit, day))
-    && !model.live().some((other) => other !== booking && other.unit === unit && model.hoursOf(other).some((hour) => booking.start <= hour && hour < booking.end))
+    && !model.live().some((other) => other !== booking && other.unit === unit && goneHours(other).some((hour) => booking.start <= hour && hour < booking.end))
   model.hasRoom = (booking) => model.daysOf(booking).every((day) => model.figures(day).free > 0)
   return model
 }

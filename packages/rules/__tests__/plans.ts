@@ -5,10 +5,7 @@ import { clock } from './fixtures'
 
 const canMove = (hold) => hold.state === 'accepted' && hold.end > clock.now
 
-/** A car that left early is gone from now on, not only from its booked start. */
-const occupied = (hold) => (hold.state === 'picked_up' ? { ...heldStay(hold, clock), start: Math.min(hold.start, clock.now) } : hold)
-
-const entry = (booking, unitId) => ({ id: booking.id, span: occupied(booking), home: booking.unitId, unitId, booking })
+const entry = (booking, unitId) => ({ id: booking.id, span: heldStay(booking, clock), home: booking.unitId, unitId, booking })
 const isPlaced = ({ home, unitId }) => home !== unitId
 const clash = (a, b) => a.unitId === b.unitId && (isPlaced(a) || isPlaced(b)) && spansOverlap(a.span, b.span)
 const served = (stock, each) => !isPlaced(each) || unitServes(stock, stock.units.find(({ id }) => id === each.unitId), each.booking, clock)

@@ -1,6 +1,8 @@
 import { expect, test } from '@jest/globals'
-import { acceptableUnits, handoverProblem, suitableUnits, withHold } from '../src'
+import { acceptableUnits, handoverProblem, suitableUnits } from '../src'
 import { accepted, at, block, clock, day, override, pickedUp, request, stockOf, unit } from './fixtures'
+
+const withHold = (stock, wanted, unitId) => ({ ...stock, holds: [{ ...wanted, unitId, state: 'accepted', pickedUpOn: null }] })
 
 const ids = (units) => units.map(({ id }) => id)
 const wanted = request(at(4, 10), at(7, 10))

@@ -61,9 +61,13 @@ export interface StockDay {
   note: string | null
 }
 
-/** What a booking holds as of now: an overdue one keeps its unit to the end of today. */
-export const heldStay = (hold: Hold, clock: Clock): Stay =>
-  isOverdue(hold.state, hold.end, clock.now) ? { ...hold, end: clock.endOfToday, to: clock.today } : hold
+/** What a booking holds as of now: an overdue one keeps its unit to the end of today, and one picked up early has it already. */
+export const heldStay = (hold: Hold, clock: Clock): Stay => {
+  if (isOverdue(hold.state, hold.end, clock.now)) {
+    return { ...hold, end: clock.endOfToday, to: clock.today }
+  }
+  return hold.state === 'picked_up' && hold.start > clock.now ? { ...hold, start: clock.now } : hold
+}
 
 export const blockMeets = (block: Omit<StockBlock, 'unitId'>, range: DayRange): boolean =>
   rangesMeet({ from: block.from, to: block.to ?? range.to }, range)

@@ -1,5 +1,5 @@
 import { DAY_MS, rangesMeet } from './days'
-import { daysAhead, fullDays, heldStay, type Hold, inFleet, isBlocked, type Stay, type Stock, type StockUnit } from './stock'
+import { daysAhead, fullDays, heldStay, inFleet, isBlocked, type Stay, type Stock, type StockUnit } from './stock'
 import { type Clock, spansOverlap } from './zones'
 
 /** A booking that wants a unit. Its own hold, if it has one, never stands in its way. */
@@ -48,11 +48,6 @@ export const suitableUnits = (stock: Stock, candidate: Candidate, clock: Clock):
 /** The units that a plain accept may give: none unless every day from today on also has a free unit. */
 export const acceptableUnits = (stock: Stock, request: Candidate, clock: Clock): StockUnit[] =>
   fullDays(stock, request, clock).length > 0 ? [] : suitableUnits(stock, request, clock)
-
-export const withHold = (stock: Stock, request: Candidate, unitId: string): Stock => {
-  const hold: Hold = { ...request, unitId, state: 'accepted', pickedUpOn: null }
-  return { ...stock, holds: [...stock.holds, hold] }
-}
 
 /** Why a unit cannot be handed over now, if it cannot. */
 export const handoverProblem = (stock: Stock, unitId: string, clock: Clock): 'still_out' | 'blocked' | null => {
