@@ -1,10 +1,8 @@
 import type { Booking } from '@rental/contract'
 import type { BookingAction } from '@rental/rules'
-import { findBooking } from '../models/bookingView'
 import { type LockedBooking, withBooking } from '../models/bookingWrites'
 import type { Scope } from '../models/scope'
 import type { Broadcast } from '../realtime/broadcast'
-import { found } from '../utils/errors'
 
 interface BookingCall {
   scope: Scope
@@ -16,12 +14,9 @@ interface BookingCall {
 export const actOnBooking = async (
   { scope, broadcast, params }: BookingCall,
   action: BookingAction,
-  work: (locked: Scope, booking: LockedBooking) => Promise<void>,
+  work: (locked: Scope, booking: LockedBooking) => Promise<Booking>,
 ): Promise<Booking> => {
-  const booking = await withBooking(scope, params.id, action, async (locked, row) => {
-    await work(locked, row)
-    return found(await findBooking(locked, row.id))
-  })
+  const booking = await withBooking(scope, params.id, action, work)
   broadcast.bookingChanged(booking)
   return booking
 }

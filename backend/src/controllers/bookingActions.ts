@@ -1,7 +1,8 @@
-import { ERRORS } from '@rental/contract'
+import { type Booking, ERRORS } from '@rental/contract'
 import {
   acceptableUnits, type Candidate, type Clock, daysTouched, fullDays, handoverProblem, pickupTimingProblem, planRoom, type RoomPlan, type Stock, suitableUnits,
 } from '@rental/rules'
+import { findBooking } from '../models/bookingView'
 import { changeBooking, stayOf } from '../models/bookingWrites'
 import { countForRenter } from '../models/renters'
 import { loadStockAhead } from '../models/stock'
@@ -18,7 +19,7 @@ const plainPlan = (stock: Stock, stay: Candidate, clock: Clock, namedUnitId?: st
 
 export const acceptBooking: Controller<'acceptBooking'> = async (call) => {
   const actor = { userId: call.user.id }
-  const movedIds: string[] = []
+  const moved: Booking[] = []
   const accepted = await actOnBooking(call, 'accept', async (scope, booking) => {
     const { clock } = scope
     const { unit_id, make_room } = call.body()
@@ -35,12 +36,11 @@ export const acceptBooking: Controller<'acceptBooking'> = async (call) => {
       throw new ApiError('no_unit_free', { fields: { unit_id: ERRORS.no_unit_free.message }, details: { days: fullDays(stock, stay, clock) } })
     }
     for (const { bookingId, toUnitId } of plan.moves) {
-      await changeBooking(scope, bookingId, actor, { car_unit_id: toUnitId })
-      movedIds.push(bookingId)
+      moved.push(await changeBooking(scope, bookingId, actor, { car_unit_id: toUnitId }))
     }
-    await changeBooking(scope, booking.id, actor, { state: 'accepted', car_unit_id: plan.unitId, responded_at: iso(clock.now), handled_by: actor.userId })
+    return changeBooking(scope, booking.id, actor, { state: 'accepted', car_unit_id: plan.unitId, responded_at: iso(clock.now), handled_by: actor.userId })
   })
-  movedIds.forEach((id) => call.broadcast.bookingChanged({ ...accepted, id }))
+  moved.forEach(call.broadcast.bookingChanged)
   return accepted
 }
 
@@ -55,9 +55,9 @@ export const changeBookingUnit: Controller<'changeBookingUnit'> = (call) => actO
   if (!suitableUnits(stock, stayOf(booking), scope.clock).some((unit) => unit.id === unit_id)) {
     throw new ApiError('unit_unavailable', { fields: { unit_id: ERRORS.unit_unavailable.message } })
   }
-  if (unit_id !== booking.car_unit_id) {
-    await changeBooking(scope, booking.id, { userId: call.user.id }, { car_unit_id: unit_id })
-  }
+  return unit_id === booking.car_unit_id
+    ? found(await findBooking(scope, booking.id))
+    : changeBooking(scope, booking.id, { userId: call.user.id }, { car_unit_id: unit_id })
 })
 
 export const pickUpBooking: Controller<'pickUpBooking'> = (call) => actOnBooking(call, 'pickup', async (scope, booking) => {
@@ -71,7 +71,7 @@ export const pickUpBooking: Controller<'pickUpBooking'> = (call) => actOnBooking
   if (cause) {
     throw new ApiError('unit_unavailable', { details: { cause } })
   }
-  await changeBooking(scope, booking.id, { userId: call.user.id }, { state: 'picked_up', odometer_out, picked_up_at: iso(clock.now), picked_up_on: clock.today })
+  return changeBooking(scope, booking.id, { userId: call.user.id }, { state: 'picked_up', odometer_out, picked_up_at: iso(clock.now), picked_up_on: clock.today })
 })
 
 export const returnBooking: Controller<'returnBooking'> = (call) => actOnBooking(call, 'return', async (scope, booking) => {
@@ -81,11 +81,11 @@ export const returnBooking: Controller<'returnBooking'> = (call) => actOnBooking
     throw invalid('odometer_in', 'odometer_backwards')
   }
   const held = daysTouched({ start: stayOf(booking).start, end: now }, zone)
-  await changeBooking(scope, booking.id, { userId: call.user.id }, {
-    state: 'returned', odometer_in, notes, returned_at: iso(now), returned_on: today, held_to_day: held.to,
-  })
   await recordOdometer(scope, found(booking.car_unit_id), odometer_in)
   await countForRenter(scope.db, booking.renter_id, 'completed_count')
+  return changeBooking(scope, booking.id, { userId: call.user.id }, {
+    state: 'returned', odometer_in, notes, returned_at: iso(now), returned_on: today, held_to_day: held.to,
+  })
 })
 
 export const cancelBooking: Controller<'cancelBooking'> = (call) => actOnBooking(call, 'cancel', (scope, booking) =>

@@ -130,7 +130,7 @@ export const readMarketplaceBooking: Controller<'readMarketplaceBooking'> = asyn
 export const cancelAsRenter: Controller<'cancelAsRenter'> = async ({ db, broadcast, params }) => {
   const scope = found(await findScopeOf(db, 'bookings', params.id))
   return forMarketplace(await actOnBooking({ scope, broadcast, params }, 'cancel', async (locked, booking) => {
-    await changeBooking(locked, booking.id, 'renter', { state: 'cancelled', cancelled_at: iso(locked.clock.now), cancelled_by: 'renter' })
     await countForRenter(locked.db, booking.renter_id, 'cancel_count')
+    return changeBooking(locked, booking.id, 'renter', { state: 'cancelled', cancelled_at: iso(locked.clock.now), cancelled_by: 'renter' })
   }))
 }

@@ -2,7 +2,6 @@ import { type endpoints, exportName, statsPeriod } from '@rental/contract'
 import { laterDay, presetPeriod } from '@rental/rules'
 import type { Slice } from '../models/earnings'
 import { everHadCar } from '../models/fleetHistory'
-import { inSnapshot } from '../models/scope'
 import type { Call, Controller } from '../routes/route'
 import { ApiError, checked, namedId } from '../utils/errors'
 import { earningsCsv } from './statistics/earningsCsv'
@@ -17,10 +16,7 @@ const sliceOf = async ({ scope, query, request }: Pick<Call<typeof endpoints.rea
   return { ...checked(statsPeriod, { from: from ?? presetPeriod('month', to).from, to }), carId }
 }
 
-export const readStats: Controller<'readStats'> = async (call) => {
-  const slice = await sliceOf(call)
-  return inSnapshot(call.scope, (scope) => readReport(scope, slice))
-}
+export const readStats: Controller<'readStats'> = async (call) => readReport(call.scope, await sliceOf(call))
 
 export const exportStats: Controller<'exportStats'> = async (call) => {
   const slice = await sliceOf(call)

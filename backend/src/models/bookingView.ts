@@ -16,7 +16,7 @@ export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate' | 'rent
 
 export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', BookingView>
 
-const SUMMARIES = [
+export const SUMMARIES = [
   sql<Booking['plate']>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
   sql<Booking['renter']>`(
     select json_build_object('id', id, 'display_name', display_name, 'photo_url', photo_url) from renters where id = b.renter_id)`.as('renter'),

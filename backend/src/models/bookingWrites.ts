@@ -1,10 +1,11 @@
-import type { BookingEvent, BusinessStatus } from '@rental/contract'
+import type { Booking, BusinessStatus } from '@rental/contract'
 import { type BookingAction, type Candidate, stateAllows, stateAt } from '@rental/rules'
 import { type Insertable, sql, type Updateable } from 'kysely'
 import type { BookingsTable } from '../database/tables'
 import { ApiError, found } from '../utils/errors'
 import { iso } from '../utils/time'
-import { type BookingRow, BUSINESS_STATUS } from './bookingView'
+import { isAtRisk } from './bookingStates'
+import { type BookingRow, type BookingView, BUSINESS_STATUS, SUMMARIES, toBooking } from './bookingView'
 import { type Scope, withStockLock } from './scope'
 
 const LOCKED_COLUMNS = ['id', 'car_model_id', 'car_unit_id', 'renter_id', 'state', 'start_at', 'end_at', 'first_day', 'last_day', 'expires_at', 'odometer_out'] as const
@@ -37,19 +38,22 @@ export const withBooking = <Result>(
   return work(locked, booking)
 })
 
-const eventValues = ({ clock }: Scope, kind: BookingEvent['kind'], actor: Actor): { kind: BookingEvent['kind'], at: string, by: BookingEvent['by'], user_id: string | null } =>
-  ({ kind, at: iso(clock.now), by: actor === 'renter' ? 'renter' : 'business', user_id: actor === 'renter' ? null : actor.userId })
-
-/** Changes a booking and records who did it. A change that sets no state is a change of unit. */
-export const changeBooking = async (scope: Scope, bookingId: string, actor: Actor, changes: Updateable<BookingsTable>): Promise<void> => {
-  await scope.db
-    .with('changed', (db) => db.updateTable('bookings').set(changes).where('id', '=', bookingId).where('business_id', '=', scope.businessId).returning('id'))
-    .insertInto('booking_events')
-    .values({ ...eventValues(scope, changes.state ?? 'unit_changed', actor), booking_id: sql`(select id from changed)`, car_unit_id: changes.car_unit_id })
-    .execute()
+/** Changes a booking, records who did it, and gives it as it then is. A change that sets no state is a change of unit. */
+export const changeBooking = async (scope: Scope, bookingId: string, actor: Actor, changes: Updateable<BookingsTable>): Promise<Booking> => {
+  const assignments = Object.entries(changes).map(([column, value]) => sql`${sql.ref(column)} = ${value ?? null}`)
+  const [by, userId] = actor === 'renter' ? ['renter', null] : ['business', actor.userId]
+  const { rows } = await sql<BookingView>`
+    with b as (
+      update bookings set ${sql.join(assignments)} where id = ${bookingId} and business_id = ${scope.businessId} returning *
+    ), event as (
+      insert into booking_events (booking_id, kind, at, by, user_id, car_unit_id)
+      values ((select id from b), ${changes.state ?? 'unit_changed'}, ${iso(scope.clock.now)}, ${by}, ${userId}, ${changes.car_unit_id ?? null})
+    )
+    select b.*, ${sql.join(SUMMARIES)}, ${isAtRisk(scope)} as at_risk from b`.execute(scope.db)
+  return toBooking(found(rows[0]), scope.clock)
 }
 
 export const insertRequest = async (scope: Scope, request: Omit<Insertable<BookingsTable>, 'business_id' | 'state'>): Promise<void> => {
   await scope.db.insertInto('bookings').values({ ...request, business_id: scope.businessId, state: 'requested' }).execute()
-  await scope.db.insertInto('booking_events').values({ ...eventValues(scope, 'requested', 'renter'), booking_id: request.id }).execute()
+  await scope.db.insertInto('booking_events').values({ booking_id: request.id, kind: 'requested', at: request.created_at, by: 'renter' }).execute()
 }

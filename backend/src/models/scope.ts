@@ -44,7 +44,3 @@ export const withBusinessLock = <Result>(scope: Scope, work: (locked: Scope) => 
     const { time_zone } = await db.selectFrom('businesses').select('time_zone').where('id', '=', scope.businessId).forNoKeyUpdate().executeTakeFirstOrThrow()
     return work(scopeOf(db, { businessId: scope.businessId, zone: time_zone }))
   })
-
-/** Runs several reads that all see the database as it was at the first. */
-export const inSnapshot = <Result>(scope: Scope, work: (frozen: Scope) => Promise<Result>): Promise<Result> =>
-  scope.db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute((db) => work({ ...scope, db }))

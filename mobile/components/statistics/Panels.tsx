@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { type ReactElement, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import EmptyState from '@/components/base/EmptyState'
 import Section from '@/components/base/Section'
@@ -21,6 +21,8 @@ const Panels = (): ReactElement => {
   const navigation = useNavigation()
   const hasNoCars = useCars().data?.length === 0
   const isBlank = stats.top_cars.length === 0 && !Object.values(stats.bookings_by_state).some(Boolean)
+  // The headlines fill the first screen, so they are shown before the panels below them are built.
+  const showsAll = useDeferredValue(true, false)
 
   return (
     <>
@@ -38,7 +40,7 @@ const Panels = (): ReactElement => {
               action={hasNoCars ? { label: t('statistics.empty.addCar'), onPress: () => navigation.navigate('CarForm') } : undefined}
             />
           )
-        : (
+        : showsAll && (
             <>
               <MoneyPanel />
               {carId ? <UnitsPanel /> : <CarsPanel />}

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises'
 import type { Headline, Stats } from '@rental/contract'
 import { type DayRange, eachDay, periodBefore, stretchesOf, sumOf } from '@rental/rules'
 import { type DayEarnings, earningsByDay, earningsByUnit, liveBookings, type Slice } from '../../models/earnings'
@@ -9,30 +8,34 @@ import type { Scope } from '../../models/scope'
 import { type AnswerFigures, answerFigures } from './answerFigures'
 import { fleetFigures } from './fleetFigures'
 
-/** Every figure of a period. Run it in a snapshot, or a return between its two statements would set them at odds. */
+/**
+ * Every figure of a period. Money, requests and unit-days are read side by side, each in one statement,
+ * so the figures that must add up to each other come from one snapshot.
+ */
 export const readReport = async (scope: Scope, slice: Slice): Promise<Stats> => {
   const { db, clock } = scope
   const before = { ...slice, ...periodBefore(slice) }
   const both = { ...slice, from: before.from }
-  const history = await readTogether(db, {
-    models: modelHistories(scope, both),
-    returned: returnedRuns(scope, both),
-    turnedDown: turnedDownRuns(scope, slice, both),
-    earned: earningsByUnit(scope, slice),
-  })
-  const [{ earned, live, reject_reasons, ...requests }, fleet] = await Promise.all([
+  const [{ earned, earnedByUnit, live }, { reject_reasons, ...requests }, history] = await Promise.all([
     readTogether(db, {
       earned: earningsByDay(scope, both),
+      earnedByUnit: earningsByUnit(scope, slice),
       live: liveBookings(scope, slice.carId),
+    }),
+    readTogether(db, {
       reject_reasons: topRejectReasons(scope, slice),
       groups: answerGroups(scope, slice, { charted: true }),
       slots: expiredSlots(scope, slice, { charted: true }),
       groupsBefore: answerGroups(scope, before, { charted: false }),
       slotsBefore: expiredSlots(scope, before, { charted: false }),
     }),
-    // The days are counted here while the database works on that statement.
-    setImmediate().then(() => fleetFigures(history, slice, { ...both, dates: eachDay(both) }, clock)),
+    readTogether(db, {
+      models: modelHistories(scope, both),
+      returned: returnedRuns(scope, both),
+      turnedDown: turnedDownRuns(scope, slice, both),
+    }),
   ])
+  const fleet = fleetFigures({ ...history, earned: earnedByUnit }, slice, { ...both, dates: eachDay(both) }, clock)
   const answers = answerFigures(requests.groups, requests.slots, clock.zone)
   const upcoming = live.find((group) => !group.no_show)
   const earnedIn = ({ from, to }: DayRange, figure: Exclude<keyof DayEarnings, 'day'> = 'earnings'): number =>
