@@ -10,9 +10,10 @@ import { type PushMessage, pushService } from '@/services/push'
 
 const SHOWN_MS = 8000
 
-const isOpenThread = ({ kind, id }: PushMessage): boolean => {
+/** A banner is pointless over the screen that it would open. */
+const isOnShow = ({ kind, id }: PushMessage): boolean => {
   const route = navigationRef.getCurrentRoute()
-  return kind === 'message' && route?.name === 'ChatThread' && (route.params as { id: string }).id === id
+  return route?.name === (kind === 'request' ? 'BookingDetail' : 'ChatThread') && (route.params as { id: string }).id === id
 }
 
 /** The latest request and the latest message, so that a renter's greeting never hides their request. */
@@ -24,12 +25,12 @@ const PushBanners = (): ReactElement => {
 
   usePush()
   useEffect(() => pushService.onMessage((push) => {
-    if (push.kind === 'request' ? requests : messages && !isOpenThread(push)) {
+    if ((push.kind === 'request' ? requests : messages) && !isOnShow(push)) {
       setShown((all) => [...all.filter(({ kind }) => kind !== push.kind), push])
       setTimeout(() => dismiss(push), SHOWN_MS)
     }
   }), [requests, messages])
-  useEffect(() => navigationRef.addListener('state', () => setShown((all) => all.filter((push) => !isOpenThread(push)))), [])
+  useEffect(() => navigationRef.addListener('state', () => setShown((all) => all.filter((push) => !isOnShow(push)))), [])
 
   return (
     <View style={[styles.layer, { top: top + space.xs }]}>
