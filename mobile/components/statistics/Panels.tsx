@@ -41,17 +41,17 @@ const Panels = (): ReactElement => {
             />
           )
         : showsAll && (
-            <>
-              <MoneyPanel />
-              {carId ? <UnitsPanel /> : <CarsPanel />}
-              <MissedPanel />
-              <UtilisationPanel />
-              <Section title={t('tabs.Bookings')}>
-                <StatesCard />
-                <ResponsesCard />
-              </Section>
-            </>
-          )}
+          <>
+            <MoneyPanel />
+            {carId ? <UnitsPanel /> : <CarsPanel />}
+            <MissedPanel />
+            <UtilisationPanel />
+            <Section title={t('tabs.Bookings')}>
+              <StatesCard />
+              <ResponsesCard />
+            </Section>
+          </>
+        )}
     </>
   )
 }
