@@ -2,6 +2,7 @@ import type { BookingState, Clock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../utils/time'
 import type { Scope } from './scope'
+import { lastsTo } from './stock'
 
 // Conditions on `bookings as b`. States are literals, so that prepared statements can use the partial indexes.
 
@@ -23,7 +24,7 @@ export const inStates = (states: readonly BookingState[], clock: Clock): RawBuil
 /** The days from today on when a unit cannot be given: it is blocked, or for today it is overdue. */
 const unitsGone = ({ businessId, clock }: Scope): RawBuilder<unknown> => sql`(
   select car_unit_id, greatest(first_day, ${clock.today}::date) as first_day, coalesce(last_day, 'infinity') as last_day
-  from unit_blocks where business_id = ${businessId} and coalesce(last_day, 'infinity') >= ${clock.today}
+  from unit_blocks k where business_id = ${businessId} and ${lastsTo(clock.today)}
   union all
   select car_unit_id, ${clock.today}::date, ${clock.today}::date
   from bookings where business_id = ${businessId} and state = 'picked_up' and end_at <= ${iso(clock.now)}) gone`

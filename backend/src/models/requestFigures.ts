@@ -1,6 +1,5 @@
-import { addDays, type BookingState, RESPONSE_BAND_ENDS, startOfDay } from '@rental/rules'
+import { BOOKING_STATES, type BookingState, MINUTE_MS, RESPONSE_BAND_ENDS } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { iso } from '../utils/time'
 import { withLapsed } from './bookingStates'
 import { NET, ofFleet, type Slice } from './earnings'
 import type { Scope } from './scope'
@@ -10,27 +9,24 @@ const MOST_REASONS = 5
 /** Every zone's hours begin on a quarter of a UTC hour. */
 const SLOT_START = sql`floor(date_part('epoch', b.created_at) / 900)::int8 * 900000`
 
-const WAIT = sql`b.responded_at - b.created_at`
+const WITHIN_BANDS = sql.join(RESPONSE_BAND_ENDS.map((minutes) => sql`count(*) filter (where b.waited_ms < ${sql.lit(minutes * MINUTE_MS)})`))
 
-const BAND_ENDS = sql`array[${sql.join(RESPONSE_BAND_ENDS.map((minutes) => sql.lit(`${minutes} minutes`)))}]::interval[]`
-
-const createdIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<boolean> => sql`${ofFleet(scope, carId)}
-  and b.created_at >= ${iso(startOfDay(from, scope.clock.zone))} and b.created_at < ${iso(startOfDay(addDays(to, 1), scope.clock.zone))}`
+const createdIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<boolean> => sql`${ofFleet(scope, carId)} and b.created_on between ${from} and ${to}`
 
 export interface AnswerGroup {
   /** As stored: some that are `requested` may have expired since. */
   state: BookingState
-  /** An index into `RESPONSE_BAND_ENDS`; null for those with no answer. */
-  band: number | null
   count: number
-  seconds: number
+  waitedMs: number
+  /** How many were answered before each of `RESPONSE_BAND_ENDS`. */
+  within: number[]
 }
 
-/** The bookings created in a period, by their state and, if `charted`, by how long they waited for an answer. */
+/** The bookings created in a period, by their state and, if `charted`, by how long they waited. A scan for each state is twice as fast as grouping. */
 export const answerGroups = (scope: Scope, slice: Slice, { charted }: { charted: boolean }): RawBuilder<AnswerGroup> => sql`
-  select b.state, ${charted ? sql`width_bucket(${WAIT}, ${BAND_ENDS})` : sql`null::int`} as band, count(*) as count,
-    coalesce(extract(epoch from sum(${WAIT})), 0) as seconds
-  from bookings b where ${createdIn(scope, slice)} group by 1, 2`
+  select * from unnest(array[${sql.join(BOOKING_STATES.map((state) => sql.lit(state)))}]) states(state) cross join lateral (
+    select count(*) as count, coalesce(sum(b.waited_ms), 0) as "waitedMs", array[${charted ? WITHIN_BANDS : sql``}]::int[] as within
+    from bookings b where ${createdIn(scope, slice)} and b.state = states.state) counts`
 
 export interface ExpiredSlot {
   /** In epoch milliseconds. */

@@ -1,4 +1,4 @@
-import type { DayRange, Stock } from '@rental/rules'
+import type { Day, DayRange, Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../database/tables'
 import type { Scope } from './scope'
@@ -9,9 +9,12 @@ const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epo
 
 export const jsonRows = (query: RawBuilder<unknown>): RawBuilder<unknown> => sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`
 
+/** A condition on `unit_blocks k`. With no upper end, the planner would expect a third of all blocks ever, and plan each call anew. */
+export const lastsTo = (day: Day): RawBuilder<boolean> => sql`coalesce(k.last_day, 'infinity') between ${day} and 'infinity'`
+
 /** A condition on `unit_blocks k` of the model `c`. */
 export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
-  sql`k.car_model_id = c.id and coalesce(k.last_day, 'infinity') >= ${from} and k.first_day <= ${to}`
+  sql`k.car_model_id = c.id and ${lastsTo(from)} and k.first_day <= ${to}`
 
 const outings = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
   select b.car_unit_id as "unitId", greatest(b.first_day, b.picked_up_on) as "from", b.held_to_day as "to"

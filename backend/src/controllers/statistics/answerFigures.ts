@@ -1,5 +1,5 @@
 import type { Headline, Stats } from '@rental/contract'
-import { BOOKING_STATES, type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
+import { type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
 import type { AnswerGroup, ExpiredSlot } from '../../models/requestFigures'
 
 type Acceptance = 'accepted_requests' | 'decided_requests' | 'acceptance_rate'
@@ -10,16 +10,15 @@ export interface AnswerFigures {
   panels: Pick<Stats, 'response_bands' | 'expired_by_hour'>
 }
 
-const countOf = (groups: { count: number }[]): number => sumOf(groups, (group) => group.count)
-
 /** How the requests that came in a period were answered. */
 export const answerFigures = (groups: AnswerGroup[], slots: ExpiredSlot[], zone: string): AnswerFigures => {
-  const stored = Object.fromEntries(BOOKING_STATES.map((state) => [state, countOf(groups.filter((group) => group.state === state))])) as Record<BookingState, number>
-  const expired = countOf(slots)
+  const stored = Object.fromEntries(groups.map(({ state, count }) => [state, count])) as Record<BookingState, number>
+  const expired = sumOf(slots, (slot) => slot.count)
   const byState = { ...stored, expired, requested: stored.requested + stored.expired - expired }
   const accepted = sumOf(EVER_ACCEPTED_STATES, (state) => byState[state])
   const answered = accepted + byState.rejected
-  const seconds = sumOf(groups, (group) => Math.round(group.seconds * 1000)) / 1000
+  const seconds = sumOf(groups, (group) => group.waitedMs) / 1000
+  const within = (band: number): number => sumOf(groups, (group) => group.within[band] ?? 0)
   const byHour = Array.from({ length: 24 }, () => 0)
   for (const { start, count } of slots) {
     const hour = new Date(wallClock(start, zone)).getUTCHours()
@@ -39,7 +38,7 @@ export const answerFigures = (groups: AnswerGroup[], slots: ExpiredSlot[], zone:
     panels: {
       expired_by_hour: byHour,
       response_bands: RESPONSE_BAND_ENDS.map((to_minutes, index) =>
-        ({ from_minutes: RESPONSE_BAND_ENDS[index - 1] ?? 0, to_minutes, count: countOf(groups.filter((group) => group.band === index)) })),
+        ({ from_minutes: RESPONSE_BAND_ENDS[index - 1] ?? 0, to_minutes, count: within(index) - within(index - 1) })),
     },
   }
 }

@@ -231,6 +231,7 @@ create table bookings (
   created_on date not null,
   expires_at timestamptz not null,
   responded_at timestamptz,
+  waited_ms int generated always as (extract(epoch from responded_at - created_at) * 1000) stored,
   handled_by uuid references users,
   reject_reason text,
   picked_up_at timestamptz,
@@ -257,13 +258,14 @@ create index on bookings (business_id, start_at, id) where state = 'accepted';
 create index on bookings (business_id, end_at, id) where state = 'picked_up';
 create index on bookings (car_model_id, first_day) where state in ('accepted', 'picked_up');
 create index on bookings (car_unit_id, last_day, first_day) where state = 'accepted';
-create index on bookings (business_id, created_at, id) include (state, responded_at, car_model_id);
+create index on bookings (business_id, created_at, id);
 create index on bookings (conversation_id, created_at);
+-- Statistics reads these alone, without the table.
 create index bookings_earnings on bookings (business_id, returned_on)
   include (car_model_id, car_unit_id, total, platform_fee, billed_days, odometer_out, odometer_in) where state = 'returned';
 create index on bookings (car_unit_id, held_to_day) include (first_day, picked_up_on) where state = 'returned';
-create index on bookings (business_id, created_at) where state = 'rejected';
-create index on bookings (business_id, created_at) include (car_model_id, total, platform_fee) where state = 'expired';
+create index on bookings (business_id, state, created_on) include (car_model_id, waited_ms);
+create index on bookings (business_id, created_on) include (car_model_id, total, platform_fee) where state = 'expired';
 create index on bookings (business_id, last_day) include (car_model_id, first_day) where state in ('rejected', 'expired');
 
 create table booking_events (
