@@ -11,10 +11,10 @@ interface BookingCall {
 }
 
 /** The frame of every action on a booking: lock, check the state, do the work, commit, and only then tell everyone. */
-export const actOnBooking = async (
+export const actOnBooking = async <Action extends BookingAction>(
   { scope, broadcast, params }: BookingCall,
-  action: BookingAction,
-  work: (locked: Scope, booking: LockedBooking) => Promise<Booking>,
+  action: Action,
+  work: (locked: Scope, booking: LockedBooking<Action>) => Promise<Booking>,
 ): Promise<Booking> => {
   const booking = await withBooking(scope, params.id, action, work)
   broadcast.bookingChanged(booking)

@@ -5,7 +5,6 @@ import {
 import { findBooking } from '../models/bookingView'
 import { changeBooking, stayOf } from '../models/bookingWrites'
 import { countForRenter } from '../models/renters'
-import { loadStockAhead } from '../models/stock'
 import { recordOdometer } from '../models/units'
 import type { Controller } from '../routes/route'
 import { ApiError, found, invalid } from '../utils/errors'
@@ -30,7 +29,7 @@ export const acceptBooking: Controller<'acceptBooking'> = async (call) => {
     if (stay.end <= clock.now) {
       throw new ApiError('too_late')
     }
-    const stock = await loadStockAhead(scope, booking.car_model_id)
+    const { stock } = booking
     const plan = make_room ? planRoom(stock, stay, clock) : plainPlan(stock, stay, clock, unit_id)
     if (!plan) {
       throw new ApiError('no_unit_free', { fields: { unit_id: ERRORS.no_unit_free.message }, details: { days: fullDays(stock, stay, clock) } })
@@ -51,8 +50,7 @@ export const rejectBooking: Controller<'rejectBooking'> = (call) => actOnBooking
 
 export const changeBookingUnit: Controller<'changeBookingUnit'> = (call) => actOnBooking(call, 'change_unit', async (scope, booking) => {
   const { unit_id } = call.body()
-  const stock = await loadStockAhead(scope, booking.car_model_id)
-  if (!suitableUnits(stock, stayOf(booking), scope.clock).some((unit) => unit.id === unit_id)) {
+  if (!suitableUnits(booking.stock, stayOf(booking), scope.clock).some((unit) => unit.id === unit_id)) {
     throw new ApiError('unit_unavailable', { fields: { unit_id: ERRORS.unit_unavailable.message } })
   }
   return unit_id === booking.car_unit_id
@@ -67,7 +65,7 @@ export const pickUpBooking: Controller<'pickUpBooking'> = (call) => actOnBooking
   if (timing) {
     throw new ApiError(timing)
   }
-  const cause = handoverProblem(await loadStockAhead(scope, booking.car_model_id), found(booking.car_unit_id), clock)
+  const cause = handoverProblem(booking.stock, found(booking.car_unit_id), clock)
   if (cause) {
     throw new ApiError('unit_unavailable', { details: { cause } })
   }

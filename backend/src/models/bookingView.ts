@@ -12,16 +12,18 @@ export type BookingToAnswer = BookingRow & { business_status: BusinessStatus }
 /** Of the booking `b`. Only an active business may accept. */
 export const BUSINESS_STATUS = sql<BusinessStatus>`(select status from businesses where id = b.business_id)`.as('business_status')
 
-export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate' | 'renter' | 'car'>
+export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate'> & {
+  renter: [name: string, photo: string | null]
+  car: [make: string, model: string, year: string, photo: string | null]
+}
 
 export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', BookingView>
 
+/** Arrays, since building two JSON objects for each row is a quarter of a list's statement. */
 export const SUMMARIES = [
-  sql<Booking['plate']>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
-  sql<Booking['renter']>`(
-    select json_build_object('id', id, 'display_name', display_name, 'photo_url', photo_url) from renters where id = b.renter_id)`.as('renter'),
-  sql<Booking['car']>`(
-    select json_build_object('id', id, 'make', make, 'model', model, 'year', year, 'photo', photos[1]) from car_models where id = b.car_model_id)`.as('car'),
+  sql<BookingView['plate']>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
+  sql<BookingView['renter']>`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
+  sql<BookingView['car']>`(select to_json(array[make, model, year::text, photos[1]]) from car_models where id = b.car_model_id limit 1)`.as('car'),
 ] as const
 
 /** The business's bookings as `b`, with all that `toBooking` needs. */
@@ -62,8 +64,8 @@ export const toBooking = (row: BookingView, { now }: Clock): Booking => ({
   overdue: isOverdue(row.state, Date.parse(row.end_at), now),
   at_risk: row.at_risk,
   plate: row.plate,
-  renter: row.renter,
-  car: row.car,
+  renter: { id: row.renter_id, display_name: row.renter[0], photo_url: row.renter[1] },
+  car: { id: row.car_model_id, make: row.car[0], model: row.car[1], year: Number(row.car[2]), photo: row.car[3] },
 })
 
 export const findBooking = async (scope: Scope, bookingId: string): Promise<Booking | undefined> => {

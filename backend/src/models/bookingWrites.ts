@@ -1,5 +1,5 @@
 import type { Booking, BusinessStatus } from '@rental/contract'
-import { type BookingAction, type Candidate, stateAllows, stateAt } from '@rental/rules'
+import { type BookingAction, type Candidate, stateAllows, stateAt, type Stock } from '@rental/rules'
 import { type Insertable, sql, type Updateable } from 'kysely'
 import type { BookingsTable } from '../database/tables'
 import { ApiError, found } from '../utils/errors'
@@ -7,10 +7,17 @@ import { iso } from '../utils/time'
 import { isAtRisk } from './bookingStates'
 import { type BookingRow, type BookingView, BUSINESS_STATUS, SUMMARIES, toBooking } from './bookingView'
 import { type Scope, withStockLock } from './scope'
+import { stockAhead } from './stock'
 
 const LOCKED_COLUMNS = ['id', 'car_model_id', 'car_unit_id', 'renter_id', 'state', 'start_at', 'end_at', 'first_day', 'last_day', 'expires_at', 'odometer_out'] as const
 
-export type LockedBooking = Pick<BookingRow, (typeof LOCKED_COLUMNS)[number]> & { business_status: BusinessStatus }
+/** These get their model's stock with the booking, which saves a statement while the lock is held. */
+const NEED_STOCK = { accept: true, change_unit: true, pickup: true } as const
+
+export type LockedBooking<Action extends BookingAction> = Pick<BookingRow, (typeof LOCKED_COLUMNS)[number]> & {
+  business_status: BusinessStatus
+  stock: Action extends keyof typeof NEED_STOCK ? Stock : null
+}
 
 /** Who acts: a member, or with no user the renter. */
 export type Actor = { userId: string } | 'renter'
@@ -22,14 +29,14 @@ export const stayOf = (row: Pick<BookingRow, 'id' | 'start_at' | 'end_at' | 'fir
  * Runs one action on a booking under its model's stock lock, if its state still allows that action.
  * The booking's own row is locked too, against the job that records expiries.
  */
-export const withBooking = <Result>(
+export const withBooking = <Action extends BookingAction, Result>(
   scope: Scope,
   bookingId: string,
-  action: BookingAction,
-  work: (locked: Scope, booking: LockedBooking) => Promise<Result>,
+  action: Action,
+  work: (locked: Scope, booking: LockedBooking<Action>) => Promise<Result>,
 ): Promise<Result> => withStockLock(scope, { bookingId }, async (locked) => {
-  const { rows } = await sql<LockedBooking>`
-    select ${sql.raw(LOCKED_COLUMNS.join())}, ${BUSINESS_STATUS}
+  const { rows } = await sql<LockedBooking<Action>>`
+    select ${sql.raw(LOCKED_COLUMNS.join())}, ${BUSINESS_STATUS}, ${action in NEED_STOCK ? stockAhead(locked, sql`b.car_model_id`) : sql`null`} as stock
     from bookings b where b.id = ${bookingId} and b.business_id = ${locked.businessId} for no key update`.execute(locked.db)
   const booking = found(rows[0])
   if (!stateAllows(stateAt(booking.state, Date.parse(booking.expires_at), locked.clock.now), action)) {

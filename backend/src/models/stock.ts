@@ -70,8 +70,12 @@ export const loadStocks = async (scope: Scope, carIds: string[], range: DayRange
   lookUp(await readStocks(scope.db, ownedBy(scope), { carIds, range, past: range.from < scope.clock.today }))
 
 /** One model from today on, with all its live bookings: enough to choose a unit or to make room. */
+export const stockAhead = (scope: Scope, carId: string | RawBuilder<string>): RawBuilder<Stock | null> => sql`(
+  select to_json(stock) from (
+    select ${stockColumns({ range: fromToday(scope), everyHold: true })} from car_models c where ${ownedBy(scope)} and c.id = ${carId}) stock)`
+
 export const loadStockAhead = async (scope: Scope, carId: string): Promise<Stock> =>
-  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds: [carId], range: fromToday(scope), everyHold: true }))(carId)
+  (await scope.db.selectNoFrom(stockAhead(scope, carId).as('stock')).executeTakeFirstOrThrow()).stock ?? NO_STOCK
 
 /** For the marketplace's search, which spans businesses. */
 export const loadOfferedStocks = async (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>
