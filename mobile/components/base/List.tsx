@@ -17,6 +17,9 @@ export interface ListProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderCo
 /** New items scroll into view only for a reader who is near them. */
 const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 }
 
+/** A screenful at first, then two either side. The default of ten either side slows every change of tab. */
+const NEAR_THE_SCREEN = { initialNumToRender: 6, windowSize: 5 }
+
 /** A virtualised list of cards, for a `<Screen scroll={false}>`. */
 const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh, fromBottom, ...list }: ListProps<Item>): ReactElement => (
   <FlatList
@@ -29,6 +32,7 @@ const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh
     maintainVisibleContentPosition={fromBottom ? FOLLOW_NEWEST : undefined}
     onEndReachedThreshold={1}
     contentContainerStyle={[styles.content, fromBottom && styles.gapless]}
+    {...!fromBottom && NEAR_THE_SCREEN}
     {...list}
   />
 )

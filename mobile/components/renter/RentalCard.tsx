@@ -17,16 +17,16 @@ const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): R
   const navigation = useNavigation()
   const [rating, setRating] = useState(false)
   const { id, state, review } = rental
-  const summary = `${format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) })} · ${format.money(rental.total)}`
+  const facts = [format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) }), format.money(rental.total)]
   return (
     <>
       <Card rows testID={`rental-${id}`}>
-        <Row title={carName(rental.car)} subtitle={summary} right={<StateChip state={state} />} onPress={() => navigation.navigate('BookingDetail', { id })} />
+        <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={<StateChip state={state} />} onPress={() => navigation.navigate('BookingDetail', { id })} />
         {review
           ? <Row left={<Icon name="star" color={colors.brand} />} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
           : state === 'returned' && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
       </Card>
-      {rating && !review && <RatingDialog bookingId={id} summary={`${carName(rental.car)} · ${summary}`} onClose={() => setRating(false)} />}
+      {rating && !review && <RatingDialog bookingId={id} summary={[carName(rental.car), ...facts].join(' · ')} onClose={() => setRating(false)} />}
     </>
   )
 }

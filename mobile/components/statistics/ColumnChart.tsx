@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react'
 import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
@@ -52,6 +52,8 @@ const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height =
   const index = chosen ?? values.lastIndexOf(Math.max(...values))
   const picked = columns[index]
   const touchedAt = useRef(0)
+  // The bars take longest to build, so the figures around them are shown first.
+  const showsBars = useDeferredValue(true, false)
 
   const pick = ({ nativeEvent }: GestureResponderEvent): void =>
     setChosen(Math.max(0, Math.min(columns.length - 1, Math.floor(nativeEvent.locationX / width * columns.length))))
@@ -90,8 +92,8 @@ const ColumnChart = ({ title, columns, axisText, most, anchor = 'last', height =
         <View aria-hidden style={styles.drawing}>
           <View style={[styles.picked, { height, width: width / columns.length, left: index * width / columns.length }]} />
           <ChartAxes levels={labels} ticks={columns.map((column) => column.tick)} anchor={anchor} width={width} height={height} />
-          {hasBehind && <ColumnPlot {...plot} values={behind} fill={0.84} color={colors.border} />}
-          <ColumnPlot {...plot} values={values} fill={hasBehind ? 0.5 : 0.68} color={colors.brand} />
+          {showsBars && hasBehind && <ColumnPlot {...plot} values={behind} fill={0.84} color={colors.border} />}
+          {showsBars && <ColumnPlot {...plot} values={values} fill={hasBehind ? 0.5 : 0.68} color={colors.brand} />}
         </View>
       </View>
       {picked?.onOpen
