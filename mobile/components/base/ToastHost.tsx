@@ -17,8 +17,10 @@ const draw = ({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElem
 
 const config: ToastConfig = { success: draw, error: draw }
 
-/** Under the header, clear of both its buttons and the main action at the bottom. */
-const ToastHost = (): ReactElement => <Toast config={config} topOffset={useSafeAreaInsets().top + sizes.header + space.sm} />
+/** Above a tab bar and a main action together. At the top it would hide the state and the amount that have just changed. */
+const CLEARANCE = 2 * (sizes.control + space.lg)
+
+const ToastHost = (): ReactElement => <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + CLEARANCE} />
 
 const styles = StyleSheet.create({
   toast: { ...layout.row, maxWidth: '90%', paddingHorizontal: space.md, paddingVertical: space.sm + 2, borderRadius: radius.control, backgroundColor: colors.text },
