@@ -11,7 +11,7 @@ export interface AnswerFigures {
 }
 
 /** How the requests that came in a period were answered. */
-export const answerFigures = (groups: AnswerGroup[], slots: ExpiredSlot[], zone: string): AnswerFigures => {
+export const answerFigures = ({ groups, slots }: { groups: AnswerGroup[], slots: ExpiredSlot[] }, zone: string): AnswerFigures => {
   const stored = Object.fromEntries(groups.map(({ state, count }) => [state, count])) as Record<BookingState, number>
   const expired = sumOf(slots, (slot) => slot.count)
   const byState = { ...stored, expired, requested: stored.requested + stored.expired - expired }

@@ -9,25 +9,25 @@ import { type AnswerFigures, answerFigures } from './answerFigures'
 import { fleetFigures } from './fleetFigures'
 
 /**
- * Every figure of a period. Money, requests and unit-days are read side by side, each in one statement,
- * so the figures that must add up to each other come from one snapshot.
+ * Every figure of a period. Its money and its requests are one statement, and so one snapshot, since they must agree
+ * with each other. The requests of the period before, and the unit-days, are read beside that.
  */
 export const readReport = async (scope: Scope, slice: Slice): Promise<Stats> => {
   const { db, clock } = scope
   const before = { ...slice, ...periodBefore(slice) }
   const both = { ...slice, from: before.from }
-  const [{ earned, earnedByUnit, live }, { reject_reasons, ...requests }, history] = await Promise.all([
+  const [{ earned, earnedByUnit, live, reject_reasons, ...requests }, requestsBefore, history] = await Promise.all([
     readTogether(db, {
       earned: earningsByDay(scope, both),
       earnedByUnit: earningsByUnit(scope, slice),
       live: liveBookings(scope, slice.carId),
-    }),
-    readTogether(db, {
       reject_reasons: topRejectReasons(scope, slice),
       groups: answerGroups(scope, slice, { charted: true }),
       slots: expiredSlots(scope, slice, { charted: true }),
-      groupsBefore: answerGroups(scope, before, { charted: false }),
-      slotsBefore: expiredSlots(scope, before, { charted: false }),
+    }),
+    readTogether(db, {
+      groups: answerGroups(scope, before, { charted: false }),
+      slots: expiredSlots(scope, before, { charted: false }),
     }),
     readTogether(db, {
       models: modelHistories(scope, both),
@@ -36,7 +36,7 @@ export const readReport = async (scope: Scope, slice: Slice): Promise<Stats> => 
     }),
   ])
   const fleet = fleetFigures({ ...history, earned: earnedByUnit }, slice, { ...both, dates: eachDay(both) }, clock)
-  const answers = answerFigures(requests.groups, requests.slots, clock.zone)
+  const answers = answerFigures(requests, clock.zone)
   const upcoming = live.find((group) => !group.no_show)
   const earnedIn = ({ from, to }: DayRange, figure: Exclude<keyof DayEarnings, 'day'> = 'earnings'): number =>
     sumOf(earned, (row) => (row.day >= from && row.day <= to ? row[figure] : 0))
@@ -61,7 +61,7 @@ export const readReport = async (scope: Scope, slice: Slice): Promise<Stats> => 
     ...answers.panels,
     ...fleet.panels,
     reject_reasons,
-    previous: headlineOf(before, answerFigures(requests.groupsBefore, requests.slotsBefore, clock.zone)),
+    previous: headlineOf(before, answerFigures(requestsBefore, clock.zone)),
     series: stretchesOf(slice).map((stretch) => {
       const earlier = periodBefore(slice, stretch)
       return { ...stretch, earnings: earnedIn(stretch), ...fleet.usageIn(stretch), previous: { ...earlier, earnings: earnedIn(earlier) } }
