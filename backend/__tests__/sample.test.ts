@@ -125,7 +125,7 @@ describe('replayed through the real routes', () => {
       await play()
     }
 
-    const comparable = ({ business_id: _business, conversation_id: _conversation, handled_by: _member, ...row }) => Object.fromEntries(
+    const comparable = ({ business_id: _business, conversation_id: _conversation, handled_by: _member, waited_ms: _generated, ...row }) => Object.fromEntries(
       Object.entries({ ...row, state: row.state === 'expired' ? 'requested' : row.state }).filter(([, value]) => value != null).map(([column, value]) => [column, realId[value] ?? value]))
     expect((await server.sql('select * from bookings order by created_at')).map(comparable)).toEqual(sample.bookings.map(comparable))
     expect(new Set(sample.bookings.map((row) => row.state)).size).toBeGreaterThanOrEqual(6)

@@ -48,8 +48,10 @@ describe('GET /stats/export', () => {
 
   it('has each booking once across batches, with a net that sums to the earnings', async () => {
     const { id } = await rentOn('10')
-    await server.sql(`insert into bookings select (jsonb_populate_record(b, jsonb_build_object('id', gen_random_uuid(), 'total', b.total + n))).*
-      from bookings b, generate_series(1, 1100) n where b.id = $1`, [id])
+    const [{ id: _id, total: _total, waited_ms: _generated, ...copied }] = await server.sql('select * from bookings where id = $1', [id])
+    const columns = Object.keys(copied).join()
+    await server.sql(`insert into bookings (id, total, ${columns})
+      select gen_random_uuid(), total + n, ${columns} from bookings, generate_series(1, 1100) n where id = $1`, [id])
     await rentOn('11')
 
     const exported = await rows()
