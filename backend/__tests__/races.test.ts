@@ -29,6 +29,7 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
   const either = (index) => (index % 2 ? here : there)
   const request = (car, start = march(10), end = march(12)) => requestBooking(first, car, start, end, { renter_id })
   const accept = ({ id }, member = here, body = {}) => outcome(member.post(`/bookings/${id}/accept`, body))
+  const bookedWhenClosed = async (car) => (await ok(there.put(`/cars/${car.id}/allotment`, { from: '2027-03-11', to: '2027-03-11', open_units: 0 }))).days[0].booked
   const history = async ({ id }) => (await first.sql('select kind from booking_events where booking_id = $1 order by position', [id])).map((event) => event.kind)
 
   /** Races an accept against another call, on a new car each round, and checks each pair of outcomes. */
@@ -73,7 +74,7 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
   ))
 
   it('an accept is either seen by a closing override, or refused by it', () => raceAccept(
-    async (car) => (await ok(there.put(`/cars/${car.id}/allotment`, { from: '2027-03-11', to: '2027-03-11', open_units: 0 }))).days[0].booked,
+    bookedWhenClosed,
     [[200, 1], ['no_unit_free', 0]],
   ))
 
@@ -96,6 +97,8 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
     }
   })
 
+  const waitingCalls = async () => (await second.sql("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'")).length
+
   /** Holds the locks of a statement until a call waits for them, then commits. */
   const whileHolding = async (statement, values, start, meanwhile) => {
     const holder = new pg.Client(first.databaseUrl)
@@ -104,7 +107,7 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
       await holder.query('begin')
       await holder.query(statement, values)
       const answers = start()
-      await eventually(async () => expect(await second.sql("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'")).toHaveLength(1))
+      await eventually(async () => expect(await waitingCalls()).toBe(1))
       await meanwhile()
       await holder.query('commit')
       return await answers
@@ -112,6 +115,20 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
       await holder.end()
     }
   }
+
+  /** Accept writes its user into the booking, so holding that user's row stops it between its checks and its commit. */
+  const duringAccept = (booking, meanwhile) => whileHolding('select from users where email = $1 for update', [here.email], () => accept(booking), meanwhile)
+
+  it('a closing override waits for an accept that has passed its checks, and sees it', async () => {
+    const car = await createCar(here)
+    let closing
+    let answered = false
+    const answer = await duringAccept(await request(car), async () => {
+      closing = bookedWhenClosed(car).finally(() => (answered = true))
+      await eventually(async () => expect(answered || await waitingCalls() === 2).toBe(true))
+    })
+    expect([answer, await closing]).toEqual([200, 1])
+  })
 
   it('an accept that waits for the lock past the hour is too late', async () => {
     const car = await createCar(here)
@@ -126,8 +143,7 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
 
   it('the other process\'s expiry job does not undo an accept in flight', async () => {
     const [answered, ignored] = await times(2, async () => request(await createCar(here)))
-    // Accept writes its user into the booking, so holding that user's row stops it between its checks and its commit.
-    const answer = await whileHolding('select from users where email = $1 for update', [here.email], () => accept(answered), async () => {
+    const answer = await duringAccept(answered, async () => {
       await second.advanceClock(HOUR)
       await eventually(async () => expect(await history(ignored)).toEqual(['requested', 'expired']))
     })
