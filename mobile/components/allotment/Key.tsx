@@ -46,7 +46,7 @@ export const CalendarKey = ({ days = [], listed }: Pick<KeyProps, 'listed'> & { 
 }
 
 const styles = StyleSheet.create({
-  key: { ...layout.wrap, justifyContent: 'center', columnGap: 9, rowGap: 2, paddingVertical: 8 },
+  key: { ...layout.wrap, justifyContent: 'center', columnGap: 9, rowGap: 2, paddingVertical: 8, paddingHorizontal: space.xs },
   list: { gap: space.sm },
   column: { width: 36, alignItems: 'center' },
   entry: { ...layout.row, gap: 3 },
