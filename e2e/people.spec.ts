@@ -30,7 +30,7 @@ test.describe('a renter', () => {
       await expect(figure(page, name)).toBeVisible()
     }
     await expect(page.getByTestId(/^rental-/)).toHaveCount(1)
-    await expect(page.getByTestId(`rental-${past.id}`)).toContainText(/Toyota Avanza.*3 – 4 Mar.*450,000.*Returned/)
+    await expect(page.getByTestId(`rental-${past.id}`)).toContainText(/Toyota Avanza.*3 – 4 Mar.*450,000.*Returned/s)
     await expect(page.getByText(/Came late|Innova/)).toHaveCount(0)
   })
 
