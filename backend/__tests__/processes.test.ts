@@ -55,7 +55,8 @@ describeOnPostgres('two server processes on one PostgreSQL', () => {
 
   it('carry a request, its answer and an expiry, each once, and mail each request once', async () => {
     const answered = await requestBooking(second, chat.car, march(20), march(21))
-    await until(() => expect(states(here, answered.id)).toEqual(['requested']))
+    // A process tells its own sockets only after it has told the others, so a quick answer could overtake the request there.
+    await until(() => expect([states(here, answered.id), states(there, answered.id)]).toEqual([['requested'], ['requested']]))
     await ok(chat.owner.post(`/bookings/${answered.id}/accept`))
     await until(() => expect(states(there, answered.id)).toEqual(['requested', 'accepted']))
     const requestMails = () => [first, second].map((server) => server.mailsTo(chat.owner.email).length)
