@@ -3,7 +3,7 @@ import { addDays, type DayRange } from '@rental/rules'
 import { type Insertable, type RawBuilder, type Selectable, sql } from 'kysely'
 import type { UnitBlocksTable } from '../database/tables'
 import type { Scope } from './scope'
-import { jsonRows, meetsRange } from './stock'
+import { jsonRows, lastsTo, meetsRange } from './stock'
 
 export type BlockRow = Selectable<UnitBlocksTable>
 
@@ -29,8 +29,8 @@ export const insertBlock = ({ db, businessId }: Scope, block: Omit<Insertable<Un
 /** Past days never change: a block that began before today ends yesterday, and any other goes. */
 const liftBlocks = async ({ db, businessId, clock }: Scope, which: RawBuilder<boolean>): Promise<void> => {
   await db.deleteFrom('unit_blocks').where('business_id', '=', businessId).where(which).where('first_day', '>=', clock.today).execute()
-  await db.updateTable('unit_blocks').set({ last_day: addDays(clock.today, -1) })
-    .where('business_id', '=', businessId).where(which).where(sql`coalesce(last_day, 'infinity')`, '>=', clock.today).execute()
+  await db.updateTable('unit_blocks as k').set({ last_day: addDays(clock.today, -1) })
+    .where('business_id', '=', businessId).where(which).where(lastsTo(clock.today)).execute()
 }
 
 export const liftBlock = (scope: Scope, blockId: string): Promise<void> => liftBlocks(scope, sql`id = ${blockId}`)

@@ -22,7 +22,7 @@ export interface AnswerGroup {
   within: number[]
 }
 
-/** The bookings created in a period, by their state and, if `charted`, by how long they waited. A scan for each state is twice as fast as grouping. */
+/** The bookings created in a period, by their state and, if `charted`, by how long they waited. A scan for each state is faster than grouping. */
 export const answerGroups = (scope: Scope, slice: Slice, { charted }: { charted: boolean }): RawBuilder<AnswerGroup> => sql`
   select * from unnest(array[${sql.join(BOOKING_STATES.map((state) => sql.lit(state)))}]) states(state) cross join lateral (
     select count(*) as count, coalesce(sum(b.waited_ms), 0) as "waitedMs", array[${charted ? WITHIN_BANDS : sql``}]::int[] as within

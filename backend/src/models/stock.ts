@@ -47,27 +47,26 @@ export const stockColumns = ({ range, everyHold, past }: StockQuery): RawBuilder
       ${everyHold ? sql`` : sql`and first_day <= ${range.to} and (last_day >= ${range.from} or state = 'picked_up')`}`)} as holds,
   ${past ? outings(range) : sql`'[]'::json`} as outings`
 
-/** One statement, so one consistent picture even without the lock. Its cost follows live bookings, not history. */
-const readStocks = async (db: Db, owner: RawBuilder<boolean>, { carIds, ...query }: StockQuery & { carIds: string[] }): Promise<Map<string, Stock>> => {
-  const { rows } = await sql<Stock & { id: string }>`
-    select c.id, ${stockColumns(query)}
-    from car_models c
-    where ${owner} and ${carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`}`.execute(db)
-  return new Map(rows.map(({ id, ...stock }) => [id, stock]))
-}
-
 const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [] }
 
 /** Gives the stock of one of the models that were asked for. */
 export type StockOf = (carId: string) => Stock
 
-const lookUp = (stocks: Map<string, Stock>): StockOf => (carId) => stocks.get(carId) ?? NO_STOCK
+/** One statement, so one consistent picture even without the lock. Its cost follows live bookings, not history. */
+const readStocks = async (db: Db, owner: RawBuilder<boolean>, carIds: string[], query: Omit<StockQuery, 'everyHold'>): Promise<StockOf> => {
+  const { rows } = await sql<Stock & { id: string }>`
+    select c.id, ${stockColumns(query)}
+    from car_models c
+    where ${owner} and ${carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`}`.execute(db)
+  const stocks = new Map(rows.map(({ id, ...stock }) => [id, stock]))
+  return (carId) => stocks.get(carId) ?? NO_STOCK
+}
 
 const ownedBy = (scope: Scope): RawBuilder<boolean> => sql`c.business_id = ${scope.businessId}`
 
 /** Enough to work out the figures of some models on the days of a range. */
-export const loadStocks = async (scope: Scope, carIds: string[], range: DayRange): Promise<StockOf> =>
-  lookUp(await readStocks(scope.db, ownedBy(scope), { carIds, range, past: range.from < scope.clock.today }))
+export const loadStocks = (scope: Scope, carIds: string[], range: DayRange): Promise<StockOf> =>
+  readStocks(scope.db, ownedBy(scope), carIds, { range, past: range.from < scope.clock.today })
 
 /** One model from today on, with all its live bookings: enough to choose a unit or to make room. */
 export const stockAhead = (scope: Scope, carId: string | RawBuilder<string>): RawBuilder<Stock | null> => sql`(
@@ -78,5 +77,5 @@ export const loadStockAhead = async (scope: Scope, carId: string): Promise<Stock
   (await scope.db.selectNoFrom(stockAhead(scope, carId).as('stock')).executeTakeFirstOrThrow()).stock ?? NO_STOCK
 
 /** For the marketplace's search, which spans businesses. */
-export const loadOfferedStocks = async (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>
-  lookUp(await readStocks(db, sql`true`, { carIds, range }))
+export const loadOfferedStocks = (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>
+  readStocks(db, sql`true`, carIds, { range })

@@ -260,7 +260,7 @@ create index on bookings (car_model_id, first_day) where state in ('accepted', '
 create index on bookings (car_unit_id, last_day, first_day) where state = 'accepted';
 create index on bookings (business_id, created_at, id);
 create index on bookings (conversation_id, created_at);
--- Statistics reads these alone, without the table.
+-- For Statistics. Each includes the columns that are summed, so those sums need not read the table.
 create index bookings_earnings on bookings (business_id, returned_on)
   include (car_model_id, car_unit_id, total, platform_fee, billed_days, odometer_out, odometer_in) where state = 'returned';
 create index on bookings (car_unit_id, held_to_day) include (first_day, picked_up_on) where state = 'returned';
