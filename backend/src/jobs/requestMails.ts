@@ -5,7 +5,7 @@ import PQueue from 'p-queue'
 import type { Settings } from '../config/settings'
 import { mails } from '../lang'
 import type { Scope } from '../models/scope'
-import { requestMailRecipients } from '../models/users'
+import { requestMailRecipients } from '../models/accounts/users'
 import { logger } from '../utils/logger'
 import type { Mail, SendMail } from '../utils/mailer'
 

@@ -1,6 +1,6 @@
 import type { Access } from '@rental/contract'
 import { scopeOf, type Scope } from '../models/scope'
-import { findSignedIn, type Membership, type SignedIn } from '../models/sessions'
+import { findSignedIn, type Membership, type SignedIn } from '../models/accounts/sessions'
 import type { Services } from '../services'
 import { ApiError } from '../utils/errors'
 import { sameSecret } from '../utils/tokens'

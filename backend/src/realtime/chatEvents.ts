@@ -1,8 +1,8 @@
 import { businessMessageBody, channelPayload, type ClientEvents, readPayload } from '@rental/contract'
 import type { Socket } from 'socket.io'
-import { postMessage } from '../controllers/postMessage'
+import { postMessage } from '../controllers/chat/postMessage'
 import type { MemberCaller } from '../middlewares/access'
-import { findPosition, findThread, markReadUpTo, type Thread } from '../models/messages'
+import { findPosition, findThread, markReadUpTo, type Thread } from '../models/chat/messages'
 import { checked, found, idOf } from '../utils/errors'
 import { type Broadcast, rooms } from './broadcast'
 

@@ -1,42 +1,16 @@
 import { endpoints } from '@rental/contract'
 import { Router } from 'express'
 import * as accounts from '../controllers/accounts'
-import * as blocks from '../controllers/blocks'
-import * as bookingActions from '../controllers/bookingActions'
 import * as bookings from '../controllers/bookings'
-import * as business from '../controllers/business'
-import * as calendars from '../controllers/calendars'
-import * as cars from '../controllers/cars'
 import * as chat from '../controllers/chat'
-import * as deletion from '../controllers/deletion'
+import type { Controllers } from '../controllers/controller'
 import * as marketplace from '../controllers/marketplace'
-import * as overrides from '../controllers/overrides'
-import * as renters from '../controllers/renters'
-import * as signIn from '../controllers/signIn'
-import * as stats from '../controllers/stats'
-import * as staff from '../controllers/staff'
-import * as units from '../controllers/units'
+import * as statistics from '../controllers/statistics'
+import * as stock from '../controllers/stock'
 import type { Services } from '../services'
-import { type Controllers, handle } from './route'
+import { handle } from './route'
 
-const controllers: Controllers = {
-  ...accounts,
-  ...blocks,
-  ...bookingActions,
-  ...bookings,
-  ...business,
-  ...calendars,
-  ...cars,
-  ...chat,
-  ...deletion,
-  ...marketplace,
-  ...overrides,
-  ...renters,
-  ...signIn,
-  ...stats,
-  ...staff,
-  ...units,
-}
+const controllers: Controllers = { ...accounts, ...bookings, ...chat, ...marketplace, ...statistics, ...stock }
 
 /** Paths, guards and schemas come from the contract; each endpoint is served by the controller of its name. */
 const apiRouter = (services: Services): Router => {

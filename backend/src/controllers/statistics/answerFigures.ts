@@ -1,6 +1,6 @@
 import type { Headline, Stats } from '@rental/contract'
 import { type BookingState, EVER_ACCEPTED_STATES, ratioOf, RESPONSE_BAND_ENDS, sumOf, wallClock } from '@rental/rules'
-import type { AnswerGroup, ExpiredSlot } from '../../models/requestFigures'
+import type { AnswerGroup, ExpiredSlot } from '../../models/statistics/requestFigures'
 
 type Acceptance = 'accepted_requests' | 'decided_requests' | 'acceptance_rate'
 type Waiting = 'answered_requests' | 'total_response_seconds' | 'avg_response_seconds'

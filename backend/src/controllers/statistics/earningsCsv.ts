@@ -1,8 +1,8 @@
 import { wallClock } from '@rental/rules'
 import { stringify } from 'csv-stringify/sync'
 import type { Settings } from '../../config/settings'
-import type { Slice } from '../../models/earnings'
-import { type ReturnedRental, returnedRentals } from '../../models/returnedRentals'
+import type { Slice } from '../../models/statistics/earnings'
+import { type ReturnedRental, returnedRentals } from '../../models/statistics/returnedRentals'
 import type { Scope } from '../../models/scope'
 import { iso } from '../../utils/time'
 

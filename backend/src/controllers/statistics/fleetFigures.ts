@@ -3,8 +3,8 @@ import {
   type Clock, type DayRange, type Days, earlierDay, indexesOf, longestIdleRun, ratioOf, type Returned, type Runs, soldOutDays, type StockUnit, sumOf,
   type Usage, usageOf, weekdayOf,
 } from '@rental/rules'
-import type { Slice, UnitEarnings } from '../../models/earnings'
-import type { ModelHistory } from '../../models/fleetHistory'
+import type { Slice, UnitEarnings } from '../../models/statistics/earnings'
+import type { ModelHistory } from '../../models/statistics/fleetHistory'
 
 type UsageFigures = Pick<Stats, 'booked_unit_days' | 'open_unit_days' | 'utilisation'>
 

@@ -1,0 +1,5 @@
+export * from './business'
+export * from './deletion'
+export * from './profile'
+export * from './signIn'
+export * from './staff'

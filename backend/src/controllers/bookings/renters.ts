@@ -1,0 +1,21 @@
+import { findRenter } from '../../models/bookings/renters'
+import { addReview, findRentals, findReviewTarget } from '../../models/bookings/reviews'
+import type { Controller } from '../controller'
+import { ApiError, found, invalid, namedId } from '../../utils/errors'
+
+export const readRenter: Controller<'readRenter'> = async ({ db, scope, params }) => {
+  const rentals = found(await findRentals(scope, params.id))
+  return { ...found(await findRenter(db, params.id)), rentals }
+}
+
+export const createReview: Controller<'createReview'> = async ({ scope, body, request }) => {
+  const booking = found(await findReviewTarget(scope, namedId(request.body, 'booking_id') ?? body().booking_id))
+  if (booking.state !== 'returned') {
+    throw invalid('booking_id', 'not_returned')
+  }
+  const review = !booking.review && await addReview(scope, { ...body(), renter_id: booking.renter_id })
+  if (!review) {
+    throw new ApiError('already_handled')
+  }
+  return review
+}

@@ -1,0 +1,5 @@
+export * from './blocks'
+export * from './calendars'
+export * from './cars'
+export * from './overrides'
+export * from './units'

@@ -1,0 +1,66 @@
+import { LIMITS, type Unit, type UnitStatus } from '@rental/contract'
+import type { Stock } from '@rental/rules'
+import { requireOwner } from '../../middlewares/access'
+import { insertBlock, liftTodaysBlocks } from '../../models/stock/blocks'
+import { toUnit } from '../../models/stock/fleetView'
+import { type Scope, withStockLock } from '../../models/scope'
+import { loadStockAhead } from '../../models/stock/stock'
+import { insertUnits, renameUnit, retireUnit } from '../../models/stock/units'
+import type { Controller } from '../controller'
+import { ApiError, found, invalid } from '../../utils/errors'
+
+const readUnit = async (scope: Scope, carId: string, unitId: string | undefined): Promise<Unit> => {
+  const stock = await loadStockAhead(scope, carId)
+  return toUnit(stock, found(stock.units.find((unit) => unit.id === unitId)), scope.clock)
+}
+
+const setStatus = async (scope: Scope, stock: Stock, carId: string, unitId: string, status: UnitStatus): Promise<void> => {
+  const { today } = scope.clock
+  if (status === 'available') {
+    await liftTodaysBlocks(scope, unitId)
+  } else if (status === 'retired') {
+    if (stock.holds.some((hold) => hold.unitId === unitId)) {
+      throw new ApiError('has_active_bookings')
+    }
+    await retireUnit(scope, unitId)
+  } else if (!stock.blocks.some((block) => block.unitId === unitId && block.from <= today && block.to === null)) {
+    await insertBlock(scope, { car_model_id: carId, car_unit_id: unitId, first_day: today, reason: 'service' })
+  }
+}
+
+export const addUnit: Controller<'addUnit'> = async ({ scope, broadcast, params, body }) => {
+  const unit = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
+    const stock = await loadStockAhead(locked, found(carId))
+    const { plate } = body()
+    if (stock.units.filter(({ retiredOn }) => !retiredOn).length >= LIMITS.unitsPerCar) {
+      throw invalid('plate', 'too_many')
+    }
+    const [added] = await insertUnits(locked, params.id, [plate], 'plate')
+    return readUnit(locked, params.id, added?.id)
+  })
+  broadcast.stockChanged(scope.businessId, [params.id])
+  return unit
+}
+
+export const updateUnit: Controller<'updateUnit'> = async ({ scope, member, broadcast, params, body, request }) => {
+  if ((request.body as { status?: unknown } | undefined)?.status === 'retired') {
+    requireOwner(member)
+  }
+  const unit = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
+    const stock = await loadStockAhead(locked, found(carId))
+    const { id, retiredOn } = found(stock.units.find((candidate) => candidate.id === params.unit_id))
+    const { plate, status } = body()
+    if (retiredOn && (plate || status !== 'retired')) {
+      throw invalid(plate ? 'plate' : 'status', 'unit_retired')
+    }
+    if (plate) {
+      await renameUnit(locked, id, plate)
+    }
+    if (status) {
+      await setStatus(locked, stock, params.id, id, status)
+    }
+    return readUnit(locked, params.id, id)
+  })
+  broadcast.stockChanged(scope.businessId, [params.id])
+  return unit
+}

@@ -1,0 +1,30 @@
+import type { OfferedCar, Page } from '@rental/contract'
+import { type SelectQueryBuilder, sql } from 'kysely'
+import type { Db, Tables } from '../../database/tables'
+import type { CarRow } from '../stock/cars'
+import { byPosition, type PageRequest, readPage } from '../../database/paging'
+import { type Scope, scopeOf } from '../scope'
+
+// What the marketplace sees. These are the only reads that span businesses.
+
+export type OfferRow = CarRow & Pick<OfferedCar, 'business'>
+
+export const OFFER_ORDER = byPosition('car_models', 'asc')
+
+const offers = (db: Db): SelectQueryBuilder<Tables, 'car_models' | 'businesses', OfferRow> =>
+  db.selectFrom('car_models').innerJoin('businesses', 'businesses.id', 'car_models.business_id').selectAll('car_models')
+    .select(sql<OfferedCar['business']>`json_build_object(
+      'id', businesses.id, 'name', name, 'city', city, 'address', address, 'lat', lat, 'lng', lng, 'time_zone', time_zone)`.as('business'))
+    .where(sql<boolean>`active and deleted_at is null and status = 'active' and closed_at is null`)
+
+export const findOffer = (db: Db, carId: string): Promise<OfferRow | undefined> => offers(db).where('car_models.id', '=', carId).executeTakeFirst()
+
+export const pageOfOffers = (db: Db, city: string | undefined, page: PageRequest): Promise<Page<OfferRow>> =>
+  readPage(city ? offers(db).where(sql<boolean>`lower(city) = lower(${city})`) : offers(db), OFFER_ORDER, page)
+
+/** The business behind a booking or a conversation that the marketplace names. */
+export const findScopeOf = async (db: Db, table: 'bookings' | 'conversations', id: string): Promise<Scope | undefined> => {
+  const business = await db.selectFrom('businesses').select(['id as businessId', 'time_zone as zone'])
+    .where('id', '=', db.selectFrom(table).select('business_id').where('id', '=', id)).executeTakeFirst()
+  return business && scopeOf(db, business)
+}

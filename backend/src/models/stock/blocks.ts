@@ -1,0 +1,40 @@
+import type { Block } from '@rental/contract'
+import { addDays, type DayRange } from '@rental/rules'
+import { type Insertable, type RawBuilder, type Selectable, sql } from 'kysely'
+import { jsonRows } from '../../database/json'
+import type { UnitBlocksTable } from '../../database/tables'
+import type { Scope } from '../scope'
+import { lastsTo, meetsRange } from './stock'
+
+export type BlockRow = Selectable<UnitBlocksTable>
+
+/** The blocks of the model `c` that meet the range while their unit is in the fleet, soonest first. */
+export const blockRows = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
+  select k.id, u.id as unit_id, u.plate, k.first_day as "from", k.last_day as "to", k.reason, k.note
+  from unit_blocks k join car_units u on u.id = k.car_unit_id
+  where ${meetsRange(range)} and coalesce(u.retired_on, 'infinity') > greatest(k.first_day, ${range.from}::date)
+  order by k.first_day, u.position, k.id`)
+
+export const loadBlocks = async ({ db, businessId }: Scope, carId: string, range: DayRange): Promise<Block[]> => {
+  const { rows: [car] } = await sql<{ blocks: Block[] }>`
+    select ${blockRows(range)} as blocks from car_models c where c.business_id = ${businessId} and c.id = ${carId}`.execute(db)
+  return car?.blocks ?? []
+}
+
+export const findBlock = ({ db, businessId }: Scope, carId: string, blockId: string): Promise<BlockRow | undefined> =>
+  db.selectFrom('unit_blocks').selectAll().where('business_id', '=', businessId).where('car_model_id', '=', carId).where('id', '=', blockId).executeTakeFirst()
+
+export const insertBlock = ({ db, businessId }: Scope, block: Omit<Insertable<UnitBlocksTable>, 'business_id'>): Promise<BlockRow> =>
+  db.insertInto('unit_blocks').values({ ...block, business_id: businessId }).returningAll().executeTakeFirstOrThrow()
+
+/** Past days never change: a block that began before today ends yesterday, and any other goes. */
+const liftBlocks = async ({ db, businessId, clock }: Scope, which: RawBuilder<boolean>): Promise<void> => {
+  await db.deleteFrom('unit_blocks').where('business_id', '=', businessId).where(which).where('first_day', '>=', clock.today).execute()
+  await db.updateTable('unit_blocks as k').set({ last_day: addDays(clock.today, -1) })
+    .where('business_id', '=', businessId).where(which).where(lastsTo(clock.today)).execute()
+}
+
+export const liftBlock = (scope: Scope, blockId: string): Promise<void> => liftBlocks(scope, sql`id = ${blockId}`)
+
+export const liftTodaysBlocks = (scope: Scope, unitId: string): Promise<void> =>
+  liftBlocks(scope, sql`car_unit_id = ${unitId} and first_day <= ${scope.clock.today}`)

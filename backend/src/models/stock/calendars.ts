@@ -1,0 +1,47 @@
+import type { Calendar, CalendarDay, FleetRow } from '@rental/contract'
+import { countPerDay, type Day, type DayRange, eachDay, type Stock, stockDays } from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
+import { jsonRows } from '../../database/json'
+import { blockRows } from './blocks'
+import { inStates } from '../bookings/states'
+import type { Scope } from '../scope'
+import { stockColumns } from './stock'
+
+// Each calendar is one statement, so its figures, requests and blocks are of the same instant.
+
+type Counted = Stock & { requests: DayRange[] }
+
+const liveCars = ({ businessId }: Scope): RawBuilder<unknown> => sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
+
+const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuilder<unknown> => sql`
+  ${stockColumns({ range, past: range.from < clock.today })},
+  ${jsonRows(sql`
+    select first_day as "from", last_day as "to" from bookings b
+    where b.business_id = ${businessId} and b.car_model_id = c.id and ${inStates(['requested'], clock)}`)} as requests`
+
+const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Day[]): CalendarDay[] => {
+  const requests = countPerDay(car.requests, dates)
+  return stockDays(car, range, clock, dates).map((day, index) => Object.assign(day, { requests: requests[index] ?? 0 }))
+}
+
+export const findCalendar = async (scope: Scope, carId: string, range: DayRange): Promise<Calendar | undefined> => {
+  const { rows: [car] } = await sql<Counted & { listed: Calendar['blocks'] }>`
+    select ${countedColumns(scope, range)}, ${blockRows(range)} as listed from ${liveCars(scope)} and c.id = ${carId}`.execute(scope.db)
+  return car && { days: calendarDays(scope, car, range, eachDay(range)), blocks: car.listed }
+}
+
+export const loadFleetCalendar = async (scope: Scope, range: DayRange): Promise<FleetRow[]> => {
+  const { rows } = await sql<Counted & Omit<FleetRow, 'plates' | 'days'>>`
+    select c.id as car_model_id, c.make, c.model, c.year, c.active, ${countedColumns(scope, range)}
+    from ${liveCars(scope)} order by c.position`.execute(scope.db)
+  const dates = eachDay(range)
+  return rows.map((car) => ({
+    car_model_id: car.car_model_id,
+    make: car.make,
+    model: car.model,
+    year: car.year,
+    active: car.active,
+    plates: car.units.filter((unit) => !unit.retiredOn).map((unit) => unit.plate),
+    days: calendarDays(scope, car, range, dates),
+  }))
+}
