@@ -1,7 +1,7 @@
 import { BOOKING_STATES } from '@rental/rules'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { dayField, idField, integerIn, optionalText, pageOf, pageQuery, requiredText, under } from './fields'
+import { idField, integerIn, optionalText, requiredText, under } from './fields'
 import { LIMITS } from './limits'
 import { renterSchema } from './renters'
 
@@ -93,27 +93,10 @@ export const homeSchema = z.object({
 })
 export type Home = z.infer<typeof homeSchema>
 
-export const bookingsQuery = pageQuery.extend({
-  state: z.string().transform((states) => states.toLowerCase().split(',').map((state) => state.trim()).filter(Boolean))
-    .pipe(z.array(bookingStateSchema).max(20)).optional(),
-  car_model_id: idField.optional(),
-  car_unit_id: idField.optional(),
-  /** Bookings whose booked time touches this day. */
-  on: dayField.optional(),
-  created_from: dayField.optional(),
-  created_to: dayField.optional(),
-  returned_from: dayField.optional(),
-  returned_to: dayField.optional(),
-})
-
 export const odometerField = integerIn({ min: 0, max: LIMITS.odometer }, 'odometer')
 
 export const bookingEndpoints = defineEndpoints({
   readHome: { method: 'get', path: '/home', access: 'member', summary: 'What needs attention today', response: homeSchema },
-  listBookings: {
-    method: 'get', path: '/bookings', access: 'member', summary: 'List bookings in one state, or several with commas',
-    query: bookingsQuery, response: pageOf(bookingSchema),
-  },
   readBooking: { method: 'get', path: '/bookings/:id', access: 'member', summary: 'One booking, with what is needed to answer it', response: bookingDetailSchema },
   acceptBooking: {
     method: 'post', path: '/bookings/:id/accept', access: 'member', summary: 'Accept a request, on a named unit or the best one',

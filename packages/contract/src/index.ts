@@ -1,5 +1,6 @@
 import { accountEndpoints } from './accounts'
 import { allotmentEndpoints } from './allotment'
+import { bookingListEndpoints } from './bookingLists'
 import { bookingEndpoints } from './bookings'
 import { businessEndpoints } from './business'
 import { carEndpoints } from './cars'
@@ -11,6 +12,7 @@ import { teamEndpoints } from './team'
 
 export * from './accounts'
 export * from './allotment'
+export * from './bookingLists'
 export * from './bookings'
 export * from './business'
 export * from './cars'
@@ -32,6 +34,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...allotmentEndpoints,
   ...bookingEndpoints,
+  ...bookingListEndpoints,
   ...businessEndpoints,
   ...carEndpoints,
   ...chatEndpoints,
