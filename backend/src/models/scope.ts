@@ -17,7 +17,8 @@ export interface BusinessRef {
 export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({ db, businessId, clock: clockAt(Date.now(), zone) })
 
 /** Joins the transaction that is already open, if any, so that locks can be nested: the user's, the business's, then the stock's. */
-const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> => (db.isTransaction ? work(db) : db.transaction().execute(work))
+export const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> =>
+  (db.isTransaction ? work(db) : db.transaction().execute(work))
 
 /**
  * Runs a write to the stock or the bookings of some car models, in one transaction and one at a time for each model.

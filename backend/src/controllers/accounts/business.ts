@@ -5,7 +5,7 @@ import { type BusinessRow, findBusiness, insertBusiness, pageOfAllBusinesses, sa
 import { hasEverHadCar } from '../../models/stock/cars'
 import { addOwner } from '../../models/accounts/members'
 import { mapPage } from '../../database/paging'
-import { scopeOf, withBusinessLock } from '../../models/scope'
+import { inTransaction, scopeOf, withBusinessLock } from '../../models/scope'
 import { lockUser, readProfile } from '../../models/accounts/users'
 import type { Controller } from '../controller'
 import { ApiError, found, invalid } from '../../utils/errors'
@@ -20,7 +20,7 @@ export const readBusiness: Controller<'readBusiness'> = async ({ db, settings, u
   return role === 'owner' ? business : { ...business, bank_name: undefined, account_no: undefined }
 }
 
-export const createBusiness: Controller<'createBusiness'> = ({ db, settings, user, body }) => db.transaction().execute(async (trx) => {
+export const createBusiness: Controller<'createBusiness'> = ({ db, settings, user, body }) => inTransaction(db, async (trx) => {
   const fields = body()
   const owner = await lockUser(trx, user.id)
   if (owner.closed_at) {

@@ -3,7 +3,7 @@ import { saveBusiness } from '../../models/accounts/businesses'
 import { findDeletionRequest, markDeletionDone, pageOfDeletionRequests, recordDeletionRequest } from '../../models/accounts/deletionRequests'
 import { BUSINESS_TABLES, eraseBusiness, erasePerson, findOwnedBusinessId, PERSON_TABLES, uploadUrlsOf } from '../../models/accounts/erasure'
 import { removeAllMembers, removeMember } from '../../models/accounts/members'
-import { type Scope, scopeOf, withBusinessLock, withStockLock } from '../../models/scope'
+import { inTransaction, type Scope, scopeOf, withBusinessLock, withStockLock } from '../../models/scope'
 import { endSessionsOf, findSignedIn, type Membership } from '../../models/accounts/sessions'
 import { lockUser } from '../../models/accounts/users'
 import type { Controller } from '../controller'
@@ -29,7 +29,7 @@ const withdraw = (scope: Scope, member: Membership): Promise<string[]> =>
   }))
 
 export const requestDeletion: Controller<'requestDeletion'> = async ({ db, user, broadcast }) => {
-  const { request, dismissed } = await db.transaction().execute(async (trx) => {
+  const { request, dismissed } = await inTransaction(db, async (trx) => {
     // Read again under the lock: on another phone the user may just have set up a business, or sent this same request.
     await lockUser(trx, user.id)
     const current = await findSignedIn(trx, user.sessionId)
@@ -55,7 +55,7 @@ export const adminCompleteDeletion: Controller<'adminCompleteDeletion'> = async 
   const businessId = await findOwnedBusinessId(db, request.user_id)
   await eraseMailsNaming(settings, [request.email, businessId].flatMap((name) => name ?? []))
   await eraseImages(settings, businessId ? await uploadUrlsOf(db, businessId) : [])
-  await db.transaction().execute(async (trx) => {
+  await inTransaction(db, async (trx) => {
     await erasePerson(trx, request.user_id)
     if (businessId) {
       await eraseBusiness(trx, businessId)

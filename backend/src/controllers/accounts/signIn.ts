@@ -8,6 +8,7 @@ import { takeUpInvitation } from '../../models/accounts/members'
 import { endSession, endSessionsOf, openSession } from '../../models/accounts/sessions'
 import { redeemCode, saveCode } from '../../models/accounts/signInCodes'
 import { findUserByEmail, lockUser, readProfile, saveVerifiedUser, type UserRow } from '../../models/accounts/users'
+import { inTransaction } from '../../models/scope'
 import type { Controller } from '../controller'
 import { ApiError } from '../../utils/errors'
 import { hashPassword, matchesHash } from '../../utils/passwords'
@@ -46,7 +47,7 @@ export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast
   const newHash = new_password && await hashPassword(new_password)
   const expiresAt = Date.now() + TOKEN_LIFE_MS
 
-  const { sessionId, ended, me } = await db.transaction().execute(async (trx) => {
+  const { sessionId, ended, me } = await inTransaction(db, async (trx) => {
     const user = known ? await lockUser(trx, known.id) : await saveVerifiedUser(trx, { email, language, password_hash: newHash }, Date.now())
     if (user.closed_at || (known && known.password_hash !== user.password_hash)) {
       throw wrongCredentials()

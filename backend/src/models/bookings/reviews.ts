@@ -4,7 +4,7 @@ import { iso } from '../../utils/time'
 import { inStates } from './states'
 import { selectBookings, toBooking } from './view'
 import { addRating } from './renters'
-import type { Scope } from '../scope'
+import { inTransaction, type Scope } from '../scope'
 
 type Rental = RenterProfile['rentals'][number]
 
@@ -30,7 +30,7 @@ export const findReviewTarget = ({ db, businessId }: Scope, bookingId: string): 
 export const addReview = (
   { db, businessId, clock }: Scope,
   fields: Pick<Review, 'booking_id' | 'renter_id' | 'rating'> & Partial<Pick<Review, 'note'>>,
-): Promise<Review | undefined> => db.transaction().execute(async (trx) => {
+): Promise<Review | undefined> => inTransaction(db, async (trx) => {
   const review = await trx.insertInto('renter_reviews').values({ ...fields, business_id: businessId, created_at: iso(clock.now) })
     .onConflict((conflict) => conflict.column('booking_id').doNothing()).returningAll().executeTakeFirst()
   if (review) {

@@ -3,7 +3,7 @@ import { type Selectable, sql } from 'kysely'
 import type { Db, MessagesTable } from '../../database/tables'
 import { iso } from '../../utils/time'
 import { byPosition, mapPage, type PageRequest, readPage } from '../../database/paging'
-import type { Scope } from '../scope'
+import { inTransaction, type Scope } from '../scope'
 
 export type MessageRow = Selectable<MessagesTable>
 
@@ -36,7 +36,7 @@ export const pageOfMessages = async ({ db, conversationId }: Thread, page: PageR
 
 /** One write at a time for each conversation, so that messages commit in the order of their positions and no unread count is lost. */
 const withThreadLock = <Result>({ db, conversationId }: Thread, work: (trx: Db, lastMessageAt: number) => Promise<Result>): Promise<Result> =>
-  db.transaction().execute(async (trx) => {
+  inTransaction(db, async (trx) => {
     const { last_message_at } = await trx.selectFrom('conversations').select('last_message_at')
       .where('id', '=', conversationId).forNoKeyUpdate().executeTakeFirstOrThrow()
     return work(trx, Date.parse(last_message_at))
