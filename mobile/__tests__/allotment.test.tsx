@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { Platform } from 'react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { ok } from '../../testing/client'
 import { at, day } from '../../testing/days'
 import { acceptedBooking, createCar, createOwner } from '../../testing/world'
 import { device, fill, press, renderApp, server } from './support/app'
+import { pick } from './support/picker'
 
 test('Acceptance check 4: Override, through the phone\'s date picker, and undone after a lost answer', async () => {
   const owner = await createOwner(server)
@@ -14,11 +14,7 @@ test('Acceptance check 4: Override, through the phone\'s date picker, and undone
   await press('Edit days')
   await press('Set number', 'tab')
   await fill({ 'Open units': '1' })
-  await press('From')
-  fireEvent(await screen.findByTestId('day-picker'), 'valueChange', {}, new Date(`${day(1)}T12:00`))
-  if (Platform.OS === 'ios') {
-    await press('Done')
-  }
+  await pick('From', day(1))
   await screen.findByText('3 → 1 open')
 
   device.lose = (call) => (call.startsWith('PUT') ? 'answer' : undefined)

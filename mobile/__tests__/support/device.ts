@@ -14,6 +14,8 @@ const fresh = () => ({
   haptics: [],
   /** The files handed to the share sheet: `{ name, text, mimeType }`. */
   shared: [],
+  /** What Android's date or time dialog was last opened with. */
+  androidPicker: undefined,
   timeZone: 'Asia/Jakarta',
   hasNetwork: true,
   /** Each call that the app made, as `POST /cars`. */

@@ -37,8 +37,12 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }))
 
-// Both keep their props, so a test fires `press` on the map and `valueChange` on the picker.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
+// Both keep their props, so a test fires `press` on the map, and answers the picker with `pick`.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: (props) => (mockDevice.androidPicker = props) },
+}))
 jest.mock('react-native-maps', () => ({ __esModule: true, default: ({ ref: _, ...props }) => require('react').createElement('MapView', props), Marker: 'Marker' }))
 
 jest.mock('expo-secure-store', () => ({

@@ -10,6 +10,8 @@ export const shared = {
     retry: 'Retry',
     loading: 'Loading',
     today: 'Today',
+    time: 'Time',
+    timeOf: '%{label}, time',
     offline: 'Offline',
     offlineSince: 'Offline – last updated %{time}',
     notCached: 'This is not saved on the phone yet. It loads when you are back online.',

@@ -13,6 +13,8 @@ export const shared: Translation<typeof english> = {
     retry: 'Coba lagi',
     loading: 'Memuat',
     today: 'Hari ini',
+    time: 'Jam',
+    timeOf: '%{label}, jam',
     offline: 'Offline',
     offlineSince: 'Offline – terakhir diperbarui %{time}',
     notCached: 'Data ini belum tersimpan di ponsel. Akan dimuat saat Anda kembali online.',

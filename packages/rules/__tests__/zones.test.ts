@@ -1,5 +1,7 @@
 import { expect, test } from '@jest/globals'
-import { addDays, canonicalZone, clockAt, dayOf, daysTouched, eachDay, spansOverlap, startOfDay } from '../src'
+import {
+  addDays, canonicalZone, clockAt, dayOf, daysTouched, eachDay, instantAt, spansOverlap, startOfDay, timeOfDay,
+} from '../src'
 
 const ms = Date.parse
 
@@ -49,4 +51,11 @@ test('a zone is known in any case, and an unknown one is refused', () => {
   expect(canonicalZone('asia/makassar')).toBe('Asia/Makassar')
   expect(['Mars/Olympus', '', '+07:00', 'constructor', '__proto__'].map(canonicalZone)).toEqual([null, null, null, null, null])
   expect(() => clockAt(0, 'Mars/Olympus')).toThrow('Unknown time zone')
+})
+
+test('a day and a time name an instant in the zone, also across a clock change', () => {
+  expect(instantAt('2027-04-01', '00:30', 'Asia/Jakarta')).toBe(ms('2027-03-31T17:30Z'))
+  expect(timeOfDay(ms('2027-03-31T17:30Z'), 'Asia/Jakarta')).toBe('00:30')
+  expect(timeOfDay(instantAt('2027-03-28', '02:30', 'Europe/Berlin'), 'Europe/Berlin')).toBe('03:30')
+  expect(instantAt('2027-10-31', '02:30', 'Europe/Berlin')).toBe(ms('2027-10-31T02:30+02:00'))
 })

@@ -43,6 +43,12 @@ export const startOfDay = (day: Day, zone: string): number => {
   return Math.min(...guesses.filter((guess) => wallClock(guess, zone) >= midnight))
 }
 
+/** What the zone's clocks show at `ms`, as `09:30`. */
+export const timeOfDay = (ms: number, zone: string): string => moment.utc(wallClock(ms, zone)).format('HH:mm')
+
+/** When the zone's clocks show `time` on `day`. A skipped time moves forward, and a repeated one is the first. */
+export const instantAt = (day: Day, time: string, zone: string): number => moment.tz(`${day}T${time}`, zone).valueOf()
+
 /** A span that ends at 00:00 does not touch the new day. */
 export const daysTouched = ({ start, end }: Span, zone: string): DayRange => ({
   from: dayOf(start, zone),

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react'
+import PickerField, { type PickerFieldProps } from '@/components/form/PickerField'
+import { languageStore } from '@/lang/i18n'
+import { useStore } from '@/utils/store'
+
+/** A time of day without a date, held as `09:30`. */
+const TimeOfDayField = (props: Omit<PickerFieldProps, 'mode' | 'text' | 'min' | 'max'>): ReactElement => {
+  const text = useStore(languageStore) === 'id' ? props.value.replace(':', '.') : props.value
+  return <PickerField {...props} mode="time" text={text} />
+}
+
+export default TimeOfDayField
