@@ -19,5 +19,13 @@ type Result<E extends Endpoint> = E extends { produces: string } ? AsyncIterable
 
 export type Controller<Name extends keyof Endpoints> = (call: Call<Endpoints[Name]>) => Promise<Result<Endpoints[Name]>>
 
+/**
+ * For a write that follows slow work, such as a mail or an image, which must not hold a database connection.
+ * `prepare` runs outside any transaction, and gives the write, which must use the `db` or `scope` of its own call.
+ */
+export interface PreparedController<Name extends keyof Endpoints> {
+  prepare: (call: Call<Endpoints[Name]>) => Promise<Controller<Name>>
+}
+
 /** Controllers under the names of their endpoints. */
-export type Controllers = { [Name in keyof Endpoints]: Controller<Name> }
+export type Controllers = { [Name in keyof Endpoints]: Controller<Name> | PreparedController<Name> }

@@ -1,9 +1,10 @@
 import type { BlockReason, BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
 import type { BookingState, Day, Language } from '@rental/rules'
 import type { Generated, Kysely } from 'kysely'
+import type { DeliveryTables } from './deliveryTables'
 
 /** ISO 8601 in UTC, both when written and when read. */
-type Instant = string
+export type Instant = string
 
 export interface UsersTable {
   id: Generated<string>
@@ -198,7 +199,7 @@ export interface RenterReviewsTable {
   created_at: Instant
 }
 
-export interface Tables {
+export interface Tables extends DeliveryTables {
   currency: { one_row: Generated<true>, code: string, decimals: number }
   users: UsersTable
   sign_in_codes: { email: string, fingerprint: string, tries: number, expires_at: Instant }

@@ -5,6 +5,7 @@ import { recordExpiries } from '../models/bookings/expiry'
 import { forgetOldEdits } from '../models/stock/overrides'
 import { forgetExpiredSessions } from '../models/accounts/sessions'
 import { forgetExpiredCodes } from '../models/accounts/signInCodes'
+import { forgetOldAnswers } from '../models/accounts/storedAnswers'
 import type { Services } from '../services'
 import { repeat } from './repeat'
 
@@ -17,6 +18,7 @@ export const startJobs = ({ db, broadcast }: Services, database: Database): (() 
     repeat('Upkeep', 10 * MINUTE_MS, async () => {
       broadcast.endSessions(await forgetExpiredSessions(db, Date.now()))
       await forgetExpiredCodes(db, Date.now())
+      await forgetOldAnswers(db, Date.now())
       await forgetOldEdits(db, Date.now())
       await forgetOldLimits(db, Date.now())
       await database.upkeep?.()

@@ -34,3 +34,11 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
   endSessions: (sessionIds) => sessionIds.forEach((id) => io.in(rooms.session(id)).disconnectSockets(true)),
   disconnectUser: (userId) => io.in(rooms.user(userId)).disconnectSockets(true),
 })
+
+/** A broadcast that keeps all that it is told until `release`, for work inside a transaction that is not its own. */
+export const holdBroadcast = (live: Broadcast): { broadcast: Broadcast, release: () => void } => {
+  const held: (() => void)[] = []
+  const holders = Object.entries(live).map(([name, send]: [string, (...values: unknown[]) => void]) =>
+    [name, (...values: unknown[]) => void held.push(() => send(...values))])
+  return { broadcast: Object.fromEntries(holders) as Broadcast, release: () => held.forEach((send) => send()) }
+}

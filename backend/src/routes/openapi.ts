@@ -1,5 +1,8 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type ResponseConfig, type RouteConfig } from '@asteasolutions/zod-to-openapi'
-import { type Access, type Endpoint, endpoints, type ErrorCode, ERRORS, errorSchema, idField } from '@rental/contract'
+import {
+  type Access, type Endpoint, endpoints, type ErrorCode, ERRORS, errorSchema, IDEMPOTENCY_HEADER, idempotencyKeyField,
+  idField, takesIdempotencyKey,
+} from '@rental/contract'
 import { z } from 'zod'
 import { version } from '../../../package.json'
 
@@ -60,6 +63,13 @@ const requestBody = ({ body, upload }: Endpoint): NonNullable<RouteConfig['reque
   ? { required: true, content: { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } } } } }
   : body && { required: !body.safeParse({}).success, content: { 'application/json': { schema: body } } })
 
+const keyHeader = z.object({
+  [IDEMPOTENCY_HEADER]: idempotencyKeyField.optional().meta({
+    description: 'For 24 hours, a repeat of a write that succeeded gets the first answer and changes nothing. '
+      + 'The same key with another route or body is 422 `invalid`.',
+  }),
+})
+
 const operation = (name: string, endpoint: Endpoint): RouteConfig => {
   const { tag, who, scheme } = CALLERS[endpoint.access]
   const ids = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, id = '']) => [id, idField] as const)
@@ -72,7 +82,12 @@ const operation = (name: string, endpoint: Endpoint): RouteConfig => {
     description: `For ${who}.`,
     tags: [tag],
     security: scheme ? [{ [scheme]: [] }] : [],
-    request: { params: z.object(Object.fromEntries(ids)), query: endpoint.query, body: requestBody(endpoint) },
+    request: {
+      params: z.object(Object.fromEntries(ids)),
+      query: endpoint.query,
+      headers: takesIdempotencyKey(endpoint) ? keyHeader : undefined,
+      body: requestBody(endpoint),
+    },
     responses: { ...successes(endpoint), ...Object.fromEntries(errors) },
   }
 }

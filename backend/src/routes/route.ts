@@ -4,8 +4,12 @@ import type { Endpoint } from '@rental/contract'
 import type { Request, RequestHandler, Response } from 'express'
 import { guards } from '../middlewares/access'
 import { readBody } from '../middlewares/bodies'
+import type { Answer } from '../models/accounts/storedAnswers'
 import type { Services } from '../services'
 import { checked, idOf } from '../utils/errors'
+import { type FramedCall, runOnce, type Work } from './idempotency'
+
+const NO_CONTENT: Answer = { status: 204, body: null }
 
 const bearerToken = (request: Request): string => /^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? ''
 
@@ -23,14 +27,28 @@ const sendFile = (pieces: AsyncIterable<string>, response: Response): Promise<vo
     }
   })
 
+type Step = (call: never) => Promise<unknown>
+
+type AnyController = Step | { prepare: (call: never) => Promise<Step> }
+
+const workOf = (endpoint: Endpoint, controller: AnyController, call: FramedCall, response: Response): Work => {
+  const answering = (step: Step) => async (framed: FramedCall): Promise<Answer> => {
+    const result = await step(framed as never)
+    return endpoint.response ? { status: response.statusCode, body: JSON.stringify(result) } : NO_CONTENT
+  }
+  return 'prepare' in controller
+    ? { prepare: async () => answering(await controller.prepare(call as never)) }
+    : answering(controller)
+}
+
 /** The way of every call: guard, body, controller, answer. */
-export const handle = (services: Services, endpoint: Endpoint, controller: (call: never) => Promise<unknown>): RequestHandler =>
+export const handle = (services: Services, endpoint: Endpoint, controller: AnyController): RequestHandler =>
   async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
     const caller = await guards[endpoint.access](services, bearerToken(request))
     await readBody(endpoint, request, response)
     response.status(endpoint.creates ? 201 : 200)
-    const answer = await controller({
+    const call = {
       ...services,
       ...caller,
       params: readIds(request),
@@ -38,12 +56,11 @@ export const handle = (services: Services, endpoint: Endpoint, controller: (call
       query: () => endpoint.query && checked(endpoint.query, givenQuery(request)),
       request,
       response,
-    } as never)
-    if (!endpoint.response) {
-      response.status(204).end()
-    } else if (endpoint.produces) {
-      await sendFile(answer as AsyncIterable<string>, response.type(endpoint.produces))
-    } else {
-      response.json(answer)
     }
+    if (endpoint.produces) {
+      const pieces = await (controller as Step)(call as never) as AsyncIterable<string>
+      return sendFile(pieces, response.type(endpoint.produces))
+    }
+    const { status, body } = await runOnce(endpoint, call, workOf(endpoint, controller, call, response))
+    response.status(status).type('json').send(body ?? undefined)
   }

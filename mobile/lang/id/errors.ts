@@ -70,5 +70,6 @@ export const problems: typeof englishProblems = {
   not_returned: 'Hanya pesanan yang sudah dikembalikan yang bisa dinilai',
   already_invited: 'Alamat itu sudah ada di tim Anda',
   owner_stays: 'Pemilik tidak bisa dikeluarkan',
+  key_reused: 'Kunci ini sudah dipakai untuk permintaan lain',
   one_kind_of_message: 'Kirim salah satu: teks, gambar, atau lokasi',
 }

@@ -1,4 +1,4 @@
-import type { z } from 'zod'
+import { z } from 'zod'
 
 /** Who may call: anyone, any signed-in user, any member of a business, its owner, or the holder of a key. */
 export type Access = 'public' | 'user' | 'member' | 'owner' | 'marketplace' | 'admin'
@@ -23,6 +23,14 @@ export interface Endpoint {
   /** The answer is text of this media type, not JSON. */
   produces?: string
 }
+
+/** Names one intent of a user's. For 24 hours, a write that repeats it gets the first answer and changes nothing. */
+export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
+
+export const idempotencyKeyField = z.string().max(255)
+
+export const takesIdempotencyKey = ({ method, access }: Endpoint): boolean =>
+  method !== 'get' && (access === 'user' || access === 'member' || access === 'owner')
 
 export const defineEndpoints = <const Table extends Record<string, Endpoint>>(table: Table): Table => table
 

@@ -49,6 +49,7 @@ export const PROBLEMS = {
   not_returned: 'Only a returned booking can be rated',
   already_invited: 'That address is already on your team',
   owner_stays: 'The owner cannot be removed',
+  key_reused: 'This key was already used for another call',
   one_kind_of_message: 'Send one of text, image or location',
 } as const
 

@@ -3,7 +3,7 @@ import { requireOwner } from '../../middlewares/access'
 import { findBusiness } from '../../models/accounts/businesses'
 import { addInvitation, hasSeat, pageOfMembers, removeMember } from '../../models/accounts/members'
 import { readProfile } from '../../models/accounts/users'
-import type { Controller } from '../controller'
+import type { Controller, PreparedController } from '../controller'
 import { ApiError, found, invalid } from '../../utils/errors'
 
 export const listStaff: Controller<'listStaff'> = ({ scope, query }) => pageOfMembers(scope, query())
@@ -12,24 +12,29 @@ export const listStaff: Controller<'listStaff'> = ({ scope, query }) => pageOfMe
  * The mail goes first, so the list never shows an invitation that was not sent.
  * Nothing here looks the address up among the accounts, so neither the answer nor its timing tells whether it has one.
  */
-export const inviteStaff: Controller<'inviteStaff'> = async ({ db, scope, user, limits, sendMail, body }) => {
-  const { email } = body()
-  if (await hasSeat(scope, email)) {
-    throw invalid('email', 'already_invited')
-  }
-  await limits.invitationsPerBusiness.spend(scope.businessId)
-  await limits.invitationsPerEmail.spend(email)
-  const { language } = await readProfile(db, user.id)
-  const { name } = found(await findBusiness(scope))
-  // By this header the outbox's copy is erased with the business.
-  await sendMail(email, { ...mails[language].invitation(name), headers: { 'X-Business': scope.businessId } }).catch((cause: unknown) => {
-    throw new ApiError('unavailable', { message: 'The invitation could not be mailed. Try again', cause })
-  })
-  const invitation = await addInvitation(scope, email)
-  if (!invitation) {
-    throw invalid('email', 'already_invited')
-  }
-  return invitation
+export const inviteStaff: PreparedController<'inviteStaff'> = {
+  prepare: async ({ db, scope, user, limits, sendMail, body }) => {
+    const { email } = body()
+    if (await hasSeat(scope, email)) {
+      throw invalid('email', 'already_invited')
+    }
+    await limits.invitationsPerBusiness.spend(scope.businessId)
+    await limits.invitationsPerEmail.spend(email)
+    const { language } = await readProfile(db, user.id)
+    const { name } = found(await findBusiness(scope))
+    // By this header the outbox's copy is erased with the business.
+    const mail = { ...mails[language].invitation(name), headers: { 'X-Business': scope.businessId } }
+    await sendMail(email, mail).catch((cause: unknown) => {
+      throw new ApiError('unavailable', { message: 'The invitation could not be mailed. Try again', cause })
+    })
+    return async (call) => {
+      const invitation = await addInvitation(call.scope, email)
+      if (!invitation) {
+        throw invalid('email', 'already_invited')
+      }
+      return invitation
+    }
+  },
 }
 
 export const removeStaff: Controller<'removeStaff'> = async ({ scope, member, broadcast, params }) => {

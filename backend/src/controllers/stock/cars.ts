@@ -6,10 +6,9 @@ import { loadFleetView, viewCar } from '../../models/stock/fleetView'
 import { mapPage } from '../../database/paging'
 import { type Scope, withBusinessLock, withStockLock } from '../../models/scope'
 import { insertUnits, retireUnitsOf } from '../../models/stock/units'
-import { ownsUploads, recordUpload } from '../../models/stock/uploads'
+import { ownsUploads } from '../../models/stock/uploads'
 import type { Controller } from '../controller'
 import { ApiError, checked, found, invalid } from '../../utils/errors'
-import { storeImage } from '../../utils/images'
 import { iso } from '../../utils/time'
 
 /** Staff may repeat these in a PATCH, but not change them. */
@@ -64,13 +63,4 @@ export const deleteCar: Controller<'deleteCar'> = async ({ scope, broadcast, par
     await saveCar(locked, params.id, { active: false, deleted_at: iso(locked.clock.now) })
   })
   broadcast.stockChanged(scope.businessId, [params.id])
-}
-
-export const upload: Controller<'upload'> = async ({ scope, settings, user, request }) => {
-  if (!request.file) {
-    throw invalid('file', 'required')
-  }
-  const url = await storeImage(settings, request.file.buffer)
-  await recordUpload(scope, user.id, url)
-  return { url }
 }

@@ -1,12 +1,13 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../../database/tables'
 import { saveBusiness } from './businesses'
+import { eraseAnswersNaming, eraseAnswersOf } from './storedAnswers'
 import { lockUser } from './users'
 
 // Every statement here can run twice. A column that these erase also takes no statistics: see the schema.
 
 /** The tables that have held a person's data. */
-export const PERSON_TABLES = ['users', 'members', 'sign_in_codes', 'devices'] as const satisfies (keyof Tables)[]
+export const PERSON_TABLES = ['users', 'members', 'sign_in_codes', 'devices', 'stored_answers'] as const satisfies (keyof Tables)[]
 
 /** Free text on rows that are kept. */
 const TYPED_TEXT = {
@@ -39,6 +40,7 @@ export const uploadUrlsOf = async (db: Db, businessId: string): Promise<string[]
 export const erasePerson = async (db: Db, userId: string): Promise<void> => {
   const { email } = await lockUser(db, userId)
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('invited_email', '=', email).execute()
+  await eraseAnswersNaming(db, userId, email)
   await db.deleteFrom('sign_in_codes').where('email', '=', email).execute()
   await db.updateTable('users').set({ email: userId, password_hash: null }).where('id', '=', userId).execute()
 }
@@ -48,6 +50,7 @@ export const eraseBusiness = async (db: Db, businessId: string): Promise<void> =
   await saveBusiness({ db, businessId }, { name: '', city: '', address: '', phone: '', lat: null, lng: null, bank_name: null, account_no: null })
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('business_id', '=', businessId).execute()
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
+  await eraseAnswersOf(db, businessId)
   await db.deleteFrom('uploads').where('business_id', '=', businessId).execute()
   await db.deleteFrom('allotment_edits').where('business_id', '=', businessId).execute()
   await untilNoneLeft(db, sql`

@@ -1,0 +1,100 @@
+import { createHash } from 'node:crypto'
+import { type Endpoint, IDEMPOTENCY_HEADER, idempotencyKeyField, takesIdempotencyKey } from '@rental/contract'
+import type { Request } from 'express'
+import type { MemberCaller } from '../middlewares/access'
+import { type Answer, findAnswer, type KeyedWrite, storeAnswer } from '../models/accounts/storedAnswers'
+import { inTransaction } from '../models/scope'
+import { holdBroadcast } from '../realtime/broadcast'
+import type { Services } from '../services'
+import { ApiError, invalid } from '../utils/errors'
+
+/** A call, as far as this frame knows it. */
+export type FramedCall = Services & Partial<MemberCaller> & { request: Request }
+
+type Write = (call: FramedCall) => Promise<Answer>
+
+/** A call's work: one write, or slow work that then gives the write. */
+export type Work = Write | { prepare: () => Promise<Write> }
+
+/** The order of an object's fields is no part of what it says. */
+const withSortedFields = (_name: string, value: unknown): unknown =>
+  (value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)))
+    : value)
+
+const describeRequest = ({ method, path, body, file }: Request): string => {
+  const content: unknown = file ? createHash('sha256').update(file.buffer).digest('hex') : body ?? {}
+  return JSON.stringify([method, path.toLowerCase(), content], withSortedFields)
+}
+
+const keyedWriteOf = (endpoint: Endpoint, { request, user, tokens }: FramedCall): KeyedWrite | undefined => {
+  const key = takesIdempotencyKey(endpoint) && request.get(IDEMPOTENCY_HEADER)
+  if (!key || !user) {
+    return undefined
+  }
+  if (!idempotencyKeyField.safeParse(key).success) {
+    throw invalid(IDEMPOTENCY_HEADER, 'too_long')
+  }
+  return {
+    userId: user.id,
+    businessId: user.membership?.businessId ?? null,
+    key: tokens.fingerprint(key),
+    request: tokens.fingerprint(describeRequest(request)),
+  }
+}
+
+const earlierAnswer = async ({ db }: FramedCall, keyed: KeyedWrite): Promise<Answer | undefined> => {
+  const earlier = await findAnswer(db, keyed, Date.now())
+  if (earlier && earlier.request !== keyed.request) {
+    throw invalid(IDEMPOTENCY_HEADER, 'key_reused')
+  }
+  return earlier
+}
+
+/** Commits the write together with its answer, and only then tells the sockets. */
+const writeAndStore = async (call: FramedCall, keyed: KeyedWrite, write: Write): Promise<Answer> => {
+  const { broadcast, release } = holdBroadcast(call.broadcast)
+  const stored = await inTransaction(call.db, async (db) => {
+    const answer = await write({ ...call, db, broadcast, scope: call.scope && { ...call.scope, db } })
+    if (!await storeAnswer(db, keyed, answer, Date.now())) {
+      throw new ApiError('already_handled')
+    }
+    return answer
+  })
+  release()
+  return stored
+}
+
+/**
+ * Most keys are new, so the write is simply tried. A repeat is either refused because of what the first call did,
+ * or finds its key taken and is rolled back. Either way the first answer has been committed by then.
+ * Slow work, such as a mail, cannot be rolled back, so the key is looked up before it.
+ */
+const runKeyed = async (call: FramedCall, keyed: KeyedWrite, work: Work): Promise<Answer> => {
+  const known = 'prepare' in work && await earlierAnswer(call, keyed)
+  try {
+    return known || await writeAndStore(call, keyed, 'prepare' in work ? await work.prepare() : work)
+  } catch (error) {
+    const earlier = !(error instanceof ApiError && error.status === 503) && await earlierAnswer(call, keyed)
+    if (!earlier) {
+      throw error
+    }
+    return earlier
+  }
+}
+
+/** The latest call under each key in this process. A repeat waits for it, and so does no slow work twice. */
+const underWay = new Map<string, Promise<Answer>>()
+
+/** Does a call's work. Under an `Idempotency-Key` it takes effect once, and every repeat gets the first answer. */
+export const runOnce = async (endpoint: Endpoint, call: FramedCall, work: Work): Promise<Answer> => {
+  const keyed = keyedWriteOf(endpoint, call)
+  if (!keyed) {
+    return ('prepare' in work ? await work.prepare() : work)(call)
+  }
+  const name = keyed.userId + keyed.key
+  const run = (): Promise<Answer> => runKeyed(call, keyed, work)
+  const running = underWay.get(name)?.then(run, run) ?? run()
+  underWay.set(name, running)
+  return running.finally(() => underWay.get(name) === running && underWay.delete(name))
+}
