@@ -1,12 +1,14 @@
 import { type Migration, Migrator, sql } from 'kysely'
 import { StartupError } from '../utils/errors'
 import initial from './migrations/0001-initial'
+import selling from './migrations/0005-selling'
 import delivery from './migrations/0007-delivery'
 import type { Db } from './tables'
 
 /** A released migration is never edited. A change of format is a new entry. */
 const SCRIPTS: Record<string, string> = {
   '0001-initial': initial,
+  '0005-selling': selling,
   '0007-delivery': delivery,
 }
 

@@ -1,5 +1,5 @@
 import type { BlockReason, BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
-import type { BookingState, Day, Language } from '@rental/rules'
+import type { BookingState, Day, HandoverHours, Language, TermsRun } from '@rental/rules'
 import type { Generated, Kysely } from 'kysely'
 import type { DeliveryTables } from './deliveryTables'
 
@@ -28,6 +28,8 @@ export interface BusinessesTable {
   time_zone: string
   bank_name: string | null
   account_no: string | null
+  notice_minutes: number | null
+  handover_hours: HandoverHours | null
   created_at: Instant
   closed_at: Instant | null
 }
@@ -91,13 +93,25 @@ export interface AllotmentOverridesTable {
   note: string | null
 }
 
+export interface TermsByDateTable {
+  business_id: string
+  car_model_id: string
+  first_day: Day
+  last_day: Day
+  daily_price: number | null
+  min_days: number | null
+  handover: boolean
+}
+
 export interface AllotmentEditsTable {
   id: Generated<string>
   position: Generated<number>
   business_id: string
   car_model_ids: string[]
   dates: Day[]
+  fingerprint: string | null
   replaced: unknown
+  replaced_terms: (TermsRun & { carId: string })[] | null
   undone: Generated<boolean>
   created_at: Instant
 }
@@ -213,6 +227,7 @@ export interface Tables extends DeliveryTables {
   car_units: CarUnitsTable
   unit_blocks: UnitBlocksTable
   allotment_overrides: AllotmentOverridesTable
+  terms_by_date: TermsByDateTable
   allotment_edits: AllotmentEditsTable
   renters: RentersTable
   conversations: ConversationsTable

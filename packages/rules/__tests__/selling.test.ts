@@ -11,7 +11,8 @@ const clock = { now: march('10T09:00'), zone: ZONE }
 const termsWith = (days: Record<string, Partial<DayTerms>>, rules: Partial<SellingTerms> = {}): SellingTerms => ({
   dailyPrice: 300_000,
   driverPrice: null,
-  byDate: Object.fromEntries(Object.entries(days).map(([day, set]) => [`2027-03-${day}`, { ...USUAL_TERMS, ...set }])),
+  runs: Object.entries(days)
+    .map(([day, set]) => ({ from: `2027-03-${day}`, to: `2027-03-${day}`, ...USUAL_TERMS, ...set })),
   noticeMinutes: null,
   handoverHours: null,
   ...rules,

@@ -50,3 +50,22 @@ export const monthOf = (day: Day, shift = 0): DayRange => {
   const month = date.getUTCMonth() + shift
   return { from: utcDay(Date.UTC(year, month, 1)), to: utcDay(Date.UTC(year, month + 1, 0)) }
 }
+
+/** Days that follow each other and read the same, with the first of their items. */
+export interface DayRun<Item> extends DayRange {
+  first: Item
+}
+
+/** Joins items that are in the order of their dates into runs. */
+export const runsOf = <Item extends { date: Day }>(items: Item[], reading: (item: Item) => unknown): DayRun<Item>[] => {
+  const runs: DayRun<Item>[] = []
+  for (const item of items) {
+    const run = runs.at(-1)
+    if (run && reading(run.first) === reading(item) && daysBetween(run.to, item.date) === 1) {
+      run.to = item.date
+    } else {
+      runs.push({ from: item.date, to: item.date, first: item })
+    }
+  }
+  return runs
+}

@@ -1,4 +1,4 @@
-import { addDays, type Day, DAY_MS, daysBetween, eachDay, MINUTE_MS } from './days'
+import { addDays, type Day, DAY_MS, dayCount, daysBetween, eachDay, MINUTE_MS, runsOf } from './days'
 import { dayOf, type Span, wallClock } from './zones'
 
 /** All amounts are whole minor units. */
@@ -44,17 +44,9 @@ export const percentOf = (amount: number, percent: number): number =>
 export const platformFee = percentOf
 
 const priceLines = (dates: Day[], { dailyPrice, priceOn }: Tariff): PriceLine[] => {
-  const lines: PriceLine[] = []
-  for (const date of dates) {
-    const price = priceOn?.(date) ?? dailyPrice
-    const last = lines.at(-1)
-    if (last?.daily_price === price) {
-      last.days += 1
-    } else {
-      lines.push({ from: date, days: 1, daily_price: price })
-    }
-  }
-  return lines
+  const priced = dates.map((date) => ({ date, price: priceOn?.(date) ?? dailyPrice }))
+  return runsOf(priced, ({ price }) => price)
+    .map((run) => ({ from: run.from, days: dayCount(run), daily_price: run.first.price }))
 }
 
 /** What a rental costs. Billed day n takes the price of the start's date + n − 1. */

@@ -1,5 +1,6 @@
-import { type Day, MINUTE_MS } from './days'
+import { type Day, type DayRange, MINUTE_MS } from './days'
 import { billedDays, type Tariff } from './pricing'
+import { firstPassing } from './sorted'
 import { type Clock, dayOf, type Span, wallClock } from './zones'
 
 /** Local times as `HH:mm`, both included. With `from` after `to`, the hours cross midnight. */
@@ -20,13 +21,22 @@ export interface DayTerms {
 
 export const USUAL_TERMS: DayTerms = { dailyPrice: null, minDays: null, handover: true }
 
+/** Days on which a model has the same terms. A year of prices is a few of these, where it would be 365 days. */
+export interface TermsRun extends DayRange, DayTerms {}
+
+/** What is set for a date. The runs are in order, and do not overlap. */
+export const termsSetOn = (runs: TermsRun[], date: Day): DayTerms => {
+  const run = runs[firstPassing(runs, ({ to }) => to >= date)]
+  return run && run.from <= date ? run : USUAL_TERMS
+}
+
 /** All that decides whether the marketplace may ask for one model, and at what price. Stock is tested apart. */
 export interface SellingTerms {
   dailyPrice: number
   /** Null: not offered with a driver. */
   driverPrice: number | null
-  /** A date that is missing has the usual terms. */
-  byDate: Partial<Record<Day, DayTerms>>
+  /** A date that none covers has the usual terms. */
+  runs: TermsRun[]
   noticeMinutes: number | null
   handoverHours: HandoverHours | null
 }
@@ -38,15 +48,16 @@ export interface TermsInForce {
   handover: boolean
 }
 
-export const termsOn = (terms: Pick<SellingTerms, 'dailyPrice' | 'byDate'>, date: Day): TermsInForce => {
-  const { dailyPrice, minDays, handover } = terms.byDate[date] ?? USUAL_TERMS
-  return { daily_price: dailyPrice ?? terms.dailyPrice, min_days: minDays ?? 1, handover }
-}
+export const termsInForce = ({ dailyPrice, minDays, handover }: DayTerms, basePrice: number): TermsInForce =>
+  ({ daily_price: dailyPrice ?? basePrice, min_days: minDays ?? 1, handover })
+
+export const termsOn = ({ runs, dailyPrice }: SellingTerms, date: Day): TermsInForce =>
+  termsInForce(termsSetOn(runs, date), dailyPrice)
 
 /** Today's list prices of a model, with the driver's extra and the fee that apply to one booking. */
 export const listTariff = (terms: SellingTerms, extras: Pick<Tariff, 'driverPrice' | 'feePercent'>): Tariff => ({
   dailyPrice: terms.dailyPrice,
-  priceOn: (date) => terms.byDate[date]?.dailyPrice,
+  priceOn: (date) => termsSetOn(terms.runs, date).dailyPrice,
   ...extras,
 })
 
