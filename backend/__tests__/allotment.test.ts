@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { PROBLEMS } from '@rental/contract'
+import { PROBLEM_TEXTS } from '@rental/contract'
 import { ok } from '../../testing/client'
 import { START } from '../../testing/server'
 import { openSocket } from '../../testing/sockets'
@@ -64,10 +64,10 @@ describe('GET /cars/:id/allotment', () => {
   })
 
   it.each([
-    [`from=${day(2)}&to=${day(1)}`, { to: PROBLEMS.reversed_range }],
-    [`to=${day(-1)}`, { to: PROBLEMS.reversed_range }],
-    [`to=${day(366)}`, { to: PROBLEMS.range_too_long }],
-    ['from=tomorrow', { from: PROBLEMS.date }],
+    [`from=${day(2)}&to=${day(1)}`, { to: PROBLEM_TEXTS.reversed_range }],
+    [`to=${day(-1)}`, { to: PROBLEM_TEXTS.reversed_range }],
+    [`to=${day(366)}`, { to: PROBLEM_TEXTS.range_too_long }],
+    ['from=tomorrow', { from: PROBLEM_TEXTS.date }],
   ])('refuses %s, like the other calendars', async (query, fields) => {
     for (const path of [`/cars/${car.id}/allotment`, `/cars/${car.id}/timeline`, '/allotment']) {
       expect((await owner.get(`${path}?${query}`).expect(422)).body.fields).toEqual(fields)
@@ -134,7 +134,7 @@ describe('PUT /cars/:id/allotment', () => {
     ...BAD_EDITS,
     ...[4, -1, 1.5, '2', 1e30, undefined].map((open_units) => [{ open_units }, 'open_units', 'open_units']),
   ])('refuses %j under %s and saves nothing', async (fault, field, problem) => {
-    expect((await put(1, 2, 1, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEMS[problem] })
+    expect((await put(1, 2, 1, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEM_TEXTS[problem] })
     expect(await server.sql('select 1 from allotment_overrides where car_model_id = $1', [car.id])).toEqual([])
   })
 
@@ -174,7 +174,7 @@ describe('POST /allotment/close', () => {
   })
 
   it.each(BAD_EDITS)('refuses %j under %s', async (fault, field, problem) => {
-    expect((await closeFleet(1, 2, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEMS[problem] })
+    expect((await closeFleet(1, 2, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEM_TEXTS[problem] })
   })
 
   it('is not for staff', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { PROBLEMS } from '@rental/contract'
+import { PROBLEM_TEXTS } from '@rental/contract'
 import { ok } from '../../testing/client'
 import { at, day } from '../../testing/days'
 import { START } from '../../testing/server'
@@ -75,7 +75,7 @@ describe('POST /cars/:id/blocks', () => {
     [{ unit_id: undefined }, 'unit_id', 'required'],
   ])('refuses %j under %s, as its preview does', async (fault, field, problem) => {
     for (const call of [block, preview]) {
-      expect((await call(1, 2, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEMS[problem] })
+      expect((await call(1, 2, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEM_TEXTS[problem] })
     }
     expect(await listed()).toEqual([])
   })
@@ -84,7 +84,7 @@ describe('POST /cars/:id/blocks', () => {
     await block(1, 2, { reason: 'holiday' }).expect(422)
     await block(1, 2, { unit_id: (await createCar(owner)).units[0].id }).expect(404)
     await retire(first)
-    expect((await block(1, 2).expect(422)).body.fields).toEqual({ unit_id: PROBLEMS.unit_retired })
+    expect((await block(1, 2).expect(422)).body.fields).toEqual({ unit_id: PROBLEM_TEXTS.unit_retired })
   })
 
   it('is open to staff, and to no other business', async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { PROBLEMS } from '@rental/contract'
+import { PROBLEM_TEXTS } from '@rental/contract'
 import { createChat, picture } from '../../testing/chat'
 import { ok } from '../../testing/client'
 import { createOwner, jakarta, requestBooking } from '../../testing/world'
@@ -107,13 +107,13 @@ describe('POST /marketplace/conversations/:id/messages', () => {
     const { path, stored, unread } = await createChat(server)
     const foreign = await ok((await createOwner(server)).post('/uploads').attach('file', await picture().png().toBuffer(), 'a.png'))
     for (const [body, fields] of [
-      [{}, { text: PROBLEMS.one_kind_of_message }],
-      [{ text: 'Here', location: { lat: 1, lng: 1 } }, { text: PROBLEMS.one_kind_of_message }],
-      [{ text: ' \n ' }, { text: PROBLEMS.required }],
-      [{ text: 'x'.repeat(4001) }, { text: PROBLEMS.too_long }],
-      [{ location: { lat: 91, lng: 0 } }, { location: PROBLEMS.out_of_range }],
-      [{ image_url: foreign.url }, { image_url: PROBLEMS.unknown_image }],
-      [{ image_url: 'javascript:alert(1)' }, { image_url: PROBLEMS.unknown_image }],
+      [{}, { text: PROBLEM_TEXTS.one_kind_of_message }],
+      [{ text: 'Here', location: { lat: 1, lng: 1 } }, { text: PROBLEM_TEXTS.one_kind_of_message }],
+      [{ text: ' \n ' }, { text: PROBLEM_TEXTS.required }],
+      [{ text: 'x'.repeat(4001) }, { text: PROBLEM_TEXTS.too_long }],
+      [{ location: { lat: 91, lng: 0 } }, { location: PROBLEM_TEXTS.out_of_range }],
+      [{ image_url: foreign.url }, { image_url: PROBLEM_TEXTS.unknown_image }],
+      [{ image_url: 'javascript:alert(1)' }, { image_url: PROBLEM_TEXTS.unknown_image }],
     ]) {
       expect((await server.marketplace.post(path, { client_id: 'one', ...body }).expect(422)).body.fields).toEqual(fields)
     }

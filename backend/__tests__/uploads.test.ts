@@ -1,7 +1,7 @@
 import fs from 'node:fs'
 import path from 'node:path'
 import { crc32 } from 'node:zlib'
-import { PROBLEMS } from '@rental/contract'
+import { PROBLEM_TEXTS } from '@rental/contract'
 import sharp from 'sharp'
 import { picture } from '../../testing/chat'
 import { createOwner } from '../../testing/world'
@@ -56,12 +56,12 @@ describe('POST /uploads', () => {
     ['an absurd pixel count', () => pngClaiming(50_000), 'too_many_pixels'],
   ])('refuses %s, and keeps nothing', async (_, bytes, problem) => {
     const before = files()
-    expect((await upload(await bytes()).expect(422)).body.fields).toEqual({ file: PROBLEMS[problem] })
+    expect((await upload(await bytes()).expect(422)).body.fields).toEqual({ file: PROBLEM_TEXTS[problem] })
     expect(files()).toEqual(before)
   })
 
   it('asks for the file when there is none', async () => {
-    expect((await owner.post('/uploads', {}).expect(422)).body.fields).toEqual({ file: PROBLEMS.required })
+    expect((await owner.post('/uploads', {}).expect(422)).body.fields).toEqual({ file: PROBLEM_TEXTS.required })
   })
 
   it('turns a photo upright and drops its GPS position', async () => {

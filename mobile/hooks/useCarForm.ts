@@ -26,7 +26,7 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
   const t = useT()
   const format = useFormat()
   const today = useToday()
-  const decimals = useSession().business.currency_decimals
+  const { business } = useSession()
   const [opened] = useState(car)
   const duplicateText = (plate = ''): string => t('fleet.form.duplicatePlate', { plate })
 
@@ -43,8 +43,8 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
     schema: carFields.extend({
       year: typedAmount(yearFieldOn(today)),
       seats: typedAmount(shape.seats),
-      daily_price: typedAmount(shape.daily_price, decimals),
-      driver_price: typedAmount(shape.driver_price, decimals),
+      daily_price: typedAmount(shape.daily_price, business),
+      driver_price: typedAmount(shape.driver_price, business),
       plates: plateList,
     }),
     defaults: {

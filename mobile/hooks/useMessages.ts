@@ -1,4 +1,4 @@
-import { LIMITS, problemOf } from '@rental/contract'
+import { isProblem, LIMITS } from '@rental/contract'
 import { formatMoney } from '@rental/rules'
 import { useContext } from 'react'
 import { SessionContext } from '@/context/SessionContext'
@@ -7,7 +7,7 @@ import { languageStore } from '@/lang/i18n'
 import type { Failure } from '@/services/failure'
 
 interface Messages {
-  /** Translates one of the contract's `PROBLEMS`. Any other text is taken to be translated already. */
+  /** Translates a problem's code. Any other text is taken to be translated already. */
   problemText: (message: string) => string
   failureText: (failure: Failure) => string
 }
@@ -18,9 +18,8 @@ export const useMessages = (): Messages => {
   const money = (amount: number): string => (business ? formatMoney(amount, business, languageStore.get()) : String(amount))
 
   const problemText = (message: string): string => {
-    const problem = problemOf(message)
-    const { min, max } = problem === 'driver_price' ? LIMITS.driverPrice : LIMITS.dailyPrice
-    return problem ? t(`problems.${problem}`, { min: money(min), max: money(max) }) : message
+    const { min, max } = message === 'driver_price' ? LIMITS.driverPrice : LIMITS.dailyPrice
+    return isProblem(message) ? t(`problems.${message}`, { min: money(min), max: money(max) }) : message
   }
 
   const failureText = ({ code, fields }: Failure): string => {

@@ -1,4 +1,4 @@
-import { type ErrorBody, type ErrorCode, errorSchema } from '@rental/contract'
+import { type ErrorBody, type ErrorCode, errorSchema, isProblem } from '@rental/contract'
 import { isAxiosError } from 'axios'
 
 /** `no_answer`: the call may or may not have taken effect. `unexpected`: a fault on the phone. */
@@ -6,13 +6,15 @@ export type FailureCode = ErrorCode | 'no_answer' | 'unexpected'
 
 export class Failure extends Error {
   readonly code: FailureCode
+  /** The code of each field's problem, or the server's sentence for one that this version does not know. */
   readonly fields: Record<string, string>
   readonly details: NonNullable<ErrorBody['details']>
 
-  constructor(code: FailureCode, { fields = {}, details = {} }: Partial<ErrorBody> = {}) {
+  constructor(code: FailureCode, { fields = {}, field_codes = {}, details = {} }: Partial<ErrorBody> = {}) {
     super(code)
     this.code = code
-    this.fields = fields
+    const known = Object.entries(field_codes).filter(([, problem]) => isProblem(problem))
+    this.fields = { ...fields, ...Object.fromEntries(known) }
     this.details = details
   }
 

@@ -5,8 +5,11 @@ import selling from './migrations/0005-selling'
 import delivery from './migrations/0007-delivery'
 import type { Db } from './tables'
 
+/** SQL, or code for what SQL cannot do, such as filling a column by one of the rules. */
+export type MigrationStep = string | ((db: Db) => Promise<void>)
+
 /** A released migration is never edited. A change of format is a new entry. */
-const SCRIPTS: Record<string, string> = {
+const SCRIPTS: Record<string, string | MigrationStep[]> = {
   '0001-initial': initial,
   '0005-selling': selling,
   '0007-delivery': delivery,
@@ -15,10 +18,16 @@ const SCRIPTS: Record<string, string> = {
 /** The formats of data that this version knows, oldest first. */
 export const FORMATS = Object.keys(SCRIPTS)
 
-/** Runs these migrations' statements, and records nothing. */
-export const applyFormats = async (db: Db, names: string[]): Promise<void> => {
-  for (const statement of names.flatMap((name) => SCRIPTS[name]?.split(/;\n/) ?? []).filter((text) => text.trim())) {
+const runScript = async (db: Db, script: string): Promise<void> => {
+  for (const statement of script.split(/;\n/).filter((text) => text.trim())) {
     await sql.raw(statement).execute(db)
+  }
+}
+
+/** Runs these migrations' steps, and records nothing. */
+export const applyFormats = async (db: Db, names: string[]): Promise<void> => {
+  for (const step of names.flatMap((name): MigrationStep | MigrationStep[] => SCRIPTS[name] ?? [])) {
+    await (typeof step === 'string' ? runScript(db, step) : step(db))
   }
 }
 

@@ -1,12 +1,19 @@
-import { type ErrorBody, type ErrorCode, ERRORS, fieldErrors, idField, type Problem, PROBLEMS } from '@rental/contract'
+import {
+  type ErrorBody, type ErrorCode, ERRORS, fieldErrors, idField, type Problem, PROBLEM_TEXTS,
+} from '@rental/contract'
 import type { z } from 'zod'
 import { describeFault, logger, traceFault } from './logger'
 
 interface Refusal extends Pick<ErrorBody, 'fields' | 'details'> {
   message?: string
+  /** What is wrong with each field. The answer has both the codes and their sentences. */
+  problems?: Record<string, Problem>
   retryAfterSeconds?: number
   cause?: unknown
 }
+
+const inEnglish = (problems: Record<string, Problem>): Record<string, string> =>
+  Object.fromEntries(Object.entries(problems).map(([field, problem]) => [field, PROBLEM_TEXTS[problem]]))
 
 /** An answer other than success. Thrown inside a transaction, it also rolls everything back. */
 export class ApiError extends Error {
@@ -14,10 +21,11 @@ export class ApiError extends Error {
   readonly body: ErrorBody
   readonly retryAfterSeconds: number | undefined
 
-  constructor(code: ErrorCode, { message = ERRORS[code].message, fields, details, retryAfterSeconds, cause }: Refusal = {}) {
+  constructor(code: ErrorCode, refusal: Refusal = {}) {
+    const { message = ERRORS[code].message, problems, fields, details, retryAfterSeconds, cause } = refusal
     super(message, { cause })
     this.status = ERRORS[code].status
-    this.body = { code, message, fields, details }
+    this.body = { code, message, fields: problems ? inEnglish(problems) : fields, field_codes: problems, details }
     this.retryAfterSeconds = retryAfterSeconds
   }
 }
@@ -26,7 +34,7 @@ export class ApiError extends Error {
 export class StartupError extends Error {}
 
 export const invalid = (field: string, problem: Problem): ApiError =>
-  new ApiError('invalid', { message: PROBLEMS[problem], fields: { [field]: PROBLEMS[problem] } })
+  new ApiError('invalid', { message: PROBLEM_TEXTS[problem], problems: { [field]: problem } })
 
 export const found = <Thing>(thing: Thing | null | undefined): Thing => {
   if (thing == null) {
@@ -45,7 +53,7 @@ export const namedId = (input: Record<string, unknown> | undefined, field: strin
 export const checked = <Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> => {
   const result = schema.safeParse(input)
   if (!result.success) {
-    throw new ApiError('invalid', { fields: fieldErrors(result.error) })
+    throw new ApiError('invalid', { problems: fieldErrors(result.error) })
   }
   return result.data
 }

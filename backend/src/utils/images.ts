@@ -24,7 +24,8 @@ const loadSharp = (): NonNullable<typeof loadedSharp> => loadedSharp ??= import(
 const reencode = async (bytes: Buffer): Promise<Buffer> => {
   const sharp = await loadSharp()
   try {
-    return await sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true })
+    // Many cameras write files that the decoder only warns about. A broken or cut-off file still fails.
+    return await sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true, failOn: 'error' })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#fff' })
       .jpeg({ quality: 82 })

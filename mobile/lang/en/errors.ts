@@ -1,4 +1,4 @@
-import { type ErrorCode, ERRORS, type Problem, PROBLEMS } from '@rental/contract'
+import { type ErrorCode, ERRORS, type Problem, PROBLEM_TEXTS } from '@rental/contract'
 import type { FailureCode } from '@/services/failure'
 
 const serverMessages = Object.fromEntries(Object.entries(ERRORS).map(([code, { message }]) => [code, message])) as Record<ErrorCode, string>
@@ -15,7 +15,7 @@ export const errors: Record<FailureCode, string> = {
 
 /** The API's wording, except where that is meant for programmers. */
 export const problems: Record<Problem, string> = {
-  ...PROBLEMS,
+  ...PROBLEM_TEXTS,
   daily_price: 'Must be from %{min} to %{max}',
   driver_price: 'Must be from %{min} to %{max}',
   password_long: 'That password is too long',

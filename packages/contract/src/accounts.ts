@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { anyText, emailField, requiredText, under } from './fields'
+import { emailField, pastedText, requiredText, under } from './fields'
 import { LIMITS } from './limits'
 import { PROBLEMS } from './problems'
 
@@ -17,7 +17,7 @@ export const newPasswordField = z.string()
   .refine(fitsPasswordHash, PROBLEMS.password_long)
   .refine((password) => !password.includes('\0'), PROBLEMS.bad_characters)
 
-export const codeField = anyText(20).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{6}$/, PROBLEMS.code)
+export const codeField = pastedText(20).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{6}$/, PROBLEMS.code)
 
 export const loginBody = z.object({
   email: emailField,

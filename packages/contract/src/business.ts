@@ -1,7 +1,9 @@
 import { canonicalZone } from '@rental/rules'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { anyText, latField, lngField, optionalText, pageOf, pageQuery, phoneField, requiredText, under } from './fields'
+import {
+  blankAsNull, latField, lngField, optionalText, pageOf, pageQuery, pastedText, phoneField, requiredText, under,
+} from './fields'
 import { LIMITS } from './limits'
 import { PROBLEMS } from './problems'
 
@@ -13,11 +15,11 @@ export const businessFields = z.object({
   city: requiredText(LIMITS.nameLength),
   address: requiredText(300),
   phone: phoneField,
-  time_zone: anyText(60).overwrite((zone) => canonicalZone(zone) ?? zone).refine(canonicalZone, PROBLEMS.time_zone).optional(),
+  time_zone: pastedText(60).overwrite((zone) => canonicalZone(zone) ?? zone).refine(canonicalZone, PROBLEMS.time_zone).optional(),
   lat: latField.nullish(),
   lng: lngField.nullish(),
   bank_name: optionalText(LIMITS.nameLength),
-  account_no: optionalText(50).refine((account) => !account || /^[\da-z .-]+$/i.test(account), PROBLEMS.account_no),
+  account_no: blankAsNull(pastedText(50).refine((account) => /^[\da-z .-]*$/i.test(account), PROBLEMS.account_no)),
 })
 
 const hasWholePin = ({ lat, lng }: { lat?: number | null, lng?: number | null }): boolean => typeof lat === typeof lng

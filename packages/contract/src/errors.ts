@@ -25,7 +25,10 @@ export type ErrorCode = keyof typeof ERRORS
 export const errorSchema = z.object({
   code: z.enum(Object.keys(ERRORS) as ErrorCode[]),
   message: z.string(),
+  /** What is wrong with each field, in English. */
   fields: z.record(z.string(), z.string()).optional(),
+  /** The same as codes, for a client that has words of its own. Later versions may add codes. */
+  field_codes: z.record(z.string(), z.string()).optional(),
   details: z.object({
     /** With `no_unit_free`: the full or closed days. */
     days: z.array(z.string()).optional(),

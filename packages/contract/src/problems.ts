@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 
-/** What can be wrong with one field. The API sends the English text; the app finds its key and translates. */
-export const PROBLEMS = {
+/** What can be wrong with one field, by code. The API sends both; the app translates the code. */
+export const PROBLEM_TEXTS = {
   required: 'Required',
   wrong_value: 'Not a valid value',
   too_long: 'Too long',
@@ -11,7 +11,9 @@ export const PROBLEMS = {
   not_a_number: 'Enter a number, in digits',
   no_decimals: 'Enter a whole number, without decimals',
   unclear_separators: 'The dots and commas are unclear. Enter digits only',
+  other_currency: 'That is another currency. Enter the amount in your business\'s own',
   email: 'Enter a valid e-mail address',
+  email_ending: 'The address lacks its ending, such as .com',
   password_short: 'Use at least 8 characters',
   password_long: 'Use at most 72 bytes',
   code: 'Enter the 6-digit code',
@@ -27,7 +29,11 @@ export const PROBLEMS = {
   year: 'Must be from 1990 to next year',
   seats: 'Must be from 2 to 20',
   plates_missing: 'Add at least one plate',
+  plate: 'A plate needs letters or digits',
+  one_plate: 'Enter one plate only',
   duplicate_plate: 'Duplicate plate: your fleet already has it',
+  no_unit_free: 'No unit free',
+  unit_unavailable: 'That unit is not available',
   unit_retired: 'A retired unit cannot be changed',
   unknown_image: 'Upload the image first',
   not_an_image: 'Not a JPEG, PNG, WebP, GIF or AVIF image',
@@ -53,14 +59,17 @@ export const PROBLEMS = {
   one_kind_of_message: 'Send one of text, image or location',
 } as const
 
-export type Problem = keyof typeof PROBLEMS
+export type Problem = keyof typeof PROBLEM_TEXTS
 
-const PROBLEM_BY_TEXT = new Map<string, Problem>(Object.entries(PROBLEMS).map(([key, text]) => [text, key as Problem]))
+/** The codes by name. A schema's check gives one as its message. */
+export const PROBLEMS = Object.fromEntries(Object.keys(PROBLEM_TEXTS).map((code) => [code, code])) as {
+  [Code in Problem]: Code
+}
 
-export const problemOf = (text: string): Problem | undefined => PROBLEM_BY_TEXT.get(text)
+export const isProblem = (text: string): text is Problem => Object.hasOwn(PROBLEM_TEXTS, text)
 
-/** The wording for checks that carry none of their own. */
-export const defaultProblem = (issue: z.core.$ZodRawIssue): string => {
+/** The problem of a check that names none of its own. */
+export const defaultProblem = (issue: z.core.$ZodRawIssue): Problem => {
   if (issue.input === undefined) {
     return PROBLEMS.required
   }
@@ -73,6 +82,11 @@ export const defaultProblem = (issue: z.core.$ZodRawIssue): string => {
   return issue.code === 'too_big' || issue.code === 'too_small' ? PROBLEMS.out_of_range : PROBLEMS.wrong_value
 }
 
-/** The first message for each top-level field. A fault of the whole input stands under `body`. */
-export const fieldErrors = (error: z.ZodError): Record<string, string> =>
-  Object.fromEntries([...error.issues].reverse().map((issue) => [String(issue.path[0] ?? 'body'), issue.message]))
+/** The first problem of each top-level field. A fault of the whole input stands under `body`. */
+export const fieldErrors = (error: z.ZodError): Record<string, Problem> => {
+  const problems: Record<string, Problem> = {}
+  for (const { path, message } of error.issues) {
+    problems[String(path[0] ?? 'body')] ??= isProblem(message) ? message : PROBLEMS.wrong_value
+  }
+  return problems
+}

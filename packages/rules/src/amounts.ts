@@ -1,9 +1,11 @@
+import { asTyped } from './text'
+
 export interface Currency {
   currency: string
   currency_decimals: number
 }
 
-export type AmountProblem = 'not_a_number' | 'no_decimals' | 'unclear_separators'
+export type AmountProblem = 'not_a_number' | 'no_decimals' | 'unclear_separators' | 'other_currency'
 
 export type ParsedAmount = { value: number } | { problem: AmountProblem }
 
@@ -16,21 +18,57 @@ const MARKS = {
 
 export type Language = keyof typeof MARKS
 
-/** A currency sign or code in front; `km`, the rupiah or the Indonesian `,-` behind. Other endings may be multipliers. */
-const DECORATION = /^(?:rp\.?|[a-z]{3}|[$€£¥])\s*|\s*(?:km|rp|idr|rupiah|[.,]-+)$/gi
+/** The currencies that a sign or a word can stand for, besides their own codes. */
+const CURRENCIES_BY_SIGN: Partial<Record<string, string[]>> = {
+  'RP': ['IDR'],
+  'RUPIAH': ['IDR'],
+  'RM': ['MYR'],
+  '$': ['USD', 'AUD', 'BND', 'CAD', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD'],
+  '€': ['EUR'],
+  '£': ['GBP'],
+  '¥': ['JPY', 'CNY'],
+  '฿': ['THB'],
+  '₱': ['PHP'],
+  '₫': ['VND'],
+  '₹': ['INR'],
+}
+
+/** A number between what is written in front of it, a closing `,-` as on Indonesian receipts, and what is behind it. */
+const LABELLED = /^([a-z$€£¥฿₱₫₹]+\.?)? ?(\d(?:[\d.,' ]*\d)?)(?:[.,]-+)? ?([a-z$€£¥฿₱₫₹]+)?$/i
 /** `350.000,00` is how rupiah are written on paper. After thousands marks, the zeros cannot be a mistyped group. */
 const ZERO_CENTS = /(\.\d{3}),00$|(,\d{3})\.00$/
 const GROUPED = /^(?:\d+|[1-9]\d{0,2}([.,' ])\d{3}(?:\1\d{3})*)$/
 
+/** What is wrong with a word or a sign beside a number. An unknown one may be a multiplier, such as `rb` or `mio`. */
+const labelProblem = (label: string, currency: string | undefined): AmountProblem | undefined => {
+  const name = label.toUpperCase().replace('.', '')
+  if (!currency) {
+    return name === 'KM' ? undefined : 'not_a_number'
+  }
+  if (name === currency || CURRENCIES_BY_SIGN[name]?.includes(currency)) {
+    return undefined
+  }
+  const isCurrency = name in CURRENCIES_BY_SIGN || /^[A-Z]{3}$|\$/.test(label)
+  return isCurrency ? 'other_currency' : 'not_a_number'
+}
+
 /**
- * Reads a price or an odometer as people type it, into minor units. A mark before exactly three digits
- * groups thousands. Anything that could mean two amounts is a problem, never a guess.
+ * Reads a number as people type it: with `money`, a price in that currency, into minor units; without, a count or
+ * an odometer. A mark before exactly three digits groups thousands. Anything that could mean two amounts is a
+ * problem, never a guess.
  */
-export const parseAmount = (typed: string, decimals = 0): ParsedAmount => {
-  const text = typed.normalize('NFKC').trim().replace(DECORATION, '').replace(ZERO_CENTS, '$1$2').replace(/\s+/g, ' ')
-  if (!/^\d[\d.,' ]*$/.test(text)) {
+export const parseAmount = (typed: string, money?: Currency): ParsedAmount => {
+  const decimals = money?.currency_decimals ?? 0
+  const tidy = asTyped(typed).replace(/\s+/g, ' ').replaceAll('’', '\'')
+  const [, before, number, after] = LABELLED.exec(tidy) ?? []
+  if (!number) {
     return { problem: 'not_a_number' }
   }
+  const problem = [before, after].map((label) => label && labelProblem(label, money?.currency)).find(Boolean)
+  if (problem) {
+    return { problem }
+  }
+  const text = number.replace(ZERO_CENTS, '$1$2')
   const [, whole = text, mark = '', fraction = ''] = /^(.+)([.,])(\d{1,2})$/.exec(text) ?? []
   if (fraction && decimals === 0) {
     return { problem: 'no_decimals' }
@@ -41,6 +79,9 @@ export const parseAmount = (typed: string, decimals = 0): ParsedAmount => {
   const value = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0'))
   return Number.isSafeInteger(value) ? { value } : { problem: 'not_a_number' }
 }
+
+/** Whether an amount is under a hundredth of a usual one, as when `150` is typed for 150,000. Zero is meant as it is. */
+export const looksLikeShorthand = (amount: number, usual: number): boolean => amount > 0 && amount * 100 < usual
 
 /** Written without `Intl`, whose engines disagree on how many decimals a currency has. */
 export const formatAmount = (minorUnits: number, decimals: number, language: Language): string => {

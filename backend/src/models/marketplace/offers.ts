@@ -1,4 +1,5 @@
 import type { OfferedCar, Page } from '@rental/contract'
+import { foldText } from '@rental/rules'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../../database/tables'
 import type { CarRow } from '../stock/cars'
@@ -19,8 +20,17 @@ const offers = (db: Db): SelectQueryBuilder<Tables, 'car_models' | 'businesses',
 
 export const findOffer = (db: Db, carId: string): Promise<OfferRow | undefined> => offers(db).where('car_models.id', '=', carId).executeTakeFirst()
 
-export const pageOfOffers = (db: Db, city: string | undefined, page: PageRequest): Promise<Page<OfferRow>> =>
-  readPage(city ? offers(db).where(sql<boolean>`lower(city) = lower(${city})`) : offers(db), OFFER_ORDER, page)
+/** The ways in which businesses have written this city: with any case, accents, spacing or punctuation. */
+const spellingsOf = async (db: Db, city: string): Promise<string[]> => {
+  const wanted = foldText(city)
+  const cities = await db.selectFrom('businesses').select('city').distinct().execute()
+  return cities.map((row) => row.city).filter((spelling) => foldText(spelling) === wanted)
+}
+
+export const pageOfOffers = async (db: Db, city: string | undefined, page: PageRequest): Promise<Page<OfferRow>> => {
+  const spellings = city && await spellingsOf(db, city)
+  return readPage(spellings ? offers(db).where(sql<boolean>`city = any(${spellings})`) : offers(db), OFFER_ORDER, page)
+}
 
 /** The business behind a booking or a conversation that the marketplace names. */
 export const findScopeOf = async (db: Db, table: 'bookings' | 'conversations', id: string): Promise<Scope | undefined> => {

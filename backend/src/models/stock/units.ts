@@ -1,4 +1,3 @@
-import { PROBLEMS } from '@rental/contract'
 import { firstDuplicatePlate, plateKey } from '@rental/rules'
 import { sql, type Updateable } from 'kysely'
 import { violates } from '../../database/connect'
@@ -15,7 +14,8 @@ const storingPlates = async <Result>(
   { field, plates, unitId }: { field: string, plates: string[], unitId?: string },
   write: () => Promise<Result>,
 ): Promise<Result> => {
-  const refusal = (plate?: string): ApiError => new ApiError('duplicate_plate', { fields: { [field]: PROBLEMS.duplicate_plate }, details: { plate } })
+  const refusal = (plate?: string): ApiError =>
+    new ApiError('duplicate_plate', { problems: { [field]: 'duplicate_plate' }, details: { plate } })
   const taken = await db.selectFrom('car_units').select(['id', 'plate_key'])
     .where('business_id', '=', businessId).where('retired_on', 'is', null).where('plate_key', '=', sql<string>`any(${plates.map(plateKey)})`).execute()
   const duplicate = firstDuplicatePlate(plates, taken.filter((unit) => unit.id !== unitId).map((unit) => unit.plate_key))
