@@ -20,7 +20,11 @@ describe('GET /openapi.json', () => {
     const { operationId, security, parameters = [], requestBody, responses } = document.paths[endpoint.path.replace(/:(\w+)/g, '{$1}')][endpoint.method]
     expect(operationId).toBe(name)
     expect(security.flatMap(Object.keys)).toEqual({ public: [], marketplace: ['marketplaceKey'], admin: ['adminKey'] }[endpoint.access] ?? ['token'])
-    expect(parameters.map((parameter) => parameter.name)).toEqual([...endpoint.path.match(/(?<=:)\w+/g) ?? [], ...Object.keys(endpoint.query?.shape ?? {})])
+    expect(parameters.map((parameter) => parameter.name)).toEqual([
+      ...endpoint.path.match(/(?<=:)\w+/g) ?? [],
+      ...Object.keys(endpoint.query?.shape ?? {}),
+      ...endpoint.method !== 'get' && security[0]?.token ? ['Idempotency-Key'] : [],
+    ])
     expect(Boolean(requestBody)).toBe(Boolean(endpoint.body ?? endpoint.upload))
     const success = responses[endpoint.creates ? 201 : endpoint.response ? 200 : 204]
     expect(Object.keys(success.content ?? {})).toEqual(endpoint.response ? [endpoint.produces ?? 'application/json'] : [])
