@@ -42,6 +42,7 @@ const ROUTES = {
   readCalendar: itsMembers(200),
   writeOverrides: itsOwner(200),
   readFleetCalendar: members(200),
+  editFleet: owners(200),
   closeFleet: owners(200),
   undoEdit: itsOwner(204),
   readTimeline: itsMembers(200),

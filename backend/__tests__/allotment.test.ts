@@ -42,7 +42,7 @@ describe('GET /cars/:id/allotment', () => {
     await server.setClock(at(1, '00:00'))
     const { days, blocks } = await ok(owner.get(`/cars/${car.id}/allotment`))
     expect(days.map(({ date }) => date)).toEqual(Array.from({ length: 30 }, (_, index) => day(index + 1)))
-    expect(days[0]).toEqual({ date: day(1), in_service: 3, open: 3, booked: 0, free: 3, short: 0, override: null, note: null, requests: 0 })
+    expect(days[0]).toEqual({ date: day(1), in_service: 3, open: 3, booked: 0, free: 3, short: 0, override: null, note: null, requests: 0, daily_price: 450_000, min_days: 1, handover: true, price_override: null })
     expect(blocks).toEqual([])
   })
 
@@ -132,7 +132,8 @@ describe('PUT /cars/:id/allotment', () => {
 
   it.each([
     ...BAD_EDITS,
-    ...[4, -1, 1.5, '2', 1e30, undefined].map((open_units) => [{ open_units }, 'open_units', 'open_units']),
+    ...[4, -1, 1.5, '2', 1e30].map((open_units) => [{ open_units }, 'open_units', 'open_units']),
+    [{ open_units: undefined }, 'open_units', 'required'],
   ])('refuses %j under %s and saves nothing', async (fault, field, problem) => {
     expect((await put(1, 2, 1, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEM_TEXTS[problem] })
     expect(await server.sql('select 1 from allotment_overrides where car_model_id = $1', [car.id])).toEqual([])

@@ -1,5 +1,5 @@
 import type { CalendarDay, OverrideBody } from '@rental/contract'
-import { type DayChange, type DayRange, previewEdit, settingOf } from '@rental/rules'
+import { type DayRange, editedDays, previewDay } from '@rental/rules'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { type NamedCalendar, useCalendars } from '@/hooks/useCalendars'
 import { totalDays } from '@/utils/calendar'
@@ -11,21 +11,19 @@ export interface EditOutcome {
   short: { name?: string, days: CalendarDay[] }[]
 }
 
-const withEdit = (days: CalendarDay[], changes: DayChange[]): CalendarDay[] => {
-  const changed = new Map(changes.map(({ after }) => [after.date, after]))
-  return days.map((day) => ({ ...day, ...changed.get(day.date) }))
+const applied = (calendars: NamedCalendar[], edit?: OverrideBody): (NamedCalendar & { changes: CalendarDay[] })[] => {
+  const chosen = new Set(edit && editedDays(edit))
+  return calendars.map(({ name, days }) => {
+    const edited = days.map((day) => (edit && chosen.has(day.date) ? previewDay(day, edit, day.daily_price) : day))
+    return { name, days: edited, changes: edited.filter((day, index) => day !== days[index]) }
+  })
 }
-
-const applied = (calendars: NamedCalendar[], edit?: OverrideBody): (NamedCalendar & { changes: DayChange[] })[] => calendars.map(({ name, days }) => {
-  const changes = edit ? previewEdit(days, edit, settingOf(edit)) : []
-  return { name, changes, days: withEdit(days, changes) }
-})
 
 const totalOf = (calendars: NamedCalendar[]): CalendarDay[] => totalDays(calendars.map(({ days }) => days))
 
 const outcomeOf = (calendars: NamedCalendar[], edit: OverrideBody): EditOutcome => {
   const edited = applied(calendars, edit)
-  const changedDates = new Set(edited.flatMap(({ changes }) => changes.map(({ after }) => after.date)))
+  const changedDates = new Set(edited.flatMap(({ changes }) => changes.map(({ date }) => date)))
   const before = totalOf(calendars)
   const short = edited
     .map(({ name, days }, car) => ({ name, days: days.filter((day, index) => day.short > (calendars[car]?.days[index]?.short ?? 0)) }))

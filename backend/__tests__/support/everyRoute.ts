@@ -54,6 +54,7 @@ export const samplesFor = (server, owner) => {
     readCalendar: on(car),
     writeOverrides: withBody(car, { ...DAYS, open_units: 1 }),
     readFleetCalendar: plain(),
+    editFleet: plain({ body: { ...DAYS, price_percent: 30, min_days: 2 } }),
     closeFleet: plain({ body: DAYS }),
     undoEdit: on(async () => ({ id: (await ok(owner.put(`/cars/${(await car()).id}/allotment`, { ...DAYS, open_units: 1 }))).edit_id })),
     readTimeline: on(car),

@@ -1,6 +1,6 @@
 import type { BlockReason, BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
 import type { BookingState, Day, HandoverHours, Language, TermsRun } from '@rental/rules'
-import type { Generated, Kysely } from 'kysely'
+import type { Generated, JSONColumnType, Kysely } from 'kysely'
 import type { DeliveryTables } from './deliveryTables'
 
 /** ISO 8601 in UTC, both when written and when read. */
@@ -103,6 +103,10 @@ export interface TermsByDateTable {
   handover: boolean
 }
 
+export type OverrideRow = Omit<AllotmentOverridesTable, 'id' | 'business_id'>
+
+export type RunsByCar = Partial<Record<string, TermsRun[]>>
+
 export interface AllotmentEditsTable {
   id: Generated<string>
   position: Generated<number>
@@ -110,8 +114,8 @@ export interface AllotmentEditsTable {
   car_model_ids: string[]
   dates: Day[]
   fingerprint: string | null
-  replaced: unknown
-  replaced_terms: (TermsRun & { carId: string })[] | null
+  replaced: JSONColumnType<OverrideRow[] | null, string | null>
+  replaced_terms: JSONColumnType<RunsByCar | null, string | null>
   undone: Generated<boolean>
   created_at: Instant
 }

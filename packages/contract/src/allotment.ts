@@ -1,7 +1,9 @@
-import { addDays, type Day, dayCount, editedDays } from '@rental/rules'
+import {
+  addDays, changedByPercent, type Day, dayCount, type DayEdit, editedDays, editsLimit, editsTerms,
+} from '@rental/rules'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
-import { dayField, idField, optionalText, under } from './fields'
+import { dayField, idField, integerIn, optionalText, under } from './fields'
 import { LIMITS } from './limits'
 import { PROBLEMS } from './problems'
 
@@ -24,7 +26,7 @@ const PERIOD_RULES = [
 
 export const calendarRange = z.object({ from: dayField, to: dayField }).check(...PERIOD_RULES)
 
-const calendarQuery = z.object({ from: dayField.optional(), to: dayField.optional() })
+export const calendarQuery = z.object({ from: dayField.optional(), to: dayField.optional() })
 
 /** The days on which an override or a block may lie. The server and the forms both add these checks to a body's schema. */
 export const withinReach = (today: Day): z.core.$ZodCheck<Period>[] => {
@@ -39,17 +41,54 @@ export const withinReach = (today: Day): z.core.$ZodCheck<Period>[] => {
 export const fleetCloseBody = calendarRange.safeExtend({
   /** 1 is Monday and 7 is Sunday. */
   weekdays: z.array(z.int().min(1).max(7)).max(7).nullish(),
+  /** Only these days of the range. */
+  dates: z.array(dayField).max(LIMITS.rangeDays).nullish(),
   note: optionalText(LIMITS.noteLength),
-}).check(rule((edit) => editedDays(edit).length > 0, under('weekdays', 'no_days')))
+}).check(
+  rule(({ from, to, dates }) => !dates?.some((date) => date < from || date > to), under('dates', 'out_of_range')),
+  rule((edit) => editedDays(edit).length > 0, under('weekdays', 'no_days')),
+)
 
-export const overrideBody = fleetCloseBody.safeExtend({
-  /** `all` sets no limit, so it also covers units added later, and keeps the note. Null removes the note too. */
-  open_units: z.union([z.int(PROBLEMS.open_units).min(0, PROBLEMS.open_units), z.literal('all'), z.null()], PROBLEMS.open_units),
+/** In every edit, a field that is left out stays as it is, and null clears one. */
+const editBody = fleetCloseBody.safeExtend({
+  min_days: integerIn(LIMITS.minDays, 'out_of_range').nullish(),
+  /** False: no pickup or return on these days. */
+  handover: z.boolean().optional(),
 })
+
+const namesSomething = rule<DayEdit>((edit) => editsLimit(edit) || editsTerms(edit), under('open_units', 'required'))
+
+const unitLimit = z.int(PROBLEMS.open_units).min(0, PROBLEMS.open_units)
+
+export const overrideBody = editBody.safeExtend({
+  /** `all` sets no limit, so it also covers units added later, and keeps the note. Null removes the note too. */
+  open_units: z.union([unitLimit, z.literal('all'), z.null()], PROBLEMS.open_units).optional(),
+  /** Closed days keep their limit of 0, whatever `open_units` says. */
+  keep_closed: z.boolean().optional(),
+  daily_price: integerIn(LIMITS.dailyPrice, 'daily_price').nullish(),
+}).check(namesSomething)
 export type OverrideBody = z.output<typeof overrideBody>
 
-export const atMostUnits = (unitCount: number): z.core.$ZodCheck<Pick<OverrideBody, 'open_units'>> =>
+export const fleetEditBody = editBody.safeExtend({
+  /** Left out: every model, hidden ones included. */
+  car_model_ids: z.array(idField).min(1, PROBLEMS.required).nullish(),
+  open_units: z.literal(0).nullish(),
+  /** Sets each model's own price, raised or lowered by this much. */
+  price_percent: z.number().multipleOf(0.01).min(LIMITS.pricePercent.min).max(LIMITS.pricePercent.max).nullish(),
+}).check(namesSomething)
+export type FleetEditBody = z.output<typeof fleetEditBody>
+
+export const atMostUnits = (unitCount: number): z.core.$ZodCheck<Pick<DayEdit, 'open_units'>> =>
   rule(({ open_units }) => typeof open_units !== 'number' || open_units <= unitCount, under('open_units', 'open_units'))
+
+/** A percentage must leave the price of each of the models within the limits of any daily price. */
+export const keepsPricesInLimits = (basePrices: number[]): z.core.$ZodCheck<Pick<DayEdit, 'price_percent'>> => {
+  const isAllowed = (price: number): boolean => price >= LIMITS.dailyPrice.min && price <= LIMITS.dailyPrice.max
+  return rule(
+    ({ price_percent: percent }) => percent == null || basePrices.every((base) => isAllowed(changedByPercent(base, percent))),
+    under('price_percent', 'out_of_range'),
+  )
+}
 
 export const blockReasonSchema = z.enum(['service', 'repair', 'rented_outside', 'own_use'])
 export type BlockReason = z.infer<typeof blockReasonSchema>
@@ -82,6 +121,16 @@ const blockPreviewSchema = z.object({
 })
 export type BlockPreview = z.infer<typeof blockPreviewSchema>
 
+/** What the marketplace is charged and held to on one day. */
+export const dayTermsSchema = z.object({
+  /** The price in force. */
+  daily_price: z.int(),
+  /** The fewest billed days of a rental that starts on this day; 1 when there is no minimum. */
+  min_days: z.int(),
+  /** False: no pickup or return on this day. */
+  handover: z.boolean(),
+})
+
 const calendarDaySchema = z.object({
   date: z.string(),
   in_service: z.int(),
@@ -93,10 +142,18 @@ const calendarDaySchema = z.object({
   note: z.string().nullable(),
   /** Pending requests that touch the day. */
   requests: z.int(),
+  ...dayTermsSchema.shape,
+  /** The price that is set for this date, if any. */
+  price_override: z.int().nullable(),
 })
 export type CalendarDay = z.infer<typeof calendarDaySchema>
 
-const calendarSchema = z.object({ days: z.array(calendarDaySchema), blocks: z.array(blockSchema) })
+const calendarSchema = z.object({
+  /** The model's own daily price. */
+  base_price: z.int(),
+  days: z.array(calendarDaySchema),
+  blocks: z.array(blockSchema),
+})
 export type Calendar = z.infer<typeof calendarSchema>
 
 const fleetRowSchema = z.object({
@@ -105,6 +162,7 @@ const fleetRowSchema = z.object({
   model: z.string(),
   year: z.int(),
   active: z.boolean(),
+  base_price: z.int(),
   /** Of the units that are not retired. */
   plates: z.array(z.string()),
   days: z.array(calendarDaySchema),
@@ -126,7 +184,7 @@ const timelineSchema = z.object({
 })
 export type Timeline = z.infer<typeof timelineSchema>
 
-/** Names a saved change of overrides, for undoing it. */
+/** Names a saved edit, for undoing it. */
 const savedEdit = z.object({ edit_id: z.string() })
 
 export const allotmentEndpoints = defineEndpoints({
@@ -135,12 +193,17 @@ export const allotmentEndpoints = defineEndpoints({
     query: calendarQuery, response: calendarSchema,
   },
   writeOverrides: {
-    method: 'put', path: '/cars/:id/allotment', access: 'owner', summary: 'Set or clear the open units of a range of days',
+    method: 'put', path: '/cars/:id/allotment', access: 'owner',
+    summary: 'Set or clear the open units, price, minimum days or handover of a range of days',
     body: overrideBody, response: calendarSchema.extend(savedEdit.shape),
   },
   readFleetCalendar: {
     method: 'get', path: '/allotment', access: 'member', summary: 'Every model by days',
     query: calendarQuery, response: z.object({ cars: z.array(fleetRowSchema) }),
+  },
+  editFleet: {
+    method: 'put', path: '/allotment', access: 'owner', summary: 'One edit of a range of days, for every model or some',
+    body: fleetEditBody, response: savedEdit,
   },
   closeFleet: { method: 'post', path: '/allotment/close', access: 'owner', summary: 'Close every model for a range of days', body: fleetCloseBody, response: savedEdit },
   undoEdit: { method: 'post', path: '/allotment/edits/:id/undo', access: 'owner', summary: 'Undo an edit, unless a later one changed any of its days' },

@@ -2,6 +2,11 @@
 export const LIMITS = {
   dailyPrice: { min: 50_000, max: 50_000_000 },
   driverPrice: { min: 0, max: 50_000_000 },
+  /** How far one edit may lower or raise prices. */
+  pricePercent: { min: -99, max: 1000 },
+  minDays: { min: 1, max: 30 },
+  turnaroundMinutes: { min: 0, max: 24 * 60 },
+  noticeMinutes: { min: 0, max: 7 * 24 * 60 },
   firstYear: 1990,
   seats: { min: 2, max: 20 },
   photosPerCar: 8,

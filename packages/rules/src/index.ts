@@ -1,5 +1,6 @@
 export * from './amounts'
 export * from './days'
+export * from './edits'
 export * from './lifecycle'
 export * from './makeRoom'
 export * from './plates'

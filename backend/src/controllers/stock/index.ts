@@ -1,6 +1,6 @@
 export * from './blocks'
 export * from './calendars'
 export * from './cars'
-export * from './overrides'
+export * from './edits'
 export * from './units'
 export * from './uploads'

@@ -1,33 +1,42 @@
 import type { Calendar, CalendarDay, FleetRow } from '@rental/contract'
-import { countPerDay, type Day, type DayRange, eachDay, type Stock, stockDays } from '@rental/rules'
+import {
+  calendarTerms, countPerDay, type Day, type DayRange, eachDay, type Stock, stockDays, type TermsRun, termsSetOn,
+} from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import { blockRows } from './blocks'
 import { inStates } from '../bookings/states'
 import type { Scope } from '../scope'
 import { stockColumns } from './stock'
+import { termRuns } from './terms'
 
 // Each calendar is one statement, so its figures, requests and blocks are of the same instant.
 
-type Counted = Stock & { requests: DayRange[] }
+type Counted = Stock & { requests: DayRange[], base_price: number, runs: TermsRun[] }
 
 const liveCars = ({ businessId }: Scope): RawBuilder<unknown> => sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
 
 const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuilder<unknown> => sql`
   ${stockColumns({ range, past: range.from < clock.today })},
+  c.daily_price as base_price,
+  ${termRuns(range)} as runs,
   ${jsonRows(sql`
     select first_day as "from", last_day as "to" from bookings b
     where b.business_id = ${businessId} and b.car_model_id = c.id and ${inStates(['requested'], clock)}`)} as requests`
 
 const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Day[]): CalendarDay[] => {
   const requests = countPerDay(car.requests, dates)
-  return stockDays(car, range, clock, dates).map((day, index) => Object.assign(day, { requests: requests[index] ?? 0 }))
+  return stockDays(car, range, clock, dates).map((day, index) => Object.assign(
+    day,
+    { requests: requests[index] ?? 0 },
+    calendarTerms(termsSetOn(car.runs, day.date), car.base_price),
+  ))
 }
 
 export const findCalendar = async (scope: Scope, carId: string, range: DayRange): Promise<Calendar | undefined> => {
   const { rows: [car] } = await sql<Counted & { listed: Calendar['blocks'] }>`
     select ${countedColumns(scope, range)}, ${blockRows(range)} as listed from ${liveCars(scope)} and c.id = ${carId}`.execute(scope.db)
-  return car && { days: calendarDays(scope, car, range, eachDay(range)), blocks: car.listed }
+  return car && { base_price: car.base_price, days: calendarDays(scope, car, range, eachDay(range)), blocks: car.listed }
 }
 
 export const loadFleetCalendar = async (scope: Scope, range: DayRange): Promise<FleetRow[]> => {
@@ -41,6 +50,7 @@ export const loadFleetCalendar = async (scope: Scope, range: DayRange): Promise<
     model: car.model,
     year: car.year,
     active: car.active,
+    base_price: car.base_price,
     plates: car.units.filter((unit) => !unit.retiredOn).map((unit) => unit.plate),
     days: calendarDays(scope, car, range, dates),
   }))

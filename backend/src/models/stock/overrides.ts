@@ -1,85 +1,41 @@
-import { type Day, DAY_MS, type DaySetting } from '@rental/rules'
-import { type RawBuilder, type Selectable, sql } from 'kysely'
-import type { AllotmentEditsTable, Db } from '../../database/tables'
-import { iso } from '../../utils/time'
+import { type DayLimit, NO_LIMIT } from '@rental/rules'
+import { sql } from 'kysely'
+import type { OverrideRow } from '../../database/tables'
 import type { Scope } from '../scope'
+import type { Cells } from './cells'
 
-/** How long an edit can be undone, at the least. */
-const EDIT_KEPT_MS = DAY_MS
+/** Removes the overrides of these cells, and gives them. */
+const takeOverrides = ({ db, businessId }: Scope, { carIds, dates }: Cells): Promise<OverrideRow[]> =>
+  db.deleteFrom('allotment_overrides').where('business_id', '=', businessId)
+    .where(sql<boolean>`car_model_id = any(${carIds}::uuid[]) and date = any(${dates}::date[])`)
+    .returning(['car_model_id', 'date', 'open_units', 'note']).execute()
 
-/** Each of these models on each of these days. */
-export interface Cells {
-  carIds: string[]
-  dates: Day[]
-}
-
-const inCells = ({ businessId }: Scope, { carIds, dates }: Cells): RawBuilder<boolean> =>
-  sql`business_id = ${businessId} and car_model_id = any(${carIds}::uuid[]) and date = any(${dates}::date[])`
-
-/** The business's latest edit, if it wrote just this. It wrote all its cells alike, so one of them tells. */
-const findRepeated = async (scope: Scope, { carIds, dates }: Cells, { openUnits, note }: DaySetting): Promise<string | undefined> => {
-  const { rows: [edit] } = await sql<{ id: string }>`
-    select e.id
-    from (select * from allotment_edits where business_id = ${scope.businessId} order by position desc limit 1) e
-      left join allotment_overrides o on o.car_model_id = e.car_model_ids[1] and o.date = e.dates[1]
-    where not e.undone and e.car_model_ids = ${carIds}::uuid[] and e.dates = ${dates}::date[]
-      and o.open_units is not distinct from ${openUnits}::int and o.note is not distinct from ${note}::text`.execute(scope.db)
-  return edit?.id
-}
-
-/**
- * Gives the id of the edit. What it replaces stays in the database, so that an undo of any size is a call with no body.
- * A retry after a lost answer gets the first try's id, or its undo would restore nothing.
- */
-export const saveOverrides = async (scope: Scope, cells: Cells, { openUnits, note }: DaySetting): Promise<string> => {
-  const { db, businessId, clock } = scope
-  const repeated = await findRepeated(scope, cells, { openUnits, note })
-  if (repeated) {
-    return repeated
-  }
-  const { id } = await db
-    .with('replaced', (query) => query.deleteFrom('allotment_overrides').where(inCells(scope, cells)).returning(['car_model_id', 'date', 'open_units', 'note']))
-    .insertInto('allotment_edits')
-    .values({
-      business_id: businessId,
-      car_model_ids: cells.carIds,
-      dates: cells.dates,
-      replaced: sql`(select coalesce(json_agg(replaced), '[]') from replaced)`,
-      created_at: iso(clock.now),
-    })
-    .returning('id').executeTakeFirstOrThrow()
-  if (openUnits !== null || note !== null) {
-    await sql`
-      insert into allotment_overrides (business_id, car_model_id, date, open_units, note)
-      select ${businessId}::uuid, car_id, date, ${openUnits}::int, ${note}::text
-      from unnest(${cells.carIds}::uuid[]) car_id, unnest(${cells.dates}::date[]) date`.execute(db)
-  }
-  return id
-}
-
-export type Edit = Pick<Selectable<AllotmentEditsTable>, 'id' | 'position' | 'car_model_ids' | 'dates' | 'undone'>
-
-export const findEdit = ({ db, businessId }: Scope, editId: string): Promise<Edit | undefined> =>
-  db.selectFrom('allotment_edits').select(['id', 'position', 'car_model_ids', sql<Day[]>`to_json(dates)`.as('dates'), 'undone'])
-    .where('business_id', '=', businessId).where('id', '=', editId).executeTakeFirst()
-
-/** Whether a later edit that still stands wrote any of these cells, even with the same value. */
-export const isEditedSince = async ({ db, businessId }: Scope, edit: Edit, { carIds, dates }: Cells): Promise<boolean> =>
-  await db.selectFrom('allotment_edits').select('id').where('business_id', '=', businessId).where('position', '>', edit.position)
-    .where(sql<boolean>`not undone and car_model_ids && ${carIds}::uuid[] and dates && ${dates}::date[]`).limit(1).executeTakeFirst() !== undefined
-
-/** Puts back what the edit replaced, in these cells only. */
-export const restoreOverrides = async (scope: Scope, edit: Edit, cells: Cells): Promise<void> => {
-  const { db } = scope
-  await db.deleteFrom('allotment_overrides').where(inCells(scope, cells)).execute()
+const insertOverrides = async ({ db, businessId }: Scope, rows: OverrideRow[]): Promise<void> => {
   await sql`
     insert into allotment_overrides (business_id, car_model_id, date, open_units, note)
-    select business_id, car_model_id, date, open_units, note
-    from allotment_edits e, json_to_recordset(e.replaced) as r(car_model_id uuid, date date, open_units int, note text)
-    where e.id = ${edit.id} and ${inCells(scope, cells)}`.execute(db)
-  await db.updateTable('allotment_edits').set({ undone: true }).where('id', '=', edit.id).execute()
+    select ${businessId}::uuid, r.* from json_to_recordset(${JSON.stringify(rows)}::json)
+      as r(car_model_id uuid, date date, open_units int, note text)`.execute(db)
 }
 
-export const forgetOldEdits = async (db: Db, now: number): Promise<void> => {
-  await db.deleteFrom('allotment_edits').where('created_at', '<', iso(now - EDIT_KEPT_MS)).execute()
+/** Gives each cell its new limit and note, and gives back the rows that this replaced. */
+export const changeOverrides = async (
+  scope: Scope,
+  cells: Cells,
+  change: (before: DayLimit) => DayLimit,
+): Promise<OverrideRow[]> => {
+  const replaced = await takeOverrides(scope, cells)
+  const limits = new Map(replaced.map((row) => [row.car_model_id + row.date, { openUnits: row.open_units, note: row.note }]))
+  const rows = cells.carIds.flatMap((carId) => cells.dates.map((date) => {
+    const { openUnits, note } = change(limits.get(carId + date) ?? NO_LIMIT)
+    return { car_model_id: carId, date, open_units: openUnits, note }
+  }))
+  await insertOverrides(scope, rows.filter((row) => row.open_units !== null || row.note !== null))
+  return replaced
+}
+
+/** Makes these cells hold what `earlier` has for them. */
+export const restoreOverrides = async (scope: Scope, cells: Cells, earlier: OverrideRow[]): Promise<void> => {
+  const [carIds, dates] = [new Set(cells.carIds), new Set(cells.dates)]
+  await takeOverrides(scope, cells)
+  await insertOverrides(scope, earlier.filter((row) => carIds.has(row.car_model_id) && dates.has(row.date)))
 }

@@ -1,8 +1,12 @@
-import { type DayRange, dayOf, type SellingTerms, type Span, type TermsRun } from '@rental/rules'
+import {
+  type Day, type DayRange, dayOf, type DayTerms, type SellingTerms, type Span, type TermsRun, withTerms,
+} from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
+import type { RunsByCar } from '../../database/tables'
 import { found } from '../../utils/errors'
 import type { Scope } from '../scope'
+import type { Cells } from './cells'
 
 /** The days whose terms bear on a rental. A return at 00:00 falls on the new date, though it takes none of its stock. */
 export const termDays = ({ start, end }: Span, zone: string): DayRange =>
@@ -11,11 +15,10 @@ export const termDays = ({ start, end }: Span, zone: string): DayRange =>
 const RUN_COLUMNS = sql`
   t.first_day as "from", t.last_day as "to", t.daily_price as "dailyPrice", t.min_days as "minDays", t.handover`
 
-const runsMeeting = ({ from, to }: DayRange): RawBuilder<boolean> => sql`t.last_day >= ${from} and t.first_day <= ${to}`
-
 /** The runs of the model `c` that meet a range. */
-export const termRuns = (range: DayRange): RawBuilder<TermsRun[]> => jsonRows(sql<TermsRun>`
-  select ${RUN_COLUMNS} from terms_by_date t where t.car_model_id = c.id and ${runsMeeting(range)} order by t.last_day`)
+export const termRuns = ({ from, to }: DayRange): RawBuilder<TermsRun[]> => jsonRows(sql<TermsRun>`
+  select ${RUN_COLUMNS} from terms_by_date t
+  where t.car_model_id = c.id and t.last_day >= ${from} and t.first_day <= ${to} order by t.last_day`)
 
 /** The selling terms of the model `c`, good for the days of a range. */
 export const sellingTerms = (range: DayRange): RawBuilder<SellingTerms> => sql`(
@@ -39,22 +42,31 @@ export const loadSellingTerms = async (scope: Scope, carId: string, span: Span):
 export const loadFleetTerms = (scope: Scope, span: Span): Promise<Map<string, SellingTerms>> =>
   readTerms(scope, sql`c.deleted_at is null`, span)
 
-export type CarTermsRun = TermsRun & { carId: string }
-
-/** Removes the runs of these models that meet a range, and gives them in order. */
-export const takeTermRuns = async (scope: Scope, carIds: string[], range: DayRange): Promise<CarTermsRun[]> => {
-  const { rows } = await sql<CarTermsRun>`
+/** Removes the runs that reach into these cells' days, and gives them by model. */
+const takeRuns = async ({ db, businessId }: Scope, { carIds, dates }: Cells): Promise<RunsByCar> => {
+  const { rows } = await sql<{ id: string, runs: TermsRun[] }>`
     with taken as (
       delete from terms_by_date t
-      where t.business_id = ${scope.businessId} and t.car_model_id = any(${carIds}::uuid[]) and ${runsMeeting(range)}
-      returning t.car_model_id as "carId", ${RUN_COLUMNS})
-    select * from taken order by "to"`.execute(scope.db)
-  return rows
+      where t.business_id = ${businessId} and t.car_model_id = any(${carIds}::uuid[])
+        and t.last_day >= ${dates[0] ?? null} and t.first_day <= ${dates.at(-1) ?? null}
+      returning t.*)
+    select t.car_model_id as id, json_agg(run order by t.last_day) as runs
+    from taken t, lateral (select ${RUN_COLUMNS}) run group by t.car_model_id`.execute(db)
+  return Object.fromEntries(rows.map(({ id, runs }) => [id, runs]))
 }
 
-export const insertTermRuns = async ({ db, businessId }: Scope, runs: CarTermsRun[]): Promise<void> => {
+/** Gives each cell the terms that its model's `change` works out, and gives back the runs that this replaced. */
+export const changeTerms = async (
+  scope: Scope,
+  cells: Cells,
+  changeOf: (carId: string) => (before: DayTerms, date: Day) => DayTerms,
+): Promise<RunsByCar> => {
+  const replaced = await takeRuns(scope, cells)
+  const runs = cells.carIds.flatMap((carId) =>
+    withTerms(replaced[carId] ?? [], cells.dates, changeOf(carId)).map((run) => ({ ...run, carId })))
   await sql`
     insert into terms_by_date (business_id, car_model_id, first_day, last_day, daily_price, min_days, handover)
-    select ${businessId}::uuid, run.* from json_to_recordset(${JSON.stringify(runs)}::json)
-      as run("carId" uuid, "from" date, "to" date, "dailyPrice" int, "minDays" int, handover boolean)`.execute(db)
+    select ${scope.businessId}::uuid, run.* from json_to_recordset(${JSON.stringify(runs)}::json)
+      as run("carId" uuid, "from" date, "to" date, "dailyPrice" int, "minDays" int, handover boolean)`.execute(scope.db)
+  return replaced
 }
