@@ -14,10 +14,10 @@ import EmptyState from '@/components/base/EmptyState'
 import ToastHost from '@/components/base/ToastHost'
 import { API_URL, API_URL_IS_SAFE } from '@/config/settings'
 import { colors, layout } from '@/config/theme'
+import { useStore } from '@/hooks/useStore'
 import { useT } from '@/hooks/useT'
 import Root from '@/navigation/Root'
 import { restoreSession, tokenStore } from '@/services/session'
-import { useStore } from '@/utils/store'
 
 void SplashScreen.preventAutoHideAsync()
 

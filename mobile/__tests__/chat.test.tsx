@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native'
 import { focusManager } from '@tanstack/react-query'
 import { navigationRef } from '@/navigation/routes'
-import { signOut } from '@/services/api'
+import { signOut } from '@/services/account'
 import { deliverLocally, pushService } from '@/services/push'
 import { createChat } from '../../testing/chat'
 import { createOwner } from '../../testing/world'

@@ -3,8 +3,8 @@ import { useQueryClient } from '@tanstack/react-query'
 import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useRef, useState } from 'react'
 import type { Socket } from 'socket.io-client'
 import { useOnline } from '@/hooks/useOnline'
+import { checkSession } from '@/services/account'
 import { probeServer } from '@/services/connection'
-import { refresh } from '@/services/queryKeys'
 import { type AppSocket, createSocket } from '@/services/socket'
 
 const REFUSED_RETRY_MS = 3000
@@ -35,7 +35,7 @@ export const SocketProvider = ({ children }: { children: ReactNode }): ReactElem
         void probeServer()
       } else {
         // The server cut or refused it, and Socket.IO gives up. /me tells whether the token or the membership has ended.
-        void refresh(client, ['me'])
+        void checkSession(client)
         retry = setTimeout(() => socket.connect(), REFUSED_RETRY_MS)
       }
     }

@@ -1,11 +1,10 @@
-import { type Business, businessFields, endpoints } from '@rental/contract'
+import { type Business, businessFields } from '@rental/contract'
 import { canonicalZone, DEFAULT_TIME_ZONE } from '@rental/rules'
 import { getCalendars } from 'expo-localization'
 import type { z } from 'zod'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
-import { STALE_AFTER } from '@/services/queryKeys'
+import { createBusiness, updateBusiness } from '@/services/business'
 
 export type BusinessForm = SaveForm<z.input<typeof businessFields>, z.output<typeof businessFields>>
 
@@ -18,8 +17,7 @@ export const useBusinessForm = (business?: Business, onDone?: () => void): Busin
   return useSaveForm({
     schema: businessFields,
     defaults: { name, city, address, phone, time_zone, lat, lng, bank_name: bank_name ?? '', account_no: account_no ?? '' },
-    send: (body) => (business ? call(endpoints.updateBusiness, { body }) : call(endpoints.createBusiness, { body })),
-    stale: STALE_AFTER.business,
+    send: (body) => (business ? updateBusiness(body) : createBusiness(body)),
     success: business && t('business.saved'),
     onDone,
   })

@@ -1,4 +1,4 @@
-import { type Car, carFields, endpoints, newCarBody, yearFieldOn } from '@rental/contract'
+import { type Car, carFields, newCarBody, yearFieldOn } from '@rental/contract'
 import { firstDuplicatePlate, splitPlates } from '@rental/rules'
 import { useState } from 'react'
 import { z } from 'zod'
@@ -7,8 +7,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
-import { STALE_AFTER } from '@/services/queryKeys'
+import { createCar, updateCar } from '@/services/cars'
 import { typedAmount } from '@/utils/typedAmount'
 
 type Values = z.output<typeof newCarBody>
@@ -59,11 +58,8 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
       plates: '',
       photos: opened?.photos ?? [],
     },
-    send: (values) => (opened
-      ? call(endpoints.updateCar, { params: { id: opened.id }, body: changesTo(opened, values) })
-      : call(endpoints.createCar, { body: values })),
+    send: (values) => (opened ? updateCar(opened.id, changesTo(opened, values)) : createCar(values)),
     refusals: { duplicate_plate: ({ details }) => ['plates', duplicateText(details.plate)] },
-    stale: STALE_AFTER.stock,
     success: t('fleet.form.saved'),
     onDone,
   })

@@ -1,16 +1,15 @@
-import { endpoints, type Role } from '@rental/contract'
+import type { Role } from '@rental/contract'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { requestDeletion } from '@/services/account'
 import { confirm } from '@/services/confirm'
 import { toast } from '@/services/feedback'
-import { endSession } from '@/services/session'
 
 /** Asks first, then sends the request and signs out. `role` is null for a user with no business. */
 export const useDeletionRequest = (role: Role | null): { ask: () => Promise<void>, busy: boolean } => {
   const t = useT()
   const request = useWrite({
-    send: () => call(endpoints.requestDeletion).then(endSession),
+    send: requestDeletion,
     success: t('settings.deletion.received'),
     toastFailures: true,
     onFail: ({ code }) => {

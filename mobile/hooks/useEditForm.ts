@@ -1,4 +1,4 @@
-import { atMostUnits, endpoints, type OverrideBody, overrideBody, withinReach } from '@rental/contract'
+import { atMostUnits, type OverrideBody, overrideBody, withinReach } from '@rental/contract'
 import type { Day } from '@rental/rules'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -7,9 +7,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { lastEditStore } from '@/hooks/useLastEdit'
 import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
-import { call } from '@/services/api'
+import { closeFleet, writeOverrides } from '@/services/allotment'
 import { haptics } from '@/services/feedback'
-import { STALE_AFTER } from '@/services/queryKeys'
 import { WEEKDAYS } from '@/utils/calendar'
 import { typedAmount } from '@/utils/typedAmount'
 
@@ -55,8 +54,7 @@ export const useEditForm = ({ carId, unitCount, day, showSaved }: EditFormOption
   const save = useSaveForm({
     schema,
     defaults: { from: day, to: day, weekdays: WEEKDAYS, open_units: String(unitCount), note: '' },
-    send: (body): Promise<{ edit_id: string }> => (carId ? call(endpoints.writeOverrides, { params: { id: carId }, body }) : call(endpoints.closeFleet, { body })),
-    stale: STALE_AFTER.stock,
+    send: (body) => (carId ? writeOverrides(carId, body) : closeFleet(body)),
     onDone: ({ edit_id }, edit) => {
       haptics.success()
       lastEditStore.set({ id: edit_id, carId, from: edit.from, to: edit.to })

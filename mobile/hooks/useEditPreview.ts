@@ -1,7 +1,8 @@
 import type { CalendarDay, OverrideBody } from '@rental/contract'
 import { type DayRange, editedDays, previewDay } from '@rental/rules'
 import type { UseQueryResult } from '@tanstack/react-query'
-import { type NamedCalendar, useCalendars } from '@/hooks/useCalendars'
+import { useRead } from '@/hooks/useRead'
+import { type NamedCalendar, readDaysToEdit } from '@/services/allotment'
 import { totalDays } from '@/utils/calendar'
 
 export interface EditOutcome {
@@ -44,8 +45,8 @@ interface EditPreview {
 
 /** An edit that reaches past the days on show is judged on a read of its own range. */
 export const useEditPreview = (carId: string | undefined, shown: DayRange, edit?: OverrideBody): EditPreview => {
-  const shownQuery = useCalendars(carId, shown)
-  const outcomeQuery = useCalendars(carId, edit && (edit.from < shown.from || edit.to > shown.to) ? edit : shown)
+  const shownQuery = useRead(readDaysToEdit(carId, shown))
+  const outcomeQuery = useRead(readDaysToEdit(carId, edit && (edit.from < shown.from || edit.to > shown.to) ? edit : shown))
   return {
     shownQuery,
     shownDays: totalOf(applied(shownQuery.data ?? [], edit)),

@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 import { useSession } from '@/context/SessionContext'
+import { useStore } from '@/hooks/useStore'
 import { languageStore } from '@/lang/i18n'
 import { createFormat, type Format } from '@/utils/format'
-import { useStore } from '@/utils/store'
 
 /** Money, days and times in the business's currency and zone, and the user's language. */
 export const useFormat = (): Format => {

@@ -1,9 +1,8 @@
 import type { ImagePickerAsset } from 'expo-image-picker'
 import { useT } from '@/hooks/useT'
 import { useWrite, type WriteStatus } from '@/hooks/useWrite'
-import { type Failure, toFailure } from '@/services/failure'
 import { toast } from '@/services/feedback'
-import { pickImages, uploadImage } from '@/services/images'
+import { pickImages, uploadImages } from '@/services/images'
 
 interface ImageUpload extends WriteStatus {
   /** Opens the phone's picker for at most `limit` images. */
@@ -13,25 +12,7 @@ interface ImageUpload extends WriteStatus {
 /** Picks, shrinks and uploads images. A refused one does not stop the others, and Retry sends only those still waiting. */
 export const useImageUpload = (onUploaded: (url: string) => void): ImageUpload => {
   const t = useT()
-  const write = useWrite({
-    send: async (waiting: ImagePickerAsset[]) => {
-      let refusal: Failure | undefined
-      for (const image of [...waiting]) {
-        try {
-          onUploaded(await uploadImage(image))
-        } catch (error) {
-          refusal = toFailure(error)
-          if (refusal.canRetry) {
-            break
-          }
-        }
-        waiting.shift()
-      }
-      if (refusal) {
-        throw refusal
-      }
-    },
-  })
+  const write = useWrite({ send: (waiting: ImagePickerAsset[]) => uploadImages(waiting, onUploaded) })
 
   const pick = async (limit: number): Promise<void> => {
     const images = await pickImages(limit).catch(() => {

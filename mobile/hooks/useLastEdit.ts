@@ -1,6 +1,7 @@
 import type { DayRange } from '@rental/rules'
 import { useEffect } from 'react'
-import { createStore, useStore } from '@/utils/store'
+import { useStore } from '@/hooks/useStore'
+import { createStore } from '@/utils/store'
 
 export interface LastEdit extends DayRange {
   id: string

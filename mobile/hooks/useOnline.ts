@@ -1,4 +1,4 @@
+import { useStore } from '@/hooks/useStore'
 import { onlineStore } from '@/services/connection'
-import { useStore } from '@/utils/store'
 
 export const useOnline = (): boolean => useStore(onlineStore)

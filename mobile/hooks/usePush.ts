@@ -1,8 +1,7 @@
-import { endpoints } from '@rental/contract'
 import { useEffect, useRef } from 'react'
 import { useSocket, useSocketEvent } from '@/context/SocketContext'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { addDevice } from '@/services/account'
 import { previewOf } from '@/services/chat'
 import { deliverLocally, pushService } from '@/services/push'
 
@@ -21,7 +20,7 @@ export const usePush = (): void => {
   useEffect(() => {
     if (connected && !recorded.current) {
       recorded.current = true
-      pushService.register().then((token) => call(endpoints.addDevice, { body: { token } })).catch(() => {
+      pushService.register().then(addDevice).catch(() => {
         recorded.current = false
       })
     }

@@ -3,7 +3,7 @@ import type { Message } from '@rental/contract'
 import { focusManager } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
 import { useSocket } from '@/context/SocketContext'
-import { ask } from '@/services/chat'
+import { joinChannel, markRead } from '@/services/chat'
 
 const appIsInFront = (): boolean => focusManager.isFocused()
 
@@ -16,14 +16,14 @@ export const useReadMark = (conversationId: string, newestFirst: Message[]): voi
 
   useEffect(() => {
     if (connected) {
-      ask(socket, 'channel:join', { chat_channel_id: conversationId }).catch(() => undefined)
+      joinChannel(socket, conversationId).catch(() => undefined)
     }
   }, [socket, connected, conversationId])
 
   useEffect(() => {
     if (connected && isFocused && inFront && newestId) {
       // A failure only leaves the thread unread.
-      ask(socket, 'conversation:read', { chat_channel_id: conversationId, message_id: newestId }).catch(() => undefined)
+      markRead(socket, conversationId, newestId).catch(() => undefined)
     }
   }, [socket, connected, isFocused, inFront, conversationId, newestId])
 }

@@ -5,9 +5,8 @@ import { createContext, useContext } from 'react'
 import { useCars } from '@/hooks/useCars'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import type { TextKey, Translate } from '@/lang/i18n'
-import type { BookingFilter } from '@/navigation/routes'
-import type { Format } from '@/utils/format'
+import type { BookingFilter } from '@/services/bookingLists'
+import type { Wording } from '@/utils/figures'
 
 interface Subject {
   stats: Stats
@@ -17,11 +16,7 @@ interface Subject {
 
 export const ReportContext = createContext<Subject | null>(null)
 
-export interface Report extends Subject {
-  t: Translate
-  format: Format
-  /** A text whose plural follows `count`, with that number grouped in thousands as `%{n}`. */
-  counted: (key: TextKey, count: number) => string
+export interface Report extends Subject, Wording {
   isDeleted: (carId: string) => boolean
   /** The bookings behind the earnings of the period, of a stretch of it, or of one unit. */
   openReturned: (within?: { range?: DayRange, unit?: Stats['units'][number] }) => void

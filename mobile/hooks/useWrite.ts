@@ -1,14 +1,14 @@
-import { QueryClientContext } from '@tanstack/react-query'
-import { useContext, useRef, useState } from 'react'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useRef, useState } from 'react'
 import { useMessages } from '@/hooks/useMessages'
+import { createIntent } from '@/services/data/intent'
+import type { Write } from '@/services/data/write'
 import { type Failure, toFailure } from '@/services/failure'
 import { toast } from '@/services/feedback'
-import { type QueryRoot, refresh } from '@/services/queryKeys'
 
 export interface WriteOptions<Input, Result> {
-  send: (input: Input) => Promise<Result>
-  /** Refetched after success, and after any failure that may mean the screen is out of date. Usually from `STALE_AFTER`. */
-  stale?: readonly QueryRoot[]
+  /** Gives a service's write; or a promise, for work that changes nothing in the cache, such as signing in. */
+  send: (input: Input) => Write<Result> | Promise<Result>
   /** The toast after success. */
   success?: string
   onDone?: (result: Result, input: Input) => void
@@ -26,65 +26,60 @@ export interface WriteStatus {
   reset: () => void
 }
 
-export interface Write<Input> extends WriteStatus {
+export interface WriteControl<Input> extends WriteStatus {
   run: (input: Input) => Promise<void>
 }
 
-/** How long a write stays busy for the refetch that shows its effect. */
-const REFETCH_WAIT_MS = 1500
+/** The options are those of the render in which the user pressed: the write itself changes what later ones see. */
+type Attempt<Input, Result> = WriteOptions<Input, Result> & { input: Input }
 
-const waitBriefly = (work: Promise<unknown>): Promise<void> => new Promise((resolve) => {
-  const timer = setTimeout(resolve, REFETCH_WAIT_MS)
-  void work.finally(() => {
-    clearTimeout(timer)
-    resolve()
-  })
-})
-
-/** One change on the server. It is sent once: never queued, never repeated by itself, and a double tap counts as one. */
-export const useWrite = <Input = void, Result = unknown>(options: WriteOptions<Input, Result>): Write<Input> => {
-  const client = useContext(QueryClientContext)
+/**
+ * One change on the server. It is never queued or repeated by itself, and a double tap counts as one.
+ * After a lost answer, the same request goes out with the same `Idempotency-Key`, so it takes effect once.
+ */
+export const useWrite = <Input = void, Result = unknown>(options: WriteOptions<Input, Result>): WriteControl<Input> => {
+  const client = useQueryClient()
   const { failureText } = useMessages()
-  const [busy, setBusy] = useState(false)
-  const [failure, setFailure] = useState<Failure | null>(null)
-  const last = useRef<{ input: Input, running: boolean }>(null)
+  const [intent] = useState(createIntent)
+  const running = useRef(false)
 
-  const refetch = async (roots: readonly QueryRoot[] = []): Promise<void> => client && refresh(client, roots)
-
-  const fail = (error: Failure, input: Input): void => {
-    void refetch([...options.stale ?? [], ...error.code === 'not_allowed' ? ['me' as const] : []])
-    if (options.onFail?.(error, input) === true) {
-      return
-    }
-    if (options.toastFailures || error.code === 'not_allowed' || error.code === 'already_handled') {
-      toast.error(failureText(error))
-    } else {
-      setFailure(error)
-    }
-  }
+  const mutation = useMutation({
+    mutationFn: async ({ send, input }: Attempt<Input, Result>) => {
+      try {
+        const sent = send(input)
+        return await (typeof sent === 'function' ? sent({ client, intent }) : sent)
+      } catch (error) {
+        throw toFailure(error)
+      }
+    },
+    onSuccess: (result, { success, onDone, input }) => {
+      intent.end()
+      if (success) {
+        toast.success(success)
+      }
+      onDone?.(result, input)
+    },
+    onError: (failure, { onFail, toastFailures, input }) => {
+      if (!failure.canRetry) {
+        intent.end()
+      }
+      if (onFail?.(failure, input) === true) {
+        mutation.reset()
+      } else if (toastFailures || failure.code === 'not_allowed' || failure.code === 'already_handled') {
+        toast.error(failureText(failure))
+        mutation.reset()
+      }
+    },
+  })
 
   const run = async (input: Input): Promise<void> => {
-    if (last.current?.running) {
-      return
-    }
-    const attempt = { input, running: true }
-    last.current = attempt
-    setBusy(true)
-    setFailure(null)
-    try {
-      const result = await options.send(input)
-      await waitBriefly(refetch(options.stale))
-      if (options.success) {
-        toast.success(options.success)
-      }
-      options.onDone?.(result, input)
-    } catch (error) {
-      fail(toFailure(error), input)
-    } finally {
-      attempt.running = false
-      setBusy(false)
+    if (!running.current) {
+      running.current = true
+      await mutation.mutateAsync({ ...options, input }).catch(() => undefined)
+      running.current = false
     }
   }
 
-  return { run, busy, failure, retry: () => last.current && run(last.current.input), reset: () => setFailure(null) }
+  const retry = (): void => void (mutation.variables && run(mutation.variables.input))
+  return { run, retry, busy: mutation.isPending, failure: mutation.error, reset: mutation.reset }
 }

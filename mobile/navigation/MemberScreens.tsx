@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import PushBanners from '@/components/chat/PushBanners'
 import { useSession } from '@/context/SessionContext'
 import { useLiveUpdates } from '@/hooks/useLiveUpdates'
+import { useOfflineLists } from '@/hooks/useOfflineLists'
 import Navigator, { Stack } from '@/navigation/Navigator'
-import OfflineLists from '@/navigation/OfflineLists'
 import { memberLinks } from '@/navigation/routes'
 import Tabs from '@/navigation/Tabs'
 import AllotmentScreen from '@/screens/AllotmentScreen'
@@ -26,8 +26,9 @@ import UnitTimelineScreen from '@/screens/UnitTimelineScreen'
 const MemberScreens = (): ReactElement => {
   const { isOwner } = useSession()
   useLiveUpdates()
+  useOfflineLists()
   return (
-    <Navigator links={memberLinks} overlay={<><PushBanners /><OfflineLists /></>}>
+    <Navigator links={memberLinks} overlay={<PushBanners />}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="BookingList" component={BookingListScreen} />

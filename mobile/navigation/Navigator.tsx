@@ -5,9 +5,9 @@ import { Portal } from 'react-native-paper'
 import ConfirmHost from '@/components/base/ConfirmHost'
 import { colors } from '@/config/theme'
 import { useT } from '@/hooks/useT'
-import { navigationRef, type StackParams } from '@/navigation/routes'
+import { navigationRef, type ScreenParams } from '@/navigation/routes'
 
-export const Stack = createNativeStackNavigator<StackParams>()
+export const Stack = createNativeStackNavigator<ScreenParams>()
 
 const theme: Theme = {
   ...DefaultTheme,
@@ -15,7 +15,7 @@ const theme: Theme = {
 }
 
 interface NavigatorProps {
-  links?: LinkingOptions<StackParams>
+  links?: LinkingOptions<ScreenParams>
   /** `Stack.Screen`s. */
   children: ReactNode
   /** Drawn over every screen. */

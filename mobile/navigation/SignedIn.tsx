@@ -1,28 +1,23 @@
-import { endpoints } from '@rental/contract'
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 import { SessionContext } from '@/context/SessionContext'
 import { SocketProvider } from '@/context/SocketContext'
-import { useRead } from '@/hooks/useRead'
 import { languageStore } from '@/lang/i18n'
 import MemberScreens from '@/navigation/MemberScreens'
 import Navigator, { Stack } from '@/navigation/Navigator'
 import { setupLinks } from '@/navigation/routes'
 import BusinessSetupScreen from '@/screens/BusinessSetupScreen'
 import StartingScreen from '@/screens/StartingScreen'
-import { call } from '@/services/api'
+import { readMe } from '@/services/account'
+import { forgetOtherBusinesses, readBusiness } from '@/services/business'
 
 /** Loads who the user is, then shows Business Setup or their business. */
 const SignedIn = (): ReactElement => {
   const client = useQueryClient()
-  const meQuery = useRead('me', endpoints.readMe, {})
+  const meQuery = useQuery(readMe())
   const me = meQuery.data
   const businessId = me?.business_id
-  const businessQuery = useQuery({
-    queryKey: ['business', businessId],
-    queryFn: ({ signal }) => call(endpoints.readBusiness, { signal }),
-    enabled: Boolean(businessId),
-  })
+  const businessQuery = useQuery(readBusiness(businessId))
   const business = businessQuery.data
 
   const language = me?.language
@@ -32,7 +27,7 @@ const SignedIn = (): ReactElement => {
   const shownId = useRef(businessId)
   useEffect(() => {
     if (businessId === null || (shownId.current && shownId.current !== businessId)) {
-      client.removeQueries({ predicate: ({ queryKey: [root, id] }) => root !== 'me' && id !== businessId })
+      forgetOtherBusinesses(client, businessId)
     }
     shownId.current = businessId
   }, [businessId, client])

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,6 +13,7 @@ import ChatsScreen from '@/screens/ChatsScreen'
 import FleetScreen from '@/screens/FleetScreen'
 import HomeScreen from '@/screens/HomeScreen'
 import StatisticsScreen from '@/screens/StatisticsScreen'
+import { readHome } from '@/services/home'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
@@ -23,7 +23,7 @@ const Tabs = (): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
   const { bottom } = useSafeAreaInsets()
-  const unread = useRead('home', endpoints.readHome, {}).data?.unread_chats ?? 0
+  const unread = useRead(readHome()).data?.unread_chats ?? 0
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

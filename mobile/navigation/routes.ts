@@ -1,10 +1,8 @@
 import { createNavigationContainerRef, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { endpoints, Sent } from '@rental/contract'
 import type { Day } from '@rental/rules'
 import { Platform } from 'react-native'
-
-export type BookingFilter = Omit<Sent<typeof endpoints.listBookings, 'query'>, 'cursor' | 'limit'>
+import type { BookingFilter } from '@/services/bookingLists'
 
 export type TabParams = {
   Home: undefined
@@ -14,7 +12,7 @@ export type TabParams = {
   Statistics: undefined
 }
 
-export type StackParams = {
+export type ScreenParams = {
   SignIn: undefined
   Starting: undefined
   BusinessSetup: undefined
@@ -38,22 +36,22 @@ export type StackParams = {
   Staff: undefined
 }
 
-export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
+export type ScreenProps<Name extends keyof ScreenParams> = NativeStackScreenProps<ScreenParams, Name>
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types from this namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- only an interface merges with the library's
-    interface RootParamList extends StackParams {}
+    interface RootParamList extends ScreenParams {}
   }
 }
 
 /** For navigating from outside a screen. */
-export const navigationRef = createNavigationContainerRef<StackParams>()
+export const navigationRef = createNavigationContainerRef<ScreenParams>()
 
-type Screens = NonNullable<LinkingOptions<StackParams>['config']>['screens']
+type Screens = NonNullable<LinkingOptions<ScreenParams>['config']>['screens']
 
-const linksTo = (screens: Screens, initialRouteName?: keyof StackParams): LinkingOptions<StackParams> => ({
+const linksTo = (screens: Screens, initialRouteName?: keyof ScreenParams): LinkingOptions<ScreenParams> => ({
   prefixes: ['carrentalowner://'],
   config: { path: Platform.OS === 'web' ? 'app' : undefined, initialRouteName, screens },
 })

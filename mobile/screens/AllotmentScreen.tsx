@@ -1,4 +1,4 @@
-import { type Block, endpoints } from '@rental/contract'
+import type { Block } from '@rental/contract'
 import { blockMeets } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
@@ -25,16 +25,17 @@ import { useLastEdit } from '@/hooks/useLastEdit'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
+import { readCalendar } from '@/services/allotment'
+import { readBlocks } from '@/services/blocks'
 
 const AllotmentScreen = ({ navigation, route: { params: { carId, date } } }: ScreenProps<'Allotment'>): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
   const chosen = useDayAhead(date)
   const window = useDayWindow(chosen)
-  const params = { id: carId }
   const { data: car } = useCar(carId)
-  const calendar = useRead('allotment', endpoints.readCalendar, { params, query: window.range })
-  const blocks = useRead('allotment', endpoints.listBlocks, { params })
+  const calendar = useRead(readCalendar(carId, window.range))
+  const blocks = useRead(readBlocks(carId))
   const lastEdit = useLastEdit(carId)
   const [openBlock, setOpenBlock] = useState<Block>()
 

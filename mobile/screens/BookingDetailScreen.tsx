@@ -6,9 +6,8 @@ import AnswerActions from '@/components/bookings/actions/AnswerActions'
 import { PickupActions, ReturnActions } from '@/components/bookings/actions/HandoverActions'
 import BookingBody from '@/components/bookings/detail/BookingBody'
 import type { UnitOption } from '@/components/bookings/UnitChoices'
-import { useBeaten } from '@/hooks/useBeaten'
+import { AlreadyHandledContext, useAlreadyHandled } from '@/hooks/useAlreadyHandled'
 import { useBooking } from '@/hooks/useBooking'
-import { BeatenContext } from '@/hooks/useBookingAction'
 import { useLatestPassed } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
@@ -20,7 +19,7 @@ const BookingDetail = ({ id }: { id: string }): ReactElement => {
   const booking = query.error?.code === 'not_found' ? undefined : query.data
   const now = useLatestPassed(booking ? turningPoints(booking) : [])
   const [picked, setPicked] = useState<UnitOption>()
-  const [beaten, setBeaten] = useBeaten(query.isFetchedAfterMount ? booking : undefined)
+  const [alreadyHandled, setAlreadyHandled] = useAlreadyHandled(query.isFetchedAfterMount ? booking : undefined)
 
   const standing = booking && standingOf(booking, now)
   const actions = booking && standing && (
@@ -28,13 +27,13 @@ const BookingDetail = ({ id }: { id: string }): ReactElement => {
     || (standing.state === 'accepted' && <PickupActions booking={booking} standing={standing} />)
     || (standing.state === 'picked_up' && <ReturnActions booking={booking} />)
   )
-  const notice = booking && beaten && <AlreadyHandled booking={booking} />
+  const notice = booking && alreadyHandled && <AlreadyHandled booking={booking} />
   return (
-    <BeatenContext value={setBeaten}>
+    <AlreadyHandledContext value={setAlreadyHandled}>
       <Screen title={t('bookings.detail.title')} onRefresh={query.refetch} footer={(notice || actions) && <>{notice}{actions}</>}>
         <QueryState query={query}>{(data) => <BookingBody booking={data} standing={standingOf(data, now)} picked={picked} onPick={setPicked} />}</QueryState>
       </Screen>
-    </BeatenContext>
+    </AlreadyHandledContext>
   )
 }
 

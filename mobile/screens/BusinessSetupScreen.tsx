@@ -7,7 +7,7 @@ import SaveFooter from '@/components/form/SaveFooter'
 import { useBusinessForm } from '@/hooks/useBusinessForm'
 import { useDeletionRequest } from '@/hooks/useDeletionRequest'
 import { useT } from '@/hooks/useT'
-import { signOut } from '@/services/api'
+import { signOut } from '@/services/account'
 
 const BusinessSetupScreen = ({ email }: { email: string }): ReactElement => {
   const t = useT()

@@ -1,4 +1,4 @@
-import { endpoints, type Message } from '@rental/contract'
+import type { Message } from '@rental/contract'
 import { type ReactElement, useRef } from 'react'
 import { type FlatList, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
@@ -13,11 +13,12 @@ import { usePagedRead, useRead } from '@/hooks/useRead'
 import { useReadMark } from '@/hooks/useReadMark'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
+import { listMessages, readConversation } from '@/services/chat'
 
 const ChatThreadScreen = ({ route: { params: { id } } }: ScreenProps<'ChatThread'>): ReactElement => {
   const t = useT()
-  const conversation = useRead('conversations', endpoints.readConversation, { params: { id } })
-  const messages = usePagedRead('messages', endpoints.listMessages, { params: { id } })
+  const conversation = useRead(readConversation(id))
+  const messages = usePagedRead(listMessages(id))
   const list = useRef<FlatList<Message>>(null)
   const keyboard = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   const { bottom } = useSafeAreaInsets()

@@ -1,4 +1,4 @@
-import { endpoints, type FleetRow } from '@rental/contract'
+import type { FleetRow } from '@rental/contract'
 import { type ReactElement, useDeferredValue, useState } from 'react'
 import DayPager from '@/components/allotment/DayPager'
 import DayTable from '@/components/allotment/DayTable'
@@ -17,6 +17,7 @@ import { useLastEdit } from '@/hooks/useLastEdit'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
+import { readFleetCalendar } from '@/services/allotment'
 import { nameMatches, plateMatches } from '@/utils/carSearch'
 
 const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'FleetOverview'>): ReactElement => {
@@ -24,7 +25,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
   const { isOwner } = useSession()
   const focus = useDayAhead(params?.date)
   const window = useDayWindow(focus)
-  const query = useRead('allotment', endpoints.readFleetCalendar, { query: window.range })
+  const query = useRead(readFleetCalendar(window.range))
   const lastEdit = useLastEdit()
   const [typed, setTyped] = useState('')
   const [keyShown, setKeyShown] = useState(false)

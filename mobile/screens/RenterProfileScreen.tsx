@@ -1,4 +1,3 @@
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import Button from '@/components/base/Button'
 import QueryState from '@/components/base/QueryState'
@@ -11,12 +10,12 @@ import { useDial } from '@/hooks/useDial'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
+import { readRenter } from '@/services/renters'
 
 const RenterProfileScreen = ({ route: { params: { id } } }: ScreenProps<'RenterProfile'>): ReactElement => {
   const t = useT()
   const dial = useDial()
-  // No event tells of a colleague's rating, or of what the renter did elsewhere.
-  const query = useRead('renters', endpoints.readRenter, { params: { id } }, { staleTime: 0 })
+  const query = useRead(readRenter(id))
   const phone = query.data?.phone
 
   return (

@@ -10,7 +10,7 @@ import { useDeletionRequest } from '@/hooks/useDeletionRequest'
 import { useDial } from '@/hooks/useDial'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
-import { signOut } from '@/services/api'
+import { signOut } from '@/services/account'
 
 const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement => {
   const t = useT()

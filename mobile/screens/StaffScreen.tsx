@@ -1,5 +1,4 @@
-import { endpoints } from '@rental/contract'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import Button from '@/components/base/Button'
 import PagedList from '@/components/base/PagedList'
 import Screen from '@/components/base/Screen'
@@ -8,15 +7,12 @@ import InviteDialog from '@/components/settings/InviteDialog'
 import MemberCard from '@/components/settings/MemberCard'
 import { usePagedRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import { listStaff } from '@/services/staff'
 
 const StaffScreen = (): ReactElement => {
   const t = useT()
-  const team = usePagedRead('staff', endpoints.listStaff, {})
+  const team = usePagedRead(listStaff())
   const [inviting, setInviting] = useState(false)
-
-  // No event tells that someone has joined or left, so each visit reads the list again.
-  const { refetch } = team.query
-  useEffect(() => void refetch({ cancelRefetch: false }), [refetch])
 
   return (
     <Screen title={t('settings.staff.title')} scroll={false} footer={<Button writes icon="person-add" label={t('settings.staff.invite')} onPress={() => setInviting(true)} />}>

@@ -4,7 +4,7 @@ import Button from '@/components/base/Button'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
 import { useT } from '@/hooks/useT'
-import { signOut } from '@/services/api'
+import { signOut } from '@/services/account'
 
 /** Shown until the user and their business are known, from the cache or the server. */
 const StartingScreen = ({ query }: { query: UseQueryResult<object> }): ReactElement => {

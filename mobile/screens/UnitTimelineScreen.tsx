@@ -1,4 +1,4 @@
-import { type Block, endpoints, type Timeline } from '@rental/contract'
+import type { Block, Timeline } from '@rental/contract'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import BarDialog from '@/components/allotment/BarDialog'
 import BlockDialog from '@/components/allotment/BlockDialog'
@@ -20,6 +20,7 @@ import { useDayAhead, useDayWindow } from '@/hooks/useDayWindow'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
+import { readTimeline } from '@/services/blocks'
 
 const KEY = [
   ['accepted', 'states.accepted'],
@@ -37,7 +38,7 @@ const UnitTimelineScreen = ({ navigation, route: { params: { carId, date } } }: 
   const window = useDayWindow(focus)
   const { range } = window
   const { data: car } = useCar(carId)
-  const query = useRead('allotment', endpoints.readTimeline, { params: { id: carId }, query: range })
+  const query = useRead(readTimeline(carId, range))
   const [openBooking, setOpenBooking] = useState<string>()
   const [openBlock, setOpenBlock] = useState<Block>()
 

@@ -1,13 +1,23 @@
-import { type Ack, type ClientEvents, endpoints, type Message, type MessageDraft, type Page } from '@rental/contract'
-import type { InfiniteData, QueryClient } from '@tanstack/react-query'
+import { type Ack, type ClientEvents, type Conversation, endpoints, type Message, type MessageDraft } from '@rental/contract'
+import type { QueryClient } from '@tanstack/react-query'
 import type { Socket } from 'socket.io-client'
 import { REQUEST_TIMEOUT_MS } from '@/config/settings'
-import { pagesKey } from '@/hooks/useRead'
 import type { Translate } from '@/lang/i18n'
+import { type PagedRead, pagedRead, type Read, read } from '@/services/data/read'
+import { refetchAfterEvent } from '@/services/data/refetch'
+import type { Write } from '@/services/data/write'
 import { Failure } from '@/services/failure'
 
+export const listConversations = (): PagedRead<Conversation> => pagedRead('conversations', endpoints.listConversations, {})
+
+export const readConversation = (id: string): Read<Conversation> =>
+  read('conversations', endpoints.readConversation, { params: { id } })
+
+export const listMessages = (conversationId: string): PagedRead<Message> =>
+  pagedRead('messages', endpoints.listMessages, { params: { id: conversationId } })
+
 /** Emits one event and waits for its acknowledgement. Rejects with a `Failure`, and never queues. */
-export const ask = async <Extra extends object, Name extends keyof ClientEvents = keyof ClientEvents>(
+const ask = async <Extra extends object, Name extends keyof ClientEvents = keyof ClientEvents>(
   socket: Socket,
   name: Name,
   payload: Parameters<ClientEvents[Name]>[0],
@@ -22,13 +32,13 @@ export const ask = async <Extra extends object, Name extends keyof ClientEvents 
 }
 
 /** Adds a message to its thread, if that thread is cached. */
-export const rememberMessage = async (client: QueryClient, message: Message): Promise<void> => {
-  const queryKey = pagesKey('messages', endpoints.listMessages, { params: { id: message.chat_channel_id } })
+const storeMessage = async (client: QueryClient, message: Message): Promise<void> => {
+  const { queryKey } = listMessages(message.chat_channel_id)
   const state = client.getQueryState(queryKey)
   // An answer on its way may predate the message, and a stale thread may have a gap before it.
   const mustRefetch = state?.isInvalidated || state?.fetchStatus === 'fetching'
   void client.cancelQueries({ queryKey })
-  client.setQueryData<InfiniteData<Page<Message>>>(queryKey, (data) => data && {
+  client.setQueryData(queryKey, (data) => data && {
     ...data,
     pages: data.pages.map((page, index) => (index > 0
       ? page
@@ -39,10 +49,26 @@ export const rememberMessage = async (client: QueryClient, message: Message): Pr
   }
 }
 
-export const sendMessage = async (socket: Socket, client: QueryClient, conversationId: string, draft: MessageDraft): Promise<void> => {
-  const { message } = await ask<{ message: Message }>(socket, 'message:send', { ...draft, chat_channel_id: conversationId })
-  void rememberMessage(client, message)
+export const onConversationChanged = (client: QueryClient): void => refetchAfterEvent(client, ['home', 'conversations'])
+
+export const onMessage = (client: QueryClient, message: Message): void => {
+  void storeMessage(client, message)
+  onConversationChanged(client)
 }
+
+/** The draft's `client_id` is its idempotency key: the server stores a repeat once. */
+export const sendMessage = (socket: Socket, conversationId: string, draft: MessageDraft): Write<void> =>
+  async ({ client }) => {
+    const payload = { ...draft, chat_channel_id: conversationId }
+    const { message } = await ask<{ message: Message }>(socket, 'message:send', payload)
+    void storeMessage(client, message)
+  }
+
+export const joinChannel = (socket: Socket, conversationId: string): Promise<object> =>
+  ask(socket, 'channel:join', { chat_channel_id: conversationId })
+
+export const markRead = (socket: Socket, conversationId: string, upToId: string): Promise<object> =>
+  ask(socket, 'conversation:read', { chat_channel_id: conversationId, message_id: upToId })
 
 /** A message in one line. */
 export const previewOf = ({ text, image_url }: Message, t: Translate): string => text?.replace(/\s+/g, ' ') ?? t(image_url ? 'chat.photo' : 'location.pin')

@@ -1,8 +1,11 @@
 import { endpoints, LIMITS, PROBLEMS } from '@rental/contract'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker'
-import { call } from '@/services/api'
-import { Failure } from '@/services/failure'
+import { API_URL } from '@/config/settings'
+import { type AnswerTo, send } from '@/services/data/api'
+import type { Intent } from '@/services/data/intent'
+import type { Write } from '@/services/data/write'
+import { Failure, toFailure } from '@/services/failure'
 import { imagePart } from '@/services/imagePart'
 
 /** In pixels. */
@@ -23,7 +26,7 @@ const shrink = async ({ uri, width, height }: ImagePickerAsset): Promise<string>
 }
 
 /** Answers the image's address on the server. */
-export const uploadImage = async (image: ImagePickerAsset): Promise<string> => {
+const uploadImage = async (image: ImagePickerAsset, intent: Intent): Promise<string> => {
   if ((image.fileSize ?? 0) > LIMITS.imageBytes) {
     throw new Failure('too_large')
   }
@@ -32,5 +35,29 @@ export const uploadImage = async (image: ImagePickerAsset): Promise<string> => {
   })
   const body = new FormData()
   body.append('file', await imagePart(uri))
-  return (await call(endpoints.upload, { body })).url
+  const idempotencyKey = intent.keyFor(image.uri)
+  return (await send<AnswerTo<'upload'>>(endpoints.upload, { body, idempotencyKey })).url
 }
+
+/** Takes each image off `waiting` once it is stored or refused, so that a retry sends only the rest. */
+export const uploadImages = (waiting: ImagePickerAsset[], onUploaded: (url: string) => void): Write<void> =>
+  async ({ intent }) => {
+    let failure: Failure | undefined
+    for (const image of [...waiting]) {
+      try {
+        onUploaded(await uploadImage(image, intent))
+      } catch (error) {
+        failure = toFailure(error)
+        if (failure.canRetry) {
+          break
+        }
+      }
+      waiting.shift()
+    }
+    if (failure) {
+      throw failure
+    }
+  }
+
+/** Uploads have addresses relative to the server; a renter's photo may be anywhere. */
+export const imageUri = (url: string): string => (url.startsWith('/') ? API_URL + url : url)

@@ -1,10 +1,18 @@
-import type { Headline } from '@rental/contract'
+import type { Headline, Stats } from '@rental/contract'
 import { MINUTE_MS } from '@rental/rules'
-import type { Report } from '@/hooks/useReport'
+import type { TextKey, Translate } from '@/lang/i18n'
+import type { Format } from '@/utils/format'
 
 export type FigureName = 'earnings' | 'utilisation' | 'acceptance' | 'response'
 
-type Wording = Pick<Report, 't' | 'format' | 'counted'>
+export interface Wording {
+  t: Translate
+  format: Format
+  /** A text whose plural follows `count`, with that number grouped in thousands as `%{n}`. */
+  counted: (key: TextKey, count: number) => string
+}
+
+type Report = Wording & { stats: Stats }
 
 export interface Change {
   direction: 'up' | 'down' | 'same'

@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react'
-
 export interface Store<Value> {
   get: () => Value
   set: (value: Value) => void
@@ -24,5 +22,3 @@ export const createStore = <Value>(initial: Value): Store<Value> => {
     },
   }
 }
-
-export const useStore = <Value>(store: Store<Value>): Value => useSyncExternalStore(store.subscribe, store.get)

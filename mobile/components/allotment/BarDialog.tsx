@@ -1,4 +1,3 @@
-import { endpoints } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import Dialog from '@/components/base/Dialog'
 import QueryState from '@/components/base/QueryState'
@@ -6,11 +5,12 @@ import BookingCard from '@/components/bookings/BookingCard'
 import ChangeUnitDialog from '@/components/bookings/ChangeUnitDialog'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import { readBooking } from '@/services/bookings'
 
 /** A booking tapped on the timeline: its card opens it, and an accepted one can change its unit. */
 const BarDialog = ({ bookingId, onClose }: { bookingId: string, onClose: () => void }): ReactElement => {
   const t = useT()
-  const query = useRead('bookings', endpoints.readBooking, { params: { id: bookingId } })
+  const query = useRead(readBooking(bookingId))
   const [moving, setMoving] = useState(false)
   if (moving) {
     return <ChangeUnitDialog bookingId={bookingId} onClose={onClose} />

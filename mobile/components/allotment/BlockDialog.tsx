@@ -1,4 +1,4 @@
-import { type Block, endpoints } from '@rental/contract'
+import type { Block } from '@rental/contract'
 import type { ReactElement } from 'react'
 import BlockRow from '@/components/allotment/BlockRow'
 import Card from '@/components/base/Card'
@@ -8,8 +8,7 @@ import SaveError from '@/components/form/SaveError'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
-import { STALE_AFTER } from '@/services/queryKeys'
+import { endBlock } from '@/services/blocks'
 
 interface BlockDialogProps {
   carId: string
@@ -21,11 +20,10 @@ const BlockDialog = ({ carId, block, onClose }: BlockDialogProps): ReactElement 
   const t = useT()
   const verb = block.from > useToday() ? 'remove' : 'end'
   const end = useWrite({
-    send: () => call(endpoints.endBlock, { params: { id: carId, block_id: block.id } }),
-    stale: STALE_AFTER.stock,
+    send: () => endBlock(carId, block.id),
     success: t('allotment.block.ended'),
     onDone: onClose,
-    // Someone else has removed it, or the first try did.
+    // Someone else has removed it.
     onFail: ({ code }) => code === 'not_found' && onClose(),
   })
   return (

@@ -1,4 +1,4 @@
-import { blockBody, blockReasonSchema, type Car, endpoints, withinReach } from '@rental/contract'
+import { blockBody, blockReasonSchema, type Car, withinReach } from '@rental/contract'
 import type { Day, DayRange } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
@@ -19,23 +19,20 @@ import { useToday } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { createBlock, previewBlock } from '@/services/blocks'
 import { toast } from '@/services/feedback'
-import { STALE_AFTER } from '@/services/queryKeys'
 
 /** The screen that blocks a unit. Save waits until the bookings at risk are on show. */
 const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
   const t = useT()
   const units = liveUnits(car)
-  const params = { id: car.id }
   const schema = blockBody.check(...withinReach(useToday()))
   const [lastDay, setLastDay] = useState(day)
 
   const save = useSaveForm({
     schema,
     defaults: { unit_id: (units.length === 1 && units[0]?.id) || '', from: day, to: day, reason: 'service', note: '' },
-    send: (body) => call(endpoints.createBlock, { params, body }),
-    stale: STALE_AFTER.stock,
+    send: (body) => createBlock(car.id, body),
     onDone: () => {
       toast.success(atRisk > 0 ? t('allotment.block.savedAtRisk', { count: atRisk }) : t('allotment.block.saved'))
       leave()
@@ -47,7 +44,7 @@ const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
   const leave = useDiscardGuard(Boolean(note?.trim()))
 
   const sound = schema.safeParse({ unit_id, from, to }).success
-  const preview = useRead('allotment', endpoints.previewBlock, { params, query: { unit_id, from, to } }, { enabled: sound, staleTime: 0, gcTime: 0 })
+  const preview = useRead(previewBlock(car.id, { unit_id, from, to }), { enabled: sound })
   const atRisk: number = preview.data?.at_risk.length ?? 0
 
   const setPeriod = (range: DayRange, openEnded: boolean): void => {

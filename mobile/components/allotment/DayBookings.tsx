@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native'
-import { endpoints } from '@rental/contract'
 import type { Day } from '@rental/rules'
 import type { ReactElement } from 'react'
 import Button from '@/components/base/Button'
@@ -9,6 +8,7 @@ import BookingCard from '@/components/bookings/BookingCard'
 import { useFormat } from '@/hooks/useFormat'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import { readFirstBookings } from '@/services/bookingLists'
 
 const SHOWN = 3
 
@@ -31,7 +31,7 @@ const DayBookings = ({ carId, date, kind, count }: DayBookingsProps): ReactEleme
   const format = useFormat()
   const navigation = useNavigation()
   const filter = { car_model_id: carId, on: date, state: KINDS[kind].state }
-  const query = useRead('bookings', endpoints.listBookings, { query: { ...filter, limit: SHOWN } })
+  const query = useRead(readFirstBookings(filter, SHOWN))
   return (
     <Section title={t(KINDS[kind].title, { count })}>
       <QueryState query={query}>

@@ -20,7 +20,7 @@ import { useDayWindow } from '@/hooks/useDayWindow'
 import { useEditForm } from '@/hooks/useEditForm'
 import { useEditPreview } from '@/hooks/useEditPreview'
 import { useT } from '@/hooks/useT'
-import type { StackParams } from '@/navigation/routes'
+import type { ScreenParams } from '@/navigation/routes'
 
 interface DaysEditorProps {
   /** Without one, it closes the whole fleet. */
@@ -32,7 +32,7 @@ interface DaysEditorProps {
 /** The screen that writes overrides. Its calendar shows the days as they would be after saving. */
 const DaysEditor = ({ car, day }: DaysEditorProps): ReactElement => {
   const t = useT()
-  const navigation = useNavigation<NativeStackNavigationProp<StackParams>>()
+  const navigation = useNavigation<NativeStackNavigationProp<ScreenParams>>()
   const unitCount = car ? liveUnits(car).length : 0
   const editor = useEditForm({
     carId: car?.id,

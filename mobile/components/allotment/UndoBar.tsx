@@ -1,4 +1,3 @@
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/base/Button'
@@ -11,9 +10,8 @@ import { useFormat } from '@/hooks/useFormat'
 import { type LastEdit, lastEditStore } from '@/hooks/useLastEdit'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { undoEdit } from '@/services/allotment'
 import { toast } from '@/services/feedback'
-import { STALE_AFTER } from '@/services/queryKeys'
 
 const dismiss = (): void => lastEditStore.set(null)
 
@@ -22,8 +20,7 @@ const UndoBar = ({ edit }: { edit: LastEdit }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const undo = useWrite({
-    send: () => call(endpoints.undoEdit, { params: { id: edit.id } }),
-    stale: STALE_AFTER.stock,
+    send: () => undoEdit(edit.id),
     success: t('allotment.edit.undone'),
     onDone: dismiss,
     onFail: ({ code }) => {

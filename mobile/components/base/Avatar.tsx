@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { Image, StyleSheet, View } from 'react-native'
 import Text from '@/components/base/Text'
 import { colors, radius, sizes } from '@/config/theme'
-import { imageUri } from '@/services/api'
+import { imageUri } from '@/services/images'
 
 interface AvatarProps {
   name: string

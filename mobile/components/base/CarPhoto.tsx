@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { type DimensionValue, Image, StyleSheet, View } from 'react-native'
 import Icon from '@/components/base/Icon'
 import { colors, radius } from '@/config/theme'
-import { imageUri } from '@/services/api'
+import { imageUri } from '@/services/images'
 
 interface CarPhotoProps {
   url?: string | null

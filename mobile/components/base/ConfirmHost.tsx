@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect } from 'react'
 import Dialog from '@/components/base/Dialog'
 import Text from '@/components/base/Text'
+import { useStore } from '@/hooks/useStore'
 import { questionStore } from '@/services/confirm'
-import { useStore } from '@/utils/store'
 
 /** Shows the question that `confirm` asks. */
 const ConfirmHost = (): ReactElement | null => {

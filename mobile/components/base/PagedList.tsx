@@ -3,13 +3,13 @@ import { ActivityIndicator } from 'react-native'
 import List, { type ListProps } from '@/components/base/List'
 import QueryState from '@/components/base/QueryState'
 import { colors } from '@/config/theme'
-import type { PagedRead } from '@/hooks/useRead'
+import type { PagedRows } from '@/hooks/useRead'
 
 interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'empty' | 'ListHeaderComponent' | 'fromBottom' | 'ref'> {
-  list: PagedRead<Item>
+  list: PagedRows<Item>
 }
 
-/** A `usePagedRead` with its loading, empty and error states. The next page loads as the end comes near. */
+/** A `usePagedRows` with its loading, empty and error states. The next page loads as the end comes near. */
 const PagedList = <Item extends { id: string }>({ list: { query, items }, ...list }: PagedListProps<Item>): ReactElement => {
   // A refetch cancels a page on its way, and the list asks only once, so the wish is kept until the page is there.
   const [wanted, setWanted] = useState(1)

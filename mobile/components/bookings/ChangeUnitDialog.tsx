@@ -1,4 +1,3 @@
-import { endpoints } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import Banner from '@/components/base/Banner'
@@ -12,7 +11,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { changeBookingUnit, readBooking } from '@/services/bookings'
 import { toast } from '@/services/feedback'
 
 interface ChangeUnitDialogProps {
@@ -23,12 +22,10 @@ interface ChangeUnitDialogProps {
 const ChangeUnitDialog = ({ bookingId, onClose }: ChangeUnitDialogProps): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const query = useRead('bookings', endpoints.readBooking, { params: { id: bookingId } }, { staleTime: 0 })
+  const query = useRead(readBooking(bookingId), { staleTime: 0 })
   const [picked, setPicked] = useState<UnitOption>()
-  const change = useWrite(useBookingAction<UnitOption>(bookingId, {
-    event: 'unit_changed',
-    send: (unit, params) => call(endpoints.changeBookingUnit, { params, body: { unit_id: unit.id } }),
-    holds: (booking, unit) => booking.car_unit_id === unit.id,
+  const change = useWrite(useBookingAction<UnitOption>({
+    send: (unit) => changeBookingUnit(bookingId, { unit_id: unit.id }),
     onDone: ({ plate }) => toast.success(t('bookings.unit.moved', { plate: plate ?? '' })),
     onSettled: onClose,
   }))

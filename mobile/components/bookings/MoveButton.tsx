@@ -1,5 +1,4 @@
-import { endpoints } from '@rental/contract'
-import { type ReactElement, useRef } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Banner from '@/components/base/Banner'
 import Button from '@/components/base/Button'
@@ -8,29 +7,14 @@ import { space } from '@/config/theme'
 import { useBookingAction } from '@/hooks/useBookingAction'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
-import { Failure } from '@/services/failure'
+import { rescueBooking } from '@/services/bookings'
 import { toast } from '@/services/feedback'
 
 /** One tap gives an at-risk booking the best unit that suits it, or says that there is none. */
 const MoveButton = ({ bookingId }: { bookingId: string }): ReactElement => {
   const t = useT()
-  const target = useRef<string>(undefined)
-  const move = useWrite(useBookingAction<void>(bookingId, {
-    event: 'unit_changed',
-    send: async (_, params) => {
-      const booking = await call(endpoints.readBooking, { params })
-      // Moved already: by someone else, or by an earlier tap whose answer was lost.
-      if (!booking.at_risk) {
-        throw new Failure('already_handled')
-      }
-      target.current = booking.unit_options?.at(0)?.id
-      if (!target.current) {
-        throw new Failure('no_unit_free')
-      }
-      return call(endpoints.changeBookingUnit, { params, body: { unit_id: target.current } })
-    },
-    holds: (booking) => booking.car_unit_id === target.current,
+  const move = useWrite(useBookingAction<void>({
+    send: () => rescueBooking(bookingId),
     onDone: ({ plate }) => toast.success(t('bookings.unit.moved', { plate: plate ?? '' })),
   }))
   return (

@@ -1,5 +1,4 @@
 import { LIMITS, type MessageDraft } from '@rental/contract'
-import { useQueryClient } from '@tanstack/react-query'
 import { nanoid } from 'nanoid/non-secure'
 import { type ReactElement, useRef, useState } from 'react'
 import { ActivityIndicator, Platform, StyleSheet, TextInput, View } from 'react-native'
@@ -20,7 +19,6 @@ import { sendMessage } from '@/services/chat'
 const Composer = ({ conversationId, onSent }: { conversationId: string, onSent: () => void }): ReactElement => {
   const t = useT()
   const online = useOnline()
-  const client = useQueryClient()
   const { socket, connected } = useSocket()
   const [typed, setTyped] = useState('')
   const [sharingPin, setSharingPin] = useState(false)
@@ -30,14 +28,15 @@ const Composer = ({ conversationId, onSent }: { conversationId: string, onSent: 
   const excess = text.length - LIMITS.messageLength
   useDiscardGuard(text !== '')
 
-  const send = (draft: MessageDraft): Promise<void> => sendMessage(socket, client, conversationId, draft).then(onSent)
-  const attachment = useWrite({ send })
+  const send = (draft: MessageDraft): ReturnType<typeof sendMessage> => sendMessage(socket, conversationId, draft)
+  const attachment = useWrite({ send, onDone: onSent })
   const upload = useImageUpload((url) => attachment.run({ client_id: nanoid(), image_url: url }))
   const message = useWrite({
     send,
     onDone: (_, draft) => {
       const sent = draft.text ?? ''
       unconfirmed.current = null
+      onSent()
       // What was typed while it was on its way stays.
       setTyped((now) => (now.trimStart().startsWith(sent) ? now.trimStart().slice(sent.length).trimStart() : now))
     },

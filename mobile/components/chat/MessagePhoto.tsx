@@ -5,7 +5,7 @@ import Icon from '@/components/base/Icon'
 import Touchable from '@/components/base/Touchable'
 import { colors, radius } from '@/config/theme'
 import { useT } from '@/hooks/useT'
-import { imageUri } from '@/services/api'
+import { imageUri } from '@/services/images'
 
 /** Cropped in the thread, and whole when tapped. An icon stands in until it has loaded. */
 const MessagePhoto = ({ url }: { url: string }): ReactElement => {

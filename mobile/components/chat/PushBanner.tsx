@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native'
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Icon from '@/components/base/Icon'
@@ -11,6 +10,8 @@ import { carName } from '@/hooks/useCars'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { navigationRef } from '@/navigation/routes'
+import { readBooking } from '@/services/bookings'
+import { readConversation } from '@/services/chat'
 import type { PushMessage } from '@/services/push'
 
 /** Shows at once, and gains the names when they have loaded. */
@@ -18,8 +19,8 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const t = useT()
   const params = { id: push.id }
   const isRequest = push.kind === 'request'
-  const booking = useRead('bookings', endpoints.readBooking, { params }, { enabled: isRequest }).data
-  const renter = useRead('conversations', endpoints.readConversation, { params }, { enabled: !isRequest }).data?.renter
+  const booking = useRead(readBooking(push.id), { enabled: isRequest }).data
+  const renter = useRead(readConversation(push.id), { enabled: !isRequest }).data?.renter
 
   const [title, line] = isRequest
     ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${carName(booking.car)}` : t('chat.tapToAnswer')]

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { type Car, endpoints } from '@rental/contract'
-import { useQueryClient } from '@tanstack/react-query'
+import type { Car } from '@rental/contract'
 import type { ReactElement } from 'react'
 import Card from '@/components/base/Card'
 import Row from '@/components/base/Row'
@@ -8,27 +7,22 @@ import SwitchRow from '@/components/base/SwitchRow'
 import { carName } from '@/hooks/useCars'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { deleteCar, updateCar } from '@/services/cars'
 import { confirm } from '@/services/confirm'
-import { refresh, STALE_AFTER } from '@/services/queryKeys'
 
 const CarOwnerActions = ({ car }: { car: Car }): ReactElement => {
   const t = useT()
   const navigation = useNavigation()
-  const client = useQueryClient()
-  const params = { id: car.id }
 
-  const show = useWrite({ send: (active: boolean) => call(endpoints.updateCar, { params, body: { active } }), stale: STALE_AFTER.stock, toastFailures: true })
+  const show = useWrite({ send: (active: boolean) => updateCar(car.id, { active }), toastFailures: true })
   const remove = useWrite({
-    send: () => call(endpoints.deleteCar, { params }),
+    send: () => deleteCar(car.id),
     success: t('fleet.detail.deleted'),
     toastFailures: true,
-    // Leaves before refetching, which would show that the car no longer exists.
     onDone: () => {
       if (navigation.isFocused()) {
         navigation.goBack()
       }
-      void refresh(client, STALE_AFTER.stock)
     },
   })
 

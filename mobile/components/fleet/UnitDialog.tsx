@@ -9,9 +9,8 @@ import { useSession } from '@/context/SessionContext'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { addUnit, updateUnit } from '@/services/cars'
 import { confirm } from '@/services/confirm'
-import { STALE_AFTER } from '@/services/queryKeys'
 
 interface UnitDialogProps {
   carId: string
@@ -23,16 +22,15 @@ interface UnitDialogProps {
 const UnitDialog = ({ carId, unit, onClose }: UnitDialogProps): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
-  const after = { stale: STALE_AFTER.stock, success: t('fleet.units.saved'), onDone: onClose }
-  const update = ({ id }: Unit, body: Partial<Unit>): Promise<Unit> => call(endpoints.updateUnit, { params: { id: carId, unit_id: id }, body })
+  const after = { success: t('fleet.units.saved'), onDone: onClose }
 
   const save = useSaveForm({
     schema: endpoints.addUnit.body,
     defaults: { plate: unit?.plate ?? '' },
-    send: (body) => (unit ? update(unit, body) : call(endpoints.addUnit, { params: { id: carId }, body })),
+    send: (body) => (unit ? updateUnit(carId, unit.id, body) : addUnit(carId, body)),
     ...after,
   })
-  const setStatus = useWrite({ send: ([target, status]: [Unit, UnitStatus]) => update(target, { status }), ...after })
+  const setStatus = useWrite({ send: ([target, status]: [Unit, UnitStatus]) => updateUnit(carId, target.id, { status }), ...after })
 
   const retire = async (target: Unit): Promise<void> => {
     if (await confirm({ title: t('fleet.units.retireTitle', { plate: target.plate }), message: t('fleet.units.retireMessage'), action: t('fleet.units.retireAction'), danger: true })) {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import PickerField, { type PickerFieldProps } from '@/components/form/PickerField'
+import { useStore } from '@/hooks/useStore'
 import { languageStore } from '@/lang/i18n'
-import { useStore } from '@/utils/store'
 
 /** A time of day without a date, held as `09:30`. */
 const TimeOfDayField = (props: Omit<PickerFieldProps, 'mode' | 'text' | 'min' | 'max'>): ReactElement => {

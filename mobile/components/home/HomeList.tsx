@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { type Booking, endpoints, type Home } from '@rental/contract'
+import type { Booking, Home } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { EmptyStateProps } from '@/components/base/EmptyState'
@@ -13,10 +13,11 @@ import HomeFigures from '@/components/home/HomeFigures'
 import SectionFilter from '@/components/home/SectionFilter'
 import { type HomeSection, homeSections } from '@/components/home/sections'
 import { colors, layout, space } from '@/config/theme'
-import { bookingsOnHome } from '@/hooks/useBooking'
 import { useLatestPassed } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import { readHasCars } from '@/services/cars'
+import { bookingsOnHome } from '@/services/home'
 import { turningPoints } from '@/utils/bookingStanding'
 
 /** About what fits on the screen; with more, the counts above the list are needed. */
@@ -33,7 +34,7 @@ const HomeList = ({ home, onRefresh }: { home: Home, onRefresh: () => unknown })
   const t = useT()
   const navigation = useNavigation()
   const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)))
-  const hasNoCars = useRead('cars', endpoints.listCars, { query: { limit: 1 } }, { enabled: sections.length === 0 }).data?.items.length === 0
+  const hasNoCars = useRead(readHasCars(), { enabled: sections.length === 0 }).data === false
   const filterable = sections.length > 1 && sections.flatMap(({ bookings }) => bookings).length > CARDS_IN_VIEW
   const [only, setOnly] = useState<HomeSection['key']>()
   if (only && !(filterable && sections.some(({ key }) => key === only))) {

@@ -1,6 +1,6 @@
 import type { Booking, Home } from '@rental/contract'
 import type { IconName } from '@/components/base/Icon'
-import { bookingsOnHome } from '@/hooks/useBooking'
+import { bookingsOnHome } from '@/services/home'
 import { standingOf } from '@/utils/bookingStanding'
 
 /** In the order shown. Requests lead, because only they are lost by waiting. */

@@ -12,7 +12,7 @@ import SaveError from '@/components/form/SaveError'
 import { colors, sizes } from '@/config/theme'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { rateRenter } from '@/services/renters'
 
 const STARS = [1, 2, 3, 4, 5]
 
@@ -28,8 +28,7 @@ const RatingDialog = ({ bookingId, summary, onClose }: RatingDialogProps): React
   const save = useSaveForm({
     schema: endpoints.createReview.body,
     defaults: { booking_id: bookingId, rating: 0, note: '' },
-    send: (body) => call(endpoints.createReview, { body }),
-    stale: ['renters', 'bookings'],
+    send: rateRenter,
     success: t('renter.rated'),
     onDone: onClose,
   })

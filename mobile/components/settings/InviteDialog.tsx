@@ -5,15 +5,14 @@ import FormText from '@/components/form/FormText'
 import SaveError from '@/components/form/SaveError'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { inviteStaff } from '@/services/staff'
 
 const InviteDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
   const t = useT()
   const invite = useSaveForm({
     schema: endpoints.inviteStaff.body,
     defaults: { email: '' },
-    send: (body) => call(endpoints.inviteStaff, { body }),
-    stale: ['staff'],
+    send: inviteStaff,
     success: t('settings.staff.sent'),
     onDone: onClose,
   })

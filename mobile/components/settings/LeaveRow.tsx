@@ -1,18 +1,16 @@
-import { endpoints } from '@rental/contract'
 import type { ReactElement } from 'react'
 import Row from '@/components/base/Row'
 import { useSession } from '@/context/SessionContext'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
 import { confirm } from '@/services/confirm'
+import { leaveBusiness } from '@/services/staff'
 
 const LeaveRow = ({ memberId }: { memberId: string }): ReactElement => {
   const t = useT()
   const { name } = useSession().business
   const leave = useWrite({
-    send: () => call(endpoints.removeStaff, { params: { id: memberId } }),
-    stale: ['me'],
+    send: () => leaveBusiness(memberId),
     success: t('settings.leave.done', { name }),
     toastFailures: true,
   })

@@ -1,4 +1,4 @@
-import { endpoints, type Member } from '@rental/contract'
+import type { Member } from '@rental/contract'
 import type { ReactElement } from 'react'
 import Card from '@/components/base/Card'
 import IconButton from '@/components/base/IconButton'
@@ -6,13 +6,13 @@ import Row from '@/components/base/Row'
 import { colors } from '@/config/theme'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
 import { confirm } from '@/services/confirm'
+import { removeStaff } from '@/services/staff'
 
 const MemberCard = ({ member: { id, role, status, invited_email: email } }: { member: Member }): ReactElement => {
   const t = useT()
   const joined = status === 'active'
-  const remove = useWrite({ send: () => call(endpoints.removeStaff, { params: { id } }), stale: ['staff'], toastFailures: true })
+  const remove = useWrite({ send: () => removeStaff(id), toastFailures: true })
 
   const ask = async (): Promise<void> => {
     const kind = joined ? 'active' : 'pending'

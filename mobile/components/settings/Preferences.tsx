@@ -1,6 +1,5 @@
-import { endpoints, LANGUAGES, notificationsSchema, type Sent } from '@rental/contract'
+import { LANGUAGES, notificationsSchema } from '@rental/contract'
 import type { Language } from '@rental/rules'
-import { useQueryClient } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import Card from '@/components/base/Card'
 import ChoiceChips from '@/components/base/ChoiceChips'
@@ -8,14 +7,13 @@ import Section from '@/components/base/Section'
 import SwitchRow from '@/components/base/SwitchRow'
 import { useSession } from '@/context/SessionContext'
 import { useOnline } from '@/hooks/useOnline'
-import { readKey } from '@/hooks/useRead'
+import { useStore } from '@/hooks/useStore'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
 import { languageStore } from '@/lang/i18n'
-import { call } from '@/services/api'
-import { useStore } from '@/utils/store'
+import { updateMe } from '@/services/account'
 
-type Change = Sent<typeof endpoints.updateMe, 'body'>
+type Change = Parameters<typeof updateMe>[0]
 
 /** Each in its own language, so that it can be found from the other. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', id: 'Bahasa Indonesia' }
@@ -26,19 +24,17 @@ const SWITCHES = notificationsSchema.keyof().options
 const Preferences = (): ReactElement => {
   const t = useT()
   const online = useOnline()
-  const client = useQueryClient()
   const { me } = useSession()
   const language = useStore(languageStore)
   const [latest, setLatest] = useState<Change>({})
 
   const save = useWrite({
-    send: async (body: Change) => {
+    send: (body: Change) => {
       setLatest(body)
       languageStore.set(body.language ?? language)
-      client.setQueryData(readKey('me', endpoints.readMe, {}), await call(endpoints.updateMe, { body }))
+      return updateMe(body)
     },
     onFail: () => languageStore.set(me.language),
-    stale: ['me'],
     toastFailures: true,
   })
   const notifications = { ...me.notifications, ...save.busy && latest.notifications }

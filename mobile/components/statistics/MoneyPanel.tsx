@@ -1,4 +1,3 @@
-import { endpoints, exportName } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/base/Card'
@@ -10,21 +9,13 @@ import ValueRow from '@/components/base/ValueRow'
 import { space } from '@/config/theme'
 import { useReport } from '@/hooks/useReport'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
-import { shareCsv } from '@/services/shareFile'
+import { exportStats } from '@/services/statistics'
 import { figureParts } from '@/utils/figures'
 
 const MoneyPanel = (): ReactElement => {
   const report = useReport()
   const { t, format, counted, stats, carId, openReturned } = report
-  const exporting = useWrite({
-    send: async () => {
-      const text = await call(endpoints.exportStats, { query: { from: stats.from, to: stats.to, car_model_id: carId } })
-      // Reading the answer as text drops its byte order mark, without which Excel garbles accented names.
-      await shareCsv(exportName(stats), text.replace(/^\ufeff?/, '\ufeff'))
-    },
-    toastFailures: true,
-  })
+  const exporting = useWrite({ send: () => exportStats(stats, carId), toastFailures: true })
   const upcoming = [
     stats.upcoming_bookings > 0 ? counted('statistics.money.upcomingFrom', stats.upcoming_bookings) : t('statistics.money.noUpcoming'),
     ...stats.no_shows > 0 ? [counted('statistics.money.noShows', stats.no_shows)] : [],

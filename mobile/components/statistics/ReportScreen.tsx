@@ -1,4 +1,3 @@
-import { endpoints } from '@rental/contract'
 import { type Day, type DayRange, PRESET_PERIODS, type PresetPeriod, presetPeriod } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import QueryState from '@/components/base/QueryState'
@@ -11,6 +10,7 @@ import { useToday } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { ReportContext } from '@/hooks/useReport'
 import { useT } from '@/hooks/useT'
+import { readStats } from '@/services/statistics'
 
 /** A preset is kept by name, so that it moves on at midnight. */
 type Choice = PresetPeriod | DayRange
@@ -25,7 +25,7 @@ const ReportScreen = ({ carId, initial }: { carId?: string, initial?: DayRange }
   const [choice, setChoice] = useState<Choice>(initial ? choiceOf(initial, today) : 'month')
   const [choosing, setChoosing] = useState(false)
   const period = typeof choice === 'string' ? presetPeriod(choice, today) : choice
-  const query = useRead('stats', endpoints.readStats, { query: { ...period, car_model_id: carId } })
+  const query = useRead(readStats({ ...period, car_model_id: carId }))
   const fleet = useCars().data
   const car = carId && (fleet?.find(({ id }) => id === carId) ?? query.data?.top_cars[0])
 

@@ -11,7 +11,7 @@ import type { ShownBooking } from '@/hooks/useBooking'
 import { useBookingAction } from '@/hooks/useBookingAction'
 import { useT } from '@/hooks/useT'
 import { useWrite } from '@/hooks/useWrite'
-import { call } from '@/services/api'
+import { acceptBooking } from '@/services/bookings'
 import { haptics, toast } from '@/services/feedback'
 
 type AcceptBody = NonNullable<Sent<typeof endpoints.acceptBooking, 'body'>>
@@ -21,10 +21,8 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Un
   const { status } = useSession().business
   const [rejecting, setRejecting] = useState(false)
   const { unit_options: options = [], moves = [] } = booking
-  const accept = useWrite(useBookingAction<AcceptBody>(booking.id, {
-    event: 'accepted',
-    send: (body, params) => call(endpoints.acceptBooking, { params, body }),
-    holds: ({ car_unit_id }, { unit_id }) => !unit_id || unit_id === car_unit_id,
+  const accept = useWrite(useBookingAction<AcceptBody>({
+    send: (body) => acceptBooking(booking.id, body),
     onDone: ({ plate }) => {
       haptics.success()
       toast.success(t('bookings.accept.done', { plate: plate ?? '' }))

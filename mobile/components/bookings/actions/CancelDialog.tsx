@@ -6,7 +6,7 @@ import FormText from '@/components/form/FormText'
 import { useBookingAction } from '@/hooks/useBookingAction'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { cancelBooking } from '@/services/bookings'
 import { toast } from '@/services/feedback'
 
 const CancelDialog = ({ booking, onClose }: BookingDialogProps): ReactElement => {
@@ -14,9 +14,8 @@ const CancelDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const save = useSaveForm({
     schema: endpoints.cancelBooking.body,
     defaults: { reason: '' },
-    ...useBookingAction<{ reason?: string | null }>(booking.id, {
-      event: 'cancelled',
-      send: (body, params) => call(endpoints.cancelBooking, { params, body }),
+    ...useBookingAction<{ reason?: string | null }>({
+      send: (body) => cancelBooking(booking.id, body),
       onDone: () => toast.success(t('bookings.cancel.done')),
       onSettled: onClose,
     }),

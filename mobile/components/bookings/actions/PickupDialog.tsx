@@ -1,4 +1,4 @@
-import { endpoints, odometerField } from '@rental/contract'
+import { odometerField } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { z } from 'zod'
 import Banner from '@/components/base/Banner'
@@ -9,7 +9,7 @@ import { useBookingAction } from '@/hooks/useBookingAction'
 import { useFormat } from '@/hooks/useFormat'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { pickUpBooking } from '@/services/bookings'
 import { toast } from '@/services/feedback'
 import { typedAmount } from '@/utils/typedAmount'
 
@@ -21,10 +21,8 @@ const PickupDialog = ({ booking, onClose, onOtherUnit }: BookingDialogProps & { 
   const save = useSaveForm({
     schema,
     defaults: { odometer_out: '' },
-    ...useBookingAction<z.output<typeof schema>>(booking.id, {
-      event: 'picked_up',
-      send: (body, params) => call(endpoints.pickUpBooking, { params, body }),
-      holds: (stored, sent) => stored.odometer_out === sent.odometer_out,
+    ...useBookingAction<z.output<typeof schema>>({
+      send: (body) => pickUpBooking(booking.id, body),
       onDone: () => toast.success(t('bookings.pickup.done')),
       onSettled: onClose,
     }),

@@ -7,7 +7,7 @@ import FormText from '@/components/form/FormText'
 import { useBookingAction } from '@/hooks/useBookingAction'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { rejectBooking } from '@/services/bookings'
 import { haptics, toast } from '@/services/feedback'
 import { quickReasons, storedRejectReason } from '@/utils/rejectReasons'
 
@@ -16,9 +16,8 @@ const RejectDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const save = useSaveForm({
     schema: endpoints.rejectBooking.body,
     defaults: { reason: '' },
-    ...useBookingAction<{ reason: string }>(booking.id, {
-      event: 'rejected',
-      send: ({ reason }, params) => call(endpoints.rejectBooking, { params, body: { reason: storedRejectReason(reason, t) } }),
+    ...useBookingAction<{ reason: string }>({
+      send: ({ reason }) => rejectBooking(booking.id, { reason: storedRejectReason(reason, t) }),
       onDone: () => {
         haptics.warning()
         toast.success(t('bookings.reject.done'))

@@ -9,7 +9,7 @@ import { useBookingAction } from '@/hooks/useBookingAction'
 import { useFormat } from '@/hooks/useFormat'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
-import { call } from '@/services/api'
+import { returnBooking } from '@/services/bookings'
 import { toast } from '@/services/feedback'
 import { typedAmount } from '@/utils/typedAmount'
 
@@ -21,10 +21,8 @@ const ReturnDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const save = useSaveForm({
     schema,
     defaults: { odometer_in: '', notes: '' },
-    ...useBookingAction<z.output<typeof schema>>(booking.id, {
-      event: 'returned',
-      send: (body, params) => call(endpoints.returnBooking, { params, body }),
-      holds: (stored, sent) => stored.odometer_in === sent.odometer_in && stored.notes === (sent.notes ?? null),
+    ...useBookingAction<z.output<typeof schema>>({
+      send: (body) => returnBooking(booking.id, body),
       onDone: () => toast.success(t('bookings.return.done')),
       onSettled: onClose,
     }),

@@ -1,4 +1,4 @@
-import { type AnswerOf, type Endpoint, endpoints, type ParamsOf, pathTo, type Sent } from '@rental/contract'
+import { type AnswerOf, type Endpoint, type endpoints, type ParamsOf, pathTo, type Sent } from '@rental/contract'
 import axios, { isAxiosError, isCancel } from 'axios'
 import axiosRetry from 'axios-retry'
 import { API_URL, REQUEST_TIMEOUT_MS } from '@/config/settings'
@@ -36,15 +36,24 @@ export type CallArguments<E extends Endpoint> = Record<never, never> extends Cal
 
 export type Answer<E extends Endpoint> = E extends { produces: string } ? string : AnswerOf<E>
 
+type Routes = typeof endpoints
+
+/** What a route takes and gives, by its name in the contract. */
+export type BodyOf<Name extends keyof Routes> = NonNullable<Sent<Routes[Name], 'body'>>
+export type QueryOf<Name extends keyof Routes> = NonNullable<Sent<Routes[Name], 'query'>>
+export type AnswerTo<Name extends keyof Routes> = Answer<Routes[Name]>
+
 export interface UncheckedInput {
   params?: Record<string, string>
   query?: object
   body?: unknown
   signal?: AbortSignal
+  idempotencyKey?: string
 }
 
 /** `call` for code that is generic over routes. */
-export const send = async <Result>(endpoint: Endpoint, { params, query, body, signal }: UncheckedInput = {}): Promise<Result> => {
+export const send = async <Result>(endpoint: Endpoint, input: UncheckedInput = {}): Promise<Result> => {
+  const { params, query, body, signal, idempotencyKey } = input
   const token = endpoint.access === 'public' ? null : tokenStore.get()
   try {
     const response = await http.request<Result>({
@@ -55,6 +64,7 @@ export const send = async <Result>(endpoint: Endpoint, { params, query, body, si
       signal,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
         ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
       },
     })
@@ -73,12 +83,3 @@ export const send = async <Result>(endpoint: Endpoint, { params, query, body, si
 /** Calls one route of the contract. Rejects with a `Failure`. */
 export const call = <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E>): Promise<Answer<E>> =>
   send(endpoint, input as UncheckedInput | undefined)
-
-/** Works offline too: the phone forgets the token whether or not the server hears of it. */
-export const signOut = (): Promise<void> => {
-  call(endpoints.logout).catch(() => undefined)
-  return endSession()
-}
-
-/** Uploads have addresses relative to the server; a renter's photo may be anywhere. */
-export const imageUri = (url: string): string => (url.startsWith('/') ? API_URL + url : url)

@@ -11,6 +11,15 @@ const KEEP_MS = 14 * DAY_MS
 /** In characters. Android cannot read back an entry of over 2 MB. */
 const STORED_LENGTH = 1_000_000
 
+/** Raise it when a cached answer changes shape: a cache in another format is dropped, since screens would misread it. */
+const FORMAT = 2
+
+/** A write is never queued while offline, and never repeated by itself. */
+const WRITE_DEFAULTS = { retry: false, networkMode: 'always', gcTime: 1000 } as const
+
+/** Signing in caches nothing, but its forms need a client. */
+export const signedOutClient = new QueryClient({ defaultOptions: { mutations: WRITE_DEFAULTS } })
+
 type StoredQuery = PersistedClient['clientState']['queries'][number]
 
 /** Without these two the app cannot open offline. */
@@ -40,12 +49,12 @@ export const openCache = (token: string): Pick<PersistQueryClientProviderProps, 
   client: new QueryClient({
     defaultOptions: {
       queries: { retry: false, staleTime: 30_000, gcTime: KEEP_MS, refetchOnReconnect: 'always' },
-      mutations: { retry: false, networkMode: 'always' },
+      mutations: WRITE_DEFAULTS,
     },
   }),
   persistOptions: {
     maxAge: KEEP_MS,
-    buster: `${Constants.expoConfig?.version}:${token.slice(-10)}`,
+    buster: `${FORMAT}:${Constants.expoConfig?.version}:${token.slice(-10)}`,
     hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
     dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && state.status !== 'pending', shouldDehydrateMutation: () => false },
     persister: createAsyncStoragePersister({

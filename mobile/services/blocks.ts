@@ -1,0 +1,25 @@
+import { type Block, endpoints, type Timeline } from '@rental/contract'
+import type { DayRange } from '@rental/rules'
+import { STALE_AFTER_STOCK } from '@/services/cars'
+import type { AnswerTo, BodyOf, QueryOf } from '@/services/data/api'
+import { amend, type Read, read, withRow } from '@/services/data/read'
+import { type Write, write } from '@/services/data/write'
+
+export const readTimeline = (carId: string, range: DayRange): Read<Timeline> =>
+  read('allotment', endpoints.readTimeline, { params: { id: carId }, query: range })
+
+export const readBlocks = (carId: string): Read<AnswerTo<'listBlocks'>> =>
+  read('blocks', endpoints.listBlocks, { params: { id: carId } })
+
+/** Never kept, since Save relies on it. */
+export const previewBlock = (carId: string, query: QueryOf<'previewBlock'>): Read<AnswerTo<'previewBlock'>> =>
+  read('allotment', endpoints.previewBlock, { params: { id: carId }, query }, { staleTime: 0, gcTime: 0 })
+
+export const createBlock = (carId: string, body: BodyOf<'createBlock'>): Write<Block> =>
+  write(endpoints.createBlock, { params: { id: carId }, body }, {
+    stale: STALE_AFTER_STOCK,
+    store: (client, block) => amend(client, readBlocks(carId).queryKey, ({ blocks }) => ({ blocks: withRow(blocks, block) })),
+  })
+
+export const endBlock = (carId: string, blockId: string): Write<void> =>
+  write(endpoints.endBlock, { params: { id: carId, block_id: blockId } }, { stale: STALE_AFTER_STOCK })

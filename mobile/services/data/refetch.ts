@@ -1,0 +1,87 @@
+import type { QueryClient, QueryFilters } from '@tanstack/react-query'
+import type { Root } from '@/services/data/read'
+import { atMost, sleep } from '@/utils/wait'
+
+/** Changes that arrive this close together share one refetch, as a write's answer and its socket event do. */
+const GATHER_MS = 150
+
+/** The least time between two refetches that events cause. */
+const EVENT_GAP_MS = 1200
+
+/** How long an event waits for the answer to this phone's own write, whose echo it may be. */
+const ECHO_WAIT_MS = 1500
+
+interface Backlog {
+  stale: Set<Root>
+  writes: Set<Promise<unknown>>
+  latestRefetch: Promise<void>
+  draining: boolean
+  nextDrainAt: number
+}
+
+const backlogs = new WeakMap<QueryClient, Backlog>()
+
+const backlogOf = (client: QueryClient): Backlog => {
+  const backlog = backlogs.get(client)
+    ?? { stale: new Set(), writes: new Set(), latestRefetch: Promise.resolve(), draining: false, nextDrainAt: 0 }
+  backlogs.set(client, backlog)
+  return backlog
+}
+
+export const under = (roots: readonly Root[]): QueryFilters =>
+  ({ predicate: ({ queryKey }) => roots.includes(queryKey[0] as Root) })
+
+/** Refetches what the focused screen shows under these roots. The rest is marked, and refetched when it is shown. */
+export const refetchNow = async (client: QueryClient, roots: readonly Root[]): Promise<void> => {
+  // A first load that is under way may predate the change, and invalidating alone would keep it.
+  await client.cancelQueries(under(roots))
+  await client.invalidateQueries(under(roots))
+}
+
+const refetchBacklog = (client: QueryClient): Promise<void> => {
+  const backlog = backlogOf(client)
+  if (backlog.stale.size > 0) {
+    backlog.latestRefetch = refetchNow(client, [...backlog.stale])
+    backlog.stale.clear()
+  }
+  return backlog.latestRefetch
+}
+
+/** Each refetch waits for the one before, so that a steady stream of events cannot starve a slow network. */
+const drain = async (client: QueryClient): Promise<void> => {
+  const backlog = backlogOf(client)
+  backlog.draining = true
+  while (backlog.stale.size > 0) {
+    await sleep(Math.max(GATHER_MS, backlog.nextDrainAt - performance.now()))
+    await atMost(ECHO_WAIT_MS, Promise.allSettled(backlog.writes))
+    backlog.nextDrainAt = performance.now() + EVENT_GAP_MS
+    await refetchBacklog(client)
+  }
+  backlog.draining = false
+}
+
+/** For news from the server: a burst of it causes one refetch soon, and at most one more each `EVENT_GAP_MS`. */
+export const refetchAfterEvent = (client: QueryClient, roots: readonly Root[]): void => {
+  const backlog = backlogOf(client)
+  roots.forEach((root) => backlog.stale.add(root))
+  if (!backlog.draining) {
+    void drain(client)
+  }
+}
+
+/** Refetches once `write` has ended, well or not, and takes the events heard meanwhile along. */
+export const refetchAfterWrite = async (
+  client: QueryClient,
+  roots: readonly Root[],
+  write: Promise<unknown>,
+): Promise<void> => {
+  const { stale, writes } = backlogOf(client)
+  const gathered = Promise.allSettled([write]).then(async () => {
+    await sleep(GATHER_MS)
+    roots.forEach((root) => stale.add(root))
+    writes.delete(gathered)
+  })
+  writes.add(gathered)
+  await gathered
+  await refetchBacklog(client)
+}

@@ -1,0 +1,1 @@
+export const carName = ({ make, model }: { make: string, model: string }): string => `${make} ${model}`
