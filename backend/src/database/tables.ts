@@ -133,6 +133,11 @@ export interface RentersTable {
   cancel_count: Generated<number>
   avg_rating: number | null
   rating_count: Generated<number>
+  /** Set for a business's own customer, as the last two are. */
+  business_id: string | null
+  name_key: string
+  phone_digits: string | null
+  customer_key: string | null
 }
 
 export interface ConversationsTable {

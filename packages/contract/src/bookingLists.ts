@@ -1,27 +1,36 @@
 import { z } from 'zod'
 import { bookingSchema, bookingStateSchema } from './bookings'
 import { defineEndpoints } from './endpoint'
-import { dayField, idField, pageOf, pageQuery } from './fields'
+import { anyText, dayField, idField, pageOf, pageQuery, under } from './fields'
+import { LIMITS } from './limits'
 
 const statesField = z.string()
   .transform((states) => states.toLowerCase().split(',').map((state) => state.trim()).filter(Boolean))
   .pipe(z.array(bookingStateSchema).max(20))
 
 export const bookingsQuery = pageQuery.extend({
+  /** Part of a name, a plate or a reference, whatever its case, accents, spacing or punctuation. */
+  q: anyText(LIMITS.nameLength).optional(),
   state: statesField.optional(),
   car_model_id: idField.optional(),
   car_unit_id: idField.optional(),
   /** Bookings whose booked time touches this day. */
   on: dayField.optional(),
+  /** Bookings whose booked time touches a day of this period. Either end may be left out. */
+  from: dayField.optional(),
+  to: dayField.optional(),
   created_from: dayField.optional(),
   created_to: dayField.optional(),
   returned_from: dayField.optional(),
   returned_to: dayField.optional(),
-})
+  /** `start`: the latest start first. */
+  order: z.enum(['start']).optional(),
+}).refine(({ from, to }) => !from || !to || from <= to, under('to', 'reversed_range'))
 
 export const bookingListEndpoints = defineEndpoints({
   listBookings: {
-    method: 'get', path: '/bookings', access: 'member', summary: 'List bookings in one state, or several with commas',
+    method: 'get', path: '/bookings', access: 'member',
+    summary: 'List or search bookings; `state` takes several with commas',
     query: bookingsQuery, response: pageOf(bookingSchema),
   },
 })

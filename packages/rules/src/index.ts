@@ -1,4 +1,5 @@
 export * from './amounts'
+export * from './customers'
 export * from './days'
 export * from './edits'
 export * from './lifecycle'

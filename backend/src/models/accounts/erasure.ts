@@ -17,8 +17,10 @@ const TYPED_TEXT = {
   allotment_overrides: ['note'],
 } satisfies { [Table in keyof Tables]?: (keyof Tables[Table])[] }
 
-/** The tables that have held a business's details, or text that its members typed. */
-export const BUSINESS_TABLES = ['businesses', 'messages', 'allotment_edits', ...Object.keys(TYPED_TEXT) as (keyof Tables)[]] as const
+/** The tables that have held a business's details, its customers, or text that its members typed. */
+export const BUSINESS_TABLES = [
+  'businesses', 'messages', 'allotment_edits', 'renters', ...Object.keys(TYPED_TEXT) as (keyof Tables)[],
+] as const
 
 /** Rows for each statement, so that a long history stays inside the statement time-out. */
 const BATCH = sql.lit(5000)
@@ -45,12 +47,19 @@ export const erasePerson = async (db: Db, userId: string): Promise<void> => {
   await db.updateTable('users').set({ email: userId, password_hash: null }).where('id', '=', userId).execute()
 }
 
+/** A customer's row stays, naming nobody, because their bookings refer to it. */
+const eraseCustomers = (db: Db, businessId: string): Promise<void> => untilNoneLeft(db, sql`
+  update renters set display_name = '', phone = null, name_key = '', phone_digits = null, customer_key = null
+  where id = any(array(
+    select id from renters where business_id = ${businessId} and customer_key is not null limit ${BATCH}))`)
+
 /** Bookings, cars and ratings stay, as the marketplace's and the renters' records, without any text that could name the owner. */
 export const eraseBusiness = async (db: Db, businessId: string): Promise<void> => {
   await saveBusiness({ db, businessId }, { name: '', city: '', address: '', phone: '', lat: null, lng: null, bank_name: null, account_no: null })
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('business_id', '=', businessId).execute()
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
   await eraseAnswersOf(db, businessId)
+  await eraseCustomers(db, businessId)
   await db.deleteFrom('uploads').where('business_id', '=', businessId).execute()
   await db.deleteFrom('allotment_edits').where('business_id', '=', businessId).execute()
   await untilNoneLeft(db, sql`

@@ -4,13 +4,15 @@ import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
 import { inStates } from './states'
 import { type BookingRow, type BookingToAnswer, type BookingView, BUSINESS_STATUS, selectBookings } from './view'
+import { RENTER_COLUMNS } from './renters'
 import { OWN_REVIEW } from './reviews'
 import type { Scope } from '../scope'
 
 type DetailRow = BookingView & BookingToAnswer & Pick<BookingDetail, 'events' | 'review' | 'last_odometer'> & { renter_profile: Renter }
 
 const DETAILS = [
-  sql<Renter>`(select to_json(r) from renters r where r.id = b.renter_id)`.as('renter_profile'),
+  sql<Renter>`(
+    select to_json(r) from (select ${sql.join(RENTER_COLUMNS.map(sql.ref))} from renters where id = b.renter_id) r)`.as('renter_profile'),
   sql<BookingEvent[]>`(select coalesce(json_agg(e), '[]') from (
     select kind, at, by, user_id,
       (select email from users where id = user_id and closed_at is null) as user_email,

@@ -3,6 +3,7 @@ import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startO
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
 import { iso } from '../../utils/time'
+import { matchingText } from './search'
 import { atRiskIds, inStates } from './states'
 import { type BookingView, selectBookings, toBooking } from './view'
 import { byTime, mapPage, type Order, readPage } from '../../database/paging'
@@ -11,6 +12,7 @@ import type { Scope } from '../scope'
 type Filter = z.output<typeof bookingsQuery>
 
 const NEWEST_FIRST = byTime('b', 'created_at', 'desc')
+const LATEST_START_FIRST = byTime('b', 'start_at', 'desc')
 
 /** Live bookings come by what is due next. */
 const ORDERS: Partial<Record<BookingState, Order<BookingView>>> = {
@@ -19,26 +21,49 @@ const ORDERS: Partial<Record<BookingState, Order<BookingView>>> = {
   picked_up: byTime('b', 'end_at', 'asc'),
 }
 
-const createdBy = (day: Day, { zone }: Clock): RawBuilder<boolean> => sql`b.created_at < ${iso(startOfDay(addDays(day, 1), zone))}`
+const orderOf = ({ state: states, order }: Filter): Order<BookingView> => {
+  if (order === 'start') {
+    return LATEST_START_FIRST
+  }
+  const [state, ...otherStates] = new Set(states)
+  return (state && otherStates.length === 0 && ORDERS[state]) || NEWEST_FIRST
+}
 
-const conditionsOf = (filter: Filter, { clock }: Scope): RawBuilder<boolean>[] => [
-  filter.state?.length ? inStates(filter.state, clock) : undefined,
-  filter.car_model_id && sql<boolean>`b.car_model_id = ${filter.car_model_id}`,
-  filter.car_unit_id && sql<boolean>`b.car_unit_id = ${filter.car_unit_id}`,
-  filter.on && sql<boolean>`b.first_day <= ${filter.on}
-    and (b.last_day >= ${filter.on} or (b.state = 'picked_up' and ${filter.on <= clock.today}))`,
-  filter.created_from && sql<boolean>`b.created_at >= ${iso(startOfDay(filter.created_from, clock.zone))}`,
-  filter.created_to && createdBy(filter.created_to, clock),
-  filter.returned_from && sql<boolean>`b.state = 'returned' and b.returned_on >= ${filter.returned_from}`,
-  // It was created before it was returned. Saying so lets the newest-first index skip all that came later.
-  filter.returned_to && sql<boolean>`b.state = 'returned' and b.returned_on <= ${filter.returned_to} and ${createdBy(filter.returned_to, clock)}`,
-].filter((condition) => typeof condition === 'object')
+const endOf = (day: Day, { zone }: Clock): string => iso(startOfDay(addDays(day, 1), zone))
+
+/**
+ * The longest that any of the business's bookings was entered after its car had come back, as a back-dated one may be.
+ * The extra day covers a clock change.
+ */
+const longestLateEntry = ({ businessId }: Scope): RawBuilder<unknown> => sql`make_interval(days => (
+  select coalesce(max(created_on - returned_on) + 1, 0) from bookings
+  where business_id = ${businessId} and created_on > returned_on))`
+
+/** Conditions on `bookings as b`, one for each field of the filter that is set. */
+export const conditionsOf = async (filter: Filter, scope: Scope): Promise<RawBuilder<boolean>[]> => {
+  const { clock } = scope
+  return [
+    filter.state?.length ? inStates(filter.state, clock) : undefined,
+    filter.car_model_id && sql<boolean>`b.car_model_id = ${filter.car_model_id}`,
+    filter.car_unit_id && sql<boolean>`b.car_unit_id = ${filter.car_unit_id}`,
+    filter.on && sql<boolean>`b.first_day <= ${filter.on}
+      and (b.last_day >= ${filter.on} or (b.state = 'picked_up' and ${filter.on <= clock.today}))`,
+    filter.from && sql<boolean>`b.last_day >= ${filter.from}`,
+    filter.to && sql<boolean>`b.start_at < ${endOf(filter.to, clock)}`,
+    filter.created_from && sql<boolean>`b.created_at >= ${iso(startOfDay(filter.created_from, clock.zone))}`,
+    filter.created_to && sql<boolean>`b.created_at < ${endOf(filter.created_to, clock)}`,
+    filter.returned_from && sql<boolean>`b.state = 'returned' and b.returned_on >= ${filter.returned_from}`,
+    // The bound on its creation lets the newest-first index skip all that came later.
+    filter.returned_to && sql<boolean>`b.state = 'returned' and b.returned_on <= ${filter.returned_to}
+      and b.created_at < ${endOf(filter.returned_to, clock)}::timestamptz + ${longestLateEntry(scope)}`,
+    filter.q && await matchingText(scope, filter.q),
+  ].filter((condition) => typeof condition === 'object')
+}
 
 export const pageOfBookings = async (scope: Scope, filter: Filter): Promise<Page<Booking>> => {
-  const [state, ...otherStates] = new Set(filter.state)
-  const order = (state && otherStates.length === 0 && ORDERS[state]) || NEWEST_FIRST
-  const query = conditionsOf(filter, scope).reduce((narrowed, condition) => narrowed.where(condition), selectBookings(scope))
-  return mapPage(await readPage(query, order, filter), (row) => toBooking(row, scope.clock))
+  const conditions = await conditionsOf(filter, scope)
+  const query = conditions.reduce((narrowed, condition) => narrowed.where(condition), selectBookings(scope))
+  return mapPage(await readPage(query, orderOf(filter), filter), (row) => toBooking(row, scope.clock))
 }
 
 /** Pending requests, pickups and returns due by the end of today, and bookings at risk, in no order. */

@@ -1,19 +1,30 @@
-import type { Renter } from '@rental/contract'
+import { type Renter, renterSchema } from '@rental/contract'
+import { nameKey } from '@rental/rules'
 import { type Insertable, sql } from 'kysely'
 import type { Db, RentersTable } from '../../database/tables'
+import { found } from '../../utils/errors'
 
-type History = Pick<Insertable<RentersTable>, 'member_since' | 'completed_count' | 'cancel_count' | 'avg_rating' | 'rating_count'>
-type Profile = Omit<Insertable<RentersTable>, keyof History> & Partial<Pick<History, 'member_since'>>
+type History = Pick<
+  Insertable<RentersTable>, 'member_since' | 'completed_count' | 'cancel_count' | 'avg_rating' | 'rating_count'
+>
+type Profile = Pick<Renter, 'id' | 'display_name'> & Partial<Renter>
 
-// Renters belong to the marketplace, not to a business.
+/** What the API gives of a renter or a customer. */
+export const RENTER_COLUMNS = renterSchema.keyof().options
 
-/** The history is taken the first time only; from then on this server adds to it. */
-export const upsertRenter = (db: Db, profile: Profile, history: History): Promise<Renter> =>
-  db.insertInto('renters').values({ ...history, ...profile }).onConflict((conflict) => conflict.column('id').doUpdateSet(profile))
-    .returningAll().executeTakeFirstOrThrow()
+// The marketplace's renters belong to no business. A row that does is a customer, whom these two never reach.
+
+/** The history is taken the first time only; from then on this server adds to it. A customer's id is not found. */
+export const upsertRenter = async (db: Db, profile: Profile, history: History): Promise<Renter> => {
+  const columns = { ...profile, name_key: nameKey(profile.display_name) }
+  return found(await db.insertInto('renters').values({ ...history, ...columns })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns).where('renters.business_id', 'is', null))
+    .returning(RENTER_COLUMNS).executeTakeFirst())
+}
 
 export const findRenter = (db: Db, renterId: string): Promise<Renter | undefined> =>
-  db.selectFrom('renters').selectAll().where('id', '=', renterId).executeTakeFirst()
+  db.selectFrom('renters').select(RENTER_COLUMNS)
+    .where('id', '=', renterId).where('business_id', 'is', null).executeTakeFirst()
 
 export const countForRenter = async (db: Db, renterId: string, count: 'completed_count' | 'cancel_count'): Promise<void> => {
   await db.updateTable('renters').set(count, (row) => row(count, '+', 1)).where('id', '=', renterId).execute()

@@ -18,7 +18,7 @@ export const findRentals = async (scope: Scope, renterId: string): Promise<Renta
   const conversation = await scope.db.selectFrom('conversations').select('id')
     .where('business_id', '=', scope.businessId).where('renter_id', '=', renterId).executeTakeFirst()
   const rows = conversation && await selectBookings(scope).select(OWN_REVIEW)
-    .where('b.conversation_id', '=', conversation.id).where(inStates(['returned', 'cancelled'], scope.clock))
+    .where('b.renter_id', '=', renterId).where(inStates(['returned', 'cancelled'], scope.clock))
     .orderBy('b.start_at', 'desc').orderBy('b.id').limit(MOST_RENTALS).execute()
   return rows?.map((row) => ({ ...toBooking(row, scope.clock), review: row.review }))
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, clockAt, DEFAULT_TIME_ZONE, eachDay, startOfDay } from '@rental/rules'
+import { addDays, clockAt, DEFAULT_TIME_ZONE, eachDay, nameKey, startOfDay } from '@rental/rules'
 import type { Insertable } from 'kysely'
 import type { Tables } from '../../database/tables'
 import { iso } from '../../utils/time'
@@ -67,7 +67,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
     car_units: fleet.flatMap((car) => car.units.map((unit) => unit.row)),
     unit_blocks: fleet.flatMap((car) => car.blocks),
     allotment_overrides: fleet.flatMap((car) => car.overrides),
-    renters: [...new Set(bookings.map((booking) => booking.renter.row))],
+    renters: [...new Set(bookings.map((booking) => booking.renter.row))].map((row) => ({ ...row, name_key: nameKey(row.display_name) })),
     ...createChats(world, bookings),
     bookings: bookings.map((booking) => booking.row),
     booking_events: bookings.flatMap((booking) => booking.events),
