@@ -30,7 +30,7 @@ const BAD_EDITS = [
   [{ from: '1970-01-01', to: '2999-12-31' }, 'to', 'range_too_long'],
   [{ from: day(729), to: day(731) }, 'to', 'too_far_ahead'],
   [{ from: '2027-02-30' }, 'from', 'date'],
-  [{ to: undefined }, 'to', 'date'],
+  [{ to: undefined }, 'to', 'required'],
   [{ weekdays: [1] }, 'weekdays', 'no_days'],
   [{ weekdays: [] }, 'weekdays', 'no_days'],
   [{ weekdays: [0] }, 'weekdays', 'out_of_range'],
@@ -133,7 +133,7 @@ describe('PUT /cars/:id/allotment', () => {
   it.each([
     ...BAD_EDITS,
     ...[4, -1, 1.5, '2', 1e30].map((open_units) => [{ open_units }, 'open_units', 'open_units']),
-    [{ open_units: undefined }, 'open_units', 'required'],
+    [{ open_units: undefined }, 'open_units', 'empty_edit'],
   ])('refuses %j under %s and saves nothing', async (fault, field, problem) => {
     expect((await put(1, 2, 1, fault).expect(422)).body.fields).toEqual({ [field]: PROBLEM_TEXTS[problem] })
     expect(await server.sql('select 1 from allotment_overrides where car_model_id = $1', [car.id])).toEqual([])

@@ -19,6 +19,7 @@ import CloseFleetScreen from '@/screens/CloseFleetScreen'
 import EditDaysScreen from '@/screens/EditDaysScreen'
 import FleetOverviewScreen from '@/screens/FleetOverviewScreen'
 import RenterProfileScreen from '@/screens/RenterProfileScreen'
+import SellingRulesScreen from '@/screens/SellingRulesScreen'
 import SettingsScreen from '@/screens/SettingsScreen'
 import StaffScreen from '@/screens/StaffScreen'
 import UnitTimelineScreen from '@/screens/UnitTimelineScreen'
@@ -41,6 +42,7 @@ const MemberScreens = (): ReactElement => {
       <Stack.Screen name="FleetOverview" component={FleetOverviewScreen} />
       <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="SellingRules" component={SellingRulesScreen} />
       {isOwner && (
         <>
           <Stack.Screen name="EditDays" component={EditDaysScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import type { Day } from '@rental/rules'
 import { Platform } from 'react-native'
 import type { BookingFilter } from '@/services/bookingLists'
+import type { CalendarView } from '@/utils/calendar'
 
 export type TabParams = {
   Home: undefined
@@ -23,16 +24,18 @@ export type ScreenParams = {
   CarDetail: { id: string }
   /** Without an id it adds a car. */
   CarForm: { id?: string } | undefined
-  Allotment: { carId: string, date?: Day }
-  EditDays: { carId: string, date?: Day }
+  Allotment: { carId: string, date?: Day, view?: CalendarView }
+  /** `dates` chooses just those days. The view decides what the editor offers first. */
+  EditDays: { carId: string, date?: Day, dates?: Day[], view?: CalendarView }
   BlockUnit: { carId: string, date?: Day }
   UnitTimeline: { carId: string, date?: Day }
-  FleetOverview: { date?: Day } | undefined
+  FleetOverview: { date?: Day, view?: CalendarView } | undefined
   CloseFleet: { date?: Day } | undefined
   CarStatistics: { carId: string, from: Day, to: Day }
   ChatThread: { id: string }
   Settings: undefined
   BusinessProfile: undefined
+  SellingRules: undefined
   Staff: undefined
 }
 
@@ -68,7 +71,7 @@ export const memberLinks = linksTo({
   CarDetail: 'cars/:id',
   CarForm: 'car-form/:id?',
   Allotment: 'cars/:carId/allotment',
-  EditDays: 'cars/:carId/allotment/edit',
+  EditDays: { path: 'cars/:carId/allotment/edit', parse: { dates: (dates: string) => dates.split(',') } },
   BlockUnit: 'cars/:carId/block',
   UnitTimeline: 'cars/:carId/timeline',
   FleetOverview: 'fleet/overview',
@@ -77,5 +80,6 @@ export const memberLinks = linksTo({
   ChatThread: 'chats/:id',
   Settings: 'settings',
   BusinessProfile: 'settings/business',
+  SellingRules: 'settings/selling',
   Staff: 'settings/staff',
 }, 'Tabs')

@@ -3,6 +3,7 @@ import Card from '@/components/base/Card'
 import Row from '@/components/base/Row'
 import Screen from '@/components/base/Screen'
 import Section from '@/components/base/Section'
+import SellingRulesRow from '@/components/selling/SellingRulesRow'
 import LeaveRow from '@/components/settings/LeaveRow'
 import Preferences from '@/components/settings/Preferences'
 import { useSession } from '@/context/SessionContext'
@@ -25,12 +26,14 @@ const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement =
           ? (
               <Card rows>
                 <Row icon="storefront" title={t('business.profileTitle')} subtitle={t('settings.profileHint')} onPress={() => navigation.navigate('BusinessProfile')} />
+                <SellingRulesRow />
                 <Row icon="group" title={t('settings.staff.title')} subtitle={t('settings.staff.hint')} onPress={() => navigation.navigate('Staff')} />
               </Card>
             )
           : (
               <Card rows>
                 <Row icon="call" title={t('renter.call', { phone: business.phone })} right={null} onPress={() => dial(business.phone)} />
+                <SellingRulesRow />
                 {me.member_id && <LeaveRow memberId={me.member_id} />}
               </Card>
             )}

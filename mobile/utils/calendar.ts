@@ -1,10 +1,13 @@
 import type { CalendarDay } from '@rental/contract'
-import { addDays, type Day, type DayRange, type StockDay, weekdayOf } from '@rental/rules'
+import { addDays, type Day, type StockDay, weekdayOf } from '@rental/rules'
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7]
 
 /** A day that falls on this weekday, to get its name from. */
 export const dayOnWeekday = (weekday: number): Day => addDays('2023-12-31', weekday)
+
+export const CALENDAR_VIEWS = ['stock', 'prices'] as const
+export type CalendarView = (typeof CALENDAR_VIEWS)[number]
 
 export type DayState = 'short' | 'closed' | 'offRoad' | 'soldOut'
 
@@ -38,17 +41,3 @@ export const totalDays = ([first = [], ...others]: CalendarDay[][]): CalendarDay
   }
   return total
 })
-
-/** Joins days that follow each other and read the same. */
-export const runsOf = <Item extends { date: Day }>(items: Item[], reading: (item: Item) => string | number): (DayRange & { first: Item })[] => {
-  const runs: (DayRange & { first: Item })[] = []
-  for (const item of items) {
-    const run = runs.at(-1)
-    if (run && addDays(run.to, 1) === item.date && reading(run.first) === reading(item)) {
-      run.to = item.date
-    } else {
-      runs.push({ from: item.date, to: item.date, first: item })
-    }
-  }
-  return runs
-}

@@ -29,6 +29,8 @@ export interface Format {
   dayOf: (instant: Instant) => Day
   /** `14:30` */
   time: (instant: Instant) => string
+  /** `09:30` as the language writes it. */
+  timeOfDay: (time: string) => string
   /** `09:00` from 9. */
   hour: (hour: number) => string
   /** `Wed 6 Jan, 14:30` */
@@ -56,12 +58,14 @@ export const createFormat = (business: Currency & { time_zone: string }, languag
   const day: Format['day'] = (date, pattern = `ddd D MMM${yearOf(date)}`) => moment.utc(date).locale(language).format(pattern)
   const shortDay = (date: Day): string => day(date, `D MMM${yearOf(date)}`)
   const time: Format['time'] = (instant) => moment.utc(wallClock(msOf(instant), business.time_zone)).locale(language).format(language === 'id' ? 'HH.mm' : 'HH:mm')
+  const timeOfDay: Format['timeOfDay'] = (text) => (language === 'id' ? text.replace(':', '.') : text)
   const shortDateTime = (instant: Instant): string => `${shortDay(localDay(instant))}, ${time(instant)}`
 
   return {
     number,
     day,
     time,
+    timeOfDay,
     dayOf: localDay,
     money: (minorUnits) => formatMoney(minorUnits, business, language),
     amount: (minorUnits) => formatAmount(minorUnits, business.currency_decimals, language),
@@ -78,7 +82,7 @@ export const createFormat = (business: Currency & { time_zone: string }, languag
       const whole = Math.round(ratio * 100)
       return whole % 100 === 0 && whole !== ratio * 100 ? (whole === 0 ? '<1%' : '>99%') : `${whole}%`
     },
-    hour: (hour) => `${twoDigits(hour)}${language === 'id' ? '.' : ':'}00`,
+    hour: (hour) => timeOfDay(`${twoDigits(hour)}:00`),
     dayRange: ({ from, to }) => {
       if (from === to) {
         return shortDay(from)

@@ -1,3 +1,4 @@
+import { runsOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import ShortDays, { countShortDays } from '@/components/allotment/ShortDays'
@@ -10,7 +11,6 @@ import { layout } from '@/config/theme'
 import type { EditOutcome } from '@/hooks/useEditPreview'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import { runsOf } from '@/utils/calendar'
 
 const SHOWN = 6
 

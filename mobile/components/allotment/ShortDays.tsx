@@ -1,9 +1,8 @@
-import type { Day } from '@rental/rules'
+import { type Day, runsOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import Banner from '@/components/base/Banner'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import { runsOf } from '@/utils/calendar'
 
 const SHOWN = 12
 

@@ -6,8 +6,9 @@ import { chat } from './chat'
 import { errors, problems } from './errors'
 import { fleet } from './fleet'
 import { renter } from './renter'
+import { selling } from './selling'
 import { settings } from './settings'
 import { shared } from './shared'
 import { statistics } from './statistics'
 
-export const id = { ...shared, errors, problems, allotment, auth, bookings, business, chat, fleet, renter, settings, statistics }
+export const id = { ...shared, errors, problems, allotment, auth, bookings, business, chat, fleet, renter, selling, settings, statistics }

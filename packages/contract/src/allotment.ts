@@ -51,27 +51,27 @@ export const fleetCloseBody = calendarRange.safeExtend({
 
 /** In every edit, a field that is left out stays as it is, and null clears one. */
 const editBody = fleetCloseBody.safeExtend({
-  min_days: integerIn(LIMITS.minDays, 'out_of_range').nullish(),
+  /** Closed days keep their limit of 0, whatever `open_units` says. */
+  keep_closed: z.boolean().optional(),
+  min_days: integerIn(LIMITS.minDays, 'min_days').nullish(),
   /** False: no pickup or return on these days. */
   handover: z.boolean().optional(),
 })
 
-const namesSomething = rule<DayEdit>((edit) => editsLimit(edit) || editsTerms(edit), under('open_units', 'required'))
+const namesSomething = rule<DayEdit>((edit) => editsLimit(edit) || editsTerms(edit), under('open_units', 'empty_edit'))
 
 const unitLimit = z.int(PROBLEMS.open_units).min(0, PROBLEMS.open_units)
 
 export const overrideBody = editBody.safeExtend({
   /** `all` sets no limit, so it also covers units added later, and keeps the note. Null removes the note too. */
   open_units: z.union([unitLimit, z.literal('all'), z.null()], PROBLEMS.open_units).optional(),
-  /** Closed days keep their limit of 0, whatever `open_units` says. */
-  keep_closed: z.boolean().optional(),
   daily_price: integerIn(LIMITS.dailyPrice, 'daily_price').nullish(),
 }).check(namesSomething)
 export type OverrideBody = z.output<typeof overrideBody>
 
 export const fleetEditBody = editBody.safeExtend({
   /** Left out: every model, hidden ones included. */
-  car_model_ids: z.array(idField).min(1, PROBLEMS.required).nullish(),
+  car_model_ids: z.array(idField).min(1, PROBLEMS.no_cars).nullish(),
   open_units: z.literal(0).nullish(),
   /** Sets each model's own price, raised or lowered by this much. */
   price_percent: z.number().multipleOf(0.01).min(LIMITS.pricePercent.min).max(LIMITS.pricePercent.max).nullish(),
@@ -86,7 +86,7 @@ export const keepsPricesInLimits = (basePrices: number[]): z.core.$ZodCheck<Pick
   const isAllowed = (price: number): boolean => price >= LIMITS.dailyPrice.min && price <= LIMITS.dailyPrice.max
   return rule(
     ({ price_percent: percent }) => percent == null || basePrices.every((base) => isAllowed(changedByPercent(base, percent))),
-    under('price_percent', 'out_of_range'),
+    under('price_percent', 'price_percent'),
   )
 }
 

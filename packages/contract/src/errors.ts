@@ -1,3 +1,4 @@
+import { NOT_BOOKABLE_CAUSES } from '@rental/rules'
 import { z } from 'zod'
 
 export const ERRORS = {
@@ -15,6 +16,8 @@ export const ERRORS = {
   too_late: { status: 422, message: 'The rental period has ended' },
   unit_unavailable: { status: 422, message: 'That unit is not available' },
   has_active_bookings: { status: 422, message: 'There are active bookings' },
+  not_bookable: { status: 422, message: 'The business\'s selling rules do not allow these times' },
+  price_changed: { status: 422, message: 'The price has changed' },
   rate_limited: { status: 429, message: 'Too many tries. Wait a little' },
   internal: { status: 500, message: 'Something went wrong on the server' },
   unavailable: { status: 503, message: 'The service is briefly unavailable. Try again' },
@@ -34,8 +37,10 @@ export const errorSchema = z.object({
     days: z.array(z.string()).optional(),
     /** With `duplicate_plate`: the plate as it was sent. */
     plate: z.string().optional(),
-    /** With `unit_unavailable` at pick-up. */
-    cause: z.enum(['still_out', 'blocked']).optional(),
+    /** With `unit_unavailable` at pick-up; and with `not_bookable`, the selling rule that is broken. */
+    cause: z.enum(['still_out', 'blocked', ...NOT_BOOKABLE_CAUSES]).optional(),
+    /** With `price_changed`: the total as it is now. */
+    total: z.int().optional(),
   }).optional(),
 })
 export type ErrorBody = z.infer<typeof errorSchema>

@@ -29,7 +29,7 @@ const PickupDialog = ({ booking, onClose, onOtherUnit }: BookingDialogProps & { 
   })
   const plate = booking.plate ?? ''
   const cause = save.failure?.details.cause
-  const refusal = cause && (
+  const refusal = (cause === 'still_out' || cause === 'blocked') && (
     <>
       <Banner tone="danger" message={t(`bookings.pickup.${cause}`, { plate })} />
       <Button small writes variant="secondary" icon="swap-horiz" label={t('bookings.pickup.otherUnit')} onPress={onOtherUnit} />
