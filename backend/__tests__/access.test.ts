@@ -64,6 +64,7 @@ const ROUTES = {
   readStats: owners(200),
   exportStats: owners(200),
   listConversations: members(200),
+  countUnreadChats: members(200),
   readConversation: itsMembers(200),
   listMessages: itsMembers(200),
   listStaff: owners(200),

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { endpoints } from '@rental/contract'
 import { screen, waitFor } from '@testing-library/react-native'
-import { call } from '@/services/api'
+import { call } from '@/services/data/api'
 import { ok } from '../../testing/client'
 import { createCar, createOwner, createStaff } from '../../testing/world'
 import { device, renderApp, server, setNetwork, startApp } from './support/app'

@@ -2,6 +2,7 @@ import { type Business, businessFields } from '@rental/contract'
 import { canonicalZone, DEFAULT_TIME_ZONE } from '@rental/rules'
 import { getCalendars } from 'expo-localization'
 import type { z } from 'zod'
+import { useChanges } from '@/hooks/useChanges'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
 import { createBusiness, updateBusiness } from '@/services/business'
@@ -13,11 +14,12 @@ export const phoneZone = (): string => canonicalZone(getCalendars()[0].timeZone 
 /** Edits `business`, or sets one up where there is none. */
 export const useBusinessForm = (business?: Business, onDone?: () => void): BusinessForm => {
   const t = useT()
+  const changesIn = useChanges(business, ['lat', 'lng'])
   const { name = '', city = '', address = '', phone = '', time_zone = phoneZone(), lat = null, lng = null, bank_name, account_no } = business ?? {}
   return useSaveForm({
     schema: businessFields,
     defaults: { name, city, address, phone, time_zone, lat, lng, bank_name: bank_name ?? '', account_no: account_no ?? '' },
-    send: (body) => (business ? updateBusiness(body) : createBusiness(body)),
+    send: (body) => (business ? updateBusiness(changesIn(body)) : createBusiness(body)),
     success: business && t('business.saved'),
     onDone,
   })

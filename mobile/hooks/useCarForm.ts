@@ -3,6 +3,7 @@ import { firstDuplicatePlate, splitPlates } from '@rental/rules'
 import { useState } from 'react'
 import { z } from 'zod'
 import { useSession } from '@/context/SessionContext'
+import { useChanges } from '@/hooks/useChanges'
 import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
@@ -16,10 +17,6 @@ type TypedAsText = 'year' | 'seats' | 'daily_price' | 'driver_price' | 'plates'
 
 export type CarForm = SaveForm<Typed, Values>
 
-/** Only what the user changed, so that a save cannot undo a colleague's edit of another field. */
-const changesTo = (car: Car, { plates: _, ...values }: Values): Partial<Values> =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(car[name as keyof Car])))
-
 /** Edits `car`, or adds one where there is none. An existing car's units are changed on Car Detail. */
 export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm => {
   const t = useT()
@@ -27,6 +24,7 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
   const today = useToday()
   const { business } = useSession()
   const [opened] = useState(car)
+  const changesIn = useChanges(car)
   const duplicateText = (plate = ''): string => t('fleet.form.duplicatePlate', { plate })
 
   const plateList = z.string().transform(splitPlates).superRefine((plates, context) => {
@@ -58,7 +56,7 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
       plates: '',
       photos: opened?.photos ?? [],
     },
-    send: (values) => (opened ? updateCar(opened.id, changesTo(opened, values)) : createCar(values)),
+    send: ({ plates, ...values }) => (opened ? updateCar(opened.id, changesIn(values)) : createCar({ ...values, plates })),
     refusals: { duplicate_plate: ({ details }) => ['plates', duplicateText(details.plate)] },
     success: t('fleet.form.saved'),
     onDone,

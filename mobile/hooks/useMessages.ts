@@ -1,5 +1,5 @@
 import { isProblem, LIMITS } from '@rental/contract'
-import { formatMoney } from '@rental/rules'
+import { formatMoney, MINUTE_MS } from '@rental/rules'
 import { useContext } from 'react'
 import { SessionContext } from '@/context/SessionContext'
 import { useT } from '@/hooks/useT'
@@ -22,7 +22,14 @@ export const useMessages = (): Messages => {
     return isProblem(message) ? t(`problems.${message}`, { min: money(min), max: money(max) }) : message
   }
 
-  const failureText = ({ code, fields }: Failure): string => {
+  const waitText = (ms: number): string => (ms < MINUTE_MS
+    ? t('units.seconds', { count: Math.ceil(ms / 1000) })
+    : t('units.minutes', { count: Math.ceil(ms / MINUTE_MS) }))
+
+  const failureText = ({ code, fields, waitMs }: Failure): string => {
+    if (waitMs > 0) {
+      return t(code === 'rate_limited' ? 'common.limitedFor' : 'common.busyFor', { wait: waitText(waitMs) })
+    }
     const [field] = Object.values(fields)
     return code === 'invalid' && field ? problemText(field) : t(`errors.${code}`)
   }

@@ -13,7 +13,7 @@ import ChatsScreen from '@/screens/ChatsScreen'
 import FleetScreen from '@/screens/FleetScreen'
 import HomeScreen from '@/screens/HomeScreen'
 import StatisticsScreen from '@/screens/StatisticsScreen'
-import { readHome } from '@/services/home'
+import { readUnreadChats } from '@/services/chat'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
@@ -23,7 +23,7 @@ const Tabs = (): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
   const { bottom } = useSafeAreaInsets()
-  const unread = useRead(readHome()).data?.unread_chats ?? 0
+  const unread = useRead(readUnreadChats()).data?.count ?? 0
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -24,13 +24,16 @@ const ChatThreadScreen = ({ route: { params: { id } } }: ScreenProps<'ChatThread
   const { bottom } = useSafeAreaInsets()
   useReadMark(id, messages.items)
 
+  const showNewest = (): void => list.current?.scrollToOffset({ offset: 0 })
   const bookingId = conversation.data?.booking_id
   return (
     <Screen
       title={conversation.data?.renter.display_name ?? t('chat.thread')}
       scroll={false}
       top={bookingId && <BookingLink id={bookingId} />}
-      footer={conversation.error?.code !== 'not_found' && <Composer key={id} conversationId={id} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />}
+      footer={conversation.error?.code !== 'not_found' && (
+        <Composer key={id} conversationId={id} thread={messages.items} onSent={showNewest} />
+      )}
     >
       {/* The footer rides up on the keyboard, so the list ends as much higher. */}
       <View style={[layout.fill, { paddingBottom: Math.max(0, keyboard - bottom) }]}>

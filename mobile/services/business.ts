@@ -1,5 +1,6 @@
 import { type Business, endpoints } from '@rental/contract'
 import type { QueryClient } from '@tanstack/react-query'
+import { forgetDrafts } from '@/services/chatDrafts'
 import { type BodyOf, call } from '@/services/data/api'
 import { composedRead, type Read, type Root } from '@/services/data/read'
 import { refetchAfterEvent } from '@/services/data/refetch'
@@ -22,6 +23,8 @@ export const updateBusiness = (body: BodyOf<'updateBusiness'>): Write<Business> 
     store: (client, business) => client.setQueryData(readBusiness(business.id).queryKey, business),
   })
 
-/** Wipes what is cached of any business but this one. */
-export const forgetOtherBusinesses = (client: QueryClient, businessId: string | null | undefined): void =>
+/** Wipes what the phone keeps of the business that the user has left. `businessId` is the one they have now, if any. */
+export const forgetOtherBusinesses = (client: QueryClient, businessId: string | null | undefined): void => {
   client.removeQueries({ predicate: ({ queryKey: [root, id] }) => root !== 'me' && id !== businessId })
+  void forgetDrafts()
+}

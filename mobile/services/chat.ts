@@ -13,6 +13,12 @@ export const listConversations = (): PagedRead<Conversation> => pagedRead('conve
 export const readConversation = (id: string): Read<Conversation> =>
   read('conversations', endpoints.readConversation, { params: { id } })
 
+export const readUnreadChats = (): Read<{ count: number }> => read('unread', endpoints.countUnreadChats, {})
+
+/** The conversation's row in the cached list, if it is there. */
+export const listedConversation = (client: QueryClient, id: string): Conversation | undefined =>
+  client.getQueryData(listConversations().queryKey)?.pages.flatMap((page) => page.items).find((row) => row.id === id)
+
 export const listMessages = (conversationId: string): PagedRead<Message> =>
   pagedRead('messages', endpoints.listMessages, { params: { id: conversationId } })
 
@@ -49,7 +55,7 @@ const storeMessage = async (client: QueryClient, message: Message): Promise<void
   }
 }
 
-export const onConversationChanged = (client: QueryClient): void => refetchAfterEvent(client, ['home', 'conversations'])
+export const onConversationChanged = (client: QueryClient): void => refetchAfterEvent(client, ['unread', 'conversations'])
 
 export const onMessage = (client: QueryClient, message: Message): void => {
   void storeMessage(client, message)

@@ -76,6 +76,7 @@ export const samplesFor = (server, owner) => {
     readStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
     exportStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
     listConversations: plain(),
+    countUnreadChats: plain(),
     readConversation: on(conversation),
     listMessages: on(conversation),
     listStaff: plain(),

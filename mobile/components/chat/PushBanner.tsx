@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native'
+import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Icon from '@/components/base/Icon'
@@ -11,7 +12,7 @@ import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { navigationRef } from '@/navigation/routes'
 import { readBooking } from '@/services/bookings'
-import { readConversation } from '@/services/chat'
+import { listedConversation, readConversation } from '@/services/chat'
 import type { PushMessage } from '@/services/push'
 
 /** Shows at once, and gains the names when they have loaded. */
@@ -20,7 +21,9 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const params = { id: push.id }
   const isRequest = push.kind === 'request'
   const booking = useRead(readBooking(push.id), { enabled: isRequest }).data
-  const renter = useRead(readConversation(push.id), { enabled: !isRequest }).data?.renter
+  const listed = listedConversation(useQueryClient(), push.id)
+  const fetched = useRead(readConversation(push.id), { enabled: !isRequest && !listed }).data
+  const renter = (listed ?? fetched)?.renter
 
   const [title, line] = isRequest
     ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${carName(booking.car)}` : t('chat.tapToAnswer')]

@@ -7,12 +7,17 @@ import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import { colors, layout, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
+import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
+import { readUnreadChats } from '@/services/chat'
 
-const HomeFigures = ({ home: { month_earnings, unread_chats } }: { home: Home }): ReactElement => {
+const HomeFigures = ({ home }: { home: Home }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const navigation = useNavigation()
+  const { month_earnings } = home
+  // A message refetches only this count, and not all of Home.
+  const unread = useRead(readUnreadChats()).data?.count ?? home.unread_chats
   return (
     <View style={styles.figures}>
       {month_earnings !== undefined && (
@@ -24,8 +29,8 @@ const HomeFigures = ({ home: { month_earnings, unread_chats } }: { home: Home })
       <Card testID="unread-chats" style={styles.figure} onPress={() => navigation.navigate('Tabs', { screen: 'Chats' })}>
         <Text variant="caption" color="muted">{t('bookings.home.unread')}</Text>
         <View style={layout.row}>
-          <Icon name={unread_chats > 0 ? 'mark-chat-unread' : 'chat-bubble-outline'} size={20} color={unread_chats > 0 ? colors.primary : colors.muted} />
-          <Text variant="figure" color={unread_chats > 0 ? 'link' : 'text'}>{format.number(unread_chats)}</Text>
+          <Icon name={unread > 0 ? 'mark-chat-unread' : 'chat-bubble-outline'} size={20} color={unread > 0 ? colors.primary : colors.muted} />
+          <Text variant="figure" color={unread > 0 ? 'link' : 'text'}>{format.number(unread)}</Text>
         </View>
       </Card>
     </View>

@@ -12,6 +12,11 @@ export const chat = {
   message: 'Message',
   send: 'Send',
   sending: 'Sending',
+  unconfirmed: {
+    text: 'This message may not have been sent.',
+    photo: 'Your photo may not have been sent.',
+    pin: 'Your map pin may not have been sent.',
+  },
   connecting: 'Connecting to chat…',
   tooLong: { one: 'The message is 1 character too long', other: 'The message is %{count} characters too long' },
   photo: 'Photo',

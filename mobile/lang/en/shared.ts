@@ -17,6 +17,8 @@ export const shared = {
     notCached: 'This is not saved on the phone yet. It loads when you are back online.',
     loadFailed: 'Could not load this',
     refreshFailed: 'Could not update. This may be out of date.',
+    limitedFor: 'Too many tries. Try again in %{wait}.',
+    busyFor: 'The server is busy. Try again in %{wait}.',
     tooManyImages: { one: 'There was room for only 1 more photo', other: 'There was room for only %{count} more photos' },
     showPassword: 'Show password',
     hidePassword: 'Hide password',

@@ -15,6 +15,11 @@ export const chat: Translation<typeof english> = {
   message: 'Pesan',
   send: 'Kirim',
   sending: 'Mengirim',
+  unconfirmed: {
+    text: 'Pesan ini mungkin belum terkirim.',
+    photo: 'Foto Anda mungkin belum terkirim.',
+    pin: 'Pin peta Anda mungkin belum terkirim.',
+  },
   connecting: 'Menghubungkan obrolan…',
   tooLong: 'Pesan kelebihan %{count} karakter',
   photo: 'Foto',

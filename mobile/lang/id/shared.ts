@@ -20,6 +20,8 @@ export const shared: Translation<typeof english> = {
     notCached: 'Data ini belum tersimpan di ponsel. Akan dimuat saat Anda kembali online.',
     loadFailed: 'Gagal memuat',
     refreshFailed: 'Gagal memperbarui. Data ini mungkin sudah berubah.',
+    limitedFor: 'Terlalu banyak percobaan. Coba lagi dalam %{wait}.',
+    busyFor: 'Server sedang sibuk. Coba lagi dalam %{wait}.',
     tooManyImages: 'Hanya ada tempat untuk %{count} foto lagi',
     showPassword: 'Tampilkan kata sandi',
     hidePassword: 'Sembunyikan kata sandi',

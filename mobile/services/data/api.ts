@@ -1,11 +1,20 @@
-import { type AnswerOf, type Endpoint, type endpoints, type ParamsOf, pathTo, type Sent } from '@rental/contract'
-import axios, { isAxiosError, isCancel } from 'axios'
-import axiosRetry from 'axios-retry'
+import {
+  type AnswerOf, type Endpoint, type endpoints, IDEMPOTENCY_HEADER, type ParamsOf, pathTo, type Sent,
+} from '@rental/contract'
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse, isAxiosError, isCancel } from 'axios'
+import axiosRetry, { retryAfter } from 'axios-retry'
+import debounce from 'lodash.debounce'
 import { API_URL, REQUEST_TIMEOUT_MS } from '@/config/settings'
 import { noteServerDate } from '@/services/clock'
 import { probeServer } from '@/services/connection'
 import { toFailure } from '@/services/failure'
 import { endSession, tokenStore } from '@/services/session'
+
+/** A read that is told to wait longer than this fails, so that the user hears why. */
+const LONGEST_QUIET_WAIT_MS = 2000
+
+/** Progress counts bytes handed to the system, whose buffer takes a while to empty on a slow link. */
+const UPLOAD_STALL_MS = 2 * REQUEST_TIMEOUT_MS
 
 const http = axios.create({ timeout: REQUEST_TIMEOUT_MS })
 
@@ -19,12 +28,28 @@ http.interceptors.response.use(undefined, (error: unknown) => {
   throw error
 })
 
+const mayPass = (error: AxiosError): boolean =>
+  (gotNoProperAnswer(error) || error.status === 429) && retryAfter(error) <= LONGEST_QUIET_WAIT_MS
+
 axiosRetry(http, {
   retries: 2,
   shouldResetTimeout: true,
-  retryDelay: (count) => count * 300,
-  retryCondition: (error) => error.config?.method === 'get' && gotNoProperAnswer(error),
+  retryDelay: (count, error) => Math.max(count * 300, retryAfter(error)),
+  retryCondition: (error) => error.config?.method === 'get' && mayPass(error),
 })
+
+/** An upload takes as long as the link needs, and is given up only when it stops moving. */
+const uploadUntilStalled = async <Result>(request: AxiosRequestConfig): Promise<AxiosResponse<Result>> => {
+  const stop = new AbortController()
+  const giveUpSoon = debounce(() => {
+    stop.abort()
+    void probeServer()
+  }, UPLOAD_STALL_MS)
+  giveUpSoon()
+  const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' }
+  return http.request<Result>({ ...request, headers, timeout: 0, signal: stop.signal, onUploadProgress: giveUpSoon })
+    .finally(giveUpSoon.cancel)
+}
 
 export type CallInput<E extends Endpoint>
   = & (keyof ParamsOf<E> extends never ? { params?: undefined } : { params: ParamsOf<E> })
@@ -55,19 +80,19 @@ export interface UncheckedInput {
 export const send = async <Result>(endpoint: Endpoint, input: UncheckedInput = {}): Promise<Result> => {
   const { params, query, body, signal, idempotencyKey } = input
   const token = endpoint.access === 'public' ? null : tokenStore.get()
+  const request = {
+    method: endpoint.method,
+    url: API_URL + pathTo(endpoint, params),
+    params: query,
+    data: body,
+    signal,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(idempotencyKey && { [IDEMPOTENCY_HEADER]: idempotencyKey }),
+    },
+  }
   try {
-    const response = await http.request<Result>({
-      method: endpoint.method,
-      url: API_URL + pathTo(endpoint, params),
-      params: query,
-      data: body,
-      signal,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
-        ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
-      },
-    })
+    const response = await (endpoint.upload ? uploadUntilStalled<Result>(request) : http.request<Result>(request))
     noteServerDate(response.headers.date)
     return response.data
   } catch (error) {

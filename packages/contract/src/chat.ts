@@ -60,6 +60,10 @@ export const chatEndpoints = defineEndpoints({
     method: 'get', path: '/conversations', access: 'member', summary: 'Conversations, latest message first',
     query: pageQuery, response: pageOf(conversationSchema),
   },
+  countUnreadChats: {
+    method: 'get', path: '/unread-chats', access: 'member', summary: 'How many conversations have unread messages',
+    response: z.object({ count: z.int() }),
+  },
   readConversation: { method: 'get', path: '/conversations/:id', access: 'member', summary: 'One conversation', response: conversationSchema },
   listMessages: {
     method: 'get', path: '/conversations/:id/messages', access: 'member', summary: 'Messages, newest first',

@@ -1,6 +1,6 @@
 import type { Db } from '../../database/tables'
 import { findBusiness } from '../../models/accounts/businesses'
-import { findConversation, pageOfConversations } from '../../models/chat/conversations'
+import { countUnreadConversations, findConversation, pageOfConversations } from '../../models/chat/conversations'
 import { findThread, pageOfMessages, type Thread } from '../../models/chat/messages'
 import { findScopeOf } from '../../models/marketplace/offers'
 import type { Controller } from '../controller'
@@ -11,6 +11,9 @@ const renterThread = async (db: Db, conversationId: string): Promise<Thread> =>
   ({ ...found(await findScopeOf(db, 'conversations', conversationId)), conversationId })
 
 export const listConversations: Controller<'listConversations'> = ({ scope, query }) => pageOfConversations(scope, query())
+
+export const countUnreadChats: Controller<'countUnreadChats'> = async ({ scope }) =>
+  ({ count: await countUnreadConversations(scope) })
 
 export const readConversation: Controller<'readConversation'> = async ({ scope, params }) => found(await findConversation(scope, params.id))
 
