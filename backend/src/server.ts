@@ -5,6 +5,7 @@ import type { Database } from './database/connect'
 import { startJobs } from './jobs'
 import { createRequestMails } from './jobs/requestMails'
 import { answerCalls, createListener, listen } from './listener'
+import { createAdmission } from './middlewares/admission'
 import { createRateLimits } from './middlewares/rateLimits'
 import { keepCurrency } from './models/accounts/currency'
 import { createBroadcast } from './realtime/broadcast'
@@ -36,7 +37,18 @@ export const startServer = async (settings: Settings, database: Database, listen
   const sendMail = createMailer(settings)
   const requestMails = createRequestMails(settings, sendMail)
   const inFlight = new InFlight()
-  const services: Services = { settings, db, scrub, tokens, limits: createRateLimits(db, tokens), sendMail, requestMails, broadcast: createBroadcast(io), inFlight }
+  const services: Services = {
+    settings,
+    db,
+    scrub,
+    tokens,
+    limits: createRateLimits(db, tokens),
+    sendMail,
+    requestMails,
+    broadcast: createBroadcast(io),
+    inFlight,
+    admission: createAdmission(settings, tokens),
+  }
 
   const cutConnections = answerCalls(listener, createApp(services), inFlight)
   acceptSockets(io.attach(listener), services)

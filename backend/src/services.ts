@@ -2,6 +2,7 @@ import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
 import type { Db } from './database/tables'
 import type { RequestMails } from './jobs/requestMails'
+import type { Admission } from './middlewares/admission'
 import type { RateLimits } from './middlewares/rateLimits'
 import type { Broadcast } from './realtime/broadcast'
 import type { InFlight } from './utils/inFlight'
@@ -19,4 +20,5 @@ export interface Services {
   requestMails: RequestMails
   broadcast: Broadcast
   inFlight: InFlight
+  admission: Admission
 }

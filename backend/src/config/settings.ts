@@ -36,6 +36,7 @@ const environment = z.object({
   CURRENCY: z.string().toUpperCase().regex(/^[A-Z]{3}$/, 'must be three letters').default('IDR'),
   CURRENCY_DECIMALS: z.coerce.number().int().min(0).max(2).default(0),
   PLATFORM_FEE_PERCENT: z.coerce.number().min(0).max(100).multipleOf(0.01).default(10),
+  CALLS_PER_MINUTE: z.coerce.number().int().min(1).default(60_000),
 })
 
 export type GivenSettings = z.output<typeof environment>

@@ -1,9 +1,10 @@
 import type { Access } from '@rental/contract'
+import type { Settings } from '../config/settings'
 import { scopeOf, type Scope } from '../models/scope'
 import { findSignedIn, type Membership, type SignedIn } from '../models/accounts/sessions'
 import type { Services } from '../services'
 import { ApiError } from '../utils/errors'
-import { sameSecret } from '../utils/tokens'
+import { sameSecret, type Tokens } from '../utils/tokens'
 
 export interface MemberCaller {
   user: SignedIn
@@ -16,13 +17,22 @@ export type Caller<Level extends Access> = Level extends 'member' | 'owner' ? Me
 
 type Guard<Level extends Access> = (services: Services, token: string) => Promise<Caller<Level>>
 
-/** The session and the membership are read at every call, so removing someone takes effect at once. */
-const signedIn: Guard<'user'> = async ({ db, tokens }, token) => {
+/** The session that a genuine token names. It may have ended since. */
+export const sessionOf = async (tokens: Tokens, token: string): Promise<string> => {
   const sessionId = await tokens.verify(token)
-  const user = sessionId && await findSignedIn(db, sessionId)
+  if (!sessionId) {
+    throw new ApiError('unauthorized')
+  }
+  return sessionId
+}
+
+/** The session and the membership are read at every call, so removing someone takes effect at once. */
+const signedIn: Guard<'user'> = async ({ db, tokens, admission }, token) => {
+  const user = await findSignedIn(db, await sessionOf(tokens, token))
   if (!user) {
     throw new ApiError('unauthorized')
   }
+  admission.remember(user)
   return { user }
 }
 
@@ -41,10 +51,16 @@ export const requireOwner = (member: Membership): void => {
   }
 }
 
-const holdsKey = (name: 'MARKETPLACE_KEY' | 'ADMIN_KEY'): ((services: Services, token: string) => Promise<object>) => async ({ settings }, token) => {
-  if (!sameSecret(token, settings[name])) {
+const KEY_SETTINGS = { marketplace: 'MARKETPLACE_KEY', admin: 'ADMIN_KEY' } as const
+
+export const checkKey = (settings: Settings, holder: keyof typeof KEY_SETTINGS, token: string): void => {
+  if (!sameSecret(token, settings[KEY_SETTINGS[holder]])) {
     throw new ApiError('unauthorized')
   }
+}
+
+const holdsKey = (holder: keyof typeof KEY_SETTINGS): Guard<typeof holder> => async ({ settings }, token) => {
+  checkKey(settings, holder, token)
   return {}
 }
 
@@ -57,6 +73,6 @@ export const guards: { [Level in Access]: Guard<Level> } = {
     requireOwner(caller.member)
     return caller
   },
-  marketplace: holdsKey('MARKETPLACE_KEY'),
-  admin: holdsKey('ADMIN_KEY'),
+  marketplace: holdsKey('marketplace'),
+  admin: holdsKey('admin'),
 }

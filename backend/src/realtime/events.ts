@@ -11,15 +11,18 @@ const handlers = new Map(Object.entries(chatEvents))
 const allowance = new RateLimiterMemory({ points: LIMITS.socketEvents.count, duration: LIMITS.socketEvents.seconds })
 
 /**
- * The way of every event from a client: limit, guard, handler, acknowledgement. The token and the membership are read each time.
+ * The way of every event from a client: limit, turn, guard, handler, acknowledgement.
  * A socket's events run one after another, so its messages are stored in the order sent.
  */
 export const answerEvents = (socket: Socket, services: Services, token: string): void => {
   let turn: Promise<unknown> = Promise.resolve()
 
   const run = async (name: string, payload: unknown): Promise<Ack> => {
-    const caller = await guards.member(services, token)
-    return { ok: true, ...await found(handlers.get(name))({ ...caller, broadcast: services.broadcast, socket, payload }) }
+    const { admission, broadcast } = services
+    return admission.lanes.writes(await admission.partyOf('member', token), async () => {
+      const caller = await guards.member(services, token)
+      return { ok: true, ...await found(handlers.get(name))({ ...caller, broadcast, socket, payload }) }
+    })
   }
 
   const answer = async (name: string, payload: unknown): Promise<Ack> => {

@@ -1,4 +1,6 @@
 import { createHash } from 'node:crypto'
+import { createReadStream } from 'node:fs'
+import { pipeline } from 'node:stream/promises'
 import { type Endpoint, IDEMPOTENCY_HEADER, idempotencyKeyField, takesIdempotencyKey } from '@rental/contract'
 import type { Request } from 'express'
 import type { MemberCaller } from '../middlewares/access'
@@ -22,12 +24,19 @@ const withSortedFields = (_name: string, value: unknown): unknown =>
     ? Object.fromEntries(Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)))
     : value)
 
-const describeRequest = ({ method, path, body, file }: Request): string => {
-  const content: unknown = file ? createHash('sha256').update(file.buffer).digest('hex') : body ?? {}
+const hashFile = async (file: string): Promise<string> => {
+  const hash = createHash('sha256')
+  await pipeline(createReadStream(file), hash)
+  return hash.digest('hex')
+}
+
+const describeRequest = async ({ method, path, body, file }: Request): Promise<string> => {
+  const content: unknown = file ? await hashFile(file.path) : body ?? {}
   return JSON.stringify([method, path.toLowerCase(), content], withSortedFields)
 }
 
-const keyedWriteOf = (endpoint: Endpoint, { request, user, tokens }: FramedCall): KeyedWrite | undefined => {
+const keyedWriteOf = async (endpoint: Endpoint, call: FramedCall): Promise<KeyedWrite | undefined> => {
+  const { request, user, tokens } = call
   const key = takesIdempotencyKey(endpoint) && request.get(IDEMPOTENCY_HEADER)
   if (!key || !user) {
     return undefined
@@ -39,7 +48,7 @@ const keyedWriteOf = (endpoint: Endpoint, { request, user, tokens }: FramedCall)
     userId: user.id,
     businessId: user.membership?.businessId ?? null,
     key: tokens.fingerprint(key),
-    request: tokens.fingerprint(describeRequest(request)),
+    request: tokens.fingerprint(await describeRequest(request)),
   }
 }
 
@@ -88,7 +97,7 @@ const underWay = new Map<string, Promise<Answer>>()
 
 /** Does a call's work. Under an `Idempotency-Key` it takes effect once, and every repeat gets the first answer. */
 export const runOnce = async (endpoint: Endpoint, call: FramedCall, work: Work): Promise<Answer> => {
-  const keyed = keyedWriteOf(endpoint, call)
+  const keyed = await keyedWriteOf(endpoint, call)
   if (!keyed) {
     return ('prepare' in work ? await work.prepare() : work)(call)
   }

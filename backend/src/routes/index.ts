@@ -7,6 +7,7 @@ import type { Controllers } from '../controllers/controller'
 import * as marketplace from '../controllers/marketplace'
 import * as statistics from '../controllers/statistics'
 import * as stock from '../controllers/stock'
+import { workKindOf } from '../middlewares/admission'
 import type { Services } from '../services'
 import { handle } from './route'
 
@@ -16,7 +17,8 @@ const controllers: Controllers = { ...accounts, ...bookings, ...chat, ...marketp
 const apiRouter = (services: Services): Router => {
   const router = Router()
   for (const [name, endpoint] of Object.entries(endpoints)) {
-    router[endpoint.method](endpoint.path, handle(services, endpoint, controllers[name as keyof Controllers]))
+    const lane = services.admission.lanes[workKindOf(name, endpoint)]
+    router[endpoint.method](endpoint.path, handle(services, endpoint, lane, controllers[name as keyof Controllers]))
   }
   return router
 }

@@ -30,7 +30,9 @@ const errorBody = errorSchema.meta({ id: 'Error' })
 const errorResponse = (status: number): ResponseConfig => ({
   description: (Object.keys(ERRORS) as ErrorCode[]).filter((code) => ERRORS[code].status === status).map((code) => `\`${code}\`: ${ERRORS[code].message}.`).join(' '),
   content: { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } },
-  ...status === 429 && { headers: { 'Retry-After': { description: 'Seconds to wait', schema: { type: 'integer' } } } },
+  ...[429, 503].includes(status) && {
+    headers: { 'Retry-After': { description: 'Seconds to wait', schema: { type: 'integer' } } },
+  },
 })
 
 /** The failures that a route of this shape can have. */
@@ -44,7 +46,6 @@ const canFail = ({ method, path, access, query }: Endpoint, status: number): boo
     409: writes && /bookings\/:|reviews/.test(path),
     413: writes,
     422: writes || Boolean(query),
-    429: access === 'public' || path.endsWith('/invite'),
   }
   return shapes[status] ?? true
 }

@@ -1,13 +1,13 @@
-import { Readable } from 'node:stream'
-import { pipeline } from 'node:stream/promises'
 import type { Endpoint } from '@rental/contract'
 import type { Request, RequestHandler, Response } from 'express'
 import { guards } from '../middlewares/access'
-import { readBody } from '../middlewares/bodies'
+import { readJson, withImage } from '../middlewares/bodies'
+import type { Lane } from '../middlewares/lanes'
 import type { Answer } from '../models/accounts/storedAnswers'
 import type { Services } from '../services'
 import { checked, idOf } from '../utils/errors'
 import { type FramedCall, runOnce, type Work } from './idempotency'
+import { type Pieces, sendFile } from './sendFile'
 
 const NO_CONTENT: Answer = { status: 204, body: null }
 
@@ -18,14 +18,6 @@ const readIds = (request: Request): Record<string, string> =>
 
 /** A parameter with no value, as in `?cursor=&limit=`, counts as left out. */
 const givenQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
-
-/** A failure part way drops the connection, so half a file is never taken for the whole. A caller who leaves is no fault. */
-const sendFile = (pieces: AsyncIterable<string>, response: Response): Promise<void> =>
-  pipeline(Readable.from(pieces, { highWaterMark: 1 }), response).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error
-    }
-  })
 
 type Step = (call: never) => Promise<unknown>
 
@@ -41,26 +33,44 @@ const workOf = (endpoint: Endpoint, controller: AnyController, call: FramedCall,
     : answering(controller)
 }
 
-/** The way of every call: guard, body, controller, answer. */
-export const handle = (services: Services, endpoint: Endpoint, controller: AnyController): RequestHandler =>
+/** The way of every call: turn, guard, controller, answer. */
+export const handle = (services: Services, endpoint: Endpoint, lane: Lane, controller: AnyController): RequestHandler =>
   async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
-    const caller = await guards[endpoint.access](services, bearerToken(request))
-    await readBody(endpoint, request, response)
-    response.status(endpoint.creates ? 201 : 200)
-    const call = {
-      ...services,
-      ...caller,
-      params: readIds(request),
-      body: () => endpoint.body && checked(endpoint.body, request.body ?? {}),
-      query: () => endpoint.query && checked(endpoint.query, givenQuery(request)),
-      request,
-      response,
+    const token = bearerToken(request)
+    const party = await services.admission.partyOf(endpoint.access, token, request.ip)
+    // Before its turn, which a slow sender would hold.
+    const unreadable = endpoint.method === 'get' || endpoint.upload ? undefined : await readJson(request, response)
+
+    const answer = async (caller: object): Promise<void> => {
+      response.status(endpoint.creates ? 201 : 200)
+      const call = {
+        ...services,
+        ...caller,
+        params: readIds(request),
+        body: () => endpoint.body && checked(endpoint.body, request.body ?? {}),
+        query: () => endpoint.query && checked(endpoint.query, givenQuery(request)),
+        request,
+        response,
+      }
+      if (endpoint.produces) {
+        const pieces = await (controller as Step)(call as never) as Pieces
+        await sendFile(pieces, response.type(endpoint.produces), (work) => services.admission.lanes.reports(party, work))
+      } else {
+        const { status, body } = await runOnce(endpoint, call, workOf(endpoint, controller, call, response))
+        response.status(status).type('json').send(body ?? undefined)
+      }
     }
-    if (endpoint.produces) {
-      const pieces = await (controller as Step)(call as never) as AsyncIterable<string>
-      return sendFile(pieces, response.type(endpoint.produces))
-    }
-    const { status, body } = await runOnce(endpoint, call, workOf(endpoint, controller, call, response))
-    response.status(status).type('json').send(body ?? undefined)
+
+    await lane(party, async () => {
+      const caller = await guards[endpoint.access](services, token)
+      if (unreadable) {
+        throw unreadable
+      }
+      // A write that has arrived whole is done even if its sender has left. Nothing else is.
+      if (request.socket.destroyed && (endpoint.method === 'get' || endpoint.upload)) {
+        return
+      }
+      await (endpoint.upload ? withImage(services.settings, request, response, () => answer(caller)) : answer(caller))
+    })
   }

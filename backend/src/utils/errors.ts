@@ -61,7 +61,8 @@ export const checked = <Schema extends z.ZodType>(schema: Schema, input: unknown
 /** What a caller is told of any failure. Faults of the server are logged here, and never described to the caller. */
 export const toApiError = (error: unknown): ApiError => {
   const answer = error instanceof ApiError ? error : new ApiError('internal', { cause: error })
-  if (answer.status >= 500) {
+  // A call that was turned away for load has a time to come back. Its lane logs that, once for many.
+  if (answer.status >= 500 && !answer.retryAfterSeconds) {
     logger.error(answer.status === 500 ? traceFault(answer.cause) : describeFault(answer))
   }
   return answer

@@ -6,9 +6,12 @@ import { ApiError, invalid } from './errors'
 import { writeWhole } from './files'
 
 const LONGEST_SIDE = 1600
-const PHOTO_DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`)
+const PHOTO_DECODERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}`)
 
 export const uploadsDir = (settings: Pick<Settings, 'DATA_DIR'>): string => path.join(settings.DATA_DIR, 'uploads')
+
+/** Where an upload lies, as it was sent, until it has been encoded. */
+export const incomingDir = (settings: Pick<Settings, 'DATA_DIR'>): string => path.join(settings.DATA_DIR, 'incoming')
 
 let loadedSharp: Promise<(typeof import('sharp'))['default']> | undefined
 
@@ -21,11 +24,11 @@ const loadSharp = (): NonNullable<typeof loadedSharp> => loadedSharp ??= import(
 })
 
 /** An upright JPEG with no metadata, so with no GPS position. */
-const reencode = async (bytes: Buffer): Promise<Buffer> => {
+const reencode = async (image: Buffer | string): Promise<Buffer> => {
   const sharp = await loadSharp()
   try {
     // Many cameras write files that the decoder only warns about. A broken or cut-off file still fails.
-    return await sharp(bytes, { limitInputPixels: LIMITS.imagePixels, autoOrient: true, failOn: 'error' })
+    return await sharp(image, { limitInputPixels: LIMITS.imagePixels, autoOrient: true, failOn: 'error' })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#fff' })
       .jpeg({ quality: 82 })
@@ -35,10 +38,10 @@ const reencode = async (bytes: Buffer): Promise<Buffer> => {
   }
 }
 
-/** Gives the image's relative address. Its 128 random bits are all that guards it. */
-export const storeImage = async (settings: Settings, bytes: Buffer): Promise<string> => {
+/** Takes an image's bytes or its file, and gives its relative address. Its 128 random bits are all that guards it. */
+export const storeImage = async (settings: Settings, image: Buffer | string): Promise<string> => {
   const name = `${randomBytes(16).toString('hex')}.jpg`
-  const jpeg = await reencode(bytes)
+  const jpeg = await reencode(image)
   await writeWhole(path.join(uploadsDir(settings), name), jpeg).catch((cause: unknown) => {
     throw new ApiError('unavailable', { cause })
   })
