@@ -6,6 +6,33 @@ import tseslint from 'typescript-eslint'
 
 const tests = ['**/__tests__/**', 'e2e/**', 'testing/**']
 
+/** The app goes one way: screen → component → hook → service. Each layer lists what it may not import. */
+const APP = {
+  screens: { group: ['@/screens/*'], message: 'Only navigation/ shows screens.' },
+  components: { group: ['@/components/*', '@/navigation/*'], message: 'This layer lies below components.' },
+  hooks: { group: ['@/hooks/*', '@/context/*', 'react'], message: 'Services and utils know nothing of React.' },
+  api: {
+    group: ['@/services/data/api', 'axios', 'socket.io-client'],
+    allowTypeImports: true,
+    message: "Add the call to its resource's file in services/.",
+  },
+  cache: {
+    group: ['@/services/data/read', '@/services/data/write', '@/services/data/refetch'],
+    allowTypeImports: true,
+    message: "A resource's file in services/ owns its keys, and what makes them stale.",
+  },
+  queries: {
+    group: ['@tanstack/react-query'],
+    importNames: ['useQuery', 'useInfiniteQuery', 'useMutation', 'useQueryClient'],
+    message: 'Use useRead, usePagedRead or useWrite.',
+  },
+}
+
+const appLayer = (folders, ...patterns) => ({
+  files: folders.map((folder) => `mobile/${folder}/**`),
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+})
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'demo-data/', 'mobile/android/', 'mobile/ios/'] },
   js.configs.recommended,
@@ -37,6 +64,12 @@ export default [
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  appLayer(['navigation'], APP.api, APP.cache),
+  appLayer(['screens'], APP.api, APP.cache, APP.queries),
+  appLayer(['components'], APP.screens, APP.api, APP.cache, APP.queries),
+  appLayer(['hooks', 'context'], APP.screens, { ...APP.components, allowTypeImports: true }, APP.api, APP.cache),
+  appLayer(['services'], APP.screens, APP.components, APP.hooks),
+  appLayer(['utils'], APP.screens, APP.components, APP.hooks, APP.api, APP.cache),
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
 ]

@@ -31,15 +31,18 @@ export const test = base.extend({
     expect(faults).toEqual([])
   }, { auto: true }],
 
-  app: async ({ page, server }, use) => {
+  /** Where the page finds the app and the API. */
+  origin: ({ server }, use) => use(server.url),
+
+  app: async ({ page, origin }, use) => {
     // Screens that are covered stay in the page.
     const shown = (locator) => locator.filter({ visible: true })
     await use({
       /** Opens a path of `navigation/routes.ts`, signed in as `user` if there is one. */
       open: async (user?, path = '') => {
-        await page.goto(`${server.url}/health`)
+        await page.goto(`${origin}/health`)
         await page.evaluate((token) => (token ? localStorage.setItem('token', token) : localStorage.clear()), user?.token)
-        await page.goto(`${server.url}/app/${path}`)
+        await page.goto(`${origin}/app/${path}`)
       },
       /** One of the five tabs, by its route name. */
       tab: (name) => page.getByTestId(`tab-${name}`),

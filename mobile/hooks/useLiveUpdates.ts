@@ -6,15 +6,13 @@ import { onBookingChanged } from '@/services/bookings'
 import { onBusinessChanged } from '@/services/business'
 import { onStockChanged } from '@/services/cars'
 import { onConversationChanged, onMessage } from '@/services/chat'
-import { ROOTS } from '@/services/data/read'
-import { refetchAfterEvent } from '@/services/data/refetch'
+import { onConnected } from '@/services/data/cache'
 
 /** Keeps the cache true: after the server's events, after a gap in the connection, and at midnight. */
 export const useLiveUpdates = (): void => {
   const client = useQueryClient()
 
-  // Anything may have happened unheard.
-  useSocketEvent('connect', () => refetchAfterEvent(client, ROOTS))
+  useSocketEvent('connect', () => onConnected(client))
   useSocketEvent('booking:changed', (change) => onBookingChanged(client, change))
   useSocketEvent('stock:changed', () => onStockChanged(client))
   useSocketEvent('business:changed', () => onBusinessChanged(client))

@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native'
-import { useQueryClient } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Icon from '@/components/base/Icon'
@@ -9,10 +8,10 @@ import Touchable from '@/components/base/Touchable'
 import { colors, layout, radius, space } from '@/config/theme'
 import { carName } from '@/hooks/useCars'
 import { useRead } from '@/hooks/useRead'
+import { useRenterOfChat } from '@/hooks/useRenterOfChat'
 import { useT } from '@/hooks/useT'
 import { navigationRef } from '@/navigation/routes'
 import { readBooking } from '@/services/bookings'
-import { listedConversation, readConversation } from '@/services/chat'
 import type { PushMessage } from '@/services/push'
 
 /** Shows at once, and gains the names when they have loaded. */
@@ -21,9 +20,7 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const params = { id: push.id }
   const isRequest = push.kind === 'request'
   const booking = useRead(readBooking(push.id), { enabled: isRequest }).data
-  const listed = listedConversation(useQueryClient(), push.id)
-  const fetched = useRead(readConversation(push.id), { enabled: !isRequest && !listed }).data
-  const renter = (listed ?? fetched)?.renter
+  const renter = useRenterOfChat(isRequest ? undefined : push.id)
 
   const [title, line] = isRequest
     ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${carName(booking.car)}` : t('chat.tapToAnswer')]

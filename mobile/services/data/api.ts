@@ -7,7 +7,7 @@ import debounce from 'lodash.debounce'
 import { API_URL, REQUEST_TIMEOUT_MS } from '@/config/settings'
 import { noteServerDate } from '@/services/clock'
 import { probeServer } from '@/services/connection'
-import { toFailure } from '@/services/failure'
+import { Failure, toFailure } from '@/services/failure'
 import { endSession, tokenStore } from '@/services/session'
 
 /** A read that is told to wait longer than this fails, so that the user hears why. */
@@ -93,6 +93,10 @@ export const send = async <Result>(endpoint: Endpoint, input: UncheckedInput = {
   }
   try {
     const response = await (endpoint.upload ? uploadUntilStalled<Result>(request) : http.request<Result>(request))
+    // A hotspot's sign-in page answers 200 too.
+    if (endpoint.response && !endpoint.produces && typeof response.data !== 'object') {
+      throw new Failure('no_answer')
+    }
     noteServerDate(response.headers.date)
     return response.data
   } catch (error) {

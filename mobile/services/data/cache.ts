@@ -4,6 +4,8 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query'
 import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
+import { ROOTS } from '@/services/data/read'
+import { refetchAfterEvent } from '@/services/data/refetch'
 import { CACHE_KEY, tokenStore } from '@/services/session'
 
 const KEEP_MS = 14 * DAY_MS
@@ -43,6 +45,9 @@ const serialize = (stored: PersistedClient): string => {
     })
   return JSON.stringify({ ...stored, clientState: { mutations: [], queries } })
 }
+
+/** Events are not replayed, so anything may have changed while the socket was down. */
+export const onConnected = (client: QueryClient): void => refetchAfterEvent(client, ROOTS)
 
 /** The cache of one sign-in. No other sign-in can read it, and it stops writing once that one has ended. */
 export const openCache = (token: string): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> => ({
