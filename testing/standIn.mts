@@ -21,7 +21,7 @@ const tokens = await createTokens(settings.TOKEN_SECRET)
 
 const commands = {
   setClock,
-  plantCode: (email, code) => saveCode(database.db, email, tokens.fingerprint(`${email} ${code}`), Date.now()),
+  plantCode: (email, code) => saveCode({ db: database.db, tokens, email, client: 'test', now: Date.now() }, code),
   close: server.close,
   sql: async (text, values) => (await database.db.executeQuery(CompiledQuery.raw(text, values))).rows,
 }

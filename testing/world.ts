@@ -38,7 +38,9 @@ export const createOwner = async (server, { status = 'active', email = newEmail(
 
 export const createStaff = async (server, owner, email = newEmail()) => {
   const member = await ok(owner.post('/staff/invite', { email }))
-  return { ...await signUp(server, email), member_id: member.id }
+  const user = await signUp(server, email)
+  const { role, business_id } = await ok(user.post(`/invitations/${member.id}/accept`))
+  return { ...user, role, business_id, member_id: member.id }
 }
 
 export const createCar = (owner, { units = 1, ...fields } = {}) =>

@@ -1,5 +1,5 @@
-import { type Car, carFields, newCarBody, yearFieldOn } from '@rental/contract'
-import { firstDuplicatePlate, splitPlates } from '@rental/rules'
+import { type Car, carFields, newCarBody, plateField, yearFieldOn } from '@rental/contract'
+import { firstDuplicatePlate, looksLikeShorthand, type PlateList, readPlateList } from '@rental/rules'
 import { useState } from 'react'
 import { z } from 'zod'
 import { useSession } from '@/context/SessionContext'
@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
 import { createCar, updateCar } from '@/services/cars'
+import type { Question } from '@/services/confirm'
 import { typedAmount } from '@/utils/typedAmount'
 
 type Values = z.output<typeof newCarBody>
@@ -27,13 +28,39 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
   const changesIn = useChanges(car)
   const duplicateText = (plate = ''): string => t('fleet.form.duplicatePlate', { plate })
 
-  const plateList = z.string().transform(splitPlates).superRefine((plates, context) => {
+  const listProblem = ({ plates, unclear }: PlateList): string | undefined => {
+    if (unclear) {
+      return t('fleet.form.unclearLine', unclear)
+    }
+    const refused = plates.find((plate) => !plateField.safeParse(plate).success)
+    if (refused) {
+      return t('fleet.form.notAPlate', { text: refused })
+    }
     const duplicate = firstDuplicatePlate(plates)
-    const message = duplicate ? duplicateText(duplicate) : newCarBody.shape.plates.safeParse(plates).error?.issues[0]?.message
+    return duplicate ? duplicateText(duplicate) : newCarBody.shape.plates.safeParse(plates).error?.issues[0]?.message
+  }
+
+  const plateList = z.string().transform((typed, context) => {
+    const list = readPlateList(typed)
+    const message = listProblem(list)
     if (message && !opened) {
       context.addIssue({ code: 'custom', message })
     }
+    return list.plates
   })
+
+  const askFirst = ({ daily_price, driver_price }: Values): Question | undefined => {
+    if (!driver_price || driver_price === opened?.driver_price || !looksLikeShorthand(driver_price, daily_price)) {
+      return undefined
+    }
+    const amounts = { price: format.money(driver_price), meant: format.amount(driver_price * 1000) }
+    return {
+      title: t('fleet.form.lowDriverPrice.title', amounts),
+      message: t('fleet.form.lowDriverPrice.message', amounts),
+      action: t('fleet.form.lowDriverPrice.keep'),
+      cancel: t('fleet.form.lowDriverPrice.change'),
+    }
+  }
 
   const { shape } = carFields
   return useSaveForm<Typed, Values, Car>({
@@ -56,6 +83,7 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
       plates: '',
       photos: opened?.photos ?? [],
     },
+    askFirst,
     send: ({ plates, ...values }) => (opened ? updateCar(opened.id, changesIn(values)) : createCar({ ...values, plates })),
     refusals: { duplicate_plate: ({ details }) => ['plates', duplicateText(details.plate)] },
     success: t('fleet.form.saved'),

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import debounce from 'lodash.debounce'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { type Control, type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
 import { useWrite, type WriteOptions, type WriteStatus } from '@/hooks/useWrite'
+import { confirm, type Question } from '@/services/confirm'
 import { onlineStore } from '@/services/connection'
 import type { Failure, FailureCode } from '@/services/failure'
 
@@ -13,6 +14,8 @@ interface SaveFormOptions<Typed extends FieldValues, Values, Result> extends Wri
   /** From what is typed to what is sent. Build it from the contract's fields. */
   schema: z.ZodType<Values, Typed>
   defaults: NoInfer<Typed>
+  /** A question for values that are allowed but unlikely. They are sent only after a yes, which a retry keeps. */
+  askFirst?: (values: NoInfer<Values>) => Question | undefined
   /** Failures that get a wording of this form's own, under one of its fields. */
   refusals?: Partial<Record<FailureCode, (failure: Failure) => [field: Path<NoInfer<Typed>>, message: string]>>
 }
@@ -25,7 +28,7 @@ export interface SaveForm<Typed extends FieldValues, Values> extends WriteStatus
 
 /** A form that saves with one write. The server's field errors land under their fields, and Retry sends what is typed now. */
 export const useSaveForm = <Typed extends FieldValues, Values, Result>(
-  { schema, defaults, refusals, ...options }: SaveFormOptions<Typed, Values, Result>,
+  { schema, defaults, askFirst, refusals, ...options }: SaveFormOptions<Typed, Values, Result>,
 ): SaveForm<Typed, Values> => {
   const form = useForm<Typed, unknown, Values>({
     resolver: zodResolver(schema),
@@ -65,12 +68,21 @@ export const useSaveForm = <Typed extends FieldValues, Values, Result>(
     },
   })
 
+  const confirmed = useRef<string>(undefined)
+  const askAndSend = async (values: Values): Promise<void> => {
+    const question = askFirst?.(values)
+    if (!question || question.message === confirmed.current || await confirm(question)) {
+      confirmed.current = question?.message
+      await write.run(values)
+    }
+  }
+
   const submit = (): void => {
     // The keyboard's return key gets here without passing a disabled button.
     if (onlineStore.get()) {
       // A check that is still waiting would wipe the server's field errors.
       validateSoon.cancel()
-      void form.handleSubmit(write.run)()
+      void form.handleSubmit(askAndSend)()
     }
   }
 

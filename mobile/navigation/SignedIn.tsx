@@ -6,12 +6,12 @@ import { languageStore } from '@/lang/i18n'
 import MemberScreens from '@/navigation/MemberScreens'
 import Navigator, { Stack } from '@/navigation/Navigator'
 import { setupLinks } from '@/navigation/routes'
-import BusinessSetupScreen from '@/screens/BusinessSetupScreen'
+import NewcomerScreen from '@/screens/NewcomerScreen'
 import StartingScreen from '@/screens/StartingScreen'
 import { readMe } from '@/services/account'
 import { forgetOtherBusinesses, readBusiness } from '@/services/business'
 
-/** Loads who the user is, then shows Business Setup or their business. */
+/** Loads who the user is, then shows their business, or the ways to get one. */
 const SignedIn = (): ReactElement => {
   const client = useQueryClient()
   const meQuery = useQuery(readMe())
@@ -42,7 +42,7 @@ const SignedIn = (): ReactElement => {
     )
   }
   return me && !businessId
-    ? <Navigator key="setup" links={setupLinks}><Stack.Screen name="BusinessSetup">{() => <BusinessSetupScreen email={me.email} />}</Stack.Screen></Navigator>
+    ? <Navigator key="setup" links={setupLinks}><Stack.Screen name="BusinessSetup">{() => <NewcomerScreen email={me.email} />}</Stack.Screen></Navigator>
     : <Navigator key="starting"><Stack.Screen name="Starting">{() => <StartingScreen query={me ? businessQuery : meQuery} />}</Stack.Screen></Navigator>
 }
 

@@ -9,7 +9,9 @@ import { type Write, write } from '@/services/data/write'
 /** Its status and its selling rules decide what can be accepted, and on which unit. */
 const STALE_AFTER_BUSINESS: Root[] = ['business', 'bookings', 'home', 'allotment']
 
-export const onBusinessChanged = (client: QueryClient): void => refetchAfterEvent(client, STALE_AFTER_BUSINESS)
+/** The server also says so when an invitation is answered. */
+export const onBusinessChanged = (client: QueryClient): void =>
+  refetchAfterEvent(client, [...STALE_AFTER_BUSINESS, 'staff'])
 
 export const readBusiness = (id: string | null | undefined): Read<Business> =>
   composedRead(['business', id], (signal) => call(endpoints.readBusiness, { signal }), { enabled: Boolean(id) })

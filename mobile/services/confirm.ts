@@ -1,6 +1,6 @@
 import { createStore } from '@/utils/store'
 
-interface Question {
+export interface Question {
   title: string
   message: string
   /** The label of the button that says yes. */

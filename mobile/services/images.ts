@@ -16,13 +16,18 @@ export const pickImages = async (limit: number): Promise<ImagePickerAsset[]> => 
   return assets ?? []
 }
 
-const shrink = async ({ uri, width, height }: ImagePickerAsset): Promise<string> => {
+const shrink = async ({ uri, width, height, mimeType }: ImagePickerAsset): Promise<string> => {
   const context = ImageManipulator.manipulate(uri)
   if (Math.max(width, height) > LONGEST_SIDE) {
     context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
   }
   const image = await context.renderAsync()
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri
+  const saveAs = async (format: SaveFormat): Promise<string> => (await image.saveAsync({ format, compress: 0.8 })).uri
+  if (mimeType === 'image/jpeg') {
+    return saveAs(SaveFormat.JPEG)
+  }
+  // A JPEG would turn a clear background black. These keep it for the server to make white; Safari writes no WebP.
+  return saveAs(SaveFormat.WEBP).catch(() => saveAs(SaveFormat.PNG))
 }
 
 /** Answers the image's address on the server. */

@@ -1,9 +1,12 @@
-import { endpoints, type Member } from '@rental/contract'
+import { endpoints, type Invitation, type Me, type Member } from '@rental/contract'
+import { storeMe } from '@/services/account'
 import type { BodyOf } from '@/services/data/api'
-import { type PagedRead, pagedRead } from '@/services/data/read'
+import { amend, type PagedRead, pagedRead, type Read, read } from '@/services/data/read'
 import { type Write, write } from '@/services/data/write'
 
-/** Read at each visit: no event tells that someone has joined or left. */
+const INVITATIONS_EVERY_MS = 10_000
+
+/** Read at each visit: no event tells that someone has left. */
 export const listStaff = (): PagedRead<Member> => ({ ...pagedRead('staff', endpoints.listStaff, {}), staleTime: 0 })
 
 export const inviteStaff = (body: BodyOf<'inviteStaff'>): Write<Member> =>
@@ -14,3 +17,20 @@ export const removeStaff = (memberId: string): Write<void> =>
 
 export const leaveBusiness = (ownMemberId: string): Write<void> =>
   write(endpoints.removeStaff, { params: { id: ownMemberId } }, { stale: ['me'] })
+
+/** Asked for again and again while on show: a user with no business has no socket. */
+export const listInvitations = (): Read<{ items: Invitation[] }> =>
+  read('me', endpoints.listInvitations, {}, { staleTime: 0, refetchInterval: INVITATIONS_EVERY_MS })
+
+const answerInvitation = (endpoint: typeof endpoints.acceptInvitation | typeof endpoints.declineInvitation) =>
+  (id: string): Write<Me> => write(endpoint, { params: { id } }, {
+    stale: ['me'],
+    store: (client, me) => {
+      storeMe(client, me)
+      amend(client, listInvitations().queryKey, ({ items }) => ({ items: items.filter((item) => item.id !== id) }))
+    },
+  })
+
+export const acceptInvitation = answerInvitation(endpoints.acceptInvitation)
+
+export const declineInvitation = answerInvitation(endpoints.declineInvitation)

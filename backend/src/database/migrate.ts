@@ -1,6 +1,7 @@
 import { type Migration, Migrator, sql } from 'kysely'
 import { StartupError } from '../utils/errors'
 import initial from './migrations/0001-initial'
+import accounts from './migrations/0003-accounts'
 import customersAndSearch from './migrations/0004-customers-and-search'
 import selling from './migrations/0005-selling'
 import delivery from './migrations/0007-delivery'
@@ -12,6 +13,7 @@ export type MigrationStep = string | ((db: Db) => Promise<void>)
 /** A released migration is never edited. A change of format is a new entry. */
 const SCRIPTS: Record<string, string | MigrationStep[]> = {
   '0001-initial': initial,
+  '0003-accounts': accounts,
   '0004-customers-and-search': customersAndSearch,
   '0005-selling': selling,
   '0007-delivery': delivery,

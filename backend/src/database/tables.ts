@@ -16,6 +16,15 @@ export interface UsersTable {
   closed_at: Instant | null
 }
 
+export interface SignInCodesTable {
+  email: string
+  client: string
+  fingerprint: string
+  seed: string | null
+  tries: number
+  expires_at: Instant
+}
+
 export interface BusinessesTable {
   id: Generated<string>
   name: string
@@ -68,6 +77,7 @@ export interface CarUnitsTable {
   car_model_id: string
   plate: string
   plate_key: string
+  twin_no: Generated<number>
   added_on: Day
   retired_on: Day | null
   odometer: number | null
@@ -225,7 +235,8 @@ export interface RenterReviewsTable {
 export interface Tables extends DeliveryTables {
   currency: { one_row: Generated<true>, code: string, decimals: number }
   users: UsersTable
-  sign_in_codes: { email: string, fingerprint: string, tries: number, expires_at: Instant }
+  sign_in_codes: SignInCodesTable
+  known_clients: { fingerprint: string, user_id: string, expires_at: Instant }
   sessions: { id: Generated<string>, user_id: string, expires_at: Instant }
   devices: { token: string, session_id: string, created_at: Instant }
   deletion_requests: { id: Generated<string>, user_id: string, status: DeletionRequest['status'], created_at: Instant }

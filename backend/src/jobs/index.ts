@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@rental/rules'
 import type { Database } from '../database/connect'
-import { forgetOldLimits } from '../middlewares/rateLimits'
+import { forgetOldClients } from '../models/accounts/knownClients'
+import { forgetOldLimits } from '../models/accounts/rateLimits'
 import { recordExpiries } from '../models/bookings/expiry'
 import { forgetOldEdits } from '../models/stock/edits'
 import { forgetExpiredSessions } from '../models/accounts/sessions'
@@ -20,6 +21,7 @@ export const startJobs = ({ db, broadcast }: Services, database: Database): (() 
       await forgetExpiredCodes(db, Date.now())
       await forgetOldAnswers(db, Date.now())
       await forgetOldEdits(db, Date.now())
+      await forgetOldClients(db, Date.now())
       await forgetOldLimits(db, Date.now())
       await database.upkeep?.()
     }),

@@ -15,7 +15,8 @@ export const en = {
   }),
   invitation: (business: string): Mail => ({
     subject: `Join ${business} on Car Rental Owner`,
-    text: `${business} has invited you to handle its bookings.\n\nOpen the Car Rental Owner app and sign up or sign in with this e-mail address to join.`,
+    text: `${business} has invited you to handle its bookings.\n\nOpen the Car Rental Owner app `
+      + 'and sign up or sign in with this e-mail address. You can then join or decline.',
   }),
   newRequest: ({ renter, car, period, earnings, deadline }: RequestFacts): Mail => ({
     subject: `New request: ${car}`,

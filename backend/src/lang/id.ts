@@ -7,7 +7,8 @@ export const id: typeof en = {
   }),
   invitation: (business) => ({
     subject: `Bergabunglah dengan ${business} di Car Rental Owner`,
-    text: `${business} mengundang Anda untuk menangani pesanannya.\n\nBuka aplikasi Car Rental Owner, lalu daftar atau masuk dengan alamat email ini untuk bergabung.`,
+    text: `${business} mengundang Anda untuk menangani pesanannya.\n\nBuka aplikasi Car Rental Owner, `
+      + 'lalu daftar atau masuk dengan alamat email ini. Di sana Anda bisa bergabung atau menolak.',
   }),
   newRequest: ({ renter, car, period, earnings, deadline }) => ({
     subject: `Permintaan baru: ${car}`,

@@ -1,6 +1,6 @@
 import { codeField } from '@rental/contract'
-import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { type ReactElement, useEffect } from 'react'
+import { BackHandler, Platform, View } from 'react-native'
 import { z } from 'zod'
 import type { Claim } from '@/components/auth/CredentialsForm'
 import Button from '@/components/base/Button'
@@ -23,7 +23,22 @@ const CodeForm = ({ claim, onBack }: { claim: Claim, onBack: () => void }): Reac
     send: ({ code }) => signIn({ email: claim.email, new_password: claim.new_password, code }),
     refusals: { unauthorized: () => ['code', t('auth.wrongCode')] },
   })
-  const resend = useWrite({ send: () => requestCode(claim.email), success: t('auth.resent'), toastFailures: true, onDone: () => save.form.reset() })
+  const resend = useWrite({
+    send: () => requestCode(claim.email),
+    success: t('auth.resent'),
+    toastFailures: true,
+    onDone: () => save.form.reset(),
+  })
+
+  // This step is no screen of its own, so Android's Back would leave the app.
+  useEffect(() => {
+    const goBack = (): boolean => {
+      onBack()
+      return true
+    }
+    const listener = Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', goBack) : undefined
+    return () => listener?.remove()
+  }, [onBack])
 
   return (
     <>

@@ -1,4 +1,4 @@
-import { emailField, newPasswordField, PROBLEMS } from '@rental/contract'
+import { emailField, newEmailField, newPasswordField, PROBLEMS } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { z } from 'zod'
@@ -37,7 +37,7 @@ const CredentialsForm = ({ hidden, onCodeSent }: CredentialsFormProps): ReactEle
   const t = useT()
   const [mode, setMode] = useState<Mode>('signIn')
   const save = useSaveForm({
-    schema: z.object({ email: emailField, password: PASSWORD_FIELDS[mode] }),
+    schema: z.object({ email: mode === 'signUp' ? newEmailField : emailField, password: PASSWORD_FIELDS[mode] }),
     defaults: { email: '', password: '' },
     send: async ({ email, password }) => {
       if (mode === 'signIn') {

@@ -1,11 +1,11 @@
 import { type Car, fuelSchema, transmissionSchema } from '@rental/contract'
-import { currencySymbol, splitPlates } from '@rental/rules'
+import { currencySymbol } from '@rental/rules'
 import type { ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import Screen from '@/components/base/Screen'
 import Section from '@/components/base/Section'
 import PhotosField from '@/components/fleet/PhotosField'
+import PlatesField from '@/components/fleet/PlatesField'
 import FormAmount from '@/components/form/FormAmount'
 import FormChoice from '@/components/form/FormChoice'
 import FormText from '@/components/form/FormText'
@@ -24,7 +24,6 @@ const CarEditor = ({ car }: { car?: Car }): ReactElement => {
   const { form, control } = save
   const upload = useImageUpload((url) => form.setValue('photos', [...form.getValues('photos') ?? [], url], { shouldDirty: true }))
   const leave = useDiscardGuard(form.formState.isDirty || upload.busy)
-  const unitCount = splitPlates(useWatch({ control, name: 'plates' })).length
   const price = { control, readOnly: !isOwner, prefix: currencySymbol(business.currency) }
 
   return (
@@ -48,20 +47,7 @@ const CarEditor = ({ car }: { car?: Car }): ReactElement => {
         <FormAmount {...price} name="daily_price" label={t('fleet.form.dailyPrice')} />
         <FormAmount {...price} name="driver_price" label={t('fleet.form.driverPrice')} helper={t(isOwner ? 'fleet.form.driverPriceHint' : 'fleet.form.ownerOnly')} />
       </Section>
-      {!car && (
-        <Section title={t('fleet.units.title')}>
-          <FormText
-            control={control}
-            name="plates"
-            label={t('fleet.form.plates')}
-            helper={unitCount > 0 ? t('fleet.form.plateCount', { count: unitCount }) : t('fleet.form.platesHint')}
-            placeholder="B 1234 XY"
-            multiline
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        </Section>
-      )}
+      {!car && <Section title={t('fleet.units.title')}><PlatesField control={control} /></Section>}
       <PhotosField control={control} upload={upload} />
     </Screen>
   )

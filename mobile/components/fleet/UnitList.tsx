@@ -1,6 +1,7 @@
 import type { Car, Unit } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
+import Banner from '@/components/base/Banner'
 import Button from '@/components/base/Button'
 import Card from '@/components/base/Card'
 import Icon from '@/components/base/Icon'
@@ -12,21 +13,27 @@ import UnitDialog from '@/components/fleet/UnitDialog'
 import { layout } from '@/config/theme'
 import { liveUnits } from '@/hooks/useCars'
 import { useT } from '@/hooks/useT'
+import { useTwinNote } from '@/hooks/useTwinNote'
 
 const UnitList = ({ car }: { car: Car }): ReactElement => {
   const t = useT()
   const [open, setOpen] = useState<{ unit?: Unit } | null>(null)
   const kept = liveUnits(car)
+  const hasTwins = kept.some((unit) => unit.twin)
+  const twinNote = useTwinNote({ enabled: hasTwins })
   const retired = car.units.filter((unit) => unit.status === 'retired')
 
   return (
     <Section title={t('fleet.units.title')} right={<Button small writes variant="secondary" icon="add" label={t('fleet.units.add')} onPress={() => setOpen({})} />}>
+      {hasTwins && <Banner tone="warning" title={t('fleet.twins.title')} message={t('fleet.twins.message')} />}
       {kept.length === 0 ? <Text color="muted">{t('fleet.units.none')}</Text> : (
         <Card rows>
           {kept.map((unit) => (
             <Row
               key={unit.id}
               title={unit.plate}
+              icon={unit.twin && 'warning-amber'}
+              subtitle={unit.twin && twinNote(unit.id)}
               onPress={() => setOpen({ unit })}
               right={(
                 <View style={layout.row}>

@@ -1,4 +1,4 @@
-import { endpoints } from '@rental/contract'
+import { endpoints, newEmailField } from '@rental/contract'
 import type { ReactElement } from 'react'
 import Dialog from '@/components/base/Dialog'
 import FormText from '@/components/form/FormText'
@@ -10,7 +10,7 @@ import { inviteStaff } from '@/services/staff'
 const InviteDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
   const t = useT()
   const invite = useSaveForm({
-    schema: endpoints.inviteStaff.body,
+    schema: endpoints.inviteStaff.body.extend({ email: newEmailField }),
     defaults: { email: '' },
     send: inviteStaff,
     success: t('settings.staff.sent'),

@@ -22,6 +22,16 @@ export const auth = {
   resend: 'Send a new code',
   resent: 'A new code is on its way',
   changeEmail: 'Change e-mail',
+  invitations: {
+    title: { one: 'You are invited', other: 'You have %{count} invitations' },
+    intro: 'As staff you handle a business’s bookings, handovers and chats. To set up your own business, decline.',
+    from: 'Invited by its owner, %{owner}. Join only if you know them.',
+    join: 'Join',
+    decline: 'Decline',
+    joined: 'You have joined %{name}',
+    withdrawn: 'The invitation from %{name} is no longer open',
+    signedInAs: 'Signed in as %{email}',
+  },
   wrongPassword: 'Wrong e-mail or password',
   wrongCode: 'That code is wrong or no longer works',
 }

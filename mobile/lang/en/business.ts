@@ -18,7 +18,7 @@ export const business = {
   accountNo: 'Account number',
   saved: 'Business saved',
   signOut: 'Sign out',
-  invitedHint: 'Signed in as %{email}. Invited as staff? Sign out, then sign in with the invited address.',
+  invitedHint: 'Signed in as %{email}. An invitation to this address will appear here.',
   pending_review: { title: 'Pending Review', message: 'You can add cars now. Renters see them, and you can accept bookings, once the marketplace approves your business.' },
   suspended: { title: 'Suspended', message: 'Your cars are hidden and you cannot accept bookings. You can still hand over and take back cars. Contact the marketplace.' },
 }

@@ -31,6 +31,15 @@ export const fleet = {
     platesHint: 'One for each unit. Put each on its own line, or paste a list.',
     plateCount: { one: '1 unit. Put each further plate on its own line.', other: '%{count} units' },
     duplicatePlate: 'Duplicate plate: %{plate}',
+    leftOut: 'Left out, as not plates: %{texts}',
+    unclearLine: 'Which is the plate on line %{line}, “%{text}”? Keep only the plate there.',
+    notAPlate: '“%{text}” is too long for a plate. Put each plate on its own line.',
+    lowDriverPrice: {
+      title: 'A driver for %{price} a day?',
+      message: 'That is very little. If you meant %{meant}, type the whole amount.',
+      keep: 'Save anyway',
+      change: 'Change it',
+    },
     photos: 'Photos',
     addPhoto: 'Add photos',
     removePhoto: 'Remove photo %{number}',
@@ -57,6 +66,11 @@ export const fleet = {
     retireMessage: 'It leaves your stock from today and keeps its history. This cannot be undone.',
     retireAction: 'Retire',
     saved: 'Unit saved',
+  },
+  twins: {
+    title: 'One car may be entered twice',
+    message: 'It could be booked twice for the same hours. Tap a marked unit to correct its plate or to retire it.',
+    samePlateAs: 'Same plate as %{others}',
   },
   detail: {
     allotment: 'Allotment',

@@ -31,7 +31,7 @@ export const settings = {
     hint: 'Invite and remove people',
     intro: 'Staff handle bookings, chat and handover. They cannot change prices, payout details or staff, or see statistics.',
     invite: 'Invite by e-mail',
-    inviteHint: 'They join at their next sign-in with this address, unless they already belong to a business.',
+    inviteHint: 'They sign in with this address, then join or decline. They must not belong to another business.',
     send: 'Send',
     sent: 'Invitation sent',
     invited: 'Invited, has not joined yet',

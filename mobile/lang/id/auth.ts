@@ -25,6 +25,16 @@ export const auth: Translation<typeof english> = {
   resend: 'Kirim kode baru',
   resent: 'Kode baru sedang dikirim',
   changeEmail: 'Ganti e-mail',
+  invitations: {
+    title: 'Undangan untuk Anda',
+    intro: 'Sebagai staf, Anda menangani pesanan, serah terima, dan chat. Untuk membuat usaha sendiri, pilih Tolak.',
+    from: 'Diundang oleh pemiliknya, %{owner}. Bergabunglah hanya jika Anda mengenalnya.',
+    join: 'Gabung',
+    decline: 'Tolak',
+    joined: 'Anda sudah bergabung dengan %{name}',
+    withdrawn: 'Undangan dari %{name} sudah tidak berlaku',
+    signedInAs: 'Masuk sebagai %{email}',
+  },
   wrongPassword: 'E-mail atau kata sandi salah',
   wrongCode: 'Kode salah atau sudah tidak berlaku',
 }

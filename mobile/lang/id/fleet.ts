@@ -34,6 +34,15 @@ export const fleet: Translation<typeof english> = {
     platesHint: 'Satu untuk tiap unit. Tulis satu per baris, atau tempel daftarnya.',
     plateCount: '%{count} unit. Tulis satu pelat per baris.',
     duplicatePlate: 'Pelat nomor ganda: %{plate}',
+    leftOut: 'Dilewati karena bukan pelat nomor: %{texts}',
+    unclearLine: 'Mana pelat nomornya di baris %{line}, “%{text}”? Sisakan pelat nomornya saja.',
+    notAPlate: '“%{text}” terlalu panjang untuk pelat nomor. Tulis satu pelat per baris.',
+    lowDriverPrice: {
+      title: 'Sopir hanya %{price} per hari?',
+      message: 'Itu sangat kecil. Jika maksud Anda %{meant}, tulis angkanya dengan lengkap.',
+      keep: 'Tetap simpan',
+      change: 'Ubah',
+    },
     photos: 'Foto',
     addPhoto: 'Tambah foto',
     removePhoto: 'Hapus foto %{number}',
@@ -60,6 +69,11 @@ export const fleet: Translation<typeof english> = {
     retireMessage: 'Unit keluar dari stok mulai hari ini dan riwayatnya tetap tersimpan. Ini tidak bisa dibatalkan.',
     retireAction: 'Pensiunkan',
     saved: 'Unit disimpan',
+  },
+  twins: {
+    title: 'Satu mobil mungkin tercatat dua kali',
+    message: 'Mobil itu bisa dipesan ganda. Ketuk unit bertanda untuk membetulkan pelatnya atau memensiunkannya.',
+    samePlateAs: 'Pelatnya sama dengan %{others}',
   },
   detail: {
     allotment: 'Alokasi',

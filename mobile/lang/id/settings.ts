@@ -34,7 +34,7 @@ export const settings: Translation<typeof english> = {
     hint: 'Undang dan hapus staf',
     intro: 'Staf menangani pesanan, obrolan, dan serah terima. Mereka tidak bisa mengubah harga, rekening, atau daftar staf, dan tidak bisa melihat statistik.',
     invite: 'Undang lewat e-mail',
-    inviteHint: 'Ia bergabung saat berikutnya masuk dengan alamat ini, kecuali sudah tergabung di usaha lain.',
+    inviteHint: 'Ia masuk dengan alamat ini, lalu bergabung atau menolak. Ia tidak boleh tergabung di usaha lain.',
     send: 'Kirim',
     sent: 'Undangan terkirim',
     invited: 'Diundang, belum bergabung',

@@ -19,6 +19,10 @@ export const newPasswordField = z.string()
 
 export const codeField = pastedText(20).overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{6}$/, PROBLEMS.code)
 
+const phoneKeyField = z.string().regex(/^[\w-]{20,100}$/).optional().describe(
+  'A random secret that a phone makes once and sends at each sign-in. It is then recognised on any network',
+)
+
 export const loginBody = z.object({
   email: emailField,
   password: z.string().min(1, PROBLEMS.required).max(1000).optional(),
@@ -26,6 +30,7 @@ export const loginBody = z.object({
   new_password: newPasswordField.optional(),
   /** Used only when this sign-in makes the account. */
   language: z.enum(LANGUAGES).optional(),
+  phone_key: phoneKeyField,
 })
   .refine((body) => (body.password === undefined) !== (body.code === undefined), under('password', 'password_or_code'))
   .refine((body) => body.new_password === undefined || body.code !== undefined, under('code', 'required'))
@@ -57,7 +62,7 @@ export type Me = z.infer<typeof meSchema>
 export const accountEndpoints = defineEndpoints({
   sendCode: {
     method: 'post', path: '/auth/code', access: 'public', summary: 'Mail a one-time code',
-    body: z.object({ email: emailField, language: z.enum(LANGUAGES).optional() }),
+    body: z.object({ email: emailField, language: z.enum(LANGUAGES).optional(), phone_key: phoneKeyField }),
   },
   login: {
     method: 'post', path: '/auth/login', access: 'public', summary: 'Sign in by password or code; a code can also set the password',

@@ -1,4 +1,4 @@
-import { type Day, plateKey } from '@rental/rules'
+import { type Day, plateKey, readPlateList } from '@rental/rules'
 import { z } from 'zod'
 import { defineEndpoints } from './endpoint'
 import { integerIn, pageOf, pageQuery, requiredText, uploadUrlField } from './fields'
@@ -12,7 +12,13 @@ export type Transmission = z.infer<typeof transmissionSchema>
 export type Fuel = z.infer<typeof fuelSchema>
 export type UnitStatus = z.infer<typeof unitStatusSchema>
 
-export const plateField = requiredText(LIMITS.plateLength).refine(plateKey, PROBLEMS.required)
+/** Whether nothing came along with the plate: no second one, no row number and no other column. */
+const isOnePlate = (text: string): boolean => plateKey(readPlateList(text).plates[0] ?? '') === plateKey(text)
+
+/** Kept as it was typed. */
+export const plateField = requiredText(LIMITS.plateLength)
+  .refine(plateKey, PROBLEMS.plate)
+  .refine(isOnePlate, { error: PROBLEMS.one_plate, when: ({ issues }) => issues.length === 0 })
 
 const yearField = z.int().min(LIMITS.firstYear, PROBLEMS.year)
 
@@ -33,7 +39,13 @@ export const carFields = z.object({
 
 export const newCarBody = carFields.extend({ plates: z.array(plateField).min(1, PROBLEMS.plates_missing).max(LIMITS.unitsPerCar) })
 
-export const unitSchema = z.object({ id: z.string(), plate: z.string(), status: unitStatusSchema })
+export const unitSchema = z.object({
+  id: z.string(),
+  plate: z.string(),
+  status: unitStatusSchema,
+  /** Present while another unit of the business, in any model, has the same plate but for its punctuation. */
+  twin: z.literal(true).optional(),
+})
 export type Unit = z.infer<typeof unitSchema>
 
 export const carModelSchema = z.object({

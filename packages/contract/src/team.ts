@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { roleSchema } from './accounts'
+import { meSchema, roleSchema } from './accounts'
 import { defineEndpoints } from './endpoint'
 import { emailField, pageOf, pageQuery } from './fields'
 
@@ -13,6 +13,16 @@ export const memberSchema = z.object({
   created_at: z.string(),
 })
 export type Member = z.infer<typeof memberSchema>
+
+/** An open invitation, as its invitee sees it. `id` is the member's. */
+export const invitationSchema = z.object({
+  id: z.string(),
+  business_name: z.string(),
+  business_city: z.string(),
+  /** The owner's address. Anyone can give a business any name, but this was proved by a code. */
+  invited_by: z.string(),
+})
+export type Invitation = z.infer<typeof invitationSchema>
 
 export const deletionRequestSchema = z.object({
   id: z.string(),
@@ -31,6 +41,18 @@ export const teamEndpoints = defineEndpoints({
     body: z.object({ email: emailField }), response: memberSchema,
   },
   removeStaff: { method: 'delete', path: '/staff/:id', access: 'member', summary: 'Remove a member; staff may remove only themselves' },
+  listInvitations: {
+    method: 'get', path: '/invitations', access: 'user', summary: 'The user\'s open invitations, newest first',
+    response: z.object({ items: z.array(invitationSchema) }),
+  },
+  acceptInvitation: {
+    method: 'post', path: '/invitations/:id/accept', access: 'user', response: meSchema,
+    summary: 'Join the business as staff; 409 for a user who has a business',
+  },
+  declineInvitation: {
+    method: 'post', path: '/invitations/:id/decline', access: 'user', response: meSchema,
+    summary: 'Turn an invitation down',
+  },
   requestDeletion: {
     method: 'post', path: '/deletion-requests', access: 'user', summary: 'Ask for the user\'s data to be erased; ends all their tokens', creates: true,
     response: deletionRequestSchema,

@@ -1,13 +1,30 @@
-/** Two plates are the same when their keys are. Invisible characters come along with pasted text. */
-export const plateKey = (plate: string): string =>
-  plate.normalize('NFKC').toUpperCase().replace(/[\s\u0085\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g, '')
+import { asTyped } from './text'
 
-/** Splits a pasted list at line ends, tabs, commas and semicolons. Spaces belong to the plate. */
-export const splitPlates = (text: string): string[] =>
-  text.split(/[\n\r\t,;]/).map((plate) => plate.trim()).filter((plate) => plateKey(plate) !== '')
+/**
+ * Two plates are the same when their keys are: their letters and digits, in capitals.
+ * Accents stay, since `TÖL` and `TOL` are different districts.
+ */
+export const plateKey = (plate: string): string =>
+  asTyped(plate).toUpperCase().replace(/[\ufe00-\ufe0f]|[^\p{L}\p{M}\p{N}]/gu, '')
 
 /** The first plate that repeats an earlier one, or one of `takenKeys`. */
 export const firstDuplicatePlate = (plates: string[], takenKeys: string[] = []): string | undefined => {
   const seen = new Set(takenKeys)
   return plates.find((plate) => seen.size === seen.add(plateKey(plate)).size)
+}
+
+/**
+ * The other units that have each unit's plate, by its id; a unit with none is left out. Give it the units that are
+ * not retired. Twins come from the first release, which told plates apart by their punctuation.
+ */
+export const findTwins = <Unit extends { id: string, plate: string }>(units: Unit[]): Map<string, Unit[]> => {
+  const unitsByKey = new Map<string, Unit[]>()
+  for (const unit of units) {
+    const key = plateKey(unit.plate)
+    unitsByKey.set(key, [...unitsByKey.get(key) ?? [], unit])
+  }
+  // A plate of punctuation alone names no car, so it is nobody's twin.
+  unitsByKey.delete('')
+  const groups = [...unitsByKey.values()].filter((group) => group.length > 1)
+  return new Map(groups.flatMap((group) => group.map((unit) => [unit.id, group.filter((other) => other !== unit)])))
 }

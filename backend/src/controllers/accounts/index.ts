@@ -1,5 +1,6 @@
 export * from './business'
 export * from './deletion'
+export * from './invitations'
 export * from './profile'
 export * from './signIn'
 export * from './staff'

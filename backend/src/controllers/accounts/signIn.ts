@@ -1,17 +1,17 @@
-import { randomInt } from 'node:crypto'
 import { fitsPasswordHash } from '@rental/contract'
 import { DAY_MS } from '@rental/rules'
 import { isLoopback } from '../../config/settings'
 import type { Db } from '../../database/tables'
 import { mails } from '../../lang'
-import { takeUpInvitation } from '../../models/accounts/members'
+import { forgetClientsOf, rememberClients } from '../../models/accounts/knownClients'
 import { endSession, endSessionsOf, openSession } from '../../models/accounts/sessions'
-import { redeemCode, saveCode } from '../../models/accounts/signInCodes'
+import { issueCode, redeemCode } from '../../models/accounts/signInCodes'
 import { findUserByEmail, lockUser, readProfile, saveVerifiedUser, type UserRow } from '../../models/accounts/users'
 import { inTransaction } from '../../models/scope'
 import type { Controller } from '../controller'
 import { ApiError } from '../../utils/errors'
-import { hashPassword, matchesHash } from '../../utils/passwords'
+import { matchesHash, toPasswordHash } from '../../utils/passwords'
+import { identifyClient, networkOf } from './clients'
 
 const TOKEN_LIFE_MS = 30 * DAY_MS
 
@@ -23,11 +23,14 @@ const userByPassword = async (db: Db, email: string, password: string): Promise<
 }
 
 export const sendCode: Controller<'sendCode'> = async ({ db, settings, tokens, limits, sendMail, body, request }) => {
-  const { email, language = 'en' } = body()
-  await limits.codesPerClient.spend(request.ip ?? '')
-  await limits.codesPerEmail.spend(email)
-  const code = String(randomInt(1_000_000)).padStart(6, '0')
-  await saveCode(db, email, tokens.fingerprint(`${email} ${code}`), Date.now())
+  const { email, language = 'en', phone_key } = body()
+  await limits.codesPerClient.spend(networkOf(request))
+  const client = await identifyClient({ db, tokens }, request, { email, phone_key })
+  await limits.codes.spend(client.id)
+  if (!client.isKnown) {
+    await limits.codesByStrangers.spend(email)
+  }
+  const code = await issueCode({ db, tokens, email, client: client.asker, now: Date.now() })
   await sendMail(email, mails[language].signInCode(code)).catch((cause: unknown) => {
     throw new ApiError('unavailable', { message: 'The code could not be mailed. Try again', cause })
   })
@@ -37,22 +40,32 @@ export const sendCode: Controller<'sendCode'> = async ({ db, settings, tokens, l
   }
 }
 
-export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast, body }) => {
-  const { email, password, code, new_password, language } = body()
-  await limits.failedSignIns.spend(email)
+/** A try is counted as a failure first and refunded if it succeeds, so tries sent at once cannot pass the limits. */
+export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast, body, request }) => {
+  const { email, password, code, new_password, language, phone_key } = body()
+  const client = await identifyClient({ db, tokens }, request, { email, phone_key })
+  await limits.failedSignIns.spend(client.id)
+  if (!client.isKnown) {
+    await limits.failedSignInsByStrangers.spend(email)
+  }
   const known = password === undefined ? undefined : await userByPassword(db, email, password)
-  if (!known && !(code && await redeemCode(db, email, tokens.fingerprint(`${email} ${code}`), Date.now()))) {
+  if (!known && !(code && await redeemCode({ db, tokens, email, client: client.asker, now: Date.now() }, code))) {
     throw wrongCredentials()
   }
-  const newHash = new_password && await hashPassword(new_password)
+  const newHash = new_password && await toPasswordHash(new_password)
   const expiresAt = Date.now() + TOKEN_LIFE_MS
 
   const { sessionId, ended, me } = await inTransaction(db, async (trx) => {
-    const user = known ? await lockUser(trx, known.id) : await saveVerifiedUser(trx, { email, language, password_hash: newHash }, Date.now())
+    const user = known
+      ? await lockUser(trx, known.id)
+      : await saveVerifiedUser(trx, { email, language, password_hash: newHash }, Date.now())
     if (user.closed_at || (known && known.password_hash !== user.password_hash)) {
       throw wrongCredentials()
     }
-    await takeUpInvitation(trx, user)
+    if (newHash) {
+      await forgetClientsOf(trx, user.id)
+    }
+    await rememberClients(trx, user.id, client.names, Date.now())
     return {
       ended: newHash ? await endSessionsOf(trx, user.id) : [],
       sessionId: await openSession(trx, user.id, expiresAt),
@@ -60,7 +73,10 @@ export const login: Controller<'login'> = async ({ db, tokens, limits, broadcast
     }
   })
   broadcast.endSessions(ended)
-  await limits.failedSignIns.refund(email)
+  await limits.failedSignIns.refund(client.id)
+  if (!client.isKnown) {
+    await limits.failedSignInsByStrangers.refund(email)
+  }
   return { token: await tokens.sign(sessionId, expiresAt), role: me.role, business_id: me.business_id }
 }
 

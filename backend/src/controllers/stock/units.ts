@@ -1,17 +1,18 @@
-import { LIMITS, type Unit, type UnitStatus } from '@rental/contract'
+import { endpoints, LIMITS, type Unit, type UnitStatus } from '@rental/contract'
 import type { Stock } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
 import { insertBlock, liftTodaysBlocks } from '../../models/stock/blocks'
 import { toUnit } from '../../models/stock/fleetView'
 import { type Scope, withStockLock } from '../../models/scope'
 import { loadStockAhead } from '../../models/stock/stock'
-import { insertUnits, renameUnit, retireUnit } from '../../models/stock/units'
+import { insertUnits, loadTwinIds, renameUnit, retireUnit } from '../../models/stock/units'
 import type { Controller } from '../controller'
-import { ApiError, found, invalid } from '../../utils/errors'
+import { ApiError, checked, found, invalid } from '../../utils/errors'
 
 const readUnit = async (scope: Scope, carId: string, unitId: string | undefined): Promise<Unit> => {
   const stock = await loadStockAhead(scope, carId)
-  return toUnit(stock, found(stock.units.find((unit) => unit.id === unitId)), scope.clock)
+  const unit = found(stock.units.find(({ id }) => id === unitId))
+  return toUnit(stock, unit, scope.clock, await loadTwinIds(scope))
 }
 
 const setStatus = async (scope: Scope, stock: Stock, carId: string, unitId: string, status: UnitStatus): Promise<void> => {
@@ -42,19 +43,23 @@ export const addUnit: Controller<'addUnit'> = async ({ scope, broadcast, params,
   return unit
 }
 
-export const updateUnit: Controller<'updateUnit'> = async ({ scope, member, broadcast, params, body, request }) => {
-  if ((request.body as { status?: unknown } | undefined)?.status === 'retired') {
+export const updateUnit: Controller<'updateUnit'> = async ({ scope, member, broadcast, params, request }) => {
+  const sent = (request.body ?? {}) as { plate?: unknown, status?: unknown }
+  if (sent.status === 'retired') {
     requireOwner(member)
   }
   const unit = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
     const stock = await loadStockAhead(locked, found(carId))
-    const { id, retiredOn } = found(stock.units.find((candidate) => candidate.id === params.unit_id))
-    const { plate, status } = body()
+    const stored = found(stock.units.find((candidate) => candidate.id === params.unit_id))
+    const { id, retiredOn } = stored
+    // A stored plate may be sent back as it is, even one that would not be taken today.
+    const changes = sent.plate === stored.plate ? { status: sent.status } : sent
+    const { plate, status } = checked(endpoints.updateUnit.body, changes)
     if (retiredOn && (plate || status !== 'retired')) {
       throw invalid(plate ? 'plate' : 'status', 'unit_retired')
     }
     if (plate) {
-      await renameUnit(locked, id, plate)
+      await renameUnit(locked, stored, plate)
     }
     if (status) {
       await setStatus(locked, stock, params.id, id, status)

@@ -2,12 +2,15 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../../database/tables'
 import { saveBusiness } from './businesses'
 import { eraseAnswersNaming, eraseAnswersOf } from './storedAnswers'
+import { forgetClientsOf } from './knownClients'
 import { lockUser } from './users'
 
 // Every statement here can run twice. A column that these erase also takes no statistics: see the schema.
 
 /** The tables that have held a person's data. */
-export const PERSON_TABLES = ['users', 'members', 'sign_in_codes', 'devices', 'stored_answers'] as const satisfies (keyof Tables)[]
+export const PERSON_TABLES = [
+  'users', 'members', 'sign_in_codes', 'known_clients', 'devices', 'stored_answers',
+] as const satisfies (keyof Tables)[]
 
 /** Free text on rows that are kept. */
 const TYPED_TEXT = {
@@ -43,6 +46,7 @@ export const erasePerson = async (db: Db, userId: string): Promise<void> => {
   const { email } = await lockUser(db, userId)
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('invited_email', '=', email).execute()
   await eraseAnswersNaming(db, userId, email)
+  await forgetClientsOf(db, userId)
   await db.deleteFrom('sign_in_codes').where('email', '=', email).execute()
   await db.updateTable('users').set({ email: userId, password_hash: null }).where('id', '=', userId).execute()
 }

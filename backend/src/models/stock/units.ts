@@ -1,4 +1,4 @@
-import { firstDuplicatePlate, plateKey } from '@rental/rules'
+import { findTwins, firstDuplicatePlate, plateKey } from '@rental/rules'
 import { sql, type Updateable } from 'kysely'
 import { violates } from '../../database/connect'
 import type { CarUnitsTable } from '../../database/tables'
@@ -11,14 +11,15 @@ import type { Scope } from '../scope'
  */
 const storingPlates = async <Result>(
   { db, businessId }: Scope,
-  { field, plates, unitId }: { field: string, plates: string[], unitId?: string },
+  { field, plates }: { field: string, plates: string[] },
   write: () => Promise<Result>,
 ): Promise<Result> => {
   const refusal = (plate?: string): ApiError =>
     new ApiError('duplicate_plate', { problems: { [field]: 'duplicate_plate' }, details: { plate } })
-  const taken = await db.selectFrom('car_units').select(['id', 'plate_key'])
-    .where('business_id', '=', businessId).where('retired_on', 'is', null).where('plate_key', '=', sql<string>`any(${plates.map(plateKey)})`).execute()
-  const duplicate = firstDuplicatePlate(plates, taken.filter((unit) => unit.id !== unitId).map((unit) => unit.plate_key))
+  const taken = await db.selectFrom('car_units').select('plate_key')
+    .where('business_id', '=', businessId).where('retired_on', 'is', null)
+    .where('plate_key', '=', sql<string>`any(${plates.map(plateKey)})`).execute()
+  const duplicate = firstDuplicatePlate(plates, taken.map((unit) => unit.plate_key))
   if (duplicate) {
     throw refusal(duplicate)
   }
@@ -44,8 +45,24 @@ export const insertUnits = (scope: Scope, carId: string, plates: string[], field
     .values(plates.map((plate) => ({ business_id: scope.businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: scope.clock.today })))
     .returning('id').execute())
 
-export const renameUnit = (scope: Scope, unitId: string, plate: string): Promise<void> =>
-  storingPlates(scope, { field: 'plate', plates: [plate], unitId }, () => updateUnits(scope, 'id', unitId, { plate, plate_key: plateKey(plate) }))
+/** A unit may always respell its own plate, even while it has a twin. */
+export const renameUnit = (scope: Scope, unit: { id: string, plate: string }, plate: string): Promise<void> => {
+  const key = plateKey(plate)
+  if (key === plateKey(unit.plate)) {
+    return updateUnits(scope, 'id', unit.id, { plate })
+  }
+  const write = (): Promise<void> => updateUnits(scope, 'id', unit.id, { plate, plate_key: key, twin_no: 0 })
+  return storingPlates(scope, { field: 'plate', plates: [plate] }, write)
+}
+
+/** The business's units that have a twin. Most businesses have none, which one look at an index shows. */
+export const loadTwinIds = async ({ db, businessId }: Scope): Promise<Set<string>> => {
+  const { rows } = await sql<{ id: string, plate: string }>`
+    select id, plate from car_units
+    where business_id = ${businessId} and retired_on is null and plate_key = any(array(
+      select plate_key from car_units where business_id = ${businessId} and twin_no > 0))`.execute(db)
+  return new Set(findTwins(rows).keys())
+}
 
 export const retireUnit = (scope: Scope, unitId: string): Promise<void> => updateUnits(scope, 'id', unitId, { retired_on: scope.clock.today })
 
