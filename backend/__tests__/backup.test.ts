@@ -1,7 +1,8 @@
 import fs from 'node:fs'
 import path from 'node:path'
+import { buffer } from 'node:stream/consumers'
 import { gunzipSync, gzipSync } from 'node:zlib'
-import { Header } from 'tar'
+import { pack } from 'tar-stream'
 import { createChat } from '../../testing/chat'
 import { clientOf, ok } from '../../testing/client'
 import { describeOnPostgres, onPostgres } from '../../testing/postgres'
@@ -148,8 +149,10 @@ describe('restore', () => {
     const raw = (content) => () => fs.writeFileSync(file, content)
     const packed = (...entries) => () => writeArchive(file, entries)
     const plus = (name) => packed(first, ...rest, jsonEntry(name, []))
-    const link = Buffer.alloc(512)
-    new Header({ path: `uploads/${'b'.repeat(32)}.jpg`, type: 'SymbolicLink', linkpath: '../secrets.json', size: 0 }).encode(link)
+    const linking = pack()
+    linking.entry({ name: `uploads/${'b'.repeat(32)}.jpg`, type: 'symlink', linkname: '../secrets.json' })
+    linking.finalize()
+    const link = (await buffer(linking)).subarray(0, 512)
     const tar = gunzipSync(bytes)
 
     for (const [write, words] of [

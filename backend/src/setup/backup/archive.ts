@@ -1,7 +1,8 @@
 import fs from 'node:fs'
-import { pipeline } from 'node:stream'
+import { pipeline, type Writable } from 'node:stream'
+import { buffer } from 'node:stream/consumers'
 import { createGunzip, createGzip } from 'node:zlib'
-import { Header, Parser } from 'tar'
+import { extract, pack, type Pack } from 'tar-stream'
 import { z } from 'zod'
 import { StartupError } from '../../utils/errors'
 import { writeWhole } from '../../utils/files'
@@ -15,7 +16,6 @@ import { writeWhole } from '../../utils/files'
 export const LAYOUT = 1
 export const MANIFEST = 'backup.json'
 const END = 'end.json'
-const BLOCK = 512
 const LARGEST_ENTRY = 256 * 1024 * 1024
 
 export const manifestSchema = z.object({
@@ -37,53 +37,50 @@ export const jsonEntry = (path: string, value: unknown): Entry => ({ path, bytes
 
 export const damaged = (why: string): StartupError => new StartupError(`This file is damaged, or is not a backup: ${why}. Nothing was restored.`)
 
-const blocksOf = ({ path, bytes }: Entry): Buffer[] => {
-  const header = Buffer.alloc(BLOCK)
-  new Header({ path, type: 'File', size: bytes.length, mode: 0o600, mtime: new Date() }).encode(header)
-  return [header, bytes, Buffer.alloc((BLOCK - bytes.length % BLOCK) % BLOCK)]
+const addEntries = async (tar: Pack, entries: AsyncIterable<Entry>): Promise<void> => {
+  const add = ({ path, bytes }: Entry): Promise<void> => new Promise((resolve, reject) => {
+    tar.entry({ name: path, mode: 0o600 }, bytes, (error) => (error ? reject(error) : resolve())).on('error', reject)
+  })
+  let count = 0
+  for await (const entry of entries) {
+    count += 1
+    await add(entry)
+  }
+  await add(jsonEntry(END, count))
+  tar.finalize()
 }
 
+/** A failure reaches whoever reads the last stream, so a pipeline's callback has nothing to do. */
+const ignore = (): void => undefined
+
 export const writeArchive = async (file: string, entries: AsyncIterable<Entry>): Promise<void> => {
-  const blocks = async function* (): AsyncGenerator<Buffer> {
-    let count = 0
-    for await (const entry of entries) {
-      count += 1
-      yield* blocksOf(entry)
-    }
-    yield* [...blocksOf(jsonEntry(END, count)), Buffer.alloc(2 * BLOCK)]
-  }
-  // A failure reaches whoever reads the last stream, so the callback has nothing to do.
-  await writeWhole(file, pipeline(blocks, createGzip({ level: 3 }), () => undefined))
+  const tar = pack()
+  const zipped = pipeline(tar, createGzip({ level: 3 }), ignore)
+  const adding = addEntries(tar, entries).catch((error: Error) => tar.destroy(error))
+  await writeWhole(file, zipped).finally(() => {
+    tar.destroy()
+    return adding
+  })
 }
 
 /** The entries, in order. Only once it has ended without an error are they known to be all there, and unchanged. */
 export const readArchive = async function* (file: string): AsyncGenerator<Entry> {
-  const ready: Entry[] = []
-  // Strict: a fault in the tar is thrown from `write`.
-  const parser = new Parser({
-    strict: true,
-    onReadEntry: (entry) => {
-      if (entry.type !== 'File' || entry.size > LARGEST_ENTRY) {
-        throw new Error('it holds a link, a folder or an oversized entry')
-      }
-      const pieces: Buffer[] = []
-      entry.on('end', () => ready.push({ path: entry.path, bytes: Buffer.concat(pieces) })).on('data', (piece) => pieces.push(piece))
-    },
-  }).on('error', (error) => {
-    throw error
-  })
+  const tar = extract()
   let count = 0
   let stated: string | undefined
   try {
-    for await (const chunk of pipeline(fs.createReadStream(file), createGunzip(), () => undefined)) {
-      parser.write(chunk as Buffer)
-      for (const entry of ready.splice(0)) {
-        if (entry.path === END) {
-          stated = entry.bytes.toString()
-        } else {
-          count += 1
-          yield entry
-        }
+    pipeline(fs.createReadStream(file), createGunzip(), tar as unknown as Writable, ignore)
+    for await (const entry of tar) {
+      const { name: path, type, size } = entry.header
+      if (type !== 'file' || size > LARGEST_ENTRY) {
+        throw new Error('it holds a link, a folder or an oversized entry')
+      }
+      const bytes = await buffer(entry)
+      if (path === END) {
+        stated = bytes.toString()
+      } else {
+        count += 1
+        yield { path, bytes }
       }
     }
   } catch (error) {
