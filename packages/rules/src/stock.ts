@@ -1,7 +1,9 @@
-import { addDays, type Day, type DayRange, eachDay, earlierDay, laterDay, rangesMeet } from './days'
-import { isOverdue } from './lifecycle'
+import { addDays, type Day, type DayRange, eachDay, earlierDay, laterDay, MINUTE_MS, rangesMeet } from './days'
+import { heldStay, type Hold, isLive, type Stay } from './holds'
 import { firstPassing } from './sorted'
-import type { Clock, Span } from './zones'
+import { type Clock, dayOf } from './zones'
+
+export { heldStay } from './holds'
 
 export interface StockUnit {
   id: string
@@ -24,30 +26,18 @@ export interface StockOverride {
   note: string | null
 }
 
-/** The time that a booking asks for, and the days that this touches. */
-export interface Stay extends Span, DayRange {}
-
-/** An `accepted` or `picked_up` booking, with its times as booked. */
-export interface Hold extends Stay {
-  id: string
-  unitId: string
-  state: 'accepted' | 'picked_up'
-  pickedUpOn: Day | null
-}
-
-/** The days on which a unit was out with a renter who has since brought it back. */
-export interface Outing extends DayRange {
-  unitId: string
-}
-
 /** All that decides what one car model can give. Units are in the order added. */
 export interface Stock {
   units: StockUnit[]
   blocks: StockBlock[]
   overrides: StockOverride[]
+  /**
+   * The live holds, and the ended ones that matter: those on past days under a block, those that a turnaround still
+   * follows, and those that a direct booking could overlap.
+   */
   holds: Hold[]
-  /** Needed only for past days under a block, so that a return does not change their figure. */
-  outings?: Outing[]
+  /** The time that a unit needs between two rentals. Null: a unit serves one rental a day. */
+  turnaroundMinutes: number | null
 }
 
 export interface StockDay {
@@ -61,23 +51,11 @@ export interface StockDay {
   note: string | null
 }
 
-/** What a booking holds as of now: an overdue one keeps its unit to the end of today, and one picked up early has it already. */
-export const heldStay = (hold: Hold, clock: Clock): Stay => {
-  if (isOverdue(hold.state, hold.end, clock.now)) {
-    return { ...hold, end: clock.endOfToday, to: clock.today }
-  }
-  return hold.state === 'picked_up' && hold.start > clock.now ? { ...hold, start: clock.now } : hold
-}
-
 export const blockMeets = (block: Omit<StockBlock, 'unitId'>, range: DayRange): boolean =>
   rangesMeet({ from: block.from, to: block.to ?? range.to }, range)
 
 export const isBlocked = (blocks: StockBlock[], unitId: string, range: DayRange): boolean =>
   blocks.some((block) => block.unitId === unitId && blockMeets(block, range))
-
-/** Whether the unit belongs to the fleet on every day of the range. */
-export const inFleet = (unit: StockUnit, { from, to }: DayRange): boolean =>
-  unit.addedOn <= from && (unit.retiredOn === null || unit.retiredOn > to)
 
 /** Where a run of days lies among `dates`: its first index, and the one after its last. */
 export const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
@@ -95,21 +73,58 @@ export const countPerDay = (ranges: DayRange[], dates: Day[]): number[] => {
   return counts
 }
 
-const daysOut = ({ holds, outings = [] }: Stock, clock: Clock): Outing[] => {
-  const yesterday = addDays(clock.today, -1)
-  const stillOut = holds.filter((hold) => hold.pickedUpOn !== null)
-    .map((hold) => ({ unitId: hold.unitId, from: laterDay(hold.from, hold.pickedUpOn ?? hold.from), to: heldStay(hold, clock).to }))
-  return [...stillOut, ...outings.map((outing) => ({ ...outing, to: earlierDay(outing.to, yesterday) }))]
+/** A unit that goes out, or that is ready again. */
+interface UseChange {
+  at: number
+  units: 1 | -1
 }
+
+/** The most units that are taken at once, on a day that begins with `taken` of them out. */
+const mostAtOnce = (taken: number, changes: UseChange[]): number => {
+  let current = taken
+  let most = taken
+  for (const change of changes.sort((a, b) => a.at - b.at || a.units - b.units)) {
+    current += change.units
+    most = Math.max(most, current)
+  }
+  return most
+}
+
+/** For each of `dates`, the fewest units that could serve the stays that touch it, with no two tight on one unit. */
+export const bookedPerDay = (stays: Stay[], dates: Day[], turnaroundMinutes: number | null): number[] => {
+  const counts = countPerDay(stays, dates)
+  if (turnaroundMinutes === null) {
+    return counts
+  }
+  const changesByDay = new Map(dates.map((date): [Day, UseChange[]] => [date, []]))
+  for (const { start, end, from, to } of stays) {
+    changesByDay.get(from)?.push({ at: start, units: 1 })
+    changesByDay.get(to)?.push({ at: end + turnaroundMinutes * MINUTE_MS, units: -1 })
+  }
+  return dates.map((date, index) => {
+    const changes = changesByDay.get(date) ?? []
+    const starting = changes.filter((change) => change.units === 1).length
+    return mostAtOnce((counts[index] ?? 0) - starting, changes)
+  })
+}
+
+/** The days on which a hold's unit counts as out with the renter. One that came back today is back for all of today. */
+const daysOut = (hold: Hold, outAt: number, clock: Clock): DayRange => ({
+  from: laterDay(hold.from, dayOf(outAt, clock.zone)),
+  to: isLive(hold) ? heldStay(hold, clock).to : earlierDay(hold.to, addDays(clock.today, -1)),
+})
 
 /** A blocked unit that is out with a renter still counts, or its booking would subtract it a second time. */
 const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
   const offRoad = new Map<string, boolean[]>()
   for (const block of stock.blocks) {
-    offRoad.set(block.unitId, (offRoad.get(block.unitId) ?? dates.map(() => false)).fill(true, ...indexesOf(dates, block)))
+    const isOffRoad = offRoad.get(block.unitId) ?? dates.map(() => false)
+    offRoad.set(block.unitId, isOffRoad.fill(true, ...indexesOf(dates, block)))
   }
-  for (const outing of offRoad.size > 0 ? daysOut(stock, clock) : []) {
-    offRoad.get(outing.unitId)?.fill(false, ...indexesOf(dates, outing))
+  for (const hold of stock.holds) {
+    if (hold.outAt) {
+      offRoad.get(hold.unitId)?.fill(false, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
+    }
   }
   const counts = dates.map(() => 0)
   for (const { id, addedOn, retiredOn } of stock.units) {
@@ -123,7 +138,9 @@ const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
 }
 
 /** An override never counts for more than is in service: the calendar must not show a car that Accept cannot give. */
-export const stockDay = (date: Day, inService: number, booked: number, override?: Omit<StockOverride, 'date'>): StockDay => {
+export const stockDay = (
+  date: Day, inService: number, booked: number, override?: Omit<StockOverride, 'date'>,
+): StockDay => {
   const open = Math.min(override?.openUnits ?? inService, inService)
   return {
     date,
@@ -143,14 +160,13 @@ export const stockDay = (date: Day, inService: number, booked: number, override?
  */
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
   const inServiceCounts = countInService(stock, dates, clock)
-  const bookedCounts = countPerDay(stock.holds.map((hold) => heldStay(hold, clock)), dates)
+  const stays = stock.holds.filter(isLive).map((hold) => heldStay(hold, clock))
+  const bookedCounts = bookedPerDay(stays, dates, stock.turnaroundMinutes ?? null)
   const overrides = new Map(stock.overrides.map((override) => [override.date, override]))
-  return dates.map((date, index) => stockDay(date, inServiceCounts[index] ?? 0, bookedCounts[index] ?? 0, overrides.get(date)))
+  return dates.map((date, index) =>
+    stockDay(date, inServiceCounts[index] ?? 0, bookedCounts[index] ?? 0, overrides.get(date)))
 }
 
 /** The part of a range that can still be sold. Empty (`from` after `to`) when it is all past. */
-export const daysAhead = ({ from, to }: DayRange, clock: Clock): DayRange => ({ from: laterDay(from, clock.today), to })
-
-/** The days from today on that have no free unit for this stay. */
-export const fullDays = (stock: Stock, stay: DayRange, clock: Clock): Day[] =>
-  stockDays(stock, daysAhead(stay, clock), clock).filter((day) => day.free === 0).map((day) => day.date)
+export const daysAhead = ({ from, to }: DayRange, clock: Clock): DayRange =>
+  ({ from: laterDay(from, clock.today), to })

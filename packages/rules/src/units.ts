@@ -1,55 +1,34 @@
-import { DAY_MS, rangesMeet } from './days'
-import { daysAhead, fullDays, heldStay, inFleet, isBlocked, type Stay, type Stock, type StockUnit } from './stock'
-import { type Clock, spansOverlap } from './zones'
+import type { Day, DayRange } from './days'
+import type { Stay } from './holds'
+import { planFor, unitOptions } from './planner'
+import { daysAhead, isBlocked, type Stock, stockDays, type StockUnit } from './stock'
+import type { Clock } from './zones'
 
-/** A booking that wants a unit. Its own hold, if it has one, never stands in its way. */
+/** The calls that the server still makes, on top of the planner. This file goes once the server stores holds. */
+
 export interface Candidate extends Stay {
   id: string
 }
 
-/** A side with no booking counts as a gap this long, so that empty units stay whole for long rentals. */
-const OPEN_GAP_MS = 1000 * DAY_MS
-
-/** Whether the unit is in the fleet and under no block on every day of the stay from today on. */
-export const unitServes = (stock: Stock, unit: StockUnit, stay: Stay, clock: Clock): boolean => {
-  const days = daysAhead(stay, clock)
-  return unit.retiredOn === null && inFleet(unit, days) && !isBlocked(stock.blocks, unit.id, days)
+export interface RoomPlan {
+  unitId: string
+  moves: { bookingId: string, toUnitId: string }[]
 }
 
-const gapsAround = (stay: Stay, others: Stay[]): number => {
-  const before = others.filter((other) => other.end <= stay.start).map((other) => stay.start - other.end)
-  const after = others.filter((other) => other.start >= stay.end).map((other) => other.start - stay.end)
-  return Math.min(OPEN_GAP_MS, ...before) + Math.min(OPEN_GAP_MS, ...after)
-}
+const byDays = (stock: Stock): Stock => ({ ...stock, turnaroundMinutes: null })
 
-/**
- * The units that can take the stay, best first: one with no other booking on the same days, because
- * returns often run late; then the tightest fit; then the order added.
- */
-export const suitableUnits = (stock: Stock, candidate: Candidate, clock: Clock): StockUnit[] => {
-  const staysByUnit = new Map<string, Stay[]>(stock.units.map((unit) => [unit.id, []]))
-  for (const hold of stock.holds) {
-    if (hold.id !== candidate.id) {
-      staysByUnit.get(hold.unitId)?.push(heldStay(hold, clock))
-    }
-  }
-  return stock.units
-    .map((unit) => ({ unit, others: staysByUnit.get(unit.id) ?? [] }))
-    .filter(({ unit, others }) => unitServes(stock, unit, candidate, clock) && !others.some((other) => spansOverlap(other, candidate)))
-    .map(({ unit, others }) => ({
-      unit,
-      sameDay: Number(others.some((other) => rangesMeet(other, candidate))),
-      gaps: gapsAround(candidate, others),
-    }))
-    .sort((a, b) => a.sameDay - b.sameDay || a.gaps - b.gaps)
-    .map(({ unit }) => unit)
-}
+export const fullDays = (stock: Stock, stay: DayRange, clock: Clock): Day[] =>
+  stockDays(stock, daysAhead(stay, clock), clock).filter((day) => day.free === 0).map((day) => day.date)
 
-/** The units that a plain accept may give: none unless every day from today on also has a free unit. */
-export const acceptableUnits = (stock: Stock, request: Candidate, clock: Clock): StockUnit[] =>
-  fullDays(stock, request, clock).length > 0 ? [] : suitableUnits(stock, request, clock)
+export const suitableUnits = (stock: Stock, stay: Candidate, clock: Clock): StockUnit[] =>
+  unitOptions(byDays(stock), { ...stay, limit: 'none' }, clock).map(({ unit }) => unit)
 
-/** Why a unit cannot be handed over now, if it cannot. */
+export const acceptableUnits = (stock: Stock, stay: Candidate, clock: Clock): StockUnit[] =>
+  unitOptions(byDays(stock), { ...stay, limit: 'open' }, clock).map(({ unit }) => unit)
+
+export const planRoom = (stock: Stock, stay: Candidate, clock: Clock): RoomPlan | null =>
+  planFor(byDays(stock), { ...stay, limit: 'open' }, clock, { makeRoom: true })
+
 export const handoverProblem = (stock: Stock, unitId: string, clock: Clock): 'still_out' | 'blocked' | null => {
   if (stock.holds.some((hold) => hold.unitId === unitId && hold.state === 'picked_up')) {
     return 'still_out'

@@ -1,0 +1,3 @@
+export * from './holds'
+export * from './planner'
+export * from './risk'
