@@ -5,6 +5,16 @@ import { Platform } from 'react-native'
 import type { BookingFilter } from '@/services/bookingLists'
 import type { CalendarView } from '@/utils/calendar'
 
+/** What a new direct booking's form starts from. `startAt` is an ISO instant, and comes before `date`. */
+export interface DirectBookingStart {
+  carId?: string
+  unitId?: string
+  date?: Day
+  startAt?: string
+  /** Its length; one day unless given. */
+  days?: number
+}
+
 export type TabParams = {
   Home: undefined
   Fleet: undefined
@@ -20,6 +30,7 @@ export type ScreenParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
   BookingDetail: { id: string }
   BookingList: { title: string, filter: BookingFilter }
+  DirectBooking: DirectBookingStart | undefined
   RenterProfile: { id: string }
   CarDetail: { id: string }
   /** Without an id it adds a car. */
@@ -67,6 +78,7 @@ export const memberLinks = linksTo({
   Tabs: { screens: { Home: '', Fleet: 'fleet', Bookings: 'bookings', Chats: 'chats', Statistics: 'statistics' } },
   BookingDetail: 'bookings/:id',
   BookingList: { path: 'booking-list', parse: { filter: JSON.parse }, stringify: { filter: (filter) => JSON.stringify(filter) } },
+  DirectBooking: { path: 'new-booking', parse: { days: Number } },
   RenterProfile: 'renters/:id',
   CarDetail: 'cars/:id',
   CarForm: 'car-form/:id?',
