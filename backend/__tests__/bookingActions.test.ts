@@ -151,6 +151,6 @@ describe('the database', () => {
   it('itself refuses two bookings that overlap on one unit', async () => {
     await accepted(march(10), march(12), 0)
     const { id } = await accepted(march(11), march(13), 1)
-    await expect(server.sql('update bookings set car_unit_id = $1 where id = $2', [car.units[0].id, id])).rejects.toThrow('bookings_one_holder')
+    await expect(server.sql('update holds set car_unit_id = $1 where booking_id = $2', [car.units[0].id, id])).rejects.toThrow('holds_one_holder')
   })
 })

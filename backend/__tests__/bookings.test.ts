@@ -77,7 +77,7 @@ describe('GET /bookings/:id', () => {
     await request(march(12), march(14))
     const detail = await ok(owner.get(`/bookings/${booking.id}`))
     expect(detail.days.map((day) => [day.date, day.free])).toEqual([['2027-03-10', 3], ['2027-03-11', 1], ['2027-03-12', 3]])
-    expect(detail.unit_options).toEqual([{ id: car.units[2].id, plate: car.units[2].plate }])
+    expect(detail.unit_options).toEqual([{ id: car.units[2].id, plate: car.units[2].plate, caution: null, neighbour: null }])
     expect(ids(detail.shuts_out)).toEqual([rival.id])
   })
 })

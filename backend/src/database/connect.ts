@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient } from 'kysely'
+import { Kysely, PostgresDialect, type PostgresPool, type PostgresPoolClient, sql } from 'kysely'
 import pg from 'pg'
 import { ApiError } from '../utils/errors'
 import { logger } from '../utils/logger'
@@ -62,8 +62,18 @@ const outOfReach = (cause: unknown): never => {
 /** pg's error for `query_timeout` has no code. */
 const timedOut = (error: unknown): boolean => error instanceof Error && error.message === 'Query read timeout'
 
+const AHEAD_MARK = '/* sent ahead */'
+
+/**
+ * Begins a statement of a transaction whose answer nobody needs, such as a lock. It counts as done once it is sent,
+ * so the next one leaves with it and saves a round trip. The database still runs them in order.
+ */
+export const SENT_AHEAD = sql.raw(AHEAD_MARK)
+
+const NO_ANSWER: pg.QueryResult = { command: 'SELECT', rowCount: 0, oid: 0, fields: [], rows: [] }
+
 const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
-  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+  const send = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
     client.query({ name: statementName(text, values), text, values }).catch((error: unknown) => {
       if (isRefusal(error) && !PASSING_FAULT.test(error.code ?? '')) {
         throw error
@@ -74,6 +84,18 @@ const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
       }
       return outOfReach(error)
     })
+
+  const unanswered: Promise<pg.QueryResult>[] = []
+  const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
+    const answer = send(text, values)
+    if (text === 'begin' || text.startsWith(AHEAD_MARK)) {
+      // Its failure is thrown by the next statement that is waited for.
+      answer.catch(() => undefined)
+      unanswered.push(answer)
+      return NO_ANSWER
+    }
+    return unanswered.length === 0 ? answer : Promise.all([...unanswered.splice(0), answer]).then(() => answer)
+  }
   return { query: query as unknown as PostgresPoolClient['query'], release: (discard?: boolean) => client.release(discard) }
 }
 

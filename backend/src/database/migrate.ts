@@ -1,6 +1,7 @@
 import { type Migration, Migrator, sql } from 'kysely'
 import { StartupError } from '../utils/errors'
 import initial from './migrations/0001-initial'
+import holds from './migrations/0002-holds'
 import accounts from './migrations/0003-accounts'
 import customersAndSearch from './migrations/0004-customers-and-search'
 import selling from './migrations/0005-selling'
@@ -13,6 +14,7 @@ export type MigrationStep = string | ((db: Db) => Promise<void>)
 /** A released migration is never edited. A change of format is a new entry. */
 const SCRIPTS: Record<string, string | MigrationStep[]> = {
   '0001-initial': initial,
+  '0002-holds': holds,
   '0003-accounts': accounts,
   '0004-customers-and-search': customersAndSearch,
   '0005-selling': selling,

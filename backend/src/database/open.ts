@@ -19,7 +19,7 @@ export const SERVING_DEADLINES: PoolConfig = {
 }
 
 const onServer = (connectionString: string, deadlines?: PoolConfig): Database => {
-  const db = connect({ connectionString, max: 10, keepAlive: true, options: SESSION_OPTIONS.join(' '), ...deadlines })
+  const db = connect({ connectionString, max: 10, keepAlive: true, pipeline: true, options: SESSION_OPTIONS.join(' '), ...deadlines })
   return { db, close: () => db.destroy() }
 }
 

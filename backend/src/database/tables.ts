@@ -1,6 +1,7 @@
-import type { BlockReason, BookingEvent, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
-import type { BookingState, Day, HandoverHours, Language, TermsRun } from '@rental/rules'
+import type { BlockReason, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
+import type { Day, HandoverHours, Language, TermsRun } from '@rental/rules'
 import type { Generated, JSONColumnType, Kysely } from 'kysely'
+import type { BookingEventsTable, BookingsTable, HoldsTable } from './bookingTables'
 import type { DeliveryTables } from './deliveryTables'
 
 /** ISO 8601 in UTC, both when written and when read. */
@@ -35,6 +36,7 @@ export interface BusinessesTable {
   phone: string
   status: BusinessStatus
   time_zone: string
+  turnaround_minutes: number | null
   bank_name: string | null
   account_no: string | null
   notice_minutes: number | null
@@ -80,7 +82,6 @@ export interface CarUnitsTable {
   twin_no: Generated<number>
   added_on: Day
   retired_on: Day | null
-  odometer: number | null
 }
 
 export interface UnitBlocksTable {
@@ -173,55 +174,6 @@ export interface MessagesTable {
   created_at: Instant
 }
 
-export interface BookingsTable {
-  id: string
-  business_id: string
-  car_model_id: string
-  car_unit_id: string | null
-  renter_id: string
-  conversation_id: string
-  state: BookingState
-  start_at: Instant
-  end_at: Instant
-  first_day: Day
-  last_day: Day
-  with_driver: boolean
-  delivery_lat: number | null
-  delivery_lng: number | null
-  billed_days: number
-  daily_price: number
-  driver_price: number
-  total: number
-  platform_fee: number
-  created_at: Instant
-  created_on: Day
-  expires_at: Instant
-  responded_at: Instant | null
-  handled_by: string | null
-  reject_reason: string | null
-  picked_up_at: Instant | null
-  picked_up_on: Day | null
-  odometer_out: number | null
-  returned_at: Instant | null
-  returned_on: Day | null
-  held_to_day: Day | null
-  odometer_in: number | null
-  notes: string | null
-  cancelled_at: Instant | null
-  cancelled_by: 'business' | 'renter' | null
-  cancel_reason: string | null
-}
-
-export interface BookingEventsTable {
-  position: Generated<number>
-  booking_id: string
-  kind: BookingEvent['kind']
-  at: Instant
-  by: BookingEvent['by']
-  user_id: string | null
-  car_unit_id: string | null
-}
-
 export interface RenterReviewsTable {
   id: Generated<string>
   booking_id: string
@@ -253,6 +205,7 @@ export interface Tables extends DeliveryTables {
   conversations: ConversationsTable
   messages: MessagesTable
   bookings: BookingsTable
+  holds: HoldsTable
   booking_events: BookingEventsTable
   renter_reviews: RenterReviewsTable
   rate_limits: { key: string, points: number, expire: number | null }

@@ -1,5 +1,5 @@
 import { type Clock, clockAt } from '@rental/rules'
-import { sql } from 'kysely'
+import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../database/tables'
 
 /** One business at one instant. Models take this and filter by it, so they cannot reach another business's rows. */
@@ -20,22 +20,21 @@ export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({ 
 export const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> =>
   (db.isTransaction ? work(db) : db.transaction().execute(work))
 
+/** The one statement that locks car models. It takes them in the order of their ids, so two calls cannot deadlock. */
+export const lockModels = (businessId: string, which: RawBuilder<unknown>): RawBuilder<{ id: string }> =>
+  sql`select id from car_models where business_id = ${businessId} and ${which} order by id for no key update`
+
 /**
  * Runs a write to the stock or the bookings of some car models, in one transaction and one at a time for each model.
  * The work gets the clock as it is after the wait, and the ids of the models that exist and are not deleted.
- * Locks are taken in the order of the ids, so two calls cannot deadlock.
  */
 export const withStockLock = <Result>(
   scope: Scope,
-  target: { carId: string } | { bookingId: string } | 'fleet',
+  target: { carId: string } | 'fleet',
   work: (locked: Scope, carIds: string[]) => Promise<Result>,
 ): Promise<Result> => inTransaction(scope.db, async (db) => {
-  const which = target === 'fleet'
-    ? sql`true`
-    : 'carId' in target ? sql`id = ${target.carId}` : sql`id = (select car_model_id from bookings where id = ${target.bookingId})`
-  const { rows } = await sql<{ id: string }>`
-    select id from car_models where business_id = ${scope.businessId} and deleted_at is null and ${which}
-    order by id for no key update`.execute(db)
+  const which = target === 'fleet' ? sql`` : sql`and id = ${target.carId}`
+  const { rows } = await lockModels(scope.businessId, sql`deleted_at is null ${which}`).execute(db)
   return work(scopeOf(db, { businessId: scope.businessId, zone: scope.clock.zone }), rows.map((row) => row.id))
 })
 

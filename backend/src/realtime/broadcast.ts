@@ -1,5 +1,4 @@
-import type { ClientEvents, Message, ServerEvents } from '@rental/contract'
-import type { BookingState } from '@rental/rules'
+import type { Booking, ClientEvents, Message, ServerEvents } from '@rental/contract'
 import type { Server } from 'socket.io'
 
 export type SocketServer = Server<ClientEvents, ServerEvents>
@@ -12,9 +11,12 @@ export const rooms = {
   session: (id: string): string => `session:${id}`,
 }
 
+export type BookingNews = Pick<Booking, 'id' | 'business_id' | 'source' | 'state'> & { change_asked?: true }
+
 /** Tells open apps what has happened. Call it only after the commit. */
 export interface Broadcast {
-  bookingChanged: (booking: { id: string, business_id: string, state: BookingState }) => void
+  /** The marketplace never hears of a direct booking. */
+  bookingChanged: (booking: BookingNews) => void
   stockChanged: (businessId: string, carIds: string[]) => void
   businessChanged: (businessId: string) => void
   /** Reaches each socket once. Members hear it outside the channel too, for badges and banners. */
@@ -25,7 +27,11 @@ export interface Broadcast {
 }
 
 export const createBroadcast = (io: SocketServer): Broadcast => ({
-  bookingChanged: ({ id, business_id, state }) => io.to([rooms.business(business_id), rooms.marketplace]).emit('booking:changed', { id, state }),
+  bookingChanged: ({ id, business_id, source, state, change_asked }) => {
+    const business = io.to(rooms.business(business_id))
+    const audience = source === 'direct' ? business : business.to(rooms.marketplace)
+    audience.emit('booking:changed', { id, state, change_asked })
+  },
   stockChanged: (businessId, carIds) => io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
   messageStored: (businessId, message) =>

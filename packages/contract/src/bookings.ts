@@ -1,28 +1,57 @@
 import { BOOKING_STATES } from '@rental/rules'
 import { z } from 'zod'
-import { defineEndpoints } from './endpoint'
-import { idField, integerIn, optionalText, requiredText, under } from './fields'
-import { LIMITS } from './limits'
 import { renterSchema } from './renters'
 
 export const bookingStateSchema = z.enum(BOOKING_STATES)
 
+export const bookingSourceSchema = z.enum(['marketplace', 'direct'])
+export type BookingSource = z.infer<typeof bookingSourceSchema>
+
+/** A run of billed days at one price, without the driver. */
+export const priceLineSchema = z.object({ from: z.string(), days: z.int(), daily_price: z.int() })
+
+/** Other dates that the renter has asked for, and what the booking would then cost. */
+export const dateChangeSchema = z.object({
+  id: z.string(),
+  state: z.enum(['pending', 'accepted', 'rejected', 'expired']),
+  start_at: z.string(),
+  end_at: z.string(),
+  total: z.int(),
+  platform_fee: z.int(),
+  expires_at: z.string(),
+  reject_reason: z.string().nullable(),
+})
+export type DateChange = z.infer<typeof dateChangeSchema>
+
+/** What people call a booking by. */
+export const referenceOf = (bookingId: string): string => bookingId.slice(-8).toUpperCase()
+
 export const bookingSchema = z.object({
   id: z.string(),
+  /** The last 8 characters of the id, in capitals. */
+  reference: z.string(),
+  source: bookingSourceSchema,
   business_id: z.string(),
+  /** The model of its unit. It differs from the requested one after a substitute. */
   car_model_id: z.string(),
+  requested_car_model_id: z.string(),
   car_unit_id: z.string().nullable(),
   renter_id: z.string(),
-  conversation_id: z.string(),
+  /** Null for a direct booking. */
+  conversation_id: z.string().nullable(),
   start_at: z.string(),
   end_at: z.string(),
   with_driver: z.boolean(),
   delivery_lat: z.number().nullable(),
   delivery_lng: z.number().nullable(),
+  delivery_address: z.string().nullable(),
+  renter_note: z.string().nullable(),
   total: z.int(),
   platform_fee: z.int(),
-  /** As priced when requested. `driver_price` is 0 without a driver. */
-  price: z.object({ days: z.int(), daily_price: z.int(), driver_price: z.int() }),
+  /** As agreed. `daily_price` is the first day's, and `driver_price` is 0 without a driver. */
+  price: z.object({ days: z.int(), daily_price: z.int(), driver_price: z.int(), lines: z.array(priceLineSchema) }),
+  /** The renter's latest change of dates. */
+  change: dateChangeSchema.nullable(),
   state: bookingStateSchema,
   reject_reason: z.string().nullable(),
   cancel_reason: z.string().nullable(),
@@ -46,82 +75,14 @@ export const bookingSchema = z.object({
 })
 export type Booking = z.infer<typeof bookingSchema>
 
-export const bookingEventSchema = z.object({
-  /** The state that it entered, or a change of unit. */
-  kind: z.enum([...BOOKING_STATES, 'unit_changed']),
-  at: z.string(),
-  by: z.enum(['business', 'renter', 'system']),
-  user_id: z.string().nullable(),
-  user_email: z.string().nullable(),
-  /** The unit that it was given. */
-  plate: z.string().nullable(),
-})
-export type BookingEvent = z.infer<typeof bookingEventSchema>
-
 /** Another booking, in the few words needed to recognise it. */
-const briefBooking = z.object({ renter_name: z.string(), start_at: z.string(), end_at: z.string() })
-
-export const bookingDetailSchema = bookingSchema.extend({
-  renter: renterSchema,
-  /** Oldest first. */
-  events: z.array(bookingEventSchema),
-  /** While `requested` or `accepted`: best first. Empty where a plain accept would fail; never the unit that it has. */
-  unit_options: z.array(z.object({ id: z.string(), plate: z.string() })).optional(),
-  /** While `requested`: what `make_room` would move. Empty unless that is needed and would work. */
-  moves: z.array(briefBooking.extend({ booking_id: z.string(), to_unit_id: z.string(), from_plate: z.string(), to_plate: z.string() })).optional(),
-  /** While `requested`: the model's stock on each of its days from today on. */
-  days: z.array(z.object({ date: z.string(), open: z.int(), booked: z.int(), free: z.int() })).optional(),
-  /** While `requested`: pending requests that could be accepted now, and no longer once this one is. */
-  shuts_out: z.array(briefBooking.extend({ id: z.string(), total: z.int(), platform_fee: z.int() })).optional(),
-  /** While `accepted` or `picked_up`: the unit's reading at its latest return. */
-  last_odometer: z.int().nullish(),
-  /** While `returned`: this business's rating of the renter, if given. */
-  review: z.object({ rating: z.int(), note: z.string().nullable() }).nullish(),
+export const briefBookingSchema = z.object({
+  id: z.string(),
+  renter_name: z.string(),
+  start_at: z.string(),
+  end_at: z.string(),
 })
-export type BookingDetail = z.infer<typeof bookingDetailSchema>
 
-export const homeSchema = z.object({
-  /** `accepted`, starting today or earlier: missed pickups and no-shows stay here. */
-  pickups: z.array(bookingSchema),
-  returns: z.array(bookingSchema),
-  requests: z.array(bookingSchema),
-  overdue: z.array(bookingSchema),
-  at_risk: z.array(bookingSchema),
-  unread_chats: z.int(),
-  /** Owners only. */
-  month_earnings: z.int().optional(),
-})
-export type Home = z.infer<typeof homeSchema>
-
-export const odometerField = integerIn({ min: 0, max: LIMITS.odometer }, 'odometer')
-
-export const bookingEndpoints = defineEndpoints({
-  readHome: { method: 'get', path: '/home', access: 'member', summary: 'What needs attention today', response: homeSchema },
-  readBooking: { method: 'get', path: '/bookings/:id', access: 'member', summary: 'One booking, with what is needed to answer it', response: bookingDetailSchema },
-  acceptBooking: {
-    method: 'post', path: '/bookings/:id/accept', access: 'member', summary: 'Accept a request, on a named unit or the best one',
-    body: z.object({ unit_id: idField.nullish(), make_room: z.boolean().optional() })
-      .refine((body) => !(body.unit_id && body.make_room), under('unit_id', 'unit_or_make_room')),
-    response: bookingSchema,
-  },
-  rejectBooking: {
-    method: 'post', path: '/bookings/:id/reject', access: 'member', summary: 'Reject a request',
-    body: z.object({ reason: requiredText(LIMITS.noteLength) }), response: bookingSchema,
-  },
-  pickUpBooking: {
-    method: 'post', path: '/bookings/:id/pickup', access: 'member', summary: 'Hand the car over',
-    body: z.object({ odometer_out: odometerField }), response: bookingSchema,
-  },
-  returnBooking: {
-    method: 'post', path: '/bookings/:id/return', access: 'member', summary: 'Take the car back',
-    body: z.object({ odometer_in: odometerField, notes: optionalText(LIMITS.noteLength) }), response: bookingSchema,
-  },
-  cancelBooking: {
-    method: 'post', path: '/bookings/:id/cancel', access: 'member', summary: 'Cancel an accepted booking',
-    body: z.object({ reason: optionalText(LIMITS.noteLength) }), response: bookingSchema,
-  },
-  changeBookingUnit: {
-    method: 'post', path: '/bookings/:id/unit', access: 'member', summary: 'Give an accepted booking another unit',
-    body: z.object({ unit_id: idField }), response: bookingSchema,
-  },
-})
+/** A request that the renter took back before anyone had answered it. */
+export const isWithdrawn = (booking: Pick<Booking, 'state' | 'source' | 'responded_at'>): boolean =>
+  booking.state === 'cancelled' && booking.source === 'marketplace' && booking.responded_at === null

@@ -1,5 +1,6 @@
 import { NOT_BOOKABLE_CAUSES } from '@rental/rules'
 import { z } from 'zod'
+import { obstaclesSchema } from './plans'
 
 export const ERRORS = {
   bad_request: { status: 400, message: 'The request could not be read' },
@@ -33,12 +34,12 @@ export const errorSchema = z.object({
   /** The same as codes, for a client that has words of its own. Later versions may add codes. */
   field_codes: z.record(z.string(), z.string()).optional(),
   details: z.object({
-    /** With `no_unit_free`: the full or closed days. */
-    days: z.array(z.string()).optional(),
+    // With `no_unit_free`, `unit_unavailable` and `has_active_bookings`.
+    ...obstaclesSchema.partial().shape,
     /** With `duplicate_plate`: the plate as it was sent. */
     plate: z.string().optional(),
-    /** With `unit_unavailable` at pick-up; and with `not_bookable`, the selling rule that is broken. */
-    cause: z.enum(['still_out', 'blocked', ...NOT_BOOKABLE_CAUSES]).optional(),
+    /** With `unit_unavailable` at a handover; and with `not_bookable`, the selling rule that is broken. */
+    cause: z.enum(['still_out', 'blocked', 'with_another', 'retired', ...NOT_BOOKABLE_CAUSES]).optional(),
     /** With `price_changed`: the total as it is now. */
     total: z.int().optional(),
   }).optional(),

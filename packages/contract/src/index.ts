@@ -1,17 +1,23 @@
 import { accountEndpoints } from './accounts'
 import { allotmentEndpoints } from './allotment'
+import { answerEndpoints } from './answers'
+import { bookingDetailEndpoints } from './bookingDetail'
 import { bookingListEndpoints } from './bookingLists'
-import { bookingEndpoints } from './bookings'
 import { businessEndpoints } from './business'
 import { carEndpoints } from './cars'
 import { chatEndpoints } from './chat'
+import { handoverEndpoints } from './handover'
+import { homeEndpoints } from './home'
 import { marketplaceEndpoints } from './marketplace'
+import { newDateEndpoints } from './newDates'
 import { reviewEndpoints } from './reviews'
 import { statsEndpoints } from './stats'
 import { teamEndpoints } from './team'
 
 export * from './accounts'
 export * from './allotment'
+export * from './answers'
+export * from './bookingDetail'
 export * from './bookingLists'
 export * from './bookings'
 export * from './business'
@@ -20,9 +26,14 @@ export * from './chat'
 export * from './endpoint'
 export * from './errors'
 export * from './fields'
+export * from './handover'
+export * from './home'
 export * from './limits'
 export * from './marketplace'
+export * from './newDates'
+export * from './plans'
 export * from './problems'
+export * from './rentalTimes'
 export * from './renters'
 export * from './reviews'
 export * from './socket'
@@ -33,12 +44,16 @@ export * from './team'
 export const endpoints = {
   ...accountEndpoints,
   ...allotmentEndpoints,
-  ...bookingEndpoints,
+  ...answerEndpoints,
+  ...bookingDetailEndpoints,
   ...bookingListEndpoints,
   ...businessEndpoints,
   ...carEndpoints,
   ...chatEndpoints,
+  ...handoverEndpoints,
+  ...homeEndpoints,
   ...marketplaceEndpoints,
+  ...newDateEndpoints,
   ...reviewEndpoints,
   ...statsEndpoints,
   ...teamEndpoints,

@@ -30,4 +30,6 @@ export const LIMITS = {
   statsDays: 1830,
   /** How long ago a requested rental may have started, in minutes. */
   lateRequestMinutes: 5,
+  /** How long ago a direct booking may have started, in days. */
+  lateDirectDays: 31,
 } as const

@@ -3,7 +3,7 @@ import { bookingSchema } from './bookings'
 import { businessSchema } from './business'
 import { carModelSchema } from './cars'
 import { defineEndpoints } from './endpoint'
-import { anyText, dayField, idField, instantField, latField, lngField, pageOf, pageQuery, phoneField, requiredText, under } from './fields'
+import { anyText, dayField, idField, instantField, latField, lngField, optionalText, pageOf, pageQuery, phoneField, requiredText, under } from './fields'
 import { LIMITS } from './limits'
 import { renterSchema } from './renters'
 
@@ -31,6 +31,8 @@ const requestBody = z.object({
   with_driver: z.boolean().default(false),
   delivery_lat: latField.nullish(),
   delivery_lng: lngField.nullish(),
+  delivery_address: optionalText(300),
+  renter_note: optionalText(LIMITS.noteLength),
 }).refine((body) => (body.delivery_lat == null) === (body.delivery_lng == null), under('delivery_lat', 'pin_incomplete'))
 
 const searchQuery = pageQuery.extend({ city: anyText(LIMITS.nameLength).optional(), start_at: instantField.optional(), end_at: instantField.optional() })
@@ -42,8 +44,17 @@ export const offeredCarSchema = carModelSchema.extend({
 })
 export type OfferedCar = z.infer<typeof offeredCarSchema>
 
-/** A booking without what the business keeps to itself. */
-export const marketplaceBookingSchema = bookingSchema.omit({ notes: true, handled_by: true, at_risk: true })
+/** What the marketplace sees of a booking. A new field stays with the business until it is listed here. */
+export const marketplaceBookingSchema = bookingSchema.pick({
+  id: true, reference: true, source: true, business_id: true, renter_id: true, renter: true, conversation_id: true,
+  car_model_id: true, requested_car_model_id: true, car: true, car_unit_id: true, plate: true,
+  start_at: true, end_at: true, with_driver: true, change: true,
+  delivery_lat: true, delivery_lng: true, delivery_address: true, renter_note: true,
+  total: true, platform_fee: true, price: true,
+  state: true, overdue: true, created_at: true, expires_at: true, responded_at: true, reject_reason: true,
+  picked_up_at: true, odometer_out: true, returned_at: true, odometer_in: true,
+  cancelled_at: true, cancelled_by: true, cancel_reason: true,
+})
 export type MarketplaceBooking = z.infer<typeof marketplaceBookingSchema>
 
 export const marketplaceEndpoints = defineEndpoints({

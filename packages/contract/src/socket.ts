@@ -6,7 +6,8 @@ import type { ErrorBody } from './errors'
 export type Ack<Extra = object> = ({ ok: true } & Extra) | ({ ok: false } & ErrorBody)
 
 export interface ServerEvents {
-  'booking:changed': (change: { id: string, state: BookingState }) => void
+  /** `change_asked`: its renter has just asked for other dates. */
+  'booking:changed': (change: { id: string, state: BookingState, change_asked?: true }) => void
   /** A car, its units, its overrides or its blocks changed. */
   'stock:changed': (change: { car_model_ids: string[] }) => void
   /** The business's profile or status changed. */

@@ -10,19 +10,25 @@ export const PAST_STATES = ['returned', 'rejected', 'expired', 'cancelled'] as c
 export const ANSWER_WINDOW_MS = 60 * MINUTE_MS
 export const EARLY_PICKUP_MS = HOUR_MS
 
-/** The one state from which each action may be taken. */
-const STATE_BEFORE = {
-  accept: 'requested',
-  reject: 'requested',
-  pickup: 'accepted',
-  cancel: 'accepted',
-  change_unit: 'accepted',
-  return: 'picked_up',
-} as const satisfies Record<string, BookingState>
+/** The states from which each action may be taken. */
+const STATES_BEFORE = {
+  accept: ['requested'],
+  reject: ['requested'],
+  withdraw: ['requested'],
+  pickup: ['accepted'],
+  cancel: ['accepted'],
+  change_unit: ['accepted'],
+  new_dates: ['accepted', 'picked_up'],
+  swap: ['picked_up'],
+  return: ['picked_up'],
+  correct: ['accepted', 'picked_up', 'returned'],
+  undo: ['picked_up', 'returned'],
+} as const satisfies Record<string, BookingState[]>
 
-export type BookingAction = keyof typeof STATE_BEFORE
+export type BookingAction = keyof typeof STATES_BEFORE
 
-export const stateAllows = (state: BookingState, action: BookingAction): boolean => STATE_BEFORE[action] === state
+export const stateAllows = (state: BookingState, action: BookingAction): boolean =>
+  STATES_BEFORE[action].some((allowed) => allowed === state)
 
 /** A request is expired from the instant `expiresAt`, whatever is stored. */
 export const stateAt = (stored: BookingState, expiresAt: number, now: number): BookingState =>

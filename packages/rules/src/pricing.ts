@@ -49,12 +49,15 @@ const priceLines = (dates: Day[], { dailyPrice, priceOn }: Tariff): PriceLine[] 
     .map((run) => ({ from: run.from, days: dayCount(run), daily_price: run.first.price }))
 }
 
+export const totalOfLines = (lines: PriceLine[], driverPrice: number): number =>
+  lines.reduce((sum, line) => sum + line.days * (line.daily_price + driverPrice), 0)
+
 /** What a rental costs. Billed day n takes the price of the start's date + n − 1. */
 export const quote = (span: Span, zone: string, tariff: Tariff): Quote => {
   const days = billedDays(span, zone)
   const from = dayOf(span.start, zone)
   const lines = priceLines(eachDay({ from, to: addDays(from, days - 1) }), tariff)
-  const total = lines.reduce((sum, line) => sum + line.days * (line.daily_price + tariff.driverPrice), 0)
+  const total = totalOfLines(lines, tariff.driverPrice)
   return {
     days,
     lines,
@@ -72,6 +75,10 @@ export const keepingPrices = (tariff: Tariff, agreed: PriceLine[]): Tariff => ({
     return line?.daily_price ?? tariff.priceOn?.(date)
   },
 })
+
+/** A total that the owner named changes only by the days added or removed, and never falls below 0. */
+export const totalAfterChange = (total: number, listBefore: number, listAfter: number): number =>
+  Math.max(0, total + listAfter - listBefore)
 
 /** What the business keeps of a booking. */
 export const netOf = (booking: { total: number, platform_fee: number }): number => booking.total - booking.platform_fee

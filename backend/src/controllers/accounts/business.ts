@@ -12,7 +12,7 @@ import { ApiError, found, invalid } from '../../utils/errors'
 import { iso } from '../../utils/time'
 
 const toBusiness = ({ closed_at: _closedAt, ...business }: BusinessRow, settings: Settings): Business =>
-  ({ turnaround_minutes: null, ...business, currency: settings.CURRENCY, currency_decimals: settings.CURRENCY_DECIMALS })
+  ({ ...business, currency: settings.CURRENCY, currency_decimals: settings.CURRENCY_DECIMALS })
 
 export const readBusiness: Controller<'readBusiness'> = async ({ db, settings, user }) => {
   const { businessId, role } = found(user.membership)

@@ -1,4 +1,4 @@
-import { hasActiveBookings } from '../../models/bookings/lists'
+import { activeBookingIds } from '../../models/bookings/lists'
 import { saveBusiness } from '../../models/accounts/businesses'
 import { findDeletionRequest, markDeletionDone, pageOfDeletionRequests, recordDeletionRequest } from '../../models/accounts/deletionRequests'
 import { BUSINESS_TABLES, eraseBusiness, erasePerson, findOwnedBusinessId, PERSON_TABLES, uploadUrlsOf } from '../../models/accounts/erasure'
@@ -6,6 +6,7 @@ import { removeAllMembers, removeMember } from '../../models/accounts/members'
 import { inTransaction, type Scope, scopeOf, withBusinessLock, withStockLock } from '../../models/scope'
 import { endSessionsOf, findSignedIn, type Membership } from '../../models/accounts/sessions'
 import { lockUser } from '../../models/accounts/users'
+import { requireNoneActive } from '../bookings/planning'
 import type { Controller } from '../controller'
 import { eraseImages, eraseMailsNaming } from '../../utils/eraseFiles'
 import { ApiError, found } from '../../utils/errors'
@@ -17,9 +18,7 @@ import { iso } from '../../utils/time'
  */
 const withdraw = (scope: Scope, member: Membership): Promise<string[]> =>
   withBusinessLock(scope, (business) => withStockLock(business, 'fleet', async (locked) => {
-    if (await hasActiveBookings(locked)) {
-      throw new ApiError('has_active_bookings')
-    }
+    await requireNoneActive(locked, await activeBookingIds(locked))
     if (member.role === 'staff') {
       await removeMember(locked, member.id)
       return []

@@ -1,52 +1,74 @@
 import type { BookingDetail } from '@rental/contract'
-import { acceptableUnits, daysAhead, fullDays, planRoom, type RoomPlan, type Stock, type StockDay, stockDays, type StockUnit } from '@rental/rules'
-import { briefBookingsById, pendingRequestsDuring } from '../../models/bookings/detail'
-import type { BookingRow, BookingToAnswer } from '../../models/bookings/view'
-import { stayOf } from '../../models/bookings/writes'
+import {
+  type Clock, daysAhead, fits, type Plan, planFor, type Stock, stockDays, type UnitOption, unitOptions, type Want,
+} from '@rental/rules'
+import type { DetailRow, Rival } from '../../models/bookings/detail'
+import { lastOdometers } from '../../models/bookings/holds'
 import type { Scope } from '../../models/scope'
-import { loadStockAhead } from '../../models/stock/stock'
+import { iso } from '../../utils/time'
+import { acceptRefusal, showObstacles, showOption, showPlan, unitWant } from './planning'
 
-type Outlook = Required<Pick<BookingDetail, 'unit_options' | 'moves' | 'days' | 'shuts_out'>>
+// What Booking Detail says about the units that a booking could have, as things stand.
 
-export const toOption = ({ id, plate }: StockUnit): Outlook['unit_options'][number] => ({ id, plate })
+type Outlook = Partial<BookingDetail>
 
-const describeMoves = async (scope: Scope, stock: Stock, { moves }: RoomPlan): Promise<Outlook['moves']> => {
-  const plateOf = (unitId?: string): string => stock.units.find((unit) => unit.id === unitId)?.plate ?? ''
-  const targets = new Map(moves.map((move) => [move.bookingId, move.toUnitId]))
-  return (await briefBookingsById(scope, [...targets.keys()])).map(({ id, renter_name, start_at, end_at }) => ({
-    booking_id: id,
-    to_unit_id: targets.get(id) ?? '',
-    from_plate: plateOf(stock.holds.find((hold) => hold.id === id)?.unitId),
-    to_plate: plateOf(targets.get(id)),
-    renter_name,
-    start_at,
-    end_at,
-  }))
+/** A plan is worth making only where no unit fits plainly, or the best one has a caution. */
+const bestPlan = (stock: Stock, want: Want, [best]: UnitOption[], clock: Clock): Plan | null =>
+  (best && !best.caution ? { unitId: best.unit.id, caution: null, moves: [] } : planFor(stock, want, clock, { makeRoom: true }))
+
+const showMoves = async (scope: Scope, stock: Stock, plan: Plan | null): Promise<Outlook> => {
+  const shown = plan?.moves.length ? await showPlan(scope, stock, plan) : null
+  return { moves: shown?.moves ?? [], plan_unit: shown?.unit ?? null }
 }
 
-/** The other requests that have room now, and need a day on which this one would take the last free unit. */
-const shutOutBy = async (scope: Scope, stock: Stock, request: BookingRow, days: StockDay[]): Promise<Outlook['shuts_out']> => {
-  const lastUnitDays = days.filter((day) => day.free === 1).map((day) => day.date)
-  const others = lastUnitDays.length > 0 ? await pendingRequestsDuring(scope, request.car_model_id, stayOf(request)) : []
-  return others
-    .filter((other) => other.id !== request.id && lastUnitDays.some((day) => other.first_day <= day && day <= other.last_day))
-    .filter((other) => fullDays(stock, stayOf(other), scope.clock).length === 0)
-    .map(({ first_day: _firstDay, last_day: _lastDay, ...other }) => other)
+const stockAfter = (stock: Stock, want: Want, { unitId, moves }: Plan): Stock => {
+  const movedTo = new Map(moves.map((move) => [move.bookingId, move.toUnitId]))
+  const others = stock.holds.map((hold) => ({ ...hold, unitId: movedTo.get(hold.id) ?? hold.unitId }))
+  return { ...stock, holds: [...others, { ...want, unitId, state: 'accepted', outAt: null }] }
 }
 
-/** What answering a pending request would mean, as things stand. */
-export const outlookOf = async (scope: Scope, request: BookingToAnswer): Promise<Outlook> => {
+/** The other requests that fit now, and would not once this plan is carried out. */
+const shutOut = (stock: Stock, want: Want, plan: Plan, rivals: Rival[], clock: Clock): Outlook['shuts_out'] => {
+  const after = rivals.length > 0 ? stockAfter(stock, want, plan) : stock
+  const fitsIn = (within: Stock, rival: Rival): boolean => fits(within, { ...rival, limit: 'open' }, clock)
+  return rivals.filter((rival) => !fitsIn(after, rival) && fitsIn(stock, rival))
+    .map(({ start, end, from: _from, to: _to, ...rival }) => ({ ...rival, start_at: iso(start), end_at: iso(end) }))
+}
+
+const requestOutlook = async (scope: Scope, row: DetailRow, stock: Stock, want: Want): Promise<Outlook> => {
   const { clock } = scope
-  const stay = stayOf(request)
-  const stock = await loadStockAhead(scope, request.car_model_id)
-  const days = stockDays(stock, daysAhead(stay, clock), clock)
-  const open = stay.end > clock.now && request.business_status === 'active'
-  const units = open ? acceptableUnits(stock, stay, clock) : []
-  const plan = open && units.length === 0 ? planRoom(stock, stay, clock) : null
+  const acceptable = !acceptRefusal(row, row.end_at, clock.now)
+  const options = acceptable ? unitOptions(stock, want, clock) : []
+  const plan = acceptable ? bestPlan(stock, want, options, clock) : null
+  const days = stockDays(stock, daysAhead(want, clock), clock)
   return {
-    unit_options: units.map(toOption),
-    moves: plan ? await describeMoves(scope, stock, plan) : [],
-    days: days.map(({ date, open: openUnits, booked, free }) => ({ date, open: openUnits, booked, free })),
-    shuts_out: plan || units.length > 0 ? await shutOutBy(scope, stock, request, days) : [],
+    unit_options: options.map(showOption),
+    ...await showMoves(scope, stock, plan),
+    obstacles: acceptable && !plan ? await showObstacles(scope, stock, want) : null,
+    days: days.map(({ date, open, booked, free }) => ({ date, open, booked, free })),
+    shuts_out: plan ? shutOut(stock, want, plan, row.rivals ?? [], clock) : [],
+  }
+}
+
+/** For a booking in the state given, which is its state now. */
+export const outlookOf = async (scope: Scope, row: DetailRow, stock: Stock, { state, at_risk }: BookingDetail): Promise<Outlook> => {
+  const { clock } = scope
+  const want = unitWant(row, row.car_model_id, clock)
+  if (state === 'requested') {
+    return requestOutlook(scope, row, stock, want)
+  }
+  const options = unitOptions(stock, want, clock)
+  if (state === 'accepted') {
+    const isOverdue = row.unit_due_at !== null && Date.parse(row.unit_due_at) <= clock.now
+    return {
+      unit_options: options.map(showOption),
+      ...await showMoves(scope, stock, at_risk ? bestPlan(stock, want, options, clock) : null),
+      unit_due_at: at_risk && isOverdue ? row.unit_due_at : null,
+    }
+  }
+  const readings = await lastOdometers(scope, options.map(({ unit }) => unit.id))
+  return {
+    unit_options: options.map((option) => ({ ...showOption(option), last_odometer: readings.get(option.unit.id) })),
+    ...await showMoves(scope, stock, options.length === 0 ? bestPlan(stock, want, options, clock) : null),
   }
 }

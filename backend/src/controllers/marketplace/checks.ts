@@ -1,6 +1,6 @@
-import { LIMITS } from '@rental/contract'
+import { rentalTimesProblem } from '@rental/contract'
 import {
-  billedDays, type Clock, type Day, DAY_MS, daysAhead, daysTouched, keepingPrices, listTariff, MINUTE_MS,
+  type Clock, type Day, daysAhead, daysTouched, keepingPrices, listTariff,
   notBookableCause, type PriceLine, quote, type SellingTerms, type Span, type Stock, stockDays, type Tariff,
 } from '@rental/rules'
 import { ApiError, invalid } from '../../utils/errors'
@@ -34,21 +34,10 @@ export const spanOf = ({ start_at, end_at }: { start_at: string, end_at: string 
 /** Why no car could be asked for over this time, if so. */
 export const refusalOfTimes = (
   { span, present }: Pick<Asked, 'span' | 'present'>,
-  { now, zone }: Pick<Clock, 'now' | 'zone'>,
+  clock: Pick<Clock, 'now' | 'zone'>,
 ): ApiError | null => {
-  if (span.start !== present?.start && span.start < now - LIMITS.lateRequestMinutes * MINUTE_MS) {
-    return invalid('start_at', 'in_the_past')
-  }
-  if (span.start > now + LIMITS.horizonDays * DAY_MS) {
-    return invalid('start_at', 'too_far_ahead')
-  }
-  if (span.end <= span.start) {
-    return invalid('end_at', 'end_before_start')
-  }
-  if (present && span.end <= now) {
-    return invalid('end_at', 'in_the_past')
-  }
-  return billedDays(span, zone) > LIMITS.rangeDays ? invalid('end_at', 'range_too_long') : null
+  const problem = rentalTimesProblem({ span, source: 'marketplace', present }, clock)
+  return problem && invalid(...problem)
 }
 
 /** The days from today on that have nothing open, apart from those that the booking already has. */

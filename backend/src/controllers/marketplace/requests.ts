@@ -1,46 +1,27 @@
-import { type Booking, type Checked, type endpoints, idField, LIMITS, type MarketplaceBooking } from '@rental/contract'
-import { addDays, billedDays, clockAt, DAY_MS, daysAhead, daysTouched, fullDays, MINUTE_MS, type Span, stockDays, utcDay } from '@rental/rules'
+import { type Booking, type Checked, type endpoints, idField, type MarketplaceBooking } from '@rental/contract'
+import { addDays, clockAt, daysAhead, daysTouched, fits, type Span, stockDays, utcDay } from '@rental/rules'
 import { violates } from '../../database/connect'
 import type { Db } from '../../database/tables'
-import { findBooking } from '../../models/bookings/view'
-import { changeBooking, insertRequest } from '../../models/bookings/writes'
+import { insertBooking } from '../../models/bookings/writes'
 import { toCarModel } from '../../models/stock/cars'
 import { conversationForRequest } from '../../models/chat/conversations'
-import { findOffer, findScopeOf, OFFER_ORDER, type OfferRow, pageOfOffers } from '../../models/marketplace/offers'
+import { findOffer, OFFER_ORDER, type OfferRow, pageOfOffers } from '../../models/marketplace/offers'
 import { cursorAfter } from '../../database/paging'
-import { countForRenter, findRenter, upsertRenter } from '../../models/bookings/renters'
+import { findRenter, upsertRenter } from '../../models/bookings/renters'
 import { requestTerms } from '../../models/bookings/terms'
 import { type Scope, scopeOf, withStockLock } from '../../models/scope'
 import { loadOfferedStocks, loadStocks } from '../../models/stock/stock'
 import type { Controller } from '../controller'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
-import { iso } from '../../utils/time'
-import { actOnBooking } from '../bookings/actOnBooking'
+import { requireRentable } from '../bookings/dateChecks'
+import { findAnyBooking, forMarketplace } from './bookings'
 
 type NewRequest = Checked<typeof endpoints.requestBooking, 'body'>
-
-const forMarketplace = ({ notes: _notes, handled_by: _handledBy, at_risk: _atRisk, ...booking }: Booking): MarketplaceBooking => booking
-
-const findAnyBooking = async (db: Db, bookingId: string): Promise<Booking | undefined> => {
-  const scope = await findScopeOf(db, 'bookings', bookingId)
-  return scope && findBooking(scope, bookingId)
-}
 
 /** The time of a rental that could be requested now. */
 const requestableSpan = (startAt: string, endAt: string, now: number, zone: string): Span => {
   const span = { start: Date.parse(startAt), end: Date.parse(endAt) }
-  if (span.start < now - LIMITS.lateRequestMinutes * MINUTE_MS) {
-    throw invalid('start_at', 'in_the_past')
-  }
-  if (span.start > now + LIMITS.horizonDays * DAY_MS) {
-    throw invalid('start_at', 'too_far_ahead')
-  }
-  if (span.end <= span.start) {
-    throw invalid('end_at', 'end_before_start')
-  }
-  if (billedDays(span, zone) > LIMITS.rangeDays) {
-    throw invalid('end_at', 'range_too_long')
-  }
+  requireRentable({ span, source: 'marketplace' }, { now, zone })
   return span
 }
 
@@ -52,9 +33,10 @@ export const putRenter: Controller<'putRenter'> = ({ db, params, body }) => {
 }
 
 const keepFree = async (db: Db, offers: OfferRow[], span: Span, now: number): Promise<OfferRow[]> => {
-  // A day either side covers the span's days in every zone.
-  const stockOf = await loadOfferedStocks(db, offers.map((offer) => offer.id), { from: addDays(utcDay(span.start), -1), to: addDays(utcDay(span.end), 1) })
-  return offers.filter(({ id, business }) => fullDays(stockOf(id), daysTouched(span, business.time_zone), clockAt(now, business.time_zone)).length === 0)
+  // No zone's today is before this day.
+  const stockOf = await loadOfferedStocks(db, offers.map((offer) => offer.id), addDays(utcDay(now), -1))
+  return offers.filter(({ id, business: { time_zone } }) =>
+    fits(stockOf(id), { id: '', ...span, ...daysTouched(span, time_zone), limit: 'open' }, clockAt(now, time_zone)))
 }
 
 export const searchCars: Controller<'searchCars'> = async ({ db, query }) => {
@@ -89,12 +71,11 @@ const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewR
   if (closed.length > 0) {
     throw new ApiError('no_unit_free', { details: { days: closed.map((day) => day.date) } })
   }
-  await insertRequest(scope, {
+  return insertBooking(scope, 'renter', {
     ...request,
     conversation_id: await conversationForRequest(scope, request.renter_id, request.id),
     ...requestTerms(span, { dailyPrice: offer.daily_price, driverPrice, feePercent }, clock),
   })
-  return found(await findBooking(scope, request.id))
 }
 
 export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, requestMails, body, request: { body: sent }, response }) => {
@@ -122,15 +103,4 @@ export const requestBooking: Controller<'requestBooking'> = async ({ db, setting
     }
     return repeated(found(await findAnyBooking(db, request.id)))
   }
-}
-
-export const readMarketplaceBooking: Controller<'readMarketplaceBooking'> = async ({ db, params }) =>
-  forMarketplace(found(await findAnyBooking(db, params.id)))
-
-export const cancelAsRenter: Controller<'cancelAsRenter'> = async ({ db, broadcast, params }) => {
-  const scope = found(await findScopeOf(db, 'bookings', params.id))
-  return forMarketplace(await actOnBooking({ scope, broadcast, params }, 'cancel', async (locked, booking) => {
-    await countForRenter(locked.db, booking.renter_id, 'cancel_count')
-    return changeBooking(locked, booking.id, 'renter', { state: 'cancelled', cancelled_at: iso(locked.clock.now), cancelled_by: 'renter' })
-  }))
 }

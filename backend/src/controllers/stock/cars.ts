@@ -1,14 +1,15 @@
 import { endpoints, newCarBody, yearFieldOn } from '@rental/contract'
 import { requireOwner } from '../../middlewares/access'
-import { hasActiveBookings } from '../../models/bookings/lists'
+import { activeBookingIds } from '../../models/bookings/lists'
 import { findCar, insertCar, pageOfCars, saveCar } from '../../models/stock/cars'
 import { loadFleetView, viewCar } from '../../models/stock/fleetView'
 import { mapPage } from '../../database/paging'
 import { type Scope, withBusinessLock, withStockLock } from '../../models/scope'
 import { insertUnits, retireUnitsOf } from '../../models/stock/units'
 import { ownsUploads } from '../../models/stock/uploads'
+import { requireNoneActive } from '../bookings/planning'
 import type { Controller } from '../controller'
-import { ApiError, checked, found, invalid } from '../../utils/errors'
+import { checked, found, invalid } from '../../utils/errors'
 import { iso } from '../../utils/time'
 
 /** Staff may repeat these in a PATCH, but not change them. */
@@ -56,9 +57,7 @@ export const updateCar: Controller<'updateCar'> = async ({ scope, member, broadc
 
 export const deleteCar: Controller<'deleteCar'> = async ({ scope, broadcast, params }) => {
   await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
-    if (await hasActiveBookings(locked, found(carId))) {
-      throw new ApiError('has_active_bookings')
-    }
+    await requireNoneActive(locked, await activeBookingIds(locked, found(carId)))
     await retireUnitsOf(locked, params.id)
     await saveCar(locked, params.id, { active: false, deleted_at: iso(locked.clock.now) })
   })

@@ -6,8 +6,9 @@ import { toUnit } from '../../models/stock/fleetView'
 import { type Scope, withStockLock } from '../../models/scope'
 import { loadStockAhead } from '../../models/stock/stock'
 import { insertUnits, loadTwinIds, renameUnit, retireUnit } from '../../models/stock/units'
+import { requireNoneActive } from '../bookings/planning'
 import type { Controller } from '../controller'
-import { ApiError, checked, found, invalid } from '../../utils/errors'
+import { checked, found, invalid } from '../../utils/errors'
 
 const readUnit = async (scope: Scope, carId: string, unitId: string | undefined): Promise<Unit> => {
   const stock = await loadStockAhead(scope, carId)
@@ -20,9 +21,8 @@ const setStatus = async (scope: Scope, stock: Stock, carId: string, unitId: stri
   if (status === 'available') {
     await liftTodaysBlocks(scope, unitId)
   } else if (status === 'retired') {
-    if (stock.holds.some((hold) => hold.unitId === unitId)) {
-      throw new ApiError('has_active_bookings')
-    }
+    const live = stock.holds.filter((hold) => hold.unitId === unitId && hold.state !== 'ended')
+    await requireNoneActive(scope, live.map((hold) => hold.id))
     await retireUnit(scope, unitId)
   } else if (!stock.blocks.some((block) => block.unitId === unitId && block.from <= today && block.to === null)) {
     await insertBlock(scope, { car_model_id: carId, car_unit_id: unitId, first_day: today, reason: 'service' })

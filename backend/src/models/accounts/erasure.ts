@@ -14,7 +14,7 @@ export const PERSON_TABLES = [
 
 /** Free text on rows that are kept. */
 const TYPED_TEXT = {
-  bookings: ['notes', 'reject_reason', 'cancel_reason'],
+  bookings: ['notes', 'reject_reason', 'cancel_reason', 'change_reject_reason', 'renter_note', 'delivery_address'],
   renter_reviews: ['note'],
   unit_blocks: ['note'],
   allotment_overrides: ['note'],
@@ -22,7 +22,7 @@ const TYPED_TEXT = {
 
 /** The tables that have held a business's details, its customers, or text that its members typed. */
 export const BUSINESS_TABLES = [
-  'businesses', 'messages', 'allotment_edits', 'renters', ...Object.keys(TYPED_TEXT) as (keyof Tables)[],
+  'businesses', 'messages', 'allotment_edits', 'renters', 'booking_events', ...Object.keys(TYPED_TEXT) as (keyof Tables)[],
 ] as const
 
 /** Rows for each statement, so that a long history stays inside the statement time-out. */
@@ -57,6 +57,12 @@ const eraseCustomers = (db: Db, businessId: string): Promise<void> => untilNoneL
   where id = any(array(
     select id from renters where business_id = ${businessId} and customer_key is not null limit ${BATCH}))`)
 
+/** A correction keeps a booking's old and new notes in its history. */
+const eraseCorrections = (db: Db, businessId: string): Promise<void> => untilNoneLeft(db, sql`
+  update booking_events set changes = null where kind = 'corrected' and booking_id = any(array(
+    select e.booking_id from booking_events e join bookings b on b.id = e.booking_id
+    where b.business_id = ${businessId} and e.kind = 'corrected' and e.changes is not null limit ${BATCH}))`)
+
 /** Bookings, cars and ratings stay, as the marketplace's and the renters' records, without any text that could name the owner. */
 export const eraseBusiness = async (db: Db, businessId: string): Promise<void> => {
   await saveBusiness({ db, businessId }, { name: '', city: '', address: '', phone: '', lat: null, lng: null, bank_name: null, account_no: null })
@@ -64,6 +70,7 @@ export const eraseBusiness = async (db: Db, businessId: string): Promise<void> =
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
   await eraseAnswersOf(db, businessId)
   await eraseCustomers(db, businessId)
+  await eraseCorrections(db, businessId)
   await db.deleteFrom('uploads').where('business_id', '=', businessId).execute()
   await db.deleteFrom('allotment_edits').where('business_id', '=', businessId).execute()
   await untilNoneLeft(db, sql`

@@ -1,10 +1,10 @@
-import type { Booking, bookingsQuery, Page } from '@rental/contract'
+import { type Booking, type bookingsQuery, LIMITS, type Page } from '@rental/contract'
 import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startOfDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
 import { iso } from '../../utils/time'
 import { matchingText } from './search'
-import { atRiskIds, inStates } from './states'
+import { inStates } from './states'
 import { type BookingView, selectBookings, toBooking } from './view'
 import { byTime, mapPage, type Order, readPage } from '../../database/paging'
 import type { Scope } from '../scope'
@@ -66,20 +66,10 @@ export const pageOfBookings = async (scope: Scope, filter: Filter): Promise<Page
   return mapPage(await readPage(query, orderOf(filter), filter), (row) => toBooking(row, scope.clock))
 }
 
-/** Pending requests, pickups and returns due by the end of today, and bookings at risk, in no order. */
-export const bookingsDueToday = async (scope: Scope): Promise<Booking[]> => {
-  const { businessId, clock } = scope
-  const own = sql`select b.id from bookings b where b.business_id = ${businessId}`
-  const rows = await selectBookings(scope).where('b.id', '=', sql<string>`any(array(
-    ${own} and ${inStates(['requested'], clock)}
-    union all ${own} and b.state = 'accepted' and b.start_at < ${iso(clock.endOfToday)}
-    union all ${own} and b.state = 'picked_up' and b.end_at <= ${iso(clock.endOfToday)}
-    union all ${atRiskIds(scope)}))`).execute()
-  return rows.map((row) => toBooking(row, clock))
-}
-
-/** Of one car model, or of the whole business. */
-export const hasActiveBookings = async ({ db, businessId, clock }: Scope, carId?: string): Promise<boolean> => {
-  const active = db.selectFrom('bookings as b').select('b.id').where('b.business_id', '=', businessId).where(inStates(ACTIVE_STATES, clock))
-  return await (carId ? active.where('b.car_model_id', '=', carId) : active).limit(1).executeTakeFirst() !== undefined
+/** The bookings that keep one car model, or the whole business, from being deleted. */
+export const activeBookingIds = async ({ db, businessId, clock }: Scope, carId?: string): Promise<string[]> => {
+  const active = db.selectFrom('bookings as b').select('b.id')
+    .where('b.business_id', '=', businessId).where(inStates(ACTIVE_STATES, clock))
+  const rows = await (carId ? active.where('b.car_model_id', '=', carId) : active).limit(LIMITS.page.default).execute()
+  return rows.map(({ id }) => id)
 }

@@ -26,8 +26,8 @@ export const findRenter = (db: Db, renterId: string): Promise<Renter | undefined
   db.selectFrom('renters').select(RENTER_COLUMNS)
     .where('id', '=', renterId).where('business_id', 'is', null).executeTakeFirst()
 
-export const countForRenter = async (db: Db, renterId: string, count: 'completed_count' | 'cancel_count'): Promise<void> => {
-  await db.updateTable('renters').set(count, (row) => row(count, '+', 1)).where('id', '=', renterId).execute()
+export const countForRenter = async (db: Db, renterId: string, count: 'completed_count' | 'cancel_count', step = 1): Promise<void> => {
+  await db.updateTable('renters').set(count, (row) => row(count, '+', step)).where('id', '=', renterId).execute()
 }
 
 /** Rounding recovers the exact sum of the ratings so far, so the average does not drift however many are added. */

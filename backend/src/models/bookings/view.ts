@@ -1,72 +1,122 @@
-import type { Booking, BusinessStatus } from '@rental/contract'
-import { type Clock, isOverdue, stateAt } from '@rental/rules'
-import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
-import type { BookingsTable, Tables } from '../../database/tables'
-import { isAtRisk } from './states'
+import { type Booking, type DateChange, referenceOf } from '@rental/contract'
+import {
+  type BookingState, type Clock, type Day, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay, type StockBlock,
+} from '@rental/rules'
+import { type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely'
+import type { BookingsTable } from '../../database/bookingTables'
+import type { Tables } from '../../database/tables'
 import type { Scope } from '../scope'
+import { notEndedBefore } from '../stock/stock'
 
 export type BookingRow = Selectable<BookingsTable>
 
-export type BookingToAnswer = BookingRow & { business_status: BusinessStatus }
-
-/** Of the booking `b`. Only an active business may accept. */
-export const BUSINESS_STATUS = sql<BusinessStatus>`(select status from businesses where id = b.business_id)`.as('business_status')
-
-export type BookingView = BookingRow & Pick<Booking, 'at_risk' | 'plate'> & {
+/** The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time. */
+interface Summaries {
+  plate: string | null
   renter: [name: string, photo: string | null]
   car: [make: string, model: string, year: string, photo: string | null]
+  /** While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back if it is out. */
+  unit_blocks: Omit<StockBlock, 'unitId'>[] | null
+  unit_due_at: string | null
 }
+
+export type BookingView = BookingRow & Summaries
 
 export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', BookingView>
 
-/** Arrays, since building two JSON objects for each row is a quarter of a list's statement. */
-export const SUMMARIES = [
-  sql<BookingView['plate']>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
-  sql<BookingView['renter']>`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
-  sql<BookingView['car']>`(select to_json(array[make, model, year::text, photos[1]]) from car_models where id = b.car_model_id limit 1)`.as('car'),
-] as const
+type SummaryColumn = { [Name in keyof Summaries]: AliasedRawBuilder<Summaries[Name], Name> }[keyof Summaries]
+
+/** What `toBooking` needs beside the row `b` itself. */
+export const summaries = (today: Day): SummaryColumn[] => [
+  sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
+  sql<Summaries['renter']>`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
+  sql<Summaries['car']>`(
+    select to_json(array[make, model, year::text, photos[1]]) from car_models where id = b.car_model_id limit 1)`.as('car'),
+  sql<Summaries['unit_blocks']>`case when b.state = 'accepted' then (
+    select json_agg(json_build_object('from', first_day, 'to', last_day))
+    from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`.as('unit_blocks'),
+  sql<string>`case when b.state = 'accepted' then (
+    select to_at from holds
+    where car_unit_id = b.car_unit_id and state = 'picked_up' and booking_id <> b.id limit 1) end`.as('unit_due_at'),
+]
 
 /** The business's bookings as `b`, with all that `toBooking` needs. */
-export const selectBookings = (scope: Scope): BookingQuery =>
-  scope.db.selectFrom('bookings as b').selectAll('b').select(SUMMARIES)
-    .select(isAtRisk(scope).as('at_risk'))
-    .where('b.business_id', '=', scope.businessId)
+export const selectBookings = ({ db, businessId, clock }: Scope): BookingQuery =>
+  db.selectFrom('bookings as b').selectAll('b').select(summaries(clock.today)).where('b.business_id', '=', businessId)
 
-export const toBooking = (row: BookingView, { now }: Clock): Booking => ({
-  id: row.id,
-  business_id: row.business_id,
-  car_model_id: row.car_model_id,
-  car_unit_id: row.car_unit_id,
-  renter_id: row.renter_id,
-  conversation_id: row.conversation_id,
-  state: stateAt(row.state, Date.parse(row.expires_at), now),
-  start_at: row.start_at,
-  end_at: row.end_at,
-  with_driver: row.with_driver,
-  delivery_lat: row.delivery_lat,
-  delivery_lng: row.delivery_lng,
-  total: row.total,
-  platform_fee: row.platform_fee,
-  price: { days: row.billed_days, daily_price: row.daily_price, driver_price: row.driver_price },
-  created_at: row.created_at,
-  expires_at: row.expires_at,
-  responded_at: row.responded_at,
-  handled_by: row.handled_by,
-  reject_reason: row.reject_reason,
-  picked_up_at: row.picked_up_at,
-  odometer_out: row.odometer_out,
-  returned_at: row.returned_at,
-  odometer_in: row.odometer_in,
-  notes: row.notes,
-  cancelled_at: row.cancelled_at,
-  cancelled_by: row.cancelled_by,
-  cancel_reason: row.cancel_reason,
-  overdue: isOverdue(row.state, Date.parse(row.end_at), now),
-  at_risk: row.at_risk,
-  plate: row.plate,
-  renter: { id: row.renter_id, display_name: row.renter[0], photo_url: row.renter[1] },
-  car: { id: row.car_model_id, make: row.car[0], model: row.car[1], year: Number(row.car[2]), photo: row.car[3] },
-})
+/** The booked time, and the days that it touches. */
+export const stayOf = (row: Pick<BookingRow, 'start_at' | 'end_at' | 'first_day' | 'last_day'>): Stay =>
+  ({ start: Date.parse(row.start_at), end: Date.parse(row.end_at), from: row.first_day, to: row.last_day })
+
+export const priceLinesOf = (row: BookingRow): PriceLine[] =>
+  row.price_lines ?? [{ from: row.first_day, days: row.billed_days, daily_price: row.daily_price }]
+
+/** Its state now: an unanswered request is expired from its deadline on, whatever is stored. */
+export const stateOf = (row: BookingRow, now: number): BookingState => stateAt(row.state, Date.parse(row.expires_at), now)
+
+export const requestedCarOf = (row: BookingRow): string => row.requested_car_model_id ?? row.car_model_id
+
+/** The renter's latest change. Like a request, it is expired from its deadline on, whatever is stored. */
+export const changeOf = (row: BookingRow, now: number): DateChange | null => {
+  const { change_id: id, change_state: stored, change_expires_at: expires_at, change_terms: terms } = row
+  if (!id || !stored || !expires_at || !terms) {
+    return null
+  }
+  const { start_at, end_at, total, platform_fee } = terms
+  const state = stored === 'pending' && now >= Date.parse(expires_at) ? 'expired' : stored
+  return { id, state, start_at, end_at, total, platform_fee, expires_at, reject_reason: row.change_reject_reason }
+}
+
+const atRisk = (row: BookingView, clock: Clock): boolean => {
+  const dueAt = row.unit_due_at === null ? null : Date.parse(row.unit_due_at)
+  return row.state === 'accepted' && isAtRisk(stayOf(row), { blocks: row.unit_blocks ?? [], dueAt }, clock)
+}
+
+export const toBooking = (row: BookingView, clock: Clock): Booking => {
+  const [display_name, photo_url] = row.renter
+  const [make, model, year, photo] = row.car
+  return {
+    id: row.id,
+    reference: referenceOf(row.id),
+    source: row.source,
+    business_id: row.business_id,
+    car_model_id: row.car_model_id,
+    requested_car_model_id: requestedCarOf(row),
+    car_unit_id: row.car_unit_id,
+    renter_id: row.renter_id,
+    conversation_id: row.conversation_id,
+    state: stateOf(row, clock.now),
+    start_at: row.start_at,
+    end_at: row.end_at,
+    with_driver: row.with_driver,
+    delivery_lat: row.delivery_lat,
+    delivery_lng: row.delivery_lng,
+    delivery_address: row.delivery_address,
+    renter_note: row.renter_note,
+    total: row.total,
+    platform_fee: row.platform_fee,
+    price: { days: row.billed_days, daily_price: row.daily_price, driver_price: row.driver_price, lines: priceLinesOf(row) },
+    change: changeOf(row, clock.now),
+    created_at: row.created_at,
+    expires_at: row.expires_at,
+    responded_at: row.responded_at,
+    handled_by: row.handled_by,
+    reject_reason: row.reject_reason,
+    picked_up_at: row.picked_up_at,
+    odometer_out: row.odometer_out,
+    returned_at: row.returned_at,
+    odometer_in: row.odometer_in,
+    notes: row.notes,
+    cancelled_at: row.cancelled_at,
+    cancelled_by: row.cancelled_by,
+    cancel_reason: row.cancel_reason,
+    overdue: isOverdue(row.state, Date.parse(row.end_at), clock.now),
+    at_risk: atRisk(row, clock),
+    plate: row.plate,
+    renter: { id: row.renter_id, display_name, photo_url },
+    car: { id: row.car_model_id, make, model, year: Number(year), photo },
+  }
+}
 
 export const findBooking = async (scope: Scope, bookingId: string): Promise<Booking | undefined> => {
   const row = await selectBookings(scope).where('b.id', '=', bookingId).executeTakeFirst()

@@ -1,66 +1,204 @@
-import type { Booking, BusinessStatus } from '@rental/contract'
-import { type BookingAction, type Candidate, stateAllows, stateAt, type Stock } from '@rental/rules'
-import { type Insertable, sql, type Updateable } from 'kysely'
-import type { BookingsTable } from '../../database/tables'
-import { ApiError, found } from '../../utils/errors'
+import { type Booking, type BookingEvent, TRACED_FIELDS } from '@rental/contract'
+import { type Day, dayOf, type Plan, type Stock } from '@rental/rules'
+import { type Insertable, type RawBuilder, sql } from 'kysely'
+import { prepared } from '../../database/prepared'
+import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
+import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
-import { isAtRisk } from './states'
-import { type BookingRow, type BookingView, BUSINESS_STATUS, SUMMARIES, toBooking } from './view'
-import { type Scope, withStockLock } from '../scope'
-import { stockAhead } from '../stock/stock'
+import type { Scope } from '../scope'
+import { holdRows, promisedUnit, type UnitUse } from './holds'
+import type { BookingRecord } from './locked'
+import { type BookingRow, type BookingView, requestedCarOf, stayOf, summaries, toBooking } from './view'
 
-const LOCKED_COLUMNS = ['id', 'car_model_id', 'car_unit_id', 'renter_id', 'state', 'start_at', 'end_at', 'first_day', 'last_day', 'expires_at', 'odometer_out'] as const
-
-/** These get their model's stock with the booking, which saves a statement while the lock is held. */
-const NEED_STOCK = { accept: true, change_unit: true, pickup: true } as const
-
-export type LockedBooking<Action extends BookingAction> = Pick<BookingRow, (typeof LOCKED_COLUMNS)[number]> & {
-  business_status: BusinessStatus
-  stock: Action extends keyof typeof NEED_STOCK ? Stock : null
-}
+// Every write of a booking is one statement here, which also stores its holds and a line of its history.
 
 /** Who acts: a member, or with no user the renter. */
 export type Actor = { userId: string } | 'renter'
 
-export const stayOf = (row: Pick<BookingRow, 'id' | 'start_at' | 'end_at' | 'first_day' | 'last_day'>): Candidate =>
-  ({ id: row.id, start: Date.parse(row.start_at), end: Date.parse(row.end_at), from: row.first_day, to: row.last_day })
+const CHANGEABLE = [
+  'state', 'car_model_id', 'requested_car_model_id', 'car_unit_id', 'responded_at', 'handled_by', 'reject_reason',
+  'start_at', 'end_at', 'first_day', 'last_day', 'agreed_start_at', 'agreed_end_at',
+  'billed_days', 'daily_price', 'price_lines', 'total', 'platform_fee',
+  'picked_up_at', 'odometer_out', 'returned_at', 'returned_on', 'odometer_in', 'notes',
+  'cancelled_at', 'cancelled_by', 'cancel_reason',
+  'change_id', 'change_state', 'change_expires_at', 'change_terms', 'change_reject_reason',
+] as const satisfies (keyof BookingRow)[]
 
-/**
- * Runs one action on a booking under its model's stock lock, if its state still allows that action.
- * The booking's own row is locked too, against the job that records expiries.
- */
-export const withBooking = <Action extends BookingAction, Result>(
-  scope: Scope,
-  bookingId: string,
-  action: Action,
-  work: (locked: Scope, booking: LockedBooking<Action>) => Promise<Result>,
-): Promise<Result> => withStockLock(scope, { bookingId }, async (locked) => {
-  const { rows } = await sql<LockedBooking<Action>>`
-    select ${sql.raw(LOCKED_COLUMNS.join())}, ${BUSINESS_STATUS}, ${action in NEED_STOCK ? stockAhead(locked, sql`b.car_model_id`) : sql`null`} as stock
-    from bookings b where b.id = ${bookingId} and b.business_id = ${locked.businessId} for no key update`.execute(locked.db)
-  const booking = found(rows[0])
-  if (!stateAllows(stateAt(booking.state, Date.parse(booking.expires_at), locked.clock.now), action)) {
-    throw new ApiError('already_handled')
-  }
-  return work(locked, booking)
-})
+export type BookingChanges = Partial<Pick<BookingRow, (typeof CHANGEABLE)[number]>>
 
-/** Changes a booking, records who did it, and gives it as it then is. A change that sets no state is a change of unit. */
-export const changeBooking = async (scope: Scope, bookingId: string, actor: Actor, changes: Updateable<BookingsTable>): Promise<Booking> => {
-  const assignments = Object.entries(changes).map(([column, value]) => sql`${sql.ref(column)} = ${value ?? null}`)
-  const [by, userId] = actor === 'renter' ? ['renter', null] : ['business', actor.userId]
-  const { rows } = await sql<BookingView>`
-    with b as (
-      update bookings set ${sql.join(assignments)} where id = ${bookingId} and business_id = ${scope.businessId} returning *
-    ), event as (
-      insert into booking_events (booking_id, kind, at, by, user_id, car_unit_id)
-      values ((select id from b), ${changes.state ?? 'unit_changed'}, ${iso(scope.clock.now)}, ${by}, ${userId}, ${changes.car_unit_id ?? null})
-    )
-    select b.*, ${sql.join(SUMMARIES)}, ${isAtRisk(scope)} as at_risk from b`.execute(scope.db)
-  return toBooking(found(rows[0]), scope.clock)
+type EventRow = Omit<Insertable<BookingEventsTable>, 'booking_id'>
+
+interface Written {
+  businessId: string
+  bookingId: string
+  today: Day
+  /** Each as JSON. */
+  columns: string
+  holds: string
+  event: string
+  holdCount: number
 }
 
-export const insertRequest = async (scope: Scope, request: Omit<Insertable<BookingsTable>, 'business_id' | 'state'>): Promise<void> => {
-  await scope.db.insertInto('bookings').values({ ...request, business_id: scope.businessId, state: 'requested' }).execute()
-  await scope.db.insertInto('booking_events').values({ booking_id: request.id, kind: 'requested', at: request.created_at, by: 'renter' }).execute()
+const columnList = (names: readonly string[], prefix = ''): RawBuilder<unknown> =>
+  sql.raw(names.map((name) => prefix + name).join(', '))
+
+const HOLD_FACTS = [
+  'car_model_id', 'car_unit_id', 'state', 'from_at', 'to_at', 'first_day', 'last_day', 'booked_from', 'out_at',
+  'odometer_out', 'odometer_in',
+] satisfies (keyof HoldsTable)[]
+
+const EVENT_FACTS = ['kind', 'at', 'by', 'user_id', 'car_unit_id', 'changes', 'change_id'] satisfies (keyof EventRow)[]
+
+/** `row` inserts or updates the booking. */
+const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilder<BookingView> => sql`
+  with b as (${row} returning *),
+  released as (delete from holds where booking_id = (select id from b) and position >= ${values.holdCount}),
+  held as (
+    insert into holds select h.* from b, json_populate_recordset(null::holds, ${values.holds}) h
+    on conflict (booking_id, position) do update set (${columnList(HOLD_FACTS)}) = (${columnList(HOLD_FACTS, 'excluded.')})
+  ),
+  event as (
+    insert into booking_events (booking_id, ${columnList(EVENT_FACTS)})
+    select b.id, ${columnList(EVENT_FACTS, 'e.')} from b, json_populate_record(null::booking_events, ${values.event}) e
+  )
+  select b.*, ${sql.join(summaries(values.today))} from b`
+
+const update = prepared((values: Written) => withHoldsAndEvent(values, sql`
+  update bookings set (${columnList(CHANGEABLE)}) = (
+    select ${columnList(CHANGEABLE)} from json_populate_record(bookings, ${values.columns}))
+  where id = ${values.bookingId} and business_id = ${values.businessId}`))
+
+const toWrite = ({ businessId, clock }: Scope, bookingId: string, columns: object, holds: HoldsTable[], event: EventRow): Written => ({
+  businessId,
+  bookingId,
+  today: clock.today,
+  columns: JSON.stringify(columns),
+  holds: JSON.stringify(holds),
+  event: JSON.stringify(event),
+  holdCount: holds.length,
+})
+
+const eventBy = ({ clock }: Scope, actor: Actor, kind: EventRow['kind']): EventRow => (actor === 'renter'
+  ? { kind, at: iso(clock.now), by: 'renter' }
+  : { kind, at: iso(clock.now), by: 'business', user_id: actor.userId })
+
+const instantOf = (ms: number | null | undefined): string | null => (ms == null ? null : iso(ms))
+
+/** A booking's state, unit, times and readings all follow from its uses. One with no unit keeps what it has. */
+const columnsFollowing = (before: BookingRow, uses: UnitUse[], zone: string): BookingChanges => {
+  const last = uses.at(-1)
+  const requested = requestedCarOf(before)
+  return last === undefined ? {} : {
+    state: last.backAt !== null ? 'returned' : last.outAt === null ? 'accepted' : 'picked_up',
+    car_model_id: last.carId,
+    requested_car_model_id: last.carId === requested ? null : requested,
+    car_unit_id: last.unitId,
+    picked_up_at: instantOf(uses[0]?.outAt),
+    odometer_out: last.odometerOut,
+    returned_at: instantOf(last.backAt),
+    returned_on: last.backAt === null ? null : dayOf(last.backAt, zone),
+    odometer_in: last.odometerIn,
+  }
+}
+
+/** What the history says of the difference between two versions of a booking. */
+export const differences = (before: BookingChanges, after: BookingChanges): BookingEvent['changes'] => TRACED_FIELDS
+  .map((field) => ({ field, from: before[field] ?? null, to: after[field] ?? null }))
+  .filter(({ from, to }) => from !== to)
+
+const withReadings = (row: BookingRow, use?: UnitUse): BookingChanges =>
+  ({ ...row, odometer_out: use?.odometerOut, odometer_in: use?.odometerIn })
+
+const KINDS_NAMING_UNIT: EventRow['kind'][] = ['accepted', 'unit_changed', 'swapped', 'corrected']
+const KINDS_TRACED: EventRow['kind'][] = ['corrected', 'undone', 'dates_changed']
+
+export interface Entry {
+  /** What the history calls it. */
+  kind: EventRow['kind']
+  /** All of the booking's uses afterwards. They stay as they are unless given. */
+  uses?: UnitUse[]
+  /** The columns that do not follow from the uses. */
+  set?: BookingChanges
+  /** The use that the entry is about, if not the last. */
+  position?: number
+  /** More for its line of the history. */
+  event?: Partial<EventRow>
+}
+
+/** A cancelled booking holds nothing. */
+export const cancellation = ({ clock }: Scope, by: 'business' | 'renter', reason?: string | null): Entry => ({
+  kind: 'cancelled',
+  uses: [],
+  set: { state: 'cancelled', cancelled_at: iso(clock.now), cancelled_by: by, cancel_reason: reason },
+})
+
+/** A pending change was asked of the booking as it stood. */
+const outdatesChange = (before: BookingRow, after: BookingRow): boolean => after.change_state === 'pending'
+  && (before.state !== after.state || before.start_at !== after.start_at || before.end_at !== after.end_at)
+
+/** Changes a booking, and gives it as it then is. */
+export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Actor, entry: Entry): Promise<Booking> => {
+  const { db, businessId, clock } = scope
+  const { kind, uses = before.uses, position = -1 } = entry
+  const given = Object.entries(entry.set ?? {}).filter(([, value]) => value !== undefined)
+  const columns: BookingChanges = { ...columnsFollowing(before, uses, clock.zone), ...Object.fromEntries(given) }
+  const after = { ...before, ...columns }
+  if (outdatesChange(before, after)) {
+    columns.change_state = 'expired'
+  }
+  const event = { ...eventBy(scope, actor, kind), ...entry.event }
+  if (KINDS_NAMING_UNIT.includes(kind)) {
+    event.car_unit_id = uses.at(position)?.unitId
+  }
+  if (KINDS_TRACED.includes(kind)) {
+    event.changes = differences(withReadings(before, before.uses.at(position)), withReadings(after, uses.at(position)))
+  }
+  const holds = holdRows({ ...stayOf(after), id: before.id, businessId }, uses, clock.zone)
+  const [row] = await update(db, toWrite(scope, before.id, columns, holds, event))
+  return toBooking(found(row), clock)
+}
+
+/** A plan, with the model and the stock that it was made for. */
+export interface Placement {
+  carId: string
+  stock: Stock
+  plan: Plan
+}
+
+/** Gives the accepted bookings that a plan moves their new units, and gives them as they then are. */
+export const applyMoves = async (scope: Scope, actor: Actor, { carId, stock, plan }: Placement): Promise<Booking[]> => {
+  const { db, businessId, clock } = scope
+  const moved: Booking[] = []
+  for (const { bookingId, toUnitId } of plan.moves) {
+    const hold = found(stock.holds.find(({ id }) => id === bookingId))
+    const holds = holdRows({ ...hold, businessId }, [promisedUnit(carId, toUnitId)], clock.zone)
+    const event = { ...eventBy(scope, actor, 'unit_changed'), car_unit_id: toUnitId }
+    const [row] = await update(db, toWrite(scope, bookingId, { car_unit_id: toUnitId }, holds, event))
+    moved.push(toBooking(found(row), clock))
+  }
+  return moved
+}
+
+export type NewBooking = Omit<Insertable<BookingsTable>, 'business_id' | 'state'>
+
+/** Stores a request; or, with a `car_unit_id`, a booking that starts as accepted. */
+export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBooking): Promise<Booking> => {
+  const { db, businessId, clock } = scope
+  const { id, car_model_id, car_unit_id } = booking
+  const state = car_unit_id ? 'accepted' : 'requested'
+  const uses = car_unit_id ? [promisedUnit(car_model_id, car_unit_id)] : []
+  const holds = holdRows({ ...stayOf(booking), id, businessId }, uses, clock.zone)
+  const columns = { source: 'marketplace', ...booking, business_id: businessId, state }
+  const values = toWrite(scope, id, columns, holds, { ...eventBy(scope, actor, state), car_unit_id })
+  const names = sql.join(Object.keys(columns).sort().map(sql.ref))
+  const { rows: [row] } = await withHoldsAndEvent(values, sql`
+    insert into bookings (${names}) select ${names} from json_populate_record(null::bookings, ${values.columns})`).execute(db)
+  return toBooking(found(row), clock)
+}
+
+/** Whether the renter has sent this change before, even if a later one has replaced it. */
+export const hasAskedFor = async ({ db }: Scope, booking: BookingRow, changeId: string): Promise<boolean> => {
+  const asked = await db.selectFrom('booking_events').select('position')
+    .where('booking_id', '=', booking.id).where('change_id', '=', changeId).executeTakeFirst()
+  return asked !== undefined
 }

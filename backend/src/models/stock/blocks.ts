@@ -4,7 +4,7 @@ import { type Insertable, type RawBuilder, type Selectable, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import type { UnitBlocksTable } from '../../database/tables'
 import type { Scope } from '../scope'
-import { lastsTo, meetsRange } from './stock'
+import { notEndedBefore, meetsRange } from './stock'
 
 export type BlockRow = Selectable<UnitBlocksTable>
 
@@ -31,7 +31,7 @@ export const insertBlock = ({ db, businessId }: Scope, block: Omit<Insertable<Un
 const liftBlocks = async ({ db, businessId, clock }: Scope, which: RawBuilder<boolean>): Promise<void> => {
   await db.deleteFrom('unit_blocks').where('business_id', '=', businessId).where(which).where('first_day', '>=', clock.today).execute()
   await db.updateTable('unit_blocks as k').set({ last_day: addDays(clock.today, -1) })
-    .where('business_id', '=', businessId).where(which).where(lastsTo(clock.today)).execute()
+    .where('business_id', '=', businessId).where(which).where(notEndedBefore(clock.today)).execute()
 }
 
 export const liftBlock = (scope: Scope, blockId: string): Promise<void> => liftBlocks(scope, sql`id = ${blockId}`)

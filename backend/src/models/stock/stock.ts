@@ -1,80 +1,126 @@
 import type { Day, DayRange, Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { jsonRows } from '../../database/json'
-import type { Db } from '../../database/tables'
+import { epochMs, jsonRows } from '../../database/json'
+import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
 
-export const fromToday = ({ clock }: Scope): DayRange => ({ from: clock.today, to: '9999-12-31' })
+// The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
-const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`
+const LAST_DAY = '9999-12-31'
 
-/** A condition on `unit_blocks k`. With no upper end, the planner would expect a third of all blocks ever, and plan each call anew. */
-export const lastsTo = (day: Day): RawBuilder<boolean> => sql`coalesce(k.last_day, 'infinity') between ${day} and 'infinity'`
+export const fromToday = ({ clock }: Scope): DayRange => ({ from: clock.today, to: LAST_DAY })
+
+/**
+ * The blocks `k` that had not ended before this day.
+ * With no upper bound the database would expect a third of all blocks ever, and plan each call anew.
+ */
+export const notEndedBefore = (day: Day): RawBuilder<boolean> =>
+  sql`coalesce(k.last_day, 'infinity') between ${day} and 'infinity'`
 
 /** A condition on `unit_blocks k` of the model `c`. */
 export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
-  sql`k.car_model_id = c.id and ${lastsTo(from)} and k.first_day <= ${to}`
+  sql`k.car_model_id = c.id and ${notEndedBefore(from)} and k.first_day <= ${to}`
 
-const outings = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
-  select b.car_unit_id as "unitId", greatest(b.first_day, b.picked_up_on) as "from", b.held_to_day as "to"
-  from unit_blocks k join bookings b on b.car_unit_id = k.car_unit_id and b.state = 'returned'
-    and b.held_to_day >= greatest(k.first_day, ${range.from}::date) and b.first_day <= least(k.last_day, ${range.to}::date)
-  where ${meetsRange(range)}`)
+/** A row of `holds h` as the rules take it. */
+export const HOLD_COLUMNS = sql`
+  h.booking_id as id, h.car_unit_id as "unitId", h.state, ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
+  h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt"`
 
-interface StockQuery {
-  /** The days for which blocks, overrides and holds are read. */
-  range: DayRange
-  /** Also reads the holds that ended before the range. */
-  everyHold?: boolean
-  /** Also reads the outings, which only days in the past need. */
-  past?: boolean
-}
+const LIVE_HOLDS = sql`select ${HOLD_COLUMNS} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
+
+const TURNAROUND = sql`(select turnaround_minutes from businesses where id = c.business_id)`
 
 /** The columns of a `Stock`, for the model `c`. */
-export const stockColumns = ({ range, everyHold, past }: StockQuery): RawBuilder<unknown> => sql`
+const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   ${jsonRows(sql`
-    select id, plate, added_on as "addedOn", retired_on as "retiredOn" from car_units where car_model_id = c.id order by position`)} as units,
+    select id, plate, added_on as "addedOn", retired_on as "retiredOn"
+    from car_units where car_model_id = c.id order by position`)} as units,
   ${jsonRows(sql`
-    select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)} as blocks,
+    select car_unit_id as "unitId", first_day as "from", last_day as "to"
+    from unit_blocks k where ${meetsRange(range)}`)} as blocks,
   ${jsonRows(sql`
     select date, open_units as "openUnits", note from allotment_overrides
     where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
-  ${jsonRows(sql`
-    select id, car_unit_id as "unitId", state, ${epochMs('start_at')} as start, ${epochMs('end_at')} as "end",
-      first_day as "from", last_day as "to", picked_up_on as "pickedUpOn"
-    from bookings where car_model_id = c.id and state in ('accepted', 'picked_up')
-      ${everyHold ? sql`` : sql`and first_day <= ${range.to} and (last_day >= ${range.from} or state = 'picked_up')`}`)} as holds,
-  ${past ? outings(range) : sql`'[]'::json`} as outings`
+  ${jsonRows(holds)} as holds,
+  ${TURNAROUND} as "turnaroundMinutes"`
 
-const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [] }
+/** A blocked unit counts as in service on the days that it was out, so past days need these. */
+const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => sql`
+  select ${HOLD_COLUMNS} from unit_blocks k join holds h on h.car_unit_id = k.car_unit_id and h.state = 'ended'
+    and h.last_day >= greatest(k.first_day, ${range.from}::date) and h.first_day <= least(k.last_day, ${range.to}::date)
+  where ${meetsRange(range)}`
+
+/** Enough of the model `c` for its figures on the days of a range. `past`: some of them may lie before today. */
+export const stockColumns = ({ range, past }: { range: DayRange, past?: boolean }): RawBuilder<unknown> =>
+  columnsWith(range, sql`
+    ${LIVE_HOLDS} and h.first_day <= ${range.to} and (h.last_day >= ${range.from} or h.state = 'picked_up')
+    ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`)
+
+export interface Horizon {
+  today: Day
+  /** For a booking that must be clear of ended holds: its first day. */
+  endedSince?: Day | RawBuilder<unknown> | null
+}
+
+/**
+ * Enough of the model `c` for the planner: all from today on, with every live hold. Ended holds matter to a turnaround,
+ * which reaches at most two days back from any booking that could be placed or moved.
+ */
+export const plannerColumns = ({ today, endedSince = null }: Horizon): RawBuilder<unknown> =>
+  columnsWith({ from: today, to: LAST_DAY }, sql`
+    ${LIVE_HOLDS}
+    union all
+    select ${HOLD_COLUMNS} from car_units u cross join lateral (
+      select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= (
+        select least(min(first_day), ${today}::date, ${endedSince}::date) - 2 from holds
+        where car_model_id = c.id and state = 'accepted' and first_day < ${today} and last_day >= ${today})
+      offset 0) h
+    where u.car_model_id = c.id and (${endedSince}::date is not null or ${TURNAROUND} is not null)`)
+
+/** The planner's stock of one model, as a column of a larger statement. */
+export const plannerStock = (carId: RawBuilder<unknown>, horizon: Horizon): RawBuilder<Stock | null> => sql`(
+  select to_json(stock) from (select ${plannerColumns(horizon)} from car_models c where c.id = ${carId}) stock)`
+
+const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [], turnaroundMinutes: null }
 
 /** Gives the stock of one of the models that were asked for. */
 export type StockOf = (carId: string) => Stock
 
-/** One statement, so one consistent picture even without the lock. Its cost follows live bookings, not history. */
-const readStocks = async (db: Db, owner: RawBuilder<boolean>, carIds: string[], query: Omit<StockQuery, 'everyHold'>): Promise<StockOf> => {
-  const { rows } = await sql<Stock & { id: string }>`
-    select c.id, ${stockColumns(query)}
-    from car_models c
-    where ${owner} and ${carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`}`.execute(db)
+type StockRow = Stock & { id: string }
+
+const byModel = (rows: StockRow[]): StockOf => {
   const stocks = new Map(rows.map(({ id, ...stock }) => [id, stock]))
   return (carId) => stocks.get(carId) ?? NO_STOCK
 }
 
-const ownedBy = (scope: Scope): RawBuilder<boolean> => sql`c.business_id = ${scope.businessId}`
+/** The figures of some models on some days. One statement, so one consistent picture even without the lock. */
+export const loadStocks = async ({ db, businessId, clock }: Scope, carIds: string[], range: DayRange): Promise<StockOf> => {
+  const which = carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`
+  const { rows } = await sql<StockRow>`
+    select c.id, ${stockColumns({ range, past: range.from < clock.today })}
+    from car_models c where c.business_id = ${businessId} and ${which}`.execute(db)
+  return byModel(rows)
+}
 
-/** Enough to work out the figures of some models on the days of a range. */
-export const loadStocks = (scope: Scope, carIds: string[], range: DayRange): Promise<StockOf> =>
-  readStocks(scope.db, ownedBy(scope), carIds, { range, past: range.from < scope.clock.today })
+type Asked = Required<Horizon> & { businessId: string }
 
-/** One model from today on, with all its live bookings: enough to choose a unit or to make room. */
-export const stockAhead = (scope: Scope, carId: string | RawBuilder<string>): RawBuilder<Stock | null> => sql`(
-  select to_json(stock) from (
-    select ${stockColumns({ range: fromToday(scope), everyHold: true })} from car_models c where ${ownedBy(scope)} and c.id = ${carId}) stock)`
+const readOneAhead = prepared((values: Asked & { carId: string }) => sql<Stock>`
+  select ${plannerColumns(values)} from car_models c where c.business_id = ${values.businessId} and c.id = ${values.carId}`)
 
-export const loadStockAhead = async (scope: Scope, carId: string): Promise<Stock> =>
-  (await scope.db.selectNoFrom(stockAhead(scope, carId).as('stock')).executeTakeFirstOrThrow()).stock ?? NO_STOCK
+const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
+  select c.id, ${plannerColumns(values)} from car_models c where c.business_id = ${values.businessId} and c.deleted_at is null`)
 
-/** For the marketplace's search, which spans businesses. */
-export const loadOfferedStocks = (db: Db, carIds: string[], range: DayRange): Promise<StockOf> =>
-  readStocks(db, sql`true`, carIds, { range })
+const readOfferedAhead = prepared((values: Required<Horizon> & { carIds: string[] }) => sql<StockRow>`
+  select c.id, ${plannerColumns(values)} from car_models c where c.id = any(${values.carIds})`)
+
+/** One model's stock, for the planner. */
+export const loadStockAhead = async ({ db, businessId, clock }: Scope, carId: string, endedSince: Day | null = null): Promise<Stock> =>
+  (await readOneAhead(db, { businessId, carId, today: clock.today, endedSince }))[0] ?? NO_STOCK
+
+/** The same for every model of the business. */
+export const loadFleetAhead = async ({ db, businessId, clock }: Scope, endedSince: Day | null = null): Promise<StockOf> =>
+  byModel(await readFleetAhead(db, { businessId, today: clock.today, endedSince }))
+
+/** The same for the marketplace's search, which spans businesses. `today` is the earliest of their todays. */
+export const loadOfferedStocks = async (db: Scope['db'], carIds: string[], today: Day): Promise<StockOf> =>
+  byModel(await readOfferedAhead(db, { carIds, today, endedSince: null }))

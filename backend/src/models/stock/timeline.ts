@@ -1,20 +1,17 @@
 import type { Timeline, TimelineBooking } from '@rental/contract'
-import { type DayRange, isOverdue } from '@rental/rules'
+import type { DayRange } from '@rental/rules'
 import { sql } from 'kysely'
 import { loadBlocks } from './blocks'
-import { isAtRisk } from '../bookings/states'
+import { selectBookings, toBooking } from '../bookings/view'
 import type { Scope } from '../scope'
 
 const liveBookings = async (scope: Scope, carId: string, range: DayRange): Promise<TimelineBooking[]> => {
-  const { db, businessId, clock } = scope
-  const { rows } = await sql<Omit<TimelineBooking, 'overdue'>>`
-    select b.id, b.car_unit_id as unit_id, b.state, b.start_at, b.end_at, ${isAtRisk(scope)} as at_risk,
-      (select display_name from renters where id = b.renter_id) as renter_name
-    from bookings b
-    where b.business_id = ${businessId} and b.car_model_id = ${carId} and b.state in ('accepted', 'picked_up')
-      and b.first_day <= ${range.to} and (b.last_day >= ${range.from} or (b.state = 'picked_up' and ${range.from <= clock.today}))
-    order by b.start_at`.execute(db)
-  return rows.map((row) => ({ ...row, overdue: isOverdue(row.state, Date.parse(row.end_at), clock.now) }))
+  const rows = await selectBookings(scope).where('b.car_model_id', '=', carId).where(sql<boolean>`
+    b.state in ('accepted', 'picked_up') and b.first_day <= ${range.to}
+    and (b.last_day >= ${range.from} or (b.state = 'picked_up' and ${range.from <= scope.clock.today}))`)
+    .orderBy('b.start_at').execute()
+  return rows.map((row) => toBooking(row, scope.clock)).map(({ id, car_unit_id, state, start_at, end_at, overdue, at_risk, renter }) =>
+    ({ id, unit_id: car_unit_id ?? '', state: state as TimelineBooking['state'], start_at, end_at, overdue, at_risk, renter_name: renter.display_name }))
 }
 
 export const loadTimeline = async (scope: Scope, carId: string, range: DayRange): Promise<Timeline> => ({

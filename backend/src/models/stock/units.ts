@@ -67,5 +67,3 @@ export const loadTwinIds = async ({ db, businessId }: Scope): Promise<Set<string
 export const retireUnit = (scope: Scope, unitId: string): Promise<void> => updateUnits(scope, 'id', unitId, { retired_on: scope.clock.today })
 
 export const retireUnitsOf = (scope: Scope, carId: string): Promise<void> => updateUnits(scope, 'car_model_id', carId, { retired_on: scope.clock.today })
-
-export const recordOdometer = (scope: Scope, unitId: string, odometer: number): Promise<void> => updateUnits(scope, 'id', unitId, { odometer })

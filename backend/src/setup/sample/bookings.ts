@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { ANSWER_WINDOW_MS, dayOf, daysTouched, eachDay } from '@rental/rules'
 import type { Insertable } from 'kysely'
-import type { BookingEventsTable, BookingsTable } from '../../database/tables'
+import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
+import { holdRows } from '../../models/bookings/holds'
 import { requestTerms } from '../../models/bookings/terms'
+import { stayOf } from '../../models/bookings/view'
 import { iso } from '../../utils/time'
-import { type SampleCar, type SampleUnit, takeDays } from './fleet'
+import { type SampleUnit, takeDays } from './fleet'
 import { PREMISES, type World } from './plan'
 import type { SampleRenter } from './renters'
 import type { Story } from './stories'
@@ -72,12 +74,11 @@ export const playStory = (world: World, story: Story, renter: SampleRenter): Sam
       const by = random.chance(0.8) ? 'renter' : 'business'
       reach(cancelledAt, by, { state: 'cancelled', cancelled_at: iso(cancelledAt), cancelled_by: by, cancel_reason: by === 'business' ? random.pick(CANCEL_REASONS) : null })
     } else {
-      reach(pickedUpAt, 'business', { state: 'picked_up', picked_up_at: iso(pickedUpAt), picked_up_on: dayOf(pickedUpAt, zone) })
+      reach(pickedUpAt, 'business', { state: 'picked_up', picked_up_at: iso(pickedUpAt) })
       reach(returnedAt, 'business', {
         state: 'returned',
         returned_at: iso(returnedAt),
         returned_on: dayOf(returnedAt, zone),
-        held_to_day: daysTouched({ start: story.span.start, end: returnedAt }, zone).to,
         notes: random.chance(0.15) ? random.pick(RETURN_NOTES) : null,
       })
     }
@@ -86,13 +87,27 @@ export const playStory = (world: World, story: Story, renter: SampleRenter): Sam
 }
 
 /** Each unit's odometer only goes up, from one rental to the next. */
-export const driveOdometers = ({ random }: World, fleet: SampleCar[], bookings: SampleBooking[]): void => {
-  const units = new Map(fleet.flatMap((car) => car.units).map((unit) => [unit.row.id, unit.row]))
+export const driveOdometers = ({ random }: World, bookings: SampleBooking[]): void => {
+  const readings = new Map<unknown, number>()
   for (const { row } of bookings.filter(({ row }) => row.picked_up_at).sort((a, b) => a.story.pickedUpAt - b.story.pickedUpAt)) {
-    const unit = units.get(row.car_unit_id as string) as SampleUnit['row']
-    row.odometer_out = (unit.odometer ?? random.int(3000, 25_000)) + random.int(0, 12)
+    row.odometer_out = (readings.get(row.car_unit_id) ?? random.int(3000, 25_000)) + random.int(0, 12)
     if (row.state === 'returned') {
-      unit.odometer = row.odometer_in = row.odometer_out + row.billed_days * random.int(40, 180)
+      row.odometer_in = row.odometer_out + row.billed_days * random.int(40, 180)
+      readings.set(row.car_unit_id, row.odometer_in)
     }
   }
+}
+
+/** A sample booking keeps its one unit, so its hold follows from its row. */
+export const holdsOf = ({ businessId, clock }: World, { row }: SampleBooking): HoldsTable[] => {
+  const timeOf = (instant?: string | null): number | null => (instant ? Date.parse(instant) : null)
+  const uses = !row.car_unit_id || row.state === 'cancelled' ? [] : [{
+    carId: row.car_model_id,
+    unitId: row.car_unit_id,
+    outAt: timeOf(row.picked_up_at),
+    backAt: timeOf(row.returned_at),
+    odometerOut: row.odometer_out ?? null,
+    odometerIn: row.odometer_in ?? null,
+  }]
+  return holdRows({ ...stayOf(row), id: row.id, businessId }, uses, clock.zone)
 }

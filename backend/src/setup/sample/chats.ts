@@ -12,9 +12,9 @@ type ConversationRow = Insertable<ConversationsTable> & { unread: number }
 
 const RECENT_MS = 14 * DAY_MS
 
-const messagesAbout = ({ random, clock, userIds }: World, { story, row }: SampleBooking): MessageRow[] => {
+const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: SampleBooking): MessageRow[] => {
   const message = (text: string, at: number, userId: string | null): MessageRow =>
-    ({ conversation_id: row.conversation_id, client_id: randomUUID(), sender: userId ? 'business' : 'renter', user_id: userId, text, created_at: iso(at) })
+    ({ conversation_id: renter.conversationId, client_id: randomUUID(), sender: userId ? 'business' : 'renter', user_id: userId, text, created_at: iso(at) })
   const lines = story.answer !== 'none' && random.chance(clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1) ? random.pick(EXCHANGES) : []
   let at = story.createdAt
   return [
@@ -26,7 +26,7 @@ const messagesAbout = ({ random, clock, userIds }: World, { story, row }: Sample
 /** One conversation for each renter, from bookings that come oldest first. What renters wrote last in the past half hour is unread. */
 export const createChats = (world: World, bookings: SampleBooking[]): { conversations: ConversationRow[], messages: MessageRow[] } => {
   const conversations = new Map<string, ConversationRow>()
-  for (const { row: { id, conversation_id, business_id, renter_id, created_at } } of bookings) {
+  for (const { row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id } } of bookings) {
     const first = conversations.get(conversation_id) ?? { id: conversation_id, business_id, renter_id, last_message_at: created_at, unread: 0 }
     conversations.set(conversation_id, { ...first, booking_id: id })
   }

@@ -45,7 +45,7 @@ const lasting = (from: Day, days: number): DayRange => ({ from, to: addDays(from
 const createUnit = ({ random, businessId }: World, carId: string, number: number, addedOn: Day): SampleUnit => {
   const plate = `AB ${1001 + number * 7 + random.int(0, 6)} ${random.pick([...'ABEFHJKNQ'])}${random.pick([...'ADEHNSUXY'])}`
   return {
-    row: { id: randomUUID(), business_id: businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: addedOn, odometer: null },
+    row: { id: randomUUID(), business_id: businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: addedOn },
     takenUntil: new Map(),
   }
 }

@@ -3,7 +3,7 @@ import { addDays, clockAt, DEFAULT_TIME_ZONE, eachDay, nameKey, startOfDay } fro
 import type { Insertable } from 'kysely'
 import type { Tables } from '../../database/tables'
 import { iso } from '../../utils/time'
-import { driveOdometers, playStory } from './bookings'
+import { driveOdometers, holdsOf, playStory } from './bookings'
 import { createChats } from './chats'
 import { createFleet, takeDays } from './fleet'
 import { PREMISES, type SamplePlan, type World } from './plan'
@@ -12,7 +12,7 @@ import { renterSupply, settleWithRenter } from './renters'
 import { everydayStories, todaysStories } from './stories'
 
 type SampleTable = 'users' | 'businesses' | 'members' | 'uploads' | 'car_models' | 'car_units' | 'unit_blocks' | 'allotment_overrides'
-  | 'renters' | 'conversations' | 'messages' | 'bookings' | 'booking_events' | 'renter_reviews'
+  | 'renters' | 'conversations' | 'messages' | 'bookings' | 'holds' | 'booking_events' | 'renter_reviews'
 
 /** Rows by table. A table comes after those that it refers to. */
 export type Sample = { [Table in SampleTable]: Insertable<Tables[Table]>[] }
@@ -58,7 +58,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
   const bookings = [...today, ...everydayStories(world, fleet, plan.bookings - today.length)]
     .map((story, index) => playStory(world, story, nextRenter(index < today.length)))
     .sort((a, b) => a.story.createdAt - b.story.createdAt)
-  driveOdometers(world, fleet, bookings)
+  driveOdometers(world, bookings)
   const reviews = bookings.flatMap((booking) => settleWithRenter(world, booking))
 
   return {
@@ -70,6 +70,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
     renters: [...new Set(bookings.map((booking) => booking.renter.row))].map((row) => ({ ...row, name_key: nameKey(row.display_name) })),
     ...createChats(world, bookings),
     bookings: bookings.map((booking) => booking.row),
+    holds: bookings.flatMap((booking) => holdsOf(world, booking)),
     booking_events: bookings.flatMap((booking) => booking.events),
     renter_reviews: reviews,
   }

@@ -1,0 +1,97 @@
+import type { BusinessStatus } from '@rental/contract'
+import { type BookingAction, type Day, stateAllows, type Stock, undoDeadline } from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
+import { SENT_AHEAD } from '../../database/connect'
+import { prepared } from '../../database/prepared'
+import { ApiError, found } from '../../utils/errors'
+import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
+import { plannerStock } from '../stock/stock'
+import { type UnitUse, USES } from './holds'
+import { type BookingRow, stateOf } from './view'
+
+/** A booking with all that an action on it needs to know. */
+export interface BookingRecord extends BookingRow {
+  uses: UnitUse[]
+  /** Only an active business may accept. */
+  business_status: BusinessStatus
+  /** While `picked_up` or `returned`: when that was entered. */
+  entered_at: string | null
+}
+
+/** The columns of a `BookingRecord`, for the booking `b`. */
+export const RECORD_COLUMNS = sql`
+  b.*, ${USES} as uses,
+  (select status from businesses where id = b.business_id) as business_status,
+  case when b.state in ('picked_up', 'returned') then (
+    select max(at) from booking_events where booking_id = b.id and kind = b.state) end as entered_at`
+
+/** The planner's stock of the model of the booking `b`. A direct booking must also be clear of ended holds. */
+export const stockAround = (today: Day): RawBuilder<Stock | null> =>
+  plannerStock(sql`b.car_model_id`, { today, endedSince: sql`(case when b.source = 'direct' then b.first_day end)` })
+
+export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecord): number | null =>
+  undoDeadline({ state, enteredAt: Date.parse(entered_at ?? end_at), end: Date.parse(end_at), swapped: uses.length > 1 })
+
+/** These get their model's stock with the booking, which saves a statement while the lock is held. */
+const NEED_STOCK = { accept: true, change_unit: true, pickup: true, swap: true, undo: true } as const
+
+export type LockedBooking<Action extends BookingAction> = BookingRecord & {
+  stock: Action extends keyof typeof NEED_STOCK ? Stock : null
+}
+
+interface Target {
+  businessId: string
+  bookingId: string
+  /** A unit that the booking is to get, which may be another model's. */
+  unitId: string | null
+  today: Day
+}
+
+/**
+ * Actions on one booking take turns before any of them looks for its model, since a substitute changes the model.
+ * This is not the row's lock: a plan moves other bookings' rows while it holds the model, and would deadlock with it.
+ */
+const takeTurn = prepared(({ bookingId }: Target) =>
+  sql`${SENT_AHEAD} select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
+
+const lockItsModels = prepared(({ businessId, bookingId, unitId }: Target) => sql`${SENT_AHEAD} ${lockModels(businessId, sql`
+  id in ((select car_model_id from bookings where id = ${bookingId}), (select car_model_id from car_units where id = ${unitId}))`)}`)
+
+/** The row is locked too, against the job that records expiries. */
+const selectLocked = ({ businessId, bookingId }: Target, stock: RawBuilder<unknown>): RawBuilder<BookingRecord> => sql`
+  select ${RECORD_COLUMNS}, ${stock} as stock
+  from bookings b where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
+
+const readAlone = prepared((target: Target) => selectLocked(target, sql`null`))
+
+const readWithStock = prepared((target: Target) =>
+  selectLocked(target, stockAround(target.today)))
+
+export const requireState = (booking: BookingRow, action: BookingAction, now: number): void => {
+  if (!stateAllows(stateOf(booking, now), action)) {
+    throw new ApiError('already_handled')
+  }
+}
+
+/**
+ * Runs a write on a booking under its model's stock lock. The locks and the read leave together and run in order, so
+ * the stock is read once they are held. The work gets the clock as it is after the wait.
+ */
+export const withBooking = <Action extends BookingAction, Result>(
+  { db: outer, businessId, clock }: Scope,
+  { bookingId, unitId = null, action }: { bookingId: string, unitId?: string | null, action: Action },
+  work: (locked: Scope, booking: LockedBooking<Action>) => Promise<Result>,
+): Promise<Result> => inTransaction(outer, async (db) => {
+  const target = { businessId, bookingId, unitId, today: clock.today }
+  await takeTurn(db, target)
+  await lockItsModels(db, target)
+  const [booking] = await (action in NEED_STOCK ? readWithStock : readAlone)(db, target)
+  return work(scopeOf(db, { businessId, zone: clock.zone }), found(booking) as LockedBooking<Action>)
+})
+
+/** Without any lock, for a preview. */
+export const findRecord = async ({ db, businessId }: Scope, bookingId: string): Promise<BookingRecord | undefined> => {
+  const { rows } = await sql<BookingRecord>`
+    select ${RECORD_COLUMNS} from bookings b where b.id = ${bookingId} and b.business_id = ${businessId}`.execute(db)
+  return rows[0]
+}
