@@ -8,41 +8,54 @@ import { createStore } from '@/utils/store'
 const PROBE_TIMEOUT_MS = 8000
 const PROBE_EVERY_MS = 3000
 
-/** True while the phone has a network and the server answers. */
+/** False from the loss of the network or of the server, until either is seen to be back. */
 export const onlineStore = createStore(true)
 
-let hasNetwork = true
-let serverAnswers = true
 let probing = false
+/** Counts NetInfo's reports, so that a probe which was sent before the latest one is not believed. */
+let reports = 0
 
-const publish = (): void => {
-  onlineManager.setOnline(hasNetwork && serverAnswers)
-  onlineStore.set(hasNetwork && serverAnswers)
+const publish = (online: boolean): void => {
+  onlineManager.setOnline(online)
+  onlineStore.set(online)
 }
 
-/** One lost answer does not mean offline: the health route decides. */
+/** The health route decides. One lost answer does not mean offline, and NetInfo can miss a network's return. */
 export const probeServer = async (): Promise<void> => {
-  if (probing || !hasNetwork) {
+  if (probing) {
     return
   }
   probing = true
-  serverAnswers = await axios.get(`${API_URL}/health`, { timeout: PROBE_TIMEOUT_MS }).then(() => true, () => false)
+  const sentAfter = reports
+  const answers = await axios.get(`${API_URL}/health`, { timeout: PROBE_TIMEOUT_MS }).then(() => true, () => false)
   probing = false
-  publish()
+  if (sentAfter === reports) {
+    publish(answers)
+  }
 }
+
+const probeIfOffline = (): void => void (onlineStore.get() || probeServer())
 
 /** Follows the network, the server and the app's focus, until the returned function is called. */
 export const watchConnection = (): (() => void) => {
-  serverAnswers = true
+  let hadNetwork: boolean | undefined
   // Both libraries would otherwise judge by themselves, and netinfo by calling Google.
   onlineManager.setEventListener(() => undefined)
   NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityShouldRun: () => false })
   const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-    hasNetwork = isConnected !== false
-    publish()
+    const hasNetwork = isConnected !== false
+    // A report of the same state, such as a change of signal, says nothing about the server.
+    if (hasNetwork !== hadNetwork) {
+      hadNetwork = hasNetwork
+      reports += 1
+      publish(hasNetwork)
+    }
   })
-  const focus = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'))
-  const timer = setInterval(() => serverAnswers || probeServer(), PROBE_EVERY_MS)
+  const focus = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active')
+    probeIfOffline()
+  })
+  const timer = setInterval(probeIfOffline, PROBE_EVERY_MS)
   return () => {
     stopNetInfo()
     focus.remove()

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import { colors, layout, radius, sizes, space, tones } from '@/config/theme'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 
 const draw = ({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null => (isVisible
   ? (
@@ -20,9 +21,18 @@ const config: ToastConfig = { success: draw, error: draw }
 /** Above a tab bar and a main action together. At the top it would hide the state and the amount that have just changed. */
 const CLEARANCE = 2 * (sizes.control + space.lg)
 
-const ToastHost = (): ReactElement => <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + CLEARANCE} />
+/** The library follows the keyboard on iOS only, so the toast's frame ends above the keyboard on both platforms. */
+const ToastHost = (): ReactElement => {
+  const bottom = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom)
+  return (
+    <View testID="toasts" style={[styles.frame, { bottom }]}>
+      <Toast config={config} position="bottom" bottomOffset={CLEARANCE} avoidKeyboard={false} />
+    </View>
+  )
+}
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   toast: { ...layout.row, maxWidth: '90%', paddingHorizontal: space.md, paddingVertical: space.sm + 2, borderRadius: radius.control, backgroundColor: colors.text },
   error: { backgroundColor: tones.danger.text },
   text: { flexShrink: 1 },

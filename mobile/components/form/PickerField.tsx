@@ -3,6 +3,7 @@ import moment from 'moment'
 import { type ReactElement, useState } from 'react'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import Dialog from '@/components/base/Dialog'
+import ShrinkToFit from '@/components/base/ShrinkToFit'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
 import FieldFrame, { type FieldProps, valueInset } from '@/components/form/FieldFrame'
@@ -64,16 +65,18 @@ const PickerField = ({ mode, value, text, onChange, min, max, name, ...frame }: 
         <Text variant="large" numberOfLines={1}>{text}</Text>
       </Touchable>
       {open && (
-        <Dialog title={title} closeLabel={t('common.done')} onClose={() => setOpen(false)}>
-          <DateTimePicker
-            {...picker}
-            testID="picker"
-            display={display}
-            themeVariant="light"
-            accentColor={colors.primary}
-            // The app writes times with 24 hours, which plain English would not.
-            locale={mode === 'time' && me.language === 'en' ? 'en-GB' : me.language}
-          />
+        <Dialog wide title={title} closeLabel={t('common.done')} onClose={() => setOpen(false)}>
+          <ShrinkToFit>
+            <DateTimePicker
+              {...picker}
+              testID="picker"
+              display={display}
+              themeVariant="light"
+              accentColor={colors.primary}
+              // The app writes times with 24 hours, which plain English would not.
+              locale={mode === 'time' && me.language === 'en' ? 'en-GB' : me.language}
+            />
+          </ShrinkToFit>
         </Dialog>
       )}
     </FieldFrame>
