@@ -20,7 +20,7 @@ describe('POST /auth/code', () => {
     await eventually(() => expect(server.output()).toContain(`${email}: ${code}`))
   })
 
-  it('sends an address 5 codes in 15 minutes', async () => {
+  it('sends an address 5 codes in 15 minutes for one client', async () => {
     const email = newEmail()
     const answers = await Promise.all(Array.from({ length: 7 }, () => server.anonymous.post('/auth/code', { email })))
     expect(tally(answers.map((answer) => answer.status))).toEqual({ 204: 5, 429: 2 })

@@ -17,14 +17,16 @@ const teamOf = async (owner) => Object.fromEntries((await ok(owner.get('/staff?l
 const invite = (owner, email) => owner.post('/staff/invite', { email })
 
 describe('POST /staff/invite', () => {
-  it('mails the address, and takes effect at its next sign-in', async () => {
+  it('mails the address, and takes effect once it is accepted', async () => {
     const owner = await createOwner(server, { name: 'Bali Wheels' })
     const email = newEmail()
     const { body } = await invite(owner, ` ${email.toUpperCase()} `).expect(201)
     expect(body).toMatchObject({ invited_email: email, role: 'staff', status: 'invited', user_id: null })
     expect(server.mailsTo(email)).toEqual([expect.stringContaining('Subject: Join Bali Wheels on Car Rental Owner')])
 
-    expect(await signUp(server, email)).toMatchObject({ role: 'staff', business_id: owner.business_id })
+    const user = await signUp(server, email)
+    expect(await teamOf(owner)).toEqual({ [owner.email]: 'active', [email]: 'invited' })
+    await ok(user.post(`/invitations/${body.id}/accept`))
     expect(await teamOf(owner)).toEqual({ [owner.email]: 'active', [email]: 'active' })
   })
 
@@ -139,7 +141,7 @@ describe('DELETE /staff/:id', () => {
     expect(await teamOf(owner)).toEqual({ [owner.email]: 'active' })
     await owner.delete(`/staff/${staff.member_id}`).expect(404)
 
-    await invite(owner, staff.email).expect(201)
+    await ok(staff.post(`/invitations/${(await ok(invite(owner, staff.email))).id}/accept`))
     expect(await signInAgain(server, staff)).toMatchObject({ role: 'staff', business_id: owner.business_id })
   })
 
@@ -147,7 +149,7 @@ describe('DELETE /staff/:id', () => {
     const owner = await createOwner(server)
     const email = newEmail()
     await owner.delete(`/staff/${(await ok(invite(owner, email))).id}`).expect(204)
-    expect(await signUp(server, email)).toMatchObject({ role: null })
+    expect(await ok((await signUp(server, email)).get('/invitations'))).toEqual({ items: [] })
   })
 
   it('lets staff leave, and do nothing else to the team', async () => {

@@ -70,7 +70,8 @@ const checkAndroid = async () => {
 
 /** Both native builds run this script of Expo's, to store the settings in the app. */
 const checkServerAddress = () => {
-  run(require.resolve('expo-constants/scripts/getAppConfig.js'), copy, copy)
+  const constants = path.dirname(require.resolve('expo-constants/package.json'))
+  run(path.join(constants, 'scripts/getAppConfig.js'), copy, copy)
   assert.equal(JSON.parse(read('app.config')).extra.apiUrl, SETTINGS.API_URL)
 }
 
