@@ -1,4 +1,5 @@
 import { build } from 'esbuild'
+import { writeBlankDatabase } from '../src/database/blankDatabase'
 
 /** These load native code or WebAssembly from their own folders, so they are installed beside the bundle. */
 const EXTERNAL = ['@electric-sql/pglite', 'bcrypt', 'fs-native-extensions', 'sharp', 'pg-native']
@@ -22,4 +23,5 @@ export const bundleServer = async (entryPoints: Record<string, string>, outdir: 
     banner: { js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);" },
     logLevel: 'warning',
   })
+  await writeBlankDatabase(outdir)
 }
