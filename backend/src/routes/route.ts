@@ -1,5 +1,6 @@
 import type { Endpoint } from '@rental/contract'
 import type { Request, RequestHandler, Response } from 'express'
+import { networkOf } from '../controllers/accounts/clients'
 import { guards } from '../middlewares/access'
 import { readJson, withImage } from '../middlewares/bodies'
 import type { Lane } from '../middlewares/lanes'
@@ -38,7 +39,8 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
   async (request, response) => {
     response.setHeader('Cache-Control', 'no-store')
     const token = bearerToken(request)
-    const party = await services.admission.partyOf(endpoint.access, token, request.ip)
+    const client = endpoint.access === 'public' ? networkOf(request) : undefined
+    const party = await services.admission.partyOf(endpoint.access, token, client)
     // Before its turn, which a slow sender would hold.
     const unreadable = endpoint.method === 'get' || endpoint.upload ? undefined : await readJson(request, response)
 
