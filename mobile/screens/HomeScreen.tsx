@@ -3,15 +3,14 @@ import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
 import HomeList from '@/components/home/HomeList'
 import { useSession } from '@/context/SessionContext'
-import { useRead } from '@/hooks/useRead'
-import { readHome } from '@/services/home'
+import { useHome } from '@/hooks/useHome'
 
 const HomeScreen = (): ReactElement => {
   const { business } = useSession()
-  const home = useRead(readHome())
+  const { query, rest } = useHome()
   return (
     <Screen title={business.name} scroll={false}>
-      <QueryState query={home}>{(data) => <HomeList home={data} onRefresh={home.refetch} />}</QueryState>
+      <QueryState query={query}>{(home) => <HomeList home={home} rest={rest} onRefresh={query.refetch} />}</QueryState>
     </Screen>
   )
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Booking, Home } from '@rental/contract'
+import { addDays, startOfDay } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Button from '@/components/base/Button'
 import type { EmptyStateProps } from '@/components/base/EmptyState'
 import Icon from '@/components/base/Icon'
 import List from '@/components/base/List'
@@ -13,7 +15,9 @@ import HomeFigures from '@/components/home/HomeFigures'
 import SectionFilter from '@/components/home/SectionFilter'
 import { type HomeSection, homeSections } from '@/components/home/sections'
 import { colors, layout, space } from '@/config/theme'
-import { useLatestPassed } from '@/hooks/useNow'
+import { useSession } from '@/context/SessionContext'
+import type { RestOfHome } from '@/hooks/useHome'
+import { useLatestPassed, useToday } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { readHasCars } from '@/services/cars'
@@ -26,14 +30,26 @@ const CARDS_IN_VIEW = 3
 interface Line {
   id: string
   section: HomeSection
-  /** Without one, the line is the section's heading. */
-  booking?: Booking
+  shows: 'heading' | 'more' | Booking
 }
 
-const HomeList = ({ home, onRefresh }: { home: Home, onRefresh: () => unknown }): ReactElement => {
+const linesOf = (section: HomeSection): Line[] => [
+  { id: section.key, section, shows: 'heading' },
+  ...section.bookings.map((booking) => ({ id: booking.id, section, shows: booking })),
+  ...section.more > 0 ? [{ id: `${section.key}-more`, section, shows: 'more' as const }] : [],
+]
+
+interface HomeListProps {
+  home: Home
+  rest: RestOfHome
+  onRefresh: () => unknown
+}
+
+const HomeList = ({ home, rest, onRefresh }: HomeListProps): ReactElement => {
   const t = useT()
   const navigation = useNavigation()
-  const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)))
+  const endOfToday = startOfDay(addDays(useToday(), 1), useSession().business.time_zone)
+  const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)), endOfToday)
   const hasNoCars = useRead(readHasCars(), { enabled: sections.length === 0 }).data === false
   const filterable = sections.length > 1 && sections.flatMap(({ bookings }) => bookings).length > CARDS_IN_VIEW
   const [only, setOnly] = useState<HomeSection['key']>()
@@ -41,18 +57,27 @@ const HomeList = ({ home, onRefresh }: { home: Home, onRefresh: () => unknown })
     setOnly(undefined)
   }
 
-  const lines = sections.filter(({ key }) => !only || key === only)
-    .flatMap((section): Line[] => [{ id: section.key, section }, ...section.bookings.map((booking) => ({ id: booking.id, section, booking }))])
+  const lines = sections.filter(({ key }) => !only || key === only).flatMap(linesOf)
 
-  const renderLine = ({ section: { key, icon, alarming, bookings }, booking }: Line): ReactElement => (booking
-    ? <BookingCard booking={booking}>{key === 'atRisk' && <View style={styles.action}><MoveButton bookingId={booking.id} /></View>}</BookingCard>
-    : (
+  const renderLine = ({ section: { key, icon, alarming, count, more }, shows }: Line): ReactElement => {
+    if (shows === 'heading') {
+      return (
         <View style={styles.heading}>
           <Icon name={icon} size={20} color={alarming ? colors.error : colors.muted} />
-          <Text variant="title" role="heading" color={alarming ? 'error' : 'text'} style={layout.fill}>{t(`bookings.home.sections.${key}`)}</Text>
-          <Text variant="label" color="muted">{bookings.length}</Text>
+          <Text variant="title" role="heading" color={alarming ? 'error' : 'text'} style={layout.fill}>
+            {t(`bookings.home.sections.${key}`)}
+          </Text>
+          <Text variant="label" color="muted">{count}</Text>
         </View>
-      ))
+      )
+    }
+    if (shows === 'more') {
+      const label = rest.failed ? t('common.moreFailed') : t('common.showMore', { count: more })
+      return <Button small writes variant="secondary" label={label} busy={rest.busy} onPress={rest.show} />
+    }
+    const rescue = key === 'atRisk' && <View style={styles.action}><MoveButton bookingId={shows.id} /></View>
+    return <BookingCard booking={shows}>{rescue}</BookingCard>
+  }
 
   const empty: EmptyStateProps = hasNoCars
     ? {

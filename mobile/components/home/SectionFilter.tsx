@@ -18,7 +18,7 @@ const SectionFilter = ({ sections, value, onChange }: SectionFilterProps): React
   const t = useT()
   return (
     <View style={styles.grid}>
-      {sections.map(({ key, icon, alarming, bookings }) => {
+      {sections.map(({ key, icon, alarming, count }) => {
         const checked = key === value
         const { background, text } = alarming ? tones.danger : { background: colors.card, text: colors.text }
         const ink = checked ? colors.white : text
@@ -27,12 +27,12 @@ const SectionFilter = ({ sections, value, onChange }: SectionFilterProps): React
             key={key}
             role="checkbox"
             aria-checked={checked}
-            aria-label={`${t(`bookings.home.sections.${key}`)}: ${bookings.length}`}
+            aria-label={`${t(`bookings.home.sections.${key}`)}: ${count}`}
             onPress={() => onChange(checked ? undefined : key)}
             style={[styles.tile, sections.length === 4 && styles.half, { backgroundColor: checked ? text : background }, (alarming || checked) && styles.flat]}
           >
             <View style={styles.count}>
-              <Text variant="heading" style={{ color: ink }}>{bookings.length}</Text>
+              <Text variant="heading" style={{ color: ink }}>{count}</Text>
               <Icon name={checked ? 'close' : icon} size={16} color={ink} />
             </View>
             <Text variant="caption" style={{ color: ink }}>{t(`bookings.home.sections.${key}`)}</Text>

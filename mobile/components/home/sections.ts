@@ -1,6 +1,5 @@
 import type { Booking, Home } from '@rental/contract'
 import type { IconName } from '@/components/base/Icon'
-import { bookingsOnHome } from '@/services/home'
 import { standingOf } from '@/utils/bookingStanding'
 
 /** In the order shown. Requests lead, because only they are lost by waiting. */
@@ -13,7 +12,13 @@ const SECTIONS = [
   { key: 'returns', icon: 'south-west', alarming: false },
 ] as const satisfies { key: string, icon: IconName, alarming: boolean }[]
 
-export type HomeSection = (typeof SECTIONS)[number] & { bookings: Booking[] }
+export type HomeSection = (typeof SECTIONS)[number] & {
+  bookings: Booking[]
+  /** How many handovers after its last the server has left out. */
+  more: number
+  /** For its heading. Missed pickups that run into the part left out can only be counted as "5+". */
+  count: string
+}
 
 const sectionKeyOf = (booking: Booking, now: number): HomeSection['key'] | undefined => {
   const { state, trouble, atRisk } = standingOf(booking, now)
@@ -26,10 +31,27 @@ const sectionKeyOf = (booking: Booking, now: number): HomeSection['key'] | undef
   return state === 'requested' ? 'requests' : undefined
 }
 
+/** What `?limit=` has cut, under the section in which each list was cut. At-risk pickups are on show regardless. */
+const leftOut = (home: Home, now: number, endOfToday: number): Partial<Record<HomeSection['key'], number>> => {
+  const { pickups, returns, at_risk, counts } = home
+  const shownAtRisk = at_risk.filter(({ id, start_at }) =>
+    Date.parse(start_at) < endOfToday && !pickups.some((pickup) => pickup.id === id))
+  const cutAmongMissed = pickups.every(({ start_at }) => Date.parse(start_at) <= now)
+  return {
+    [cutAmongMissed ? 'missed' : 'pickups']: Math.max(0, counts.pickups - pickups.length - shownAtRisk.length),
+    returns: counts.returns - returns.length,
+  }
+}
+
 /** The sections that have something in them. Each booking stands in one, by the clock and not by the age of the answer. */
-export const homeSections = (home: Home, now: number): HomeSection[] => {
-  const bookings = [...new Map(bookingsOnHome(home).map((booking) => [booking.id, booking])).values()]
-  return SECTIONS
-    .map((section) => ({ ...section, bookings: bookings.filter((booking) => sectionKeyOf(booking, now) === section.key) }))
-    .filter((section) => section.bookings.length > 0)
+export const homeSections = (home: Home, now: number, endOfToday: number): HomeSection[] => {
+  const dueToday = [...home.requests, ...home.overdue, ...home.at_risk, ...home.pickups, ...home.returns]
+  const unique = [...new Map(dueToday.map((booking) => [booking.id, booking])).values()]
+  const cut = leftOut(home, now, endOfToday)
+  return SECTIONS.flatMap((section) => {
+    const bookings = unique.filter((booking) => sectionKeyOf(booking, now) === section.key)
+    const more = cut[section.key] ?? 0
+    const count = section.key === 'missed' && more > 0 ? `${bookings.length}+` : String(bookings.length + more)
+    return bookings.length + more > 0 ? { ...section, bookings, more, count } : []
+  })
 }

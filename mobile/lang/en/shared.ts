@@ -19,6 +19,8 @@ export const shared = {
     refreshFailed: 'Could not update. This may be out of date.',
     limitedFor: 'Too many tries. Try again in %{wait}.',
     busyFor: 'The server is busy. Try again in %{wait}.',
+    showMore: 'Show %{count} more',
+    moreFailed: 'Could not load the rest. Retry',
     tooManyImages: { one: 'There was room for only 1 more photo', other: 'There was room for only %{count} more photos' },
     showPassword: 'Show password',
     hidePassword: 'Hide password',

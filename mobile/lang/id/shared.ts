@@ -22,6 +22,8 @@ export const shared: Translation<typeof english> = {
     refreshFailed: 'Gagal memperbarui. Data ini mungkin sudah berubah.',
     limitedFor: 'Terlalu banyak percobaan. Coba lagi dalam %{wait}.',
     busyFor: 'Server sedang sibuk. Coba lagi dalam %{wait}.',
+    showMore: 'Tampilkan %{count} lagi',
+    moreFailed: 'Sisanya gagal dimuat. Coba lagi',
     tooManyImages: 'Hanya ada tempat untuk %{count} foto lagi',
     showPassword: 'Tampilkan kata sandi',
     hidePassword: 'Sembunyikan kata sandi',
