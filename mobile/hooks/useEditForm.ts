@@ -1,60 +1,78 @@
-import { atMostUnits, type OverrideBody, overrideBody, withinReach } from '@rental/contract'
-import type { Day } from '@rental/rules'
+import {
+  atMostUnits, type Car, fleetCloseBody, fleetEditBody, keepsPricesInLimits, type OverrideBody, overrideBody, withinReach,
+} from '@rental/contract'
+import type { Day, DaySelection } from '@rental/rules'
 import { useState } from 'react'
 import { useWatch } from 'react-hook-form'
-import { z } from 'zod'
+import { useSession } from '@/context/SessionContext'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { lastEditStore } from '@/hooks/useLastEdit'
 import { useToday } from '@/hooks/useNow'
 import { type SaveForm, useSaveForm } from '@/hooks/useSaveForm'
-import { closeFleet, writeOverrides } from '@/services/allotment'
+import { editFleet, writeOverrides } from '@/services/allotment'
 import { haptics } from '@/services/feedback'
-import { WEEKDAYS } from '@/utils/calendar'
-import { typedAmount } from '@/utils/typedAmount'
+import { type CalendarView, WEEKDAYS } from '@/utils/calendar'
+import { type EditChoices, type TypedEdit, typedEditSchema, unitsActionOf } from '@/utils/typedEdit'
 
-export const EDIT_ACTIONS = ['close', 'open', 'number', 'clear'] as const
-type EditAction = (typeof EDIT_ACTIONS)[number]
-
-const OPEN_UNITS = { close: 0, open: 'all', clear: null } as const
-
-interface TypedEdit {
-  from: Day
-  to: Day
-  weekdays: number[]
-  open_units: string
-  note: string
-}
+type TypedDays = Pick<TypedEdit, 'from' | 'to' | 'weekdays' | 'dates'>
 
 export interface EditForm extends SaveForm<TypedEdit, OverrideBody> {
-  action: EditAction
-  setAction: (action: EditAction) => void
+  choices: EditChoices
+  choose: (change: Partial<EditChoices>) => void
   typed: TypedEdit
+  setDays: (days: Partial<TypedDays>) => void
+  /** The chosen days; absent while they are wrong. */
+  selection?: DaySelection
   /** What Save would send; absent while a field is wrong. */
   edit?: OverrideBody
-  setDays: (days: Partial<Pick<TypedEdit, 'from' | 'to' | 'weekdays'>>) => void
+  /** Nothing has been chosen to change yet. */
+  isEmpty: boolean
+  /** The calendar that shows this edit best. */
+  view: CalendarView
 }
 
 interface EditFormOptions {
-  /** Without one, the form closes the whole fleet. */
+  /** The one car whose calendar the editor was opened from. Without it, the edit is the fleet's. */
   carId?: string
+  /** The cars that the edit is for. */
+  cars: Car[]
   unitCount: number
   day: Day
+  dates?: Day[]
+  view?: CalendarView
   /** Leaves the form for the calendar that shows this day. */
-  showSaved: (day: Day) => void
+  showSaved: (day: Day, view: CalendarView) => void
 }
 
-export const useEditForm = ({ carId, unitCount, day, showSaved }: EditFormOptions): EditForm => {
+export const useEditForm = ({ carId, cars, unitCount, day, dates, view, showSaved }: EditFormOptions): EditForm => {
   const today = useToday()
-  const [action, setAction] = useState<EditAction>('close')
-  const openUnits = action === 'number' ? typedAmount(z.number()) : z.string().transform(() => OPEN_UNITS[action])
-  const schema = z.object({ from: z.string(), to: z.string(), weekdays: z.array(z.number()), note: z.string(), open_units: openUnits })
-    .transform((body): z.input<typeof overrideBody> => body)
-    .pipe(overrideBody.check(...withinReach(today), atMostUnits(unitCount)))
+  const { business } = useSession()
+  const [choices, setChoices] = useState<EditChoices>({
+    topics: [view === 'prices' ? 'price' : 'units'],
+    units: null,
+    keepClosed: false,
+    price: carId ? 'set' : 'raise',
+    handover: 'stop',
+  })
+  const body = overrideBody.check(...withinReach(today), atMostUnits(unitCount), keepsPricesInLimits(cars))
+  const schema = typedEditSchema(choices, body, business)
 
   const save = useSaveForm({
     schema,
-    defaults: { from: day, to: day, weekdays: WEEKDAYS, open_units: String(unitCount), note: '' },
-    send: (body) => (carId ? writeOverrides(carId, body) : closeFleet(body)),
+    defaults: {
+      from: dates?.[0] ?? day,
+      to: dates?.at(-1) ?? day,
+      weekdays: WEEKDAYS,
+      dates: dates ?? null,
+      open_units: String(unitCount),
+      daily_price: '',
+      price_percent: '',
+      min_days: '2',
+      note: '',
+    },
+    send: (edit) => (carId
+      ? writeOverrides(carId, edit)
+      : editFleet(fleetEditBody.parse({ ...edit, car_model_ids: cars.map((car) => car.id) }))),
     onDone: ({ edit_id }, edit) => {
       haptics.success()
       lastEditStore.set({ id: edit_id, carId, from: edit.from, to: edit.to })
@@ -63,14 +81,33 @@ export const useEditForm = ({ carId, unitCount, day, showSaved }: EditFormOption
   })
   const { form } = save
   const typed = useWatch({ control: save.control }) as TypedEdit
-  const leave = useDiscardGuard(typed.note.trim() !== '', () => showSaved(typed.from))
+  const bestView = choices.topics.includes('price') ? 'prices' : 'stock'
+  const hasTypedText = [typed.note, typed.daily_price, typed.price_percent].some((text) => text.trim() !== '')
+  const leave = useDiscardGuard(hasTypedText, () => showSaved(typed.from, bestView))
 
-  const setDays: EditForm['setDays'] = ({ from = typed.from, to = typed.to, weekdays = typed.weekdays }) => {
-    form.setValue('from', from)
-    form.setValue('to', to)
-    form.setValue('weekdays', weekdays)
+  const setDays: EditForm['setDays'] = (change) => {
+    const days: TypedDays = { ...typed, ...change }
+    form.setValue('from', days.from)
+    form.setValue('to', days.to)
+    form.setValue('weekdays', days.weekdays)
+    form.setValue('dates', days.dates)
     void form.trigger(['from', 'to', 'weekdays'])
   }
 
-  return { ...save, action, setAction, typed, setDays, edit: schema.safeParse(typed).data }
+  const choose: EditForm['choose'] = (change) => {
+    form.clearErrors(['open_units', 'daily_price', 'price_percent', 'min_days'])
+    setChoices({ ...choices, ...change })
+  }
+
+  return {
+    ...save,
+    choices,
+    choose,
+    typed,
+    setDays,
+    selection: fleetCloseBody.check(...withinReach(today)).safeParse({ ...typed, note: null }).data,
+    edit: schema.safeParse(typed).data,
+    isEmpty: !unitsActionOf(choices) && choices.topics.every((topic) => topic === 'units') && typed.note.trim() === '',
+    view: bestView,
+  }
 }

@@ -5,7 +5,7 @@ import { createStore } from '@/utils/store'
 
 export interface LastEdit extends DayRange {
   id: string
-  /** Absent when the whole fleet was closed. */
+  /** Absent after an edit of the fleet. */
   carId?: string
 }
 

@@ -15,8 +15,8 @@ import CarDetailScreen from '@/screens/CarDetailScreen'
 import CarFormScreen from '@/screens/CarFormScreen'
 import CarStatisticsScreen from '@/screens/CarStatisticsScreen'
 import ChatThreadScreen from '@/screens/ChatThreadScreen'
-import CloseFleetScreen from '@/screens/CloseFleetScreen'
 import EditDaysScreen from '@/screens/EditDaysScreen'
+import EditFleetScreen from '@/screens/EditFleetScreen'
 import FleetOverviewScreen from '@/screens/FleetOverviewScreen'
 import RenterProfileScreen from '@/screens/RenterProfileScreen'
 import SellingRulesScreen from '@/screens/SellingRulesScreen'
@@ -46,7 +46,7 @@ const MemberScreens = (): ReactElement => {
       {isOwner && (
         <>
           <Stack.Screen name="EditDays" component={EditDaysScreen} />
-          <Stack.Screen name="CloseFleet" component={CloseFleetScreen} />
+          <Stack.Screen name="EditFleet" component={EditFleetScreen} />
           <Stack.Screen name="CarStatistics" component={CarStatisticsScreen} />
           <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />

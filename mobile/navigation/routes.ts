@@ -41,7 +41,7 @@ export type ScreenParams = {
   BlockUnit: { carId: string, date?: Day }
   UnitTimeline: { carId: string, date?: Day }
   FleetOverview: { date?: Day, view?: CalendarView } | undefined
-  CloseFleet: { date?: Day } | undefined
+  EditFleet: { date?: Day, view?: CalendarView } | undefined
   CarStatistics: { carId: string, from: Day, to: Day }
   ChatThread: { id: string }
   Settings: undefined
@@ -87,7 +87,7 @@ export const memberLinks = linksTo({
   BlockUnit: 'cars/:carId/block',
   UnitTimeline: 'cars/:carId/timeline',
   FleetOverview: 'fleet/overview',
-  CloseFleet: 'fleet/close',
+  EditFleet: 'fleet/edit',
   CarStatistics: 'cars/:carId/statistics',
   ChatThread: 'chats/:id',
   Settings: 'settings',

@@ -16,7 +16,9 @@ import Card from '@/components/base/Card'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
 import Section from '@/components/base/Section'
+import Segments from '@/components/base/Segments'
 import Text from '@/components/base/Text'
+import SellingRulesRow from '@/components/selling/SellingRulesRow'
 import { layout } from '@/config/theme'
 import { useSession } from '@/context/SessionContext'
 import { carName, liveUnits, useCar } from '@/hooks/useCars'
@@ -27,10 +29,12 @@ import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
 import { readCalendar } from '@/services/allotment'
 import { readBlocks } from '@/services/blocks'
+import { CALENDAR_VIEWS } from '@/utils/calendar'
 
-const AllotmentScreen = ({ navigation, route: { params: { carId, date } } }: ScreenProps<'Allotment'>): ReactElement => {
+const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: asked } } }: ScreenProps<'Allotment'>): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
+  const view = asked === 'prices' ? 'prices' : 'stock'
   const chosen = useDayAhead(date)
   const window = useDayWindow(chosen)
   const { data: car } = useCar(carId)
@@ -52,7 +56,7 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date } } }: Scr
       {lastEdit && <UndoBar key={lastEdit.id} edit={lastEdit} />}
       <View style={layout.row}>
         <Button writes variant={isOwner ? 'secondary' : 'primary'} label={t('allotment.block.short')} disabled={car && liveUnits(car).length === 0} onPress={() => navigation.navigate('BlockUnit', target)} style={layout.fill} />
-        {isOwner && <Button writes label={t('allotment.edit.title')} onPress={() => navigation.navigate('EditDays', target)} style={layout.fill} />}
+        {isOwner && <Button writes label={t('allotment.edit.title')} onPress={() => navigation.navigate('EditDays', { ...target, view })} style={layout.fill} />}
       </View>
     </>
   )
@@ -66,14 +70,26 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date } } }: Scr
       footer={footer}
     >
       {car?.active === false && <Banner tone="neutral" icon="visibility-off" message={t('allotment.hidden')} />}
-      <CalendarCard window={window} caption={<CalendarKey days={calendar.data?.days} />}>
+      <Segments
+        options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`allotment.views.${value}`) }))}
+        value={view}
+        onChange={(other) => navigation.setParams({ view: other })}
+      />
+      <CalendarCard window={window} caption={<CalendarKey view={view} days={calendar.data?.days} />}>
         <QueryState query={calendar}>
-          {({ days }) => <MonthGrid days={days} isSelected={(other) => other === day?.date} onPick={(picked) => navigation.setParams({ date: picked })} />}
+          {({ days }) => (
+            <MonthGrid
+              days={days}
+              view={view}
+              isSelected={(other) => other === day?.date}
+              onPick={(picked) => navigation.setParams({ date: picked })}
+            />
+          )}
         </QueryState>
       </CalendarCard>
-      {day && (
+      {calendar.data && day && (
         <>
-          <DayFigures day={day} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
+          <DayFigures day={day} basePrice={calendar.data.base_price} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
           {(['requests', 'booked'] as const).map((kind) => day[kind] > 0 && <DayBookings key={kind} carId={carId} date={day.date} kind={kind} count={day[kind]} />)}
           {day.requests + day.booked === 0 && <Text color="muted">{t('allotment.day.noBookings')}</Text>}
         </>
@@ -83,6 +99,7 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date } } }: Scr
           <Card rows>{otherBlocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpenBlock(block)} />)}</Card>
         </Section>
       )}
+      <Card rows><SellingRulesRow /></Card>
       {openBlock && <BlockDialog carId={carId} block={openBlock} onClose={() => setOpenBlock(undefined)} />}
     </Screen>
   )

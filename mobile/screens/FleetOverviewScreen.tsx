@@ -23,6 +23,7 @@ import { nameMatches, plateMatches } from '@/utils/carSearch'
 const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'FleetOverview'>): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
+  const view = params?.view === 'prices' ? 'prices' : 'stock'
   const focus = useDayAhead(params?.date)
   const window = useDayWindow(focus)
   const query = useRead(readFleetCalendar(window.range))
@@ -47,7 +48,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
         keyOf={(car) => car.car_model_id}
         corner={t('allotment.overview.cars', { count: found.length })}
         label={(car) => <OverviewLabel car={car} plate={plateFound(car)} />}
-        row={(car) => <OverviewDays car={car} />}
+        row={(car) => <OverviewDays car={car} view={view} />}
         onRefresh={query.refetch}
       />
     )
@@ -56,15 +57,27 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
   const footer = isOwner && query.data?.cars.length !== 0 && (
     <>
       {lastEdit && <UndoBar key={lastEdit.id} edit={lastEdit} />}
-      <Button small writes variant="secondary" icon="lock" label={t('allotment.edit.fleetTitle')} onPress={() => navigation.navigate('CloseFleet', { date: window.range.from })} />
+      <Button
+        small
+        writes
+        variant="secondary"
+        icon="edit-calendar"
+        label={t('allotment.edit.fleetTitle')}
+        onPress={() => navigation.navigate('EditFleet', { date: window.range.from, view })}
+      />
     </>
   )
 
   return (
     <Screen
       title={t('allotment.overview.title')}
-      subtitle={t('allotment.overview.subtitle')}
-      actions={[{ icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) }]}
+      subtitle={t(`allotment.overview.subtitle.${view}`)}
+      actions={[
+        view === 'stock'
+          ? { icon: 'sell', label: t('allotment.overview.showPrices'), onPress: () => navigation.setParams({ view: 'prices' }) }
+          : { icon: 'directions-car', label: t('allotment.overview.showStock'), onPress: () => navigation.setParams({ view: 'stock' }) },
+        { icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) },
+      ]}
       scroll={false}
       top={<TextField label={t('allotment.overview.search')} value={typed} onChangeText={setTyped} autoCorrect={false} returnKeyType="search" clearButtonMode="while-editing" />}
       footer={footer}
@@ -73,7 +86,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
       <QueryState key={window.range.from} query={query}>{({ cars }) => table(cars)}</QueryState>
       {keyShown && (
         <Dialog title={t('allotment.key.title')} onClose={() => setKeyShown(false)}>
-          <CalendarKey listed days={query.data?.cars.flatMap((car) => car.days)} />
+          <CalendarKey listed view={view} days={query.data?.cars.flatMap((car) => car.days)} />
         </Dialog>
       )}
     </Screen>

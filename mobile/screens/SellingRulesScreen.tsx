@@ -7,6 +7,7 @@ import Text from '@/components/base/Text'
 import SaveFooter from '@/components/form/SaveFooter'
 import { HoursCard, NoticeCard, TurnaroundCard } from '@/components/selling/RuleCards'
 import { useSession } from '@/context/SessionContext'
+import { useChanges } from '@/hooks/useChanges'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
@@ -15,10 +16,11 @@ import { updateBusiness } from '@/services/business'
 const SellingRulesScreen = (): ReactElement => {
   const t = useT()
   const { business, isOwner } = useSession()
+  const changesIn = useChanges(business)
   const save = useSaveForm({
     schema: sellingRulesSchema,
     defaults: sellingRulesSchema.parse(business),
-    send: updateBusiness,
+    send: (body) => updateBusiness(changesIn(body)),
     success: t('selling.saved'),
     onDone: () => leave(),
   })

@@ -5,6 +5,7 @@ import { STALE_AFTER_STOCK } from '@/services/cars'
 import { type AnswerTo, type BodyOf, call } from '@/services/data/api'
 import { amend, composedRead, type Read, read } from '@/services/data/read'
 import { type Write, write } from '@/services/data/write'
+import type { NamedCalendar } from '@/utils/calendar'
 import { carName } from '@/utils/cars'
 
 export const readCalendar = (carId: string, range: DayRange): Read<AnswerTo<'readCalendar'>> =>
@@ -13,18 +14,12 @@ export const readCalendar = (carId: string, range: DayRange): Read<AnswerTo<'rea
 export const readFleetCalendar = (range: DayRange): Read<AnswerTo<'readFleetCalendar'>> =>
   read('allotment', endpoints.readFleetCalendar, { query: range })
 
-export interface NamedCalendar {
-  /** Only where there are several. */
-  name?: string
-  days: CalendarDay[]
-}
-
 const fetchCalendars = async (carId: string | undefined, query: DayRange, signal: AbortSignal): Promise<NamedCalendar[]> => {
   if (carId) {
-    return [await call(endpoints.readCalendar, { params: { id: carId }, query, signal })]
+    return [{ id: carId, ...await call(endpoints.readCalendar, { params: { id: carId }, query, signal }) }]
   }
   const { cars } = await call(endpoints.readFleetCalendar, { query, signal })
-  return cars.map((car) => ({ name: carName(car), days: car.days }))
+  return cars.map((car) => ({ ...car, id: car.car_model_id, name: carName(car) }))
 }
 
 /** What an edit works on: one car's days, or every car's. They go with the editor, so each edit starts from fresh ones. */
@@ -46,8 +41,8 @@ export const writeOverrides = (carId: string, body: BodyOf<'writeOverrides'>): W
     store: (client, { days }) => storeDays(client, carId, days),
   })
 
-export const closeFleet = (body: BodyOf<'closeFleet'>): Write<AnswerTo<'closeFleet'>> =>
-  write(endpoints.closeFleet, { body }, { stale: STALE_AFTER_STOCK })
+export const editFleet = (body: BodyOf<'editFleet'>): Write<AnswerTo<'editFleet'>> =>
+  write(endpoints.editFleet, { body }, { stale: STALE_AFTER_STOCK })
 
 export const undoEdit = (id: string): Write<void> =>
   write(endpoints.undoEdit, { params: { id } }, { stale: STALE_AFTER_STOCK })

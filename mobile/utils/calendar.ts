@@ -31,13 +31,35 @@ export const inWeeks = (days: CalendarDay[]): (CalendarDay | undefined)[][] => {
   return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) => WEEKDAYS.map((weekday) => days[week * 7 + weekday - 1 - lead]))
 }
 
+/** One model's days. */
+export interface NamedCalendar {
+  id: string
+  /** Only where there are several. */
+  name?: string
+  base_price: number
+  days: CalendarDay[]
+}
+
 const SUMMED = ['in_service', 'open', 'booked', 'free', 'short', 'requests'] as const
 
-/** Several models' calendars of the same days, added up. */
-export const totalDays = ([first = [], ...others]: CalendarDay[][]): CalendarDay[] => first.map((day, index) => {
-  const total = others.length > 0 ? { ...day, override: null, note: null } : day
-  for (const days of others) {
-    SUMMED.forEach((figure) => (total[figure] += days[index]?.[figure] ?? 0))
+/** The figures of both days added up, with the lower price and the stricter rules. */
+const together = (a: CalendarDay, b: CalendarDay): CalendarDay => {
+  const total = {
+    ...a,
+    override: null,
+    note: null,
+    daily_price: Math.min(a.daily_price, b.daily_price),
+    price_override: a.price_override ?? b.price_override,
+    min_days: Math.max(a.min_days, b.min_days),
+    handover: a.handover && b.handover,
   }
+  SUMMED.forEach((figure) => (total[figure] += b[figure]))
   return total
-})
+}
+
+/** Several models' calendars of the same days, as one. */
+export const totalDays = ([first, ...others]: NamedCalendar[]): CalendarDay[] =>
+  first?.days.map((day, index) => others.reduce((total, { days }) => together(total, days[index] ?? day), day)) ?? []
+
+/** Whether the day has a price or a rule of its own. */
+export const hasTerms = (day: CalendarDay): boolean => day.price_override !== null || day.min_days > 1 || !day.handover

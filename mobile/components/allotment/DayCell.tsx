@@ -1,16 +1,20 @@
 import type { CalendarDay } from '@rental/contract'
 import type { ReactElement, ReactNode } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { CELL_TEXT, OverrideMark, RequestsMark, STATE_LOOKS } from '@/components/allotment/DayMarks'
+import { CELL_TEXT, OverrideMark, RequestsMark, STATE_LOOKS, TermMarks } from '@/components/allotment/DayMarks'
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
 import { colors, radius, tones } from '@/config/theme'
+import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import { stateOf } from '@/utils/calendar'
+import { type CalendarView, stateOf } from '@/utils/calendar'
 
 interface DayCellProps {
   day: CalendarDay
+  view: CalendarView
+  /** Keeps a line for the marks of prices and rules, so that the cells around it stay level. */
+  marksTerms: boolean
   /** What a screen reader calls the cell, before its figures. */
   name: string
   onPress: () => void
@@ -20,17 +24,23 @@ interface DayCellProps {
   style?: StyleProp<ViewStyle>
 }
 
-/** The free units, large, over booked and open. */
-const DayCell = ({ day, name, onPress, selected, children, style }: DayCellProps): ReactElement => {
+/** The free units or the price, large, over booked and open. */
+const DayCell = ({ day, view, marksTerms, name, onPress, selected, children, style }: DayCellProps): ReactElement => {
   const t = useT()
+  const format = useFormat()
   const { date, free, booked, open, override, requests } = day
   const state = stateOf(day)
   const look = state && STATE_LOOKS[state]
   const tone = look && tones[look.tone]
+  const ink = tone && { color: tone.text }
+  const stateIcon = look && <Icon name={look.icon} size={view === 'stock' ? 13 : 10} color={tone?.text} />
   const spoken = [
     t('allotment.cell', { day: name, free, booked, open }),
     state && t(`allotment.state.${state}`),
     override !== null && t('allotment.key.override'),
+    (view === 'prices' || day.price_override !== null) && t('allotment.day.price', { price: format.money(day.daily_price) }),
+    day.min_days > 1 && t('allotment.day.minDays', { count: day.min_days }),
+    !day.handover && t('allotment.edit.handover.stop'),
     requests > 0 && t('allotment.requests', { count: requests }),
   ]
   return (
@@ -43,10 +53,20 @@ const DayCell = ({ day, name, onPress, selected, children, style }: DayCellProps
     >
       {children}
       <View style={styles.figure}>
-        {look && <Icon name={look.icon} size={13} color={tone?.text} />}
-        <Text {...CELL_TEXT} variant="figure" testID="free" style={[styles.free, tone && { color: tone.text }]}>{free}</Text>
+        {view === 'stock' && stateIcon}
+        {view === 'stock'
+          ? <Text {...CELL_TEXT} variant="figure" testID="free" style={[styles.free, ink]}>{free}</Text>
+          : (
+              <Text {...CELL_TEXT} testID="price" weight={day.price_override === null ? 'regular' : 'bold'} style={[styles.price, ink]}>
+                {format.shortMoney(day.daily_price)}
+              </Text>
+            )}
       </View>
-      <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, tone && { color: tone.text }]}>{booked}/{open}</Text>
+      <View style={styles.figure}>
+        {view === 'prices' && stateIcon}
+        <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, ink]}>{booked}/{open}</Text>
+      </View>
+      {marksTerms && <TermMarks day={day} />}
       {requests > 0 && <View style={styles.requests}><RequestsMark count={requests} /></View>}
       {override !== null && <View style={styles.override}><OverrideMark /></View>}
       {selected && <View style={styles.ring} />}
@@ -59,6 +79,7 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: colors.tint },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   free: { fontSize: 19, lineHeight: 23 },
+  price: { fontSize: 12, lineHeight: 23, letterSpacing: -0.3 },
   ratio: { fontSize: 11, lineHeight: 14 },
   longRatio: { fontSize: 9 },
   requests: { position: 'absolute', top: 2, right: 2 },

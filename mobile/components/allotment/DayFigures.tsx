@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import BlockRow from '@/components/allotment/BlockRow'
 import { STATE_LOOKS } from '@/components/allotment/DayMarks'
+import DayTerms from '@/components/allotment/DayTerms'
 import Banner from '@/components/base/Banner'
 import Card from '@/components/base/Card'
 import Row from '@/components/base/Row'
@@ -10,6 +11,7 @@ import Section from '@/components/base/Section'
 import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import { colors, space } from '@/config/theme'
+import { useSession } from '@/context/SessionContext'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 import type { Translate } from '@/lang/i18n'
@@ -29,15 +31,17 @@ const overrideText = ({ override, in_service }: CalendarDay, t: Translate): stri
 
 interface DayFiguresProps {
   day: CalendarDay
+  basePrice: number
   /** Those that cover the day. */
   blocks: Block[]
   onOpenBlock: (block: Block) => void
 }
 
-/** Why a day has its number. */
-const DayFigures = ({ day, blocks, onOpenBlock }: DayFiguresProps): ReactElement => {
+/** Why a day has its number, its price and its marks. */
+const DayFigures = ({ day, basePrice, blocks, onOpenBlock }: DayFiguresProps): ReactElement => {
   const t = useT()
   const format = useFormat()
+  const { business } = useSession()
   const state = stateOf(day)
   return (
     <Section title={format.day(day.date, 'dddd, D MMMM YYYY')} right={state && <Tag label={t(`allotment.state.${state}`)} {...STATE_LOOKS[state]} />}>
@@ -54,6 +58,8 @@ const DayFigures = ({ day, blocks, onOpenBlock }: DayFiguresProps): ReactElement
         {blocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => onOpenBlock(block)} />)}
       </Card>
       {day.short > 0 && <Banner tone="danger" icon="warning" title={t('allotment.day.short', { count: day.short })} message={t('allotment.day.shortHint')} />}
+      {state === 'soldOut' && business.turnaround_minutes !== null && <Text color="muted">{t('allotment.day.gapHint')}</Text>}
+      <DayTerms day={day} basePrice={basePrice} />
     </Section>
   )
 }

@@ -1,12 +1,12 @@
 import type { CalendarDay } from '@rental/contract'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { OverrideMark, RequestsMark, STATE_LOOKS } from '@/components/allotment/DayMarks'
+import { MinDaysMark, OverrideMark, RequestsMark, STATE_LOOKS, TermIcon } from '@/components/allotment/DayMarks'
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import { layout, space, tones } from '@/config/theme'
 import { useT } from '@/hooks/useT'
-import { type DayState, stateOf } from '@/utils/calendar'
+import { type CalendarView, type DayState, stateOf } from '@/utils/calendar'
 
 interface KeyProps {
   entries: [mark: ReactNode, meaning: string][]
@@ -25,21 +25,35 @@ export const Key = ({ entries, listed }: KeyProps): ReactElement => (
   </View>
 )
 
-/** The rare state, no unit in service, is explained only where one of the `days` is in it. */
-export const CalendarKey = ({ days = [], listed }: Pick<KeyProps, 'listed'> & { days?: CalendarDay[] }): ReactElement => {
+type Entry = KeyProps['entries'][number]
+
+interface CalendarKeyProps extends Pick<KeyProps, 'listed'> {
+  days?: CalendarDay[]
+  view: CalendarView
+}
+
+/** The marks that many owners never meet are explained only where one of the `days` has them. */
+export const CalendarKey = ({ days = [], view, listed }: CalendarKeyProps): ReactElement => {
   const t = useT()
-  const rare: DayState[] = days.some((day) => stateOf(day) === 'offRoad') ? ['offRoad'] : []
-  const states = (['soldOut', 'short', 'closed', ...rare] as const).map((state): [ReactNode, string] =>
-    [<Icon key={state} name={STATE_LOOKS[state].icon} size={13} color={tones[STATE_LOOKS[state].tone].text} />, t(`allotment.state.${state}`)])
+  const ifAny = (hasIt: (day: CalendarDay) => boolean, entry: Entry): Entry[] => (days.some(hasIt) ? [entry] : [])
+  const stateEntry = (state: DayState): Entry => {
+    const { icon, tone } = STATE_LOOKS[state]
+    return [<Icon key={state} name={icon} size={13} color={tones[tone].text} />, t(`allotment.state.${state}`)]
+  }
+  const free: Entry = [<Text key="free" variant="label" weight="bold">2</Text>, t('allotment.key.free')]
   return (
     <Key
       listed={listed}
       entries={[
-        [<Text key="free" variant="label" weight="bold">2</Text>, t('allotment.key.free')],
+        ...view === 'stock' ? [free] : [],
         [<Text key="ratio" variant="caption">1/3</Text>, t('allotment.key.ratio')],
         [<RequestsMark key="requests" count={1} />, t('allotment.key.requests')],
         [<OverrideMark key="override" />, t('allotment.key.override')],
-        ...states,
+        ...(['soldOut', 'short', 'closed'] as const).map(stateEntry),
+        ...ifAny((day) => stateOf(day) === 'offRoad', stateEntry('offRoad')),
+        ...ifAny((day) => day.price_override !== null, [<TermIcon key="price" of="price" />, t('allotment.key.ownPrice')]),
+        ...ifAny((day) => day.min_days > 1, [<MinDaysMark key="days" count={3} />, t('allotment.key.minDays')]),
+        ...ifAny((day) => !day.handover, [<TermIcon key="stop" of="noHandover" />, t('allotment.edit.handover.stop')]),
       ]}
     />
   )

@@ -8,9 +8,9 @@ import Text from '@/components/base/Text'
 import { layout } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
-import { dayOnWeekday, inWeeks, WEEKDAYS } from '@/utils/calendar'
+import { type CalendarView, dayOnWeekday, hasTerms, inWeeks, WEEKDAYS } from '@/utils/calendar'
 
-const CELL_HEIGHT = 60
+const CELL_HEIGHT = 66
 const GAP = 2
 
 /** The room that five weeks take, to keep while they load. */
@@ -18,18 +18,29 @@ export const GRID_HEIGHT = 5 * (CELL_HEIGHT + GAP) + 20
 
 interface MonthGridProps {
   days: CalendarDay[]
+  view: CalendarView
   isSelected: (day: Day) => boolean
   onPick: (day: Day) => void
 }
 
-const MonthGrid = ({ days, isSelected, onPick }: MonthGridProps): ReactElement => {
+const MonthGrid = ({ days, view, isSelected, onPick }: MonthGridProps): ReactElement => {
   const format = useFormat()
   const today = useToday()
+  const marksTerms = days.some(hasTerms)
   const cell = (day: CalendarDay): ReactElement => {
     const { date } = day
     const startsMonth = date.endsWith('-01')
     return (
-      <DayCell key={date} day={day} name={format.day(date)} selected={isSelected(date)} onPress={() => onPick(date)} style={styles.cell}>
+      <DayCell
+        key={date}
+        day={day}
+        view={view}
+        marksTerms={marksTerms}
+        name={format.day(date)}
+        selected={isSelected(date)}
+        onPress={() => onPick(date)}
+        style={styles.cell}
+      >
         <Text {...CELL_TEXT} color={date === today ? 'link' : 'text'} weight={date === today || startsMonth ? 'bold' : 'regular'} style={styles.date}>
           {format.day(date, startsMonth && day.requests === 0 ? 'D MMM' : 'D')}
         </Text>

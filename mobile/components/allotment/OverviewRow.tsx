@@ -9,6 +9,7 @@ import Text from '@/components/base/Text'
 import { carName } from '@/hooks/useCars'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
+import { type CalendarView, hasTerms } from '@/utils/calendar'
 
 /** `plate` is the one that a search found. */
 export const OverviewLabel = ({ car, plate }: { car: FleetRow, plate?: string }): ReactElement => {
@@ -23,15 +24,18 @@ export const OverviewLabel = ({ car, plate }: { car: FleetRow, plate?: string })
   )
 }
 
-const Days = ({ car }: { car: FleetRow }): ReactElement[] => {
+const Days = ({ car, view }: { car: FleetRow, view: CalendarView }): ReactElement[] => {
   const format = useFormat()
   const navigation = useNavigation()
+  const marksTerms = car.days.some(hasTerms)
   return car.days.map((day) => (
     <DayCell
       key={day.date}
       day={day}
+      view={view}
+      marksTerms={marksTerms}
       name={`${carName(car)}, ${format.day(day.date)}`}
-      onPress={() => navigation.navigate('Allotment', { carId: car.car_model_id, date: day.date })}
+      onPress={() => navigation.navigate('Allotment', { carId: car.car_model_id, date: day.date, view })}
       style={styles.cell}
     />
   ))

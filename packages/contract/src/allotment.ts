@@ -53,6 +53,8 @@ export const fleetCloseBody = calendarRange.safeExtend({
 const editBody = fleetCloseBody.safeExtend({
   /** Closed days keep their limit of 0, whatever `open_units` says. */
   keep_closed: z.boolean().optional(),
+  /** Sets the price to each model's own, raised or lowered by this much. */
+  price_percent: z.number().multipleOf(0.01).min(LIMITS.pricePercent.min).max(LIMITS.pricePercent.max).nullish(),
   min_days: integerIn(LIMITS.minDays, 'min_days').nullish(),
   /** False: no pickup or return on these days. */
   handover: z.boolean().optional(),
@@ -66,15 +68,16 @@ export const overrideBody = editBody.safeExtend({
   /** `all` sets no limit, so it also covers units added later, and keeps the note. Null removes the note too. */
   open_units: z.union([unitLimit, z.literal('all'), z.null()], PROBLEMS.open_units).optional(),
   daily_price: integerIn(LIMITS.dailyPrice, 'daily_price').nullish(),
-}).check(namesSomething)
+}).check(
+  namesSomething,
+  rule((edit) => edit.daily_price === undefined || edit.price_percent === undefined, under('price_percent', 'wrong_value')),
+)
 export type OverrideBody = z.output<typeof overrideBody>
 
 export const fleetEditBody = editBody.safeExtend({
   /** Left out: every model, hidden ones included. */
   car_model_ids: z.array(idField).min(1, PROBLEMS.no_cars).nullish(),
   open_units: z.literal(0).nullish(),
-  /** Sets each model's own price, raised or lowered by this much. */
-  price_percent: z.number().multipleOf(0.01).min(LIMITS.pricePercent.min).max(LIMITS.pricePercent.max).nullish(),
 }).check(namesSomething)
 export type FleetEditBody = z.output<typeof fleetEditBody>
 
@@ -82,10 +85,11 @@ export const atMostUnits = (unitCount: number): z.core.$ZodCheck<Pick<DayEdit, '
   rule(({ open_units }) => typeof open_units !== 'number' || open_units <= unitCount, under('open_units', 'open_units'))
 
 /** A percentage must leave the price of each of the models within the limits of any daily price. */
-export const keepsPricesInLimits = (basePrices: number[]): z.core.$ZodCheck<Pick<DayEdit, 'price_percent'>> => {
+export const keepsPricesInLimits = (cars: { daily_price: number }[]): z.core.$ZodCheck<Pick<DayEdit, 'price_percent'>> => {
   const isAllowed = (price: number): boolean => price >= LIMITS.dailyPrice.min && price <= LIMITS.dailyPrice.max
   return rule(
-    ({ price_percent: percent }) => percent == null || basePrices.every((base) => isAllowed(changedByPercent(base, percent))),
+    ({ price_percent: percent }) =>
+      percent == null || cars.every((car) => isAllowed(changedByPercent(car.daily_price, percent))),
     under('price_percent', 'price_percent'),
   )
 }

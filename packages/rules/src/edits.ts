@@ -9,10 +9,13 @@ export interface DaySelection extends DayRange {
   dates?: Day[] | null
 }
 
-export const editedDays = ({ from, to, weekdays, dates }: DaySelection): Day[] => {
+/** The test of whether a day is among those selected. */
+export const isAmong = ({ from, to, weekdays, dates }: DaySelection): ((day: Day) => boolean) => {
   const named = dates && new Set(dates)
-  return eachDay({ from, to }).filter((day) => (!weekdays || weekdays.includes(weekdayOf(day))) && (!named || named.has(day)))
+  return (day) => day >= from && day <= to && (!weekdays || weekdays.includes(weekdayOf(day))) && (!named || named.has(day))
 }
+
+export const editedDays = (selection: DaySelection): Day[] => eachDay(selection).filter(isAmong(selection))
 
 /** What an edit does to each of its days. A field that is left out stays as it is, and null clears one. */
 export interface DayEdit {

@@ -1,6 +1,7 @@
-import { atMostUnits, fleetCloseBody, fleetEditBody, keepsPricesInLimits, overrideBody, withinReach } from '@rental/contract'
+import {
+  atMostUnits, fleetCloseBody, fleetEditBody, type FleetEditBody, keepsPricesInLimits, overrideBody, withinReach,
+} from '@rental/contract'
 import { editedDays } from '@rental/rules'
-import type { z } from 'zod'
 import { type Scope, withStockLock } from '../../models/scope'
 import { findCalendar } from '../../models/stock/calendars'
 import { type EditedCar, findEdit, isEditedSince, listEditedCars, revertEdit, saveEdit } from '../../models/stock/edits'
@@ -12,21 +13,21 @@ import type { Controller } from '../controller'
 export const writeOverrides: Controller<'writeOverrides'> = async ({ scope, broadcast, params, body }) => {
   const saved = await withStockLock(scope, { carId: params.id }, async (locked, carIds) => {
     const unitCount = await countUnits(locked, found(carIds[0]))
-    const edit = checked(overrideBody.check(...withinReach(locked.clock.today), atMostUnits(unitCount)), body())
-    const editId = await saveEdit(locked, await listEditedCars(locked, carIds), editedDays(edit), edit)
+    const cars = await listEditedCars(locked, carIds)
+    const checks = [...withinReach(locked.clock.today), atMostUnits(unitCount), keepsPricesInLimits(cars)]
+    const edit = checked(overrideBody.check(...checks), body())
+    const editId = await saveEdit(locked, cars, editedDays(edit), edit)
     return { ...found(await findCalendar(locked, params.id, edit)), edit_id: editId }
   })
   broadcast.stockChanged(scope.businessId, [params.id])
   return saved
 }
 
-type FleetEdit = z.output<typeof fleetEditBody>
-
 /** One edit of the named models, or of all. An id that is not in the fleet is a 404, before any fault of the body. */
 const editModels = async (
   { scope, broadcast }: Pick<Services, 'broadcast'> & { scope: Scope },
   namedIds: string[] | undefined,
-  readEdit: (cars: EditedCar[], locked: Scope) => FleetEdit,
+  readEdit: (cars: EditedCar[], locked: Scope) => FleetEditBody,
 ): Promise<{ edit_id: string }> => {
   const { carIds, editId } = await withStockLock(scope, 'fleet', async (locked, fleetIds) => {
     if (namedIds?.some((id) => !fleetIds.includes(id))) {
@@ -43,10 +44,8 @@ const editModels = async (
 export const editFleet: Controller<'editFleet'> = (call) => {
   const sentIds: unknown = call.request.body?.car_model_ids
   const namedIds = Array.isArray(sentIds) ? sentIds.filter((id) => typeof id === 'string').map(idOf) : undefined
-  return editModels(call, namedIds, (cars, { clock }) => {
-    const basePrices = cars.map((car) => car.daily_price)
-    return checked(fleetEditBody.check(...withinReach(clock.today), keepsPricesInLimits(basePrices)), call.body())
-  })
+  return editModels(call, namedIds, (cars, { clock }) =>
+    checked(fleetEditBody.check(...withinReach(clock.today), keepsPricesInLimits(cars)), call.body()))
 }
 
 export const closeFleet: Controller<'closeFleet'> = (call) => editModels(call, undefined, (_cars, { clock }) =>
