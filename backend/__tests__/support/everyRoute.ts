@@ -21,6 +21,12 @@ export const samplesFor = (server, owner) => {
   const accepted = async () => acceptedBooking(server, owner, await car(), march(3), march(5))
   const pickedUp = async () => ok(owner.post(`/bookings/${(await accepted()).id}/pickup`, { odometer_out: 10 }))
   const returned = async () => ok(owner.post(`/bookings/${(await pickedUp()).id}/return`, { odometer_in: 20 }))
+  const otherUnit = async ({ id }) => ({ unit_id: (await ok(owner.get(`/bookings/${id}`))).unit_options[0].id })
+  const change = () => ({ id: randomUUID(), start_at: march(3), end_at: march(6) })
+  const pendingChange = async ({ id }) => {
+    const asked = await ok(server.marketplace.post(`/marketplace/bookings/${id}/changes`, change()))
+    return { params: { id, change_id: asked.change.id }, body: {} }
+  }
   const conversation = async () => ({ id: (await requested()).conversation_id })
   const block = ({ units }) => ({ unit_id: units[0].id, ...DAYS })
   const plate = () => randomUUID().slice(0, 8)
@@ -70,7 +76,16 @@ export const samplesFor = (server, owner) => {
     pickUpBooking: withBody(accepted, { odometer_out: 10 }),
     returnBooking: withBody(pickedUp, { odometer_in: 20 }),
     cancelBooking: withBody(accepted, {}),
-    changeBookingUnit: on(accepted, async ({ id }) => ({ body: { unit_id: (await ok(owner.get(`/bookings/${id}`))).unit_options[0].id } })),
+    changeBookingUnit: on(accepted, async (booking) => ({ body: await otherUnit(booking) })),
+    listSubstitutes: on(requested),
+    swapUnit: on(pickedUp, async (booking) => ({ body: { ...await otherUnit(booking), odometer_in: 20, odometer_out: 5 } })),
+    correctHandover: withBody(returned, { odometer_in: 30 }),
+    undoHandover: withBody(returned, { state: 'returned' }),
+    previewUndo: on(returned),
+    changeDates: withBody(accepted, { end_at: march(6) }),
+    previewDates: on(accepted, () => ({ query: { end_at: march(6) } })),
+    acceptChange: on(accepted, pendingChange),
+    rejectChange: on(accepted, pendingChange),
     readRenter: on(async () => (await requested()).renter),
     createReview: async () => ({ body: { booking_id: (await returned()).id, rating: 5 } }),
     readStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
@@ -90,6 +105,8 @@ export const samplesFor = (server, owner) => {
     }),
     readMarketplaceBooking: on(requested),
     cancelAsRenter: on(accepted),
+    withdrawRequest: on(requested),
+    askForChange: on(accepted, () => ({ body: change() })),
     listMessagesAsRenter: on(conversation),
     sendMessageAsRenter: withBody(conversation, { client_id: 'first', text: 'Halo' }),
     adminListBusinesses: plain(),
