@@ -94,6 +94,8 @@ export const problems: typeof englishProblems = {
   unit_or_make_room: 'Pilih unit atau atur ulang unit, jangan keduanya',
   rating: 'Pilih 1 sampai 5',
   not_returned: 'Hanya pesanan yang sudah dikembalikan yang bisa dinilai',
+  not_rated: 'Pesanan langsung tidak bisa dinilai',
+  customer_exists: 'Sudah ada pelanggan lain dengan nama dan telepon ini',
   already_invited: 'Alamat itu sudah ada di tim Anda',
   owner_stays: 'Pemilik tidak bisa dikeluarkan',
   key_reused: 'Kunci ini sudah dipakai untuk permintaan lain',

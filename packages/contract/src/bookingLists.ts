@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { bookingSchema, bookingStateSchema } from './bookings'
+import { bookingSchema, bookingSourceSchema, bookingStateSchema } from './bookings'
 import { defineEndpoints } from './endpoint'
 import { anyText, dayField, idField, pageOf, pageQuery, under } from './fields'
 import { LIMITS } from './limits'
@@ -12,6 +12,7 @@ export const bookingsQuery = pageQuery.extend({
   /** Part of a name, a plate or a reference, whatever its case, accents, spacing or punctuation. */
   q: anyText(LIMITS.nameLength).optional(),
   state: statesField.optional(),
+  source: bookingSourceSchema.optional(),
   car_model_id: idField.optional(),
   car_unit_id: idField.optional(),
   /** Bookings whose booked time touches this day. */

@@ -6,6 +6,8 @@ import { bookingListEndpoints } from './bookingLists'
 import { businessEndpoints } from './business'
 import { carEndpoints } from './cars'
 import { chatEndpoints } from './chat'
+import { customerEndpoints } from './customers'
+import { directBookingEndpoints } from './directBookings'
 import { handoverEndpoints } from './handover'
 import { homeEndpoints } from './home'
 import { marketplaceEndpoints } from './marketplace'
@@ -23,6 +25,8 @@ export * from './bookings'
 export * from './business'
 export * from './cars'
 export * from './chat'
+export * from './customers'
+export * from './directBookings'
 export * from './endpoint'
 export * from './errors'
 export * from './fields'
@@ -50,6 +54,8 @@ export const endpoints = {
   ...businessEndpoints,
   ...carEndpoints,
   ...chatEndpoints,
+  ...customerEndpoints,
+  ...directBookingEndpoints,
   ...handoverEndpoints,
   ...homeEndpoints,
   ...marketplaceEndpoints,

@@ -71,6 +71,8 @@ export const PROBLEM_TEXTS = {
   unit_or_make_room: 'Name a unit or make room, not both',
   rating: 'Choose 1 to 5',
   not_returned: 'Only a returned booking can be rated',
+  not_rated: 'A direct booking cannot be rated',
+  customer_exists: 'Another customer has this name and phone',
   already_invited: 'That address is already on your team',
   owner_stays: 'The owner cannot be removed',
   key_reused: 'This key was already used for another call',

@@ -1,15 +1,14 @@
-import { findRenter } from '../../models/bookings/renters'
-import { addReview, findRentals, findReviewTarget } from '../../models/bookings/reviews'
+import { addReview, findProfile, findReviewTarget } from '../../models/bookings/reviews'
 import type { Controller } from '../controller'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
 
-export const readRenter: Controller<'readRenter'> = async ({ db, scope, params }) => {
-  const rentals = found(await findRentals(scope, params.id))
-  return { ...found(await findRenter(db, params.id)), rentals }
-}
+export const readRenter: Controller<'readRenter'> = async ({ scope, params }) => found(await findProfile(scope, params.id))
 
 export const createReview: Controller<'createReview'> = async ({ scope, body, request }) => {
   const booking = found(await findReviewTarget(scope, namedId(request.body, 'booking_id') ?? body().booking_id))
+  if (booking.source === 'direct') {
+    throw invalid('booking_id', 'not_rated')
+  }
   if (booking.state !== 'returned') {
     throw invalid('booking_id', 'not_returned')
   }

@@ -2,6 +2,7 @@ import { type Booking, type Checked, type endpoints, idField, type MarketplaceBo
 import { addDays, clockAt, daysAhead, daysTouched, fits, type Span, stockDays, utcDay } from '@rental/rules'
 import { violates } from '../../database/connect'
 import type { Db } from '../../database/tables'
+import { isBookingIdTaken } from '../../models/bookings/view'
 import { insertBooking } from '../../models/bookings/writes'
 import { toCarModel } from '../../models/stock/cars'
 import { conversationForRequest } from '../../models/chat/conversations'
@@ -79,14 +80,17 @@ const placeRequest = async (scope: Scope, { start_at, end_at, ...request }: NewR
 }
 
 export const requestBooking: Controller<'requestBooking'> = async ({ db, settings, broadcast, requestMails, body, request: { body: sent }, response }) => {
-  const repeated = (first: Booking): MarketplaceBooking => {
+  const repeated = (first?: Booking): MarketplaceBooking => {
+    if (!first) {
+      // The id is taken, by a direct booking.
+      throw new ApiError('already_handled')
+    }
     response.status(200)
     return forMarketplace(first)
   }
   const id = idField.safeParse(sent?.id).data
-  const earlier = id && await findAnyBooking(db, id)
-  if (earlier) {
-    return repeated(earlier)
+  if (id && await isBookingIdTaken(db, id)) {
+    return repeated(await findAnyBooking(db, id))
   }
   const { business } = found(await findOffer(db, namedId(sent, 'car_model_id') ?? body().car_model_id))
   found(await findRenter(db, namedId(sent, 'renter_id') ?? body().renter_id))
@@ -101,6 +105,6 @@ export const requestBooking: Controller<'requestBooking'> = async ({ db, setting
     if (!violates(error, 'bookings_pkey')) {
       throw error
     }
-    return repeated(found(await findAnyBooking(db, request.id)))
+    return repeated(await findAnyBooking(db, request.id))
   }
 }

@@ -48,6 +48,7 @@ create index on bookings (renter_id, business_id);
 
 -- With last_day, the bookings that ended before a period are passed over without reading the table.
 create index bookings_by_start on bookings (business_id, start_at, id, last_day);
+create index on bookings (business_id, start_at, id) where source = 'direct';
 
 -- A cancelled booking shows a plate, and has no hold to be found by.
 create index on bookings (car_unit_id) where state = 'cancelled';

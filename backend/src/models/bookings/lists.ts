@@ -44,6 +44,7 @@ export const conditionsOf = async (filter: Filter, scope: Scope): Promise<RawBui
   const { clock } = scope
   return [
     filter.state?.length ? inStates(filter.state, clock) : undefined,
+    filter.source && sql<boolean>`b.source = ${sql.lit(filter.source)}`,
     filter.car_model_id && sql<boolean>`b.car_model_id = ${filter.car_model_id}`,
     filter.car_unit_id && sql<boolean>`b.car_unit_id = ${filter.car_unit_id}`,
     filter.on && sql<boolean>`b.first_day <= ${filter.on}

@@ -1,9 +1,10 @@
-import type { RenterProfile, Review } from '@rental/contract'
+import type { BookingSource, RenterProfile, Review } from '@rental/contract'
+import { BOOKING_STATES } from '@rental/rules'
 import { sql } from 'kysely'
 import { iso } from '../../utils/time'
 import { inStates } from './states'
 import { selectBookings, toBooking } from './view'
-import { addRating } from './renters'
+import { addRating, RENTER_COLUMNS } from './renters'
 import { inTransaction, type Scope } from '../scope'
 
 type Rental = RenterProfile['rentals'][number]
@@ -13,18 +14,33 @@ const MOST_RENTALS = 30
 /** The review of the booking `b`. A booking belongs to one business, so no other's note can be reached this way. */
 export const OWN_REVIEW = sql<Rental['review']>`(select json_build_object('rating', rating, 'note', note) from renter_reviews where booking_id = b.id)`.as('review')
 
-/** The renter's latest past rentals here. Gives nothing for a renter who has never made a request here, and so has no conversation. */
-export const findRentals = async (scope: Scope, renterId: string): Promise<Rental[] | undefined> => {
-  const conversation = await scope.db.selectFrom('conversations').select('id')
-    .where('business_id', '=', scope.businessId).where('renter_id', '=', renterId).executeTakeFirst()
-  const rows = conversation && await selectBookings(scope).select(OWN_REVIEW)
-    .where('b.renter_id', '=', renterId).where(inStates(['returned', 'cancelled'], scope.clock))
+/** One of the business's own customers, or a renter who has made a request here and so has a conversation. */
+const findKnownRenter = ({ db, businessId }: Scope, renterId: string): Promise<Omit<RenterProfile, 'rentals'> | undefined> =>
+  db.selectFrom('renters').select(RENTER_COLUMNS)
+    .select(sql<BookingSource>`case when business_id is null then 'marketplace' else 'direct' end`.as('source'))
+    .where('id', '=', renterId)
+    .where(sql<boolean>`(business_id = ${businessId}
+      or exists (select from conversations where business_id = ${businessId} and renter_id = ${renterId}))`)
+    .executeTakeFirst()
+
+/** With their latest rentals here: a renter's past ones, and all of a customer's. */
+export const findProfile = async (scope: Scope, renterId: string): Promise<RenterProfile | undefined> => {
+  const renter = await findKnownRenter(scope, renterId)
+  if (!renter) {
+    return undefined
+  }
+  const states = renter.source === 'direct' ? BOOKING_STATES : ['returned', 'cancelled'] as const
+  const rows = await selectBookings(scope).select(OWN_REVIEW)
+    .where('b.renter_id', '=', renterId).where(inStates(states, scope.clock))
     .orderBy('b.start_at', 'desc').orderBy('b.id').limit(MOST_RENTALS).execute()
-  return rows?.map((row) => ({ ...toBooking(row, scope.clock), review: row.review }))
+  return { ...renter, rentals: rows.map((row) => ({ ...toBooking(row, scope.clock), review: row.review })) }
 }
 
-export const findReviewTarget = ({ db, businessId }: Scope, bookingId: string): Promise<Pick<Rental, 'state' | 'renter_id' | 'review'> | undefined> =>
-  db.selectFrom('bookings as b').select(['b.state', 'b.renter_id', OWN_REVIEW]).where('b.business_id', '=', businessId).where('b.id', '=', bookingId).executeTakeFirst()
+type ReviewTarget = Pick<Rental, 'state' | 'source' | 'renter_id' | 'review'>
+
+export const findReviewTarget = ({ db, businessId }: Scope, bookingId: string): Promise<ReviewTarget | undefined> =>
+  db.selectFrom('bookings as b').select(['b.state', 'b.source', 'b.renter_id', OWN_REVIEW])
+    .where('b.business_id', '=', businessId).where('b.id', '=', bookingId).executeTakeFirst()
 
 /** Stores the review and counts it in the renter's average, both or neither. Gives nothing where the booking already has one. */
 export const addReview = (

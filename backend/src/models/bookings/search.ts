@@ -17,6 +17,8 @@ const PART_OF_REFERENCE = /^[\da-f]{1,8}$/
 /** Of the booking `b`, as its index has it. */
 const REFERENCE = sql`right(b.id::text, 8)`
 
+type Condition = RawBuilder<boolean>
+
 interface Sought {
   /** For `like`. Folded text has only letters and digits, so nothing typed can act as a wildcard. */
   pattern: string
@@ -45,23 +47,32 @@ const lookUp = async ({ db, businessId }: Scope, key: string): Promise<Sought> =
   }
 }
 
-const listedByIndexes = ({ businessId }: Scope, sought: Sought): RawBuilder<boolean> => sql`b.id = any(array(
-  select b.id from unnest(${sought.renterIds}::uuid[]) as named(id)
-    cross join lateral (select id from bookings where renter_id = named.id and business_id = ${businessId} offset 0) b
-  union all select id from bookings where car_unit_id = any(${sought.unitIds}::uuid[])
-  ${sought.couldBeReference ? sql`union all select id from bookings b where ${REFERENCE} like ${sought.pattern}` : sql``}))`
+/** `offset 0` holds the database to the order written: from each renter or unit to its bookings. */
+const listedByIndexes = ({ businessId }: Scope, { pattern, couldBeReference, unitIds, renterIds }: Sought): Condition => {
+  const lists = [
+    sql`select b.id from unnest(${renterIds}::uuid[]) as named(id) cross join lateral (
+      select id from bookings where renter_id = named.id and business_id = ${businessId} offset 0) b`,
+    sql`select b.id from unnest(${unitIds}::uuid[]) as unit(id) cross join lateral (
+      select booking_id as id from holds where car_unit_id = unit.id
+      union all select id from bookings where car_unit_id = unit.id and state = 'cancelled' offset 0) b`,
+    couldBeReference && sql`select b.id from bookings b where ${REFERENCE} like ${pattern}`,
+  ].filter((list) => list !== false)
+  return sql`b.id = any(array(${sql.join(lists, sql` union all `)}))`
+}
 
-const testedOneByOne = ({ pattern, couldBeReference, unitIds }: Sought): RawBuilder<boolean> => {
+/** The cheapest tests come first. */
+const testedOneByOne = ({ pattern, couldBeReference, unitIds, renterIds }: Sought): Condition => {
   const tests = [
     couldBeReference && sql`${REFERENCE} like ${pattern}`,
-    unitIds.length > 0 && sql`b.car_unit_id = any(${unitIds}::uuid[])`,
-    sql`(select name_key from renters where id = b.renter_id) like ${pattern}`,
+    unitIds.length > 0 && sql`b.car_unit_id = any(${unitIds}::uuid[])
+      or exists (select from holds where booking_id = b.id and car_unit_id = any(${unitIds}::uuid[]) offset 0)`,
+    renterIds.length > 0 && sql`(select name_key from renters where id = b.renter_id) like ${pattern}`,
   ].filter((test) => test !== false)
   return sql`(${sql.join(tests, sql` or `)})`
 }
 
 /** A condition on `bookings as b`: the text is part of its renter's name, of a plate that it had, or of its reference. */
-export const matchingText = async (scope: Scope, text: string): Promise<RawBuilder<boolean>> => {
+export const matchingText = async (scope: Scope, text: string): Promise<Condition> => {
   const key = foldText(text)
   if (key === '') {
     return sql`false`

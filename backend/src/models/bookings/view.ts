@@ -122,3 +122,7 @@ export const findBooking = async (scope: Scope, bookingId: string): Promise<Book
   const row = await selectBookings(scope).where('b.id', '=', bookingId).executeTakeFirst()
   return row && toBooking(row, scope.clock)
 }
+
+/** Ids come from clients, and are unique across businesses and sources. This tells nothing else of the booking. */
+export const isBookingIdTaken = async (db: Scope['db'], bookingId: string): Promise<boolean> =>
+  await db.selectFrom('bookings').select('id').where('id', '=', bookingId).executeTakeFirst() !== undefined

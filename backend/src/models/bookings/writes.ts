@@ -49,13 +49,17 @@ const HOLD_FACTS = [
 
 const EVENT_FACTS = ['kind', 'at', 'by', 'user_id', 'car_unit_id', 'changes', 'change_id'] satisfies (keyof EventRow)[]
 
-/** `row` inserts or updates the booking. */
+/** `row` inserts or updates the booking. A unit that it held before the day of being added counts as added from then. */
 const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilder<BookingView> => sql`
   with b as (${row} returning *),
   released as (delete from holds where booking_id = (select id from b) and position >= ${values.holdCount}),
   held as (
     insert into holds select h.* from b, json_populate_recordset(null::holds, ${values.holds}) h
     on conflict (booking_id, position) do update set (${columnList(HOLD_FACTS)}) = (${columnList(HOLD_FACTS, 'excluded.')})
+    returning car_unit_id, first_day
+  ),
+  back_dated as (
+    update car_units u set added_on = held.first_day from held where u.id = held.car_unit_id and u.added_on > held.first_day
   ),
   event as (
     insert into booking_events (booking_id, ${columnList(EVENT_FACTS)})

@@ -32,9 +32,11 @@ export const pageOfOffers = async (db: Db, city: string | undefined, page: PageR
   return readPage(spellings ? offers(db).where(sql<boolean>`city = any(${spellings})`) : offers(db), OFFER_ORDER, page)
 }
 
-/** The business behind a booking or a conversation that the marketplace names. */
+/** The business behind a booking or a conversation that the marketplace names. It cannot name a direct booking. */
 export const findScopeOf = async (db: Db, table: 'bookings' | 'conversations', id: string): Promise<Scope | undefined> => {
+  const named = db.selectFrom(table).select('business_id').where('id', '=', id)
+    .$if(table === 'bookings', (bookings) => bookings.where(sql<boolean>`source = 'marketplace'`))
   const business = await db.selectFrom('businesses').select(['id as businessId', 'time_zone as zone'])
-    .where('id', '=', db.selectFrom(table).select('business_id').where('id', '=', id)).executeTakeFirst()
+    .where('id', '=', named).executeTakeFirst()
   return business && scopeOf(db, business)
 }
