@@ -122,7 +122,7 @@ const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
     offRoad.set(block.unitId, isOffRoad.fill(true, ...indexesOf(dates, block)))
   }
   for (const hold of stock.holds) {
-    if (hold.outAt) {
+    if (hold.outAt !== null) {
       offRoad.get(hold.unitId)?.fill(false, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
     }
   }
@@ -161,7 +161,7 @@ export const stockDay = (
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
   const inServiceCounts = countInService(stock, dates, clock)
   const stays = stock.holds.filter(isLive).map((hold) => heldStay(hold, clock))
-  const bookedCounts = bookedPerDay(stays, dates, stock.turnaroundMinutes ?? null)
+  const bookedCounts = bookedPerDay(stays, dates, stock.turnaroundMinutes)
   const overrides = new Map(stock.overrides.map((override) => [override.date, override]))
   return dates.map((date, index) =>
     stockDay(date, inServiceCounts[index] ?? 0, bookedCounts[index] ?? 0, overrides.get(date)))

@@ -27,7 +27,9 @@ export interface Schedule {
   /** The live holds that no plan moves: a car that is out, and no-shows. */
   fixed: Rental[]
   ended: Rental[]
-  /** The id of the booking that the unit is overdue on. */
+  /** The end of the hold that the unit is out on now, be that the wanted booking's. */
+  dueAt: number | null
+  /** The booking that the unit will be overdue on, once the wanted one is placed. */
   overdueId: string | null
 }
 
@@ -60,15 +62,12 @@ const addHold = (schedule: Schedule, hold: Hold, clock: Clock): void => {
   }
 }
 
-/** Whether a rental would be at risk on this unit. */
-export const isAtRiskOn = (rental: Stay, { blocks, overdueId }: Schedule, clock: Clock): boolean =>
-  isAtRisk(rental, { blocks, dueAt: overdueId === null ? null : clock.now }, clock)
-
 /** Sorts the stock by unit, as it will be once the wanted booking has left its present place. */
 export const boardOf = (stock: Stock, want: Want, clock: Clock): Board => {
   const schedules = stock.units
     .filter((unit) => unit.retiredOn === null)
-    .map((unit, index): Schedule => ({ unit, index, blocks: [], movable: [], fixed: [], ended: [], overdueId: null }))
+    .map((unit, index): Schedule =>
+      ({ unit, index, blocks: [], movable: [], fixed: [], ended: [], dueAt: null, overdueId: null }))
   const byUnitId = new Map(schedules.map((schedule) => [schedule.unit.id, schedule]))
   const replaced = replacedHold(stock, want)
   for (const block of stock.blocks) {
@@ -80,6 +79,9 @@ export const boardOf = (stock: Stock, want: Want, clock: Clock): Board => {
     const schedule = byUnitId.get(hold.unitId)
     if (schedule && hold !== replaced) {
       addHold(schedule, hold, clock)
+    }
+    if (schedule && hold.state === 'picked_up') {
+      schedule.dueAt = hold.end
     }
   }
 
@@ -95,7 +97,7 @@ export const boardOf = (stock: Stock, want: Want, clock: Clock): Board => {
   }
 
   const wanted = rentalOf(want.id, wantedStay(want, clock), replaced, home, replaced ? heldStay(replaced, clock) : want)
-  const isAtRiskNow = home !== null && replaced?.state === 'accepted' && isAtRiskOn(replaced, home, clock)
+  const isAtRiskNow = home !== null && replaced?.state === 'accepted' && isAtRisk(replaced, home, clock)
   const isRescue = isAtRiskNow && want.leavesUnit === true
   return { schedules, want, wanted, isRescue, turnaroundMinutes: stock.turnaroundMinutes, clock }
 }

@@ -1,10 +1,10 @@
 import { earlierDay, laterDay } from '../days'
 import { areTight, isLive } from '../holds'
-import { needsCarSoon } from '../risk'
+import { isAtRisk, needsCarSoon } from '../risk'
 import { firstPassing } from '../sorted'
 import { daysAhead } from '../stock'
 import { spansOverlap } from '../zones'
-import { type Board, isAtRiskOn, type Rental, type Schedule } from './board'
+import type { Board, Rental, Schedule } from './board'
 
 /**
  * The Unit test and the ranking of plans, as one number. A plan's cost is the sum of what it adds, and each kind
@@ -45,22 +45,23 @@ export const pairCost = (board: Board, a: Rental, b: Rental): number =>
  * An early pickup or the last renter's late return can make two holds overlap. That is a fact of the past, and does
  * not keep a booking from staying longer on its unit.
  */
-const overlapsAnew = (rental: Rental, other: Rental): boolean => {
-  const { hold } = rental
-  const isOld = hold !== null && rental.home === other.home && rental.start >= hold.start && other.end <= hold.end
-  return !isOld && spansOverlap(rental, other)
+const overlapsAnew = ({ clock }: Board, rental: Rental, other: Rental): boolean => {
+  const { hold, home } = rental
+  const overlappedBefore = hold !== null && home === other.home
+    && rental.start >= hold.start && other.end <= Math.min(hold.end, clock.now)
+  return !overlappedBefore && spansOverlap(rental, other)
 }
 
 /** The cost of putting a rental beside a live hold that cannot move. */
 export const fixedCost = (board: Board, rental: Rental, other: Rental): number => {
   const areBothOut = rental === board.wanted && board.want.ignoresBlocks && other.hold?.state === 'picked_up'
-  return areBothOut || overlapsAnew(rental, other) ? COST.refused : tightnessCost(board, rental, other)
+  return areBothOut || overlapsAnew(board, rental, other) ? COST.refused : tightnessCost(board, rental, other)
 }
 
 /** The cost of putting a rental beside an ended hold, which matters only to a turnaround or a direct booking. */
 export const endedCost = (board: Board, rental: Rental, other: Rental): number => {
   const isDirect = rental === board.wanted ? board.want.clearOfEnded : rental.hold?.isDirect
-  if (isDirect && overlapsAnew(rental, other)) {
+  if (isDirect && overlapsAnew(board, rental, other)) {
     return COST.refused
   }
   return board.turnaroundMinutes === null ? 0 : tightnessCost(board, rental, other)
@@ -106,7 +107,7 @@ const overdueCost = (board: Board, rental: Rental, schedule: Schedule): number =
   if (home && waitsForOverdue(board, rental, home)) {
     return 0
   }
-  const isAllowed = (isRescue && rental.start > wanted.start) || (home && isAtRiskOn(rental, home, clock))
+  const isAllowed = (isRescue && rental.start > wanted.start) || (home && isAtRisk(rental, home, clock))
   return isAllowed ? COST.otherAtRisk : COST.refused
 }
 

@@ -1,3 +1,4 @@
+export { fullDays } from './count'
 export { type Changeover, type Obstacles, obstaclesTo } from './obstacles'
 export type { Caution } from './options'
 export { fits, type Move, type Plan, planFor, type UnitOption, unitOptions } from './plans'

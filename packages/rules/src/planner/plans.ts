@@ -1,8 +1,8 @@
 import type { Stock, StockUnit } from '../stock'
 import type { Clock } from '../zones'
 import { bestArrangement, byStart, canArrange } from './arrange'
-import { type Board, boardOf, isAtRiskOn } from './board'
-import { type Arrangement, COST } from './costs'
+import { type Board, boardOf } from './board'
+import { type Arrangement, COST, waitsForOverdue } from './costs'
 import { fullDays } from './count'
 import { type Caution, plainCost, type PlainFit, plainFits, type Warning, warningOn } from './options'
 import type { Want } from './want'
@@ -35,7 +35,7 @@ export const unitOptions = (stock: Stock, want: Want, clock: Clock): UnitOption[
 }
 
 const planOf = (board: Board, { units }: Arrangement): Plan | null => {
-  const { wanted, clock } = board
+  const { wanted } = board
   const schedule = units.get(wanted)
   if (!schedule) {
     return null
@@ -47,7 +47,7 @@ const planOf = (board: Board, { units }: Arrangement): Plan | null => {
     unitId: schedule.unit.id,
     caution: warningOn(board, schedule, [...schedule.fixed, ...staying, ...arriving]).caution,
     moves: moved.map(([rental, target]) =>
-      ({ bookingId: rental.id, toUnitId: target.unit.id, atRisk: isAtRiskOn(rental, target, clock) })),
+      ({ bookingId: rental.id, toUnitId: target.unit.id, atRisk: waitsForOverdue(board, rental, target) })),
   }
 }
 

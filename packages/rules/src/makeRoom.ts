@@ -1,3 +1,0 @@
-export * from './holds'
-export * from './planner'
-export * from './risk'
