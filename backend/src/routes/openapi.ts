@@ -43,7 +43,7 @@ const canFail = ({ method, path, access, query }: Endpoint, status: number): boo
     401: access !== 'public' || path.endsWith('/login'),
     403: access === 'member' || access === 'owner',
     404: access !== 'public',
-    409: writes && /bookings\/:|reviews/.test(path),
+    409: writes && /bookings\/:|invitations|reviews/.test(path),
     413: writes,
     422: writes || Boolean(query),
   }
