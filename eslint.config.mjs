@@ -64,6 +64,12 @@ export default [
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    // The types allow all of ES2023, and the phones' engine has all of it but this.
+    files: ['mobile/**', 'packages/*/src/**'],
+    ignores: tests,
+    rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' }] },
+  },
   appLayer(['navigation'], APP.api, APP.cache),
   appLayer(['screens'], APP.api, APP.cache, APP.queries),
   appLayer(['components'], APP.screens, APP.api, APP.cache, APP.queries),

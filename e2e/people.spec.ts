@@ -96,6 +96,7 @@ test.describe('staff', () => {
     await expect(phone.getByText('Check your e-mail')).toBeVisible()
     await phone.getByRole('textbox', { name: 'Code' }).fill(server.lastCode(email))
     await phone.getByRole('button', { name: 'Confirm' }).click()
+    await phone.getByRole('button', { name: 'Join' }).click()
     await phone.getByTestId('tab-Fleet').click()
     const cache = () => phone.evaluate(() => localStorage.getItem('cache'))
     await expect.poll(cache).toContain('Avanza')

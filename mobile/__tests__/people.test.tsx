@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openURL } from 'expo-linking'
 import { Platform } from 'react-native'
 import { ok } from '../../testing/client'
-import { createCar, createOwner, createRenter, createStaff, jakarta, requestBooking, returnedBooking, signInAgain } from '../../testing/world'
+import { createCar, createOwner, createRenter, createStaff, jakarta, requestBooking, returnedBooking } from '../../testing/world'
 import { device, fill, press, renderApp, server, setNetwork } from './support/app'
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }))
@@ -105,8 +105,8 @@ test('a phone that was away keeps nothing of a business that its user has left f
 
   await setNetwork(false)
   await ok(first.delete(`/staff/${staff.member_id}`))
-  await ok(second.post('/staff/invite', { email: staff.email }))
-  await signInAgain(server, staff)
+  const invitation = await ok(second.post('/staff/invite', { email: staff.email }))
+  await ok(staff.post(`/invitations/${invitation.id}/accept`))
   await setNetwork(true)
   await waitFor(async () => expect(await cache()).toContain('Bali Wheels'))
   expect(await cache()).not.toMatch(/Avanza|Mentari/)
