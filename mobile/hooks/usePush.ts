@@ -26,9 +26,9 @@ export const usePush = (): void => {
     }
   }, [connected])
 
-  useSocketEvent('booking:changed', ({ id, state }) => {
-    if (state === 'requested') {
-      deliverLocally({ kind: 'request', id })
+  useSocketEvent('booking:changed', ({ id, state, change_asked }) => {
+    if (state === 'requested' || change_asked) {
+      deliverLocally({ kind: 'request', id, newDates: change_asked })
     }
   })
 

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { BlockReason } from '@rental/contract'
 import type { Day } from '@rental/rules'
 import { Platform } from 'react-native'
 import type { BookingFilter } from '@/services/bookingLists'
@@ -38,7 +39,7 @@ export type ScreenParams = {
   Allotment: { carId: string, date?: Day, view?: CalendarView }
   /** `dates` chooses just those days. The view decides what the editor offers first. */
   EditDays: { carId: string, date?: Day, dates?: Day[], view?: CalendarView }
-  BlockUnit: { carId: string, date?: Day }
+  BlockUnit: { carId: string, date?: Day, unitId?: string, reason?: BlockReason }
   UnitTimeline: { carId: string, date?: Day }
   FleetOverview: { date?: Day, view?: CalendarView } | undefined
   EditFleet: { date?: Day, view?: CalendarView } | undefined

@@ -2,11 +2,11 @@ import { type Booking, type BookingDetail, endpoints } from '@rental/contract'
 import type { BookingState } from '@rental/rules'
 import type { QueryClient } from '@tanstack/react-query'
 import { storeInLists } from '@/services/bookingLists'
-import { type AnswerTo, type BodyOf, call } from '@/services/data/api'
+import { type AnswerTo, type BodyOf, call, type QueryOf } from '@/services/data/api'
 import { amend, type Read, read, type Root } from '@/services/data/read'
 import { refetchAfterEvent } from '@/services/data/refetch'
 import { type Effects, type Write, write } from '@/services/data/write'
-import { Failure, toFailure } from '@/services/failure'
+import { toFailure } from '@/services/failure'
 
 /** A booking that never had a unit leaves the fleet's counts as they are. */
 const STALE_AFTER_REQUEST: Root[] = ['home', 'bookings', 'allotment', 'stats', 'renters', 'conversations']
@@ -19,6 +19,18 @@ export const onBookingChanged = (client: QueryClient, { state }: { state: Bookin
 
 export const readBooking = (id: string): Read<BookingDetail> =>
   read('bookings', endpoints.readBooking, { params: { id } })
+
+/** What is about to be done is never judged by an earlier answer. */
+const NEVER_KEPT = { staleTime: 0, gcTime: 0 }
+
+export const listSubstitutes = (id: string): Read<AnswerTo<'listSubstitutes'>> =>
+  read('bookings', endpoints.listSubstitutes, { params: { id } }, NEVER_KEPT)
+
+export const previewUndo = (id: string): Read<AnswerTo<'previewUndo'>> =>
+  read('bookings', endpoints.previewUndo, { params: { id } }, NEVER_KEPT)
+
+export const previewDates = (id: string, query: QueryOf<'previewDates'>): Read<AnswerTo<'previewDates'>> =>
+  read('bookings', endpoints.previewDates, { params: { id }, query }, NEVER_KEPT)
 
 /** Puts a booking, as the server has just given it, wherever it is cached. */
 export const storeBooking = (client: QueryClient, booking: Booking): void => {
@@ -70,19 +82,9 @@ export const pickUpBooking = action('pickUpBooking')
 export const returnBooking = action('returnBooking')
 export const cancelBooking = action('cancelBooking')
 export const changeBookingUnit = action('changeBookingUnit')
-
-const bestUnitToRescue = async (client: QueryClient, id: string): Promise<string> => {
-  const { at_risk, unit_options } = await fetchBooking(client, id)
-  const best = unit_options?.at(0)
-  if (!at_risk || !best) {
-    refetchAfterEvent(client, STALE_AFTER_BOOKING)
-    throw new Failure(at_risk ? 'no_unit_free' : 'already_handled')
-  }
-  return best.id
-}
-
-/** Gives an at-risk booking the best unit that suits it now. */
-export const rescueBooking = (id: string): Write<Booking> => async (context) => {
-  const unit_id = await context.intent.chooseOnce(() => bestUnitToRescue(context.client, id))
-  return changeBookingUnit(id, { unit_id })(context)
-}
+export const swapUnit = action('swapUnit')
+export const correctHandover = action('correctHandover')
+export const undoHandover = action('undoHandover')
+export const changeDates = action('changeDates')
+export const acceptChange = action('acceptChange')
+export const rejectChange = action('rejectChange')

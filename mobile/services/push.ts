@@ -1,7 +1,9 @@
 import { nanoid } from 'nanoid/non-secure'
 
-/** `id` is the booking's or the conversation's. */
-export type PushMessage = { kind: 'request', id: string } | { kind: 'message', id: string, preview: string }
+/** `id` is the booking's or the conversation's. A request may be for a booking's new dates. */
+export type PushMessage
+  = | { kind: 'request', id: string, newDates?: boolean }
+    | { kind: 'message', id: string, preview: string }
 
 export interface PushService {
   /** Gives the token by which the server can reach this phone. */

@@ -1,9 +1,13 @@
-import type { Booking } from '@rental/contract'
+import { type Booking, type DateChange, isWithdrawn } from '@rental/contract'
 import { type BookingState, EARLY_PICKUP_MS, isNoShow, isOverdue, pickupTimingProblem, stateAt } from '@rental/rules'
 
 /** What the clock makes of a booking, which may be ahead of the server's last answer. */
 export interface Standing {
   state: BookingState
+  /** What its chip reads. */
+  label: BookingState | 'withdrawn'
+  /** The renter's change of dates, while it waits for an answer. */
+  change: DateChange | null
   trouble: 'overdue' | 'noShow' | 'late' | null
   atRisk: boolean
   pickupOpen: boolean
@@ -14,8 +18,13 @@ export interface Standing {
 export const pickupOpensAt = (booking: Booking): number => Date.parse(booking.start_at) - EARLY_PICKUP_MS
 
 /** The instants at which a booking's standing can change by itself. */
-export const turningPoints = (booking: Booking): number[] =>
-  [pickupOpensAt(booking), ...[booking.expires_at, booking.start_at, booking.end_at].map(Date.parse)]
+export const turningPoints = (booking: Booking): number[] => {
+  const { expires_at, start_at, end_at, change } = booking
+  return [pickupOpensAt(booking), ...[expires_at, start_at, end_at, change?.expires_at ?? expires_at].map(Date.parse)]
+}
+
+const pendingChange = ({ change }: Booking, now: number): DateChange | null =>
+  (change?.state === 'pending' && now < Date.parse(change.expires_at) ? change : null)
 
 const troubleOf = ({ state, start_at, end_at }: Booking, now: number): Standing['trouble'] => {
   if (isOverdue(state, Date.parse(end_at), now)) {
@@ -30,14 +39,29 @@ const troubleOf = ({ state, start_at, end_at }: Booking, now: number): Standing[
 export const standingOf = (booking: Booking, now: number): Standing => {
   const trouble = troubleOf(booking, now)
   const timing = pickupTimingProblem({ start: Date.parse(booking.start_at), end: Date.parse(booking.end_at) }, now)
+  const state = stateAt(booking.state, Date.parse(booking.expires_at), now)
   return {
-    state: stateAt(booking.state, Date.parse(booking.expires_at), now),
+    state,
+    label: isWithdrawn(booking) ? 'withdrawn' : state,
+    change: pendingChange(booking, now),
     trouble,
     atRisk: booking.at_risk && trouble !== 'noShow',
     pickupOpen: timing === null,
     ended: timing === 'too_late',
   }
 }
+
+/** Until when a request, or a renter's change, can be answered. */
+export const answerDueAt = ({ state, expires_at, change }: Booking): number =>
+  Date.parse(state === 'requested' ? expires_at : change?.expires_at ?? expires_at)
+
+/** Any member may change a direct booking's dates, and only the owner a marketplace booking's. */
+export const mayChangeDates = ({ state, source }: Booking, isOwner: boolean): boolean =>
+  (state === 'accepted' || state === 'picked_up') && (isOwner || source === 'direct')
+
+/** An overdue rental offers "Extend", unless its renter has already asked for that. */
+export const mayExtend = (booking: Booking, { trouble, change }: Standing, isOwner: boolean): boolean =>
+  trouble === 'overdue' && !change && mayChangeDates(booking, isOwner)
 
 export const NET_KINDS = ['earned', 'expected', 'missed'] as const
 

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native'
 import { blockBody, blockReasonSchema, type Car, withinReach } from '@rental/contract'
 import type { Day, DayRange } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
@@ -19,19 +20,22 @@ import { useToday } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { useSaveForm } from '@/hooks/useSaveForm'
 import { useT } from '@/hooks/useT'
+import type { ScreenProps } from '@/navigation/routes'
 import { createBlock, previewBlock } from '@/services/blocks'
 import { toast } from '@/services/feedback'
 
 /** The screen that blocks a unit. Save waits until the bookings at risk are on show. */
 const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
   const t = useT()
+  const { params } = useRoute<ScreenProps<'BlockUnit'>['route']>()
   const units = liveUnits(car)
+  const firstUnit = units.find(({ id }) => id === params.unitId || units.length === 1)
   const schema = blockBody.check(...withinReach(useToday()))
   const [lastDay, setLastDay] = useState(day)
 
   const save = useSaveForm({
     schema,
-    defaults: { unit_id: (units.length === 1 && units[0]?.id) || '', from: day, to: day, reason: 'service', note: '' },
+    defaults: { unit_id: firstUnit?.id ?? '', from: day, to: day, reason: params.reason ?? 'service', note: '' },
     send: (body) => createBlock(car.id, body),
     onDone: () => {
       toast.success(atRisk > 0 ? t('allotment.block.savedAtRisk', { count: atRisk }) : t('allotment.block.saved'))

@@ -17,11 +17,12 @@ const LateTag = ({ kind, since }: { kind: 'overdue' | 'late', since: string }): 
 }
 
 /** What is pressing about a booking, as tags for a wrapping row. */
-const BookingFlags = ({ booking, standing: { state, trouble, atRisk } }: { booking: Booking, standing: Standing }): ReactElement => {
+const BookingFlags = ({ booking, standing: { state, change, trouble, atRisk } }: { booking: Booking, standing: Standing }): ReactElement => {
   const t = useT()
   return (
     <>
       {state === 'requested' && <CountdownTag until={booking.expires_at} />}
+      {change && <CountdownTag until={change.expires_at} />}
       {trouble === 'overdue' && <LateTag kind="overdue" since={booking.end_at} />}
       {trouble === 'late' && <LateTag kind="late" since={booking.start_at} />}
       {trouble === 'noShow' && <Tag icon="person-off" tone="danger" label={t('bookings.flags.noShow')} />}

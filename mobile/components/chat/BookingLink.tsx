@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import { isWithdrawn } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/base/Card'
@@ -25,7 +26,7 @@ const BookingLink = ({ id }: { id: string }): ReactElement => {
         <Text variant="label" numberOfLines={1}>{car ?? open}</Text>
         {period ? <Text variant="caption" color="muted">{period}</Text> : null}
       </View>
-      {booking && <StateChip state={booking.state} />}
+      {booking && <StateChip state={isWithdrawn(booking) ? 'withdrawn' : booking.state} />}
       <Icon name="chevron-right" />
     </Card>
   )

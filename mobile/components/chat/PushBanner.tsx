@@ -22,8 +22,9 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const booking = useRead(readBooking(push.id), { enabled: isRequest }).data
   const renter = useRenterOfChat(isRequest ? undefined : push.id)
 
+  const who = booking && `${booking.renter.display_name} · ${carName(booking.car)}`
   const [title, line] = isRequest
-    ? [t('chat.newRequest'), booking ? `${booking.renter.display_name} · ${carName(booking.car)}` : t('chat.tapToAnswer')]
+    ? [t(push.newDates ? 'bookings.change.banner' : 'chat.newRequest'), who ?? t('chat.tapToAnswer')]
     : [renter ? t('chat.messageFrom', { name: renter.display_name }) : t('chat.newMessage'), push.preview]
 
   const open = (): void => {

@@ -6,7 +6,7 @@ import { useT } from '@/hooks/useT'
 import type { WriteStatus } from '@/hooks/useWrite'
 
 /** Why a write failed, with Retry where that could help. */
-const SaveError = ({ write: { failure, retry } }: { write: WriteStatus }): ReactElement | null => {
+const SaveError = ({ write: { failure, retry } }: { write: Pick<WriteStatus, 'failure' | 'retry'> }): ReactElement | null => {
   const t = useT()
   const { failureText } = useMessages()
   return failure && (

@@ -8,9 +8,8 @@ import type { EmptyStateProps } from '@/components/base/EmptyState'
 import Icon from '@/components/base/Icon'
 import List from '@/components/base/List'
 import Text from '@/components/base/Text'
-import BookingCard from '@/components/bookings/BookingCard'
-import MoveButton from '@/components/bookings/MoveButton'
 import BusinessStatusBanner from '@/components/business/BusinessStatusBanner'
+import HomeCard from '@/components/home/HomeCard'
 import HomeFigures from '@/components/home/HomeFigures'
 import SectionFilter from '@/components/home/SectionFilter'
 import { type HomeSection, homeSections } from '@/components/home/sections'
@@ -75,8 +74,7 @@ const HomeList = ({ home, rest, onRefresh }: HomeListProps): ReactElement => {
       const label = rest.failed ? t('common.moreFailed') : t('common.showMore', { count: more })
       return <Button small writes variant="secondary" label={label} busy={rest.busy} onPress={rest.show} />
     }
-    const rescue = key === 'atRisk' && <View style={styles.action}><MoveButton bookingId={shows.id} /></View>
-    return <BookingCard booking={shows}>{rescue}</BookingCard>
+    return <HomeCard booking={shows} isTomorrow={key === 'tomorrow'} />
   }
 
   const empty: EmptyStateProps = hasNoCars
@@ -101,7 +99,6 @@ const HomeList = ({ home, rest, onRefresh }: HomeListProps): ReactElement => {
 const styles = StyleSheet.create({
   header: { gap: space.sm },
   heading: { ...layout.row, gap: 7, paddingTop: space.sm },
-  action: { paddingHorizontal: space.md, paddingVertical: 7 },
 })
 
 export default HomeList

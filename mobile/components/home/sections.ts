@@ -1,6 +1,7 @@
 import type { Booking, Home } from '@rental/contract'
 import type { IconName } from '@/components/base/Icon'
-import { standingOf } from '@/utils/bookingStanding'
+import { bookingsOnHome } from '@/services/home'
+import { answerDueAt, standingOf } from '@/utils/bookingStanding'
 
 /** In the order shown. Requests lead, because only they are lost by waiting. */
 const SECTIONS = [
@@ -10,6 +11,7 @@ const SECTIONS = [
   { key: 'missed', icon: 'person-off', alarming: true },
   { key: 'pickups', icon: 'north-east', alarming: false },
   { key: 'returns', icon: 'south-west', alarming: false },
+  { key: 'tomorrow', icon: 'wb-twilight', alarming: false },
 ] as const satisfies { key: string, icon: IconName, alarming: boolean }[]
 
 export type HomeSection = (typeof SECTIONS)[number] & {
@@ -20,36 +22,44 @@ export type HomeSection = (typeof SECTIONS)[number] & {
   count: string
 }
 
-const sectionKeyOf = (booking: Booking, now: number): HomeSection['key'] | undefined => {
-  const { state, trouble, atRisk } = standingOf(booking, now)
-  if (state === 'picked_up') {
-    return trouble ? 'overdue' : 'returns'
+const sectionKeyOf = (home: Home, booking: Booking, now: number): HomeSection['key'] | undefined => {
+  const { state, change, trouble, atRisk } = standingOf(booking, now)
+  const isIn = (list: Booking[]): boolean => list.some(({ id }) => id === booking.id)
+  if (state === 'requested' || change) {
+    return 'requests'
   }
-  if (state === 'accepted') {
-    return (atRisk && 'atRisk') || (trouble ? 'missed' : 'pickups')
+  if (atRisk) {
+    return 'atRisk'
   }
-  return state === 'requested' ? 'requests' : undefined
+  if (trouble) {
+    return trouble === 'overdue' ? 'overdue' : 'missed'
+  }
+  return (['pickups', 'returns', 'tomorrow'] as const).find((name) => isIn(home[name]))
 }
 
 /** What `?limit=` has cut, under the section in which each list was cut. At-risk pickups are on show regardless. */
 const leftOut = (home: Home, now: number, endOfToday: number): Partial<Record<HomeSection['key'], number>> => {
-  const { pickups, returns, at_risk, counts } = home
+  const { pickups, returns, tomorrow, at_risk, counts } = home
   const shownAtRisk = at_risk.filter(({ id, start_at }) =>
     Date.parse(start_at) < endOfToday && !pickups.some((pickup) => pickup.id === id))
   const cutAmongMissed = pickups.every(({ start_at }) => Date.parse(start_at) <= now)
   return {
     [cutAmongMissed ? 'missed' : 'pickups']: Math.max(0, counts.pickups - pickups.length - shownAtRisk.length),
     returns: counts.returns - returns.length,
+    tomorrow: counts.tomorrow - tomorrow.length,
   }
 }
 
 /** The sections that have something in them. Each booking stands in one, by the clock and not by the age of the answer. */
 export const homeSections = (home: Home, now: number, endOfToday: number): HomeSection[] => {
-  const dueToday = [...home.requests, ...home.overdue, ...home.at_risk, ...home.pickups, ...home.returns]
-  const unique = [...new Map(dueToday.map((booking) => [booking.id, booking])).values()]
+  const unique = [...new Map(bookingsOnHome(home).map((booking) => [booking.id, booking])).values()]
+  const keys = unique.map((booking) => sectionKeyOf(home, booking, now))
   const cut = leftOut(home, now, endOfToday)
   return SECTIONS.flatMap((section) => {
-    const bookings = unique.filter((booking) => sectionKeyOf(booking, now) === section.key)
+    const bookings = unique.filter((_, index) => keys[index] === section.key)
+    if (section.key === 'requests') {
+      bookings.sort((a, b) => answerDueAt(a) - answerDueAt(b))
+    }
     const more = cut[section.key] ?? 0
     const count = section.key === 'missed' && more > 0 ? `${bookings.length}+` : String(bookings.length + more)
     return bookings.length + more > 0 ? { ...section, bookings, more, count } : []

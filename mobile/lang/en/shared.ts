@@ -40,6 +40,7 @@ export const shared = {
     picked_up: 'Picked up',
     returned: 'Returned',
     cancelled: 'Cancelled',
+    withdrawn: 'Withdrawn',
   },
   location: {
     pin: 'Map pin',

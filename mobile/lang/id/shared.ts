@@ -43,6 +43,7 @@ export const shared: Translation<typeof english> = {
     picked_up: 'Diambil',
     returned: 'Dikembalikan',
     cancelled: 'Dibatalkan',
+    withdrawn: 'Ditarik',
   },
   location: {
     pin: 'Pin peta',

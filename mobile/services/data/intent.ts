@@ -4,25 +4,20 @@ import { nanoid } from 'nanoid/non-secure'
 export interface Intent {
   /** The `Idempotency-Key` for a request: the last one while the request is the same, or else a new one. */
   keyFor: (request: unknown) => string
-  /** For a choice that the app makes before it writes: a retry gets the first try's choice, and so the same key. */
-  chooseOnce: <Choice>(choose: () => Promise<Choice>) => Promise<Choice>
   /** The answer is known, so the next try is a new intent. */
   end: () => void
 }
 
 export const createIntent = (): Intent => {
   let last: { request: string, key: string } | undefined
-  let chosen: unknown
   return {
     keyFor: (request) => {
       const text = JSON.stringify(request)
       last = last?.request === text ? last : { request: text, key: nanoid(32) }
       return last.key
     },
-    chooseOnce: async <Choice>(choose: () => Promise<Choice>) => (chosen ??= await choose()) as Choice,
     end: () => {
       last = undefined
-      chosen = undefined
     },
   }
 }

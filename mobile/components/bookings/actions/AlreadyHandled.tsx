@@ -4,12 +4,12 @@ import type { ShownBooking } from '@/hooks/useBooking'
 import { useEventText } from '@/hooks/useEventText'
 import { useT } from '@/hooks/useT'
 
-const AlreadyHandled = ({ booking: { events, renter } }: { booking: ShownBooking }): ReactElement => {
+const AlreadyHandled = ({ booking }: { booking: ShownBooking }): ReactElement => {
   const t = useT()
-  const describe = useEventText(renter.display_name)
-  const latest = events?.at(-1)
+  const describe = useEventText(booking)
+  const latest = booking.events?.at(-1)
   // Until the refetch lands, the history may not yet hold the answer that came first.
-  const text = latest && latest.kind !== 'requested' ? describe(latest) : undefined
+  const text = latest && latest.kind !== 'requested' && latest.kind !== 'change_asked' ? describe(latest) : undefined
   return <Banner tone="danger" title={t('errors.already_handled')} message={text && `${text.what}\n${text.when}`} />
 }
 

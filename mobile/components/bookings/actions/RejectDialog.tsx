@@ -28,7 +28,7 @@ const RejectDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const reason = useWatch({ control: save.control, name: 'reason' })
   const quick = quickReasons(t)
   return (
-    <ActionDialog danger title={t('bookings.reject.title')} confirm={t('bookings.reject.confirm')} save={save} onClose={onClose}>
+    <ActionDialog danger booking={booking} title={t('bookings.reject.title')} confirm={t('bookings.reject.confirm')} save={save} onClose={onClose}>
       <ChoiceChips
         label={t('bookings.reject.quick')}
         options={quick.map((text) => ({ value: text, label: text }))}

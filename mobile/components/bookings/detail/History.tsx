@@ -1,4 +1,5 @@
-import type { BookingEvent } from '@rental/contract'
+import type { Booking, BookingEvent } from '@rental/contract'
+import { BOOKING_STATES } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/base/Card'
@@ -8,23 +9,30 @@ import { colors, layout, radius, space, stateColors } from '@/config/theme'
 import { useEventText } from '@/hooks/useEventText'
 import { useT } from '@/hooks/useT'
 
-const History = ({ events, renterName }: { events: BookingEvent[], renterName: string }): ReactElement => {
+/** An event that entered a state has that state's colour. */
+const dotColor = ({ kind }: BookingEvent): string => {
+  const state = BOOKING_STATES.find((name) => name === kind)
+  return state ? stateColors[state].text : colors.muted
+}
+
+const History = ({ booking, events }: { booking: Booking, events: BookingEvent[] }): ReactElement => {
   const t = useT()
-  const describe = useEventText(renterName)
+  const describe = useEventText(booking)
   return (
     <Section title={t('bookings.detail.history')}>
       <Card style={styles.card}>
         {events.map((event, index) => {
-          const { what, when } = describe(event)
+          const { what, when, changes } = describe(event)
           const isLast = index === events.length - 1
           return (
             <View key={index} accessible style={styles.event}>
               <View style={styles.rail}>
-                <View style={[styles.dot, { backgroundColor: event.kind === 'unit_changed' ? colors.muted : stateColors[event.kind].text }]} />
+                <View style={[styles.dot, { backgroundColor: dotColor(event) }]} />
                 {!isLast && <View style={styles.thread} />}
               </View>
               <View style={[layout.fill, !isLast && styles.spaced]}>
                 <Text>{what}</Text>
+                {changes.map((change) => <Text key={change} variant="caption">{change}</Text>)}
                 <Text variant="caption" color="muted">{when}</Text>
               </View>
             </View>

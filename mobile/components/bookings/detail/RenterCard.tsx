@@ -12,15 +12,20 @@ import Touchable from '@/components/base/Touchable'
 import RenterBadges from '@/components/renter/RenterBadges'
 import { colors, layout, space } from '@/config/theme'
 import type { ShownBooking } from '@/hooks/useBooking'
+import { useDial } from '@/hooks/useDial'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 
-const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { booking: ShownBooking }): ReactElement => {
+const RenterCard = ({ booking }: { booking: ShownBooking }): ReactElement => {
+  const { renter, conversation_id, state, review, renter_note } = booking
   const t = useT()
   const format = useFormat()
   const navigation = useNavigation()
-  const { display_name: name, completed_count: completed, cancel_count: cancelled, avg_rating: rating } = renter
-  const known = completed !== undefined && cancelled !== undefined
+  const dial = useDial()
+  const { display_name: name, phone, completed_count: completed, cancel_count: cancelled, avg_rating: rating } = renter
+  // The marketplace's record of a renter. A customer of the business's own has none, and gets no rating.
+  const direct = booking.source === 'direct'
+  const known = !direct && completed !== undefined && cancelled !== undefined
   const openProfile = (): void => navigation.navigate('RenterProfile', { id: renter.id })
   return (
     <Card rows>
@@ -33,10 +38,19 @@ const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { b
                 <Text variant="title" numberOfLines={1} style={styles.name}>{name}</Text>
                 <Icon name="chevron-right" size={20} />
               </View>
+              {direct && <Text color="muted">{phone ?? t('bookings.renter.own')}</Text>}
               {known && <Text color="muted">{t('bookings.renter.counts', { completed: format.number(completed), cancelled: format.number(cancelled) })}</Text>}
             </View>
           </Touchable>
-          <IconButton icon="chat" color={colors.primary} label={t('bookings.renter.chat', { name })} onPress={() => navigation.navigate('ChatThread', { id: conversation_id })} />
+          {conversation_id && (
+            <IconButton
+              icon="chat"
+              color={colors.primary}
+              label={t('bookings.renter.chat', { name })}
+              onPress={() => navigation.navigate('ChatThread', { id: conversation_id })}
+            />
+          )}
+          {direct && phone && <IconButton icon="call" color={colors.primary} label={t('bookings.renter.call', { name })} onPress={() => dial(phone)} />}
         </View>
         {known && (
           <View style={layout.wrap}>
@@ -45,6 +59,12 @@ const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { b
           </View>
         )}
       </View>
+      {renter_note && (
+        <View style={styles.note}>
+          <Text variant="caption" color="muted">{t('bookings.detail.note')}</Text>
+          <Text selectable>{renter_note}</Text>
+        </View>
+      )}
       {state === 'returned' && known && (
         <Row icon={review ? 'star' : 'star-outline'} title={review ? t('bookings.renter.rated', { rating: review.rating }) : t('bookings.renter.rate')} onPress={openProfile} />
       )}
@@ -54,6 +74,7 @@ const RenterCard = ({ booking: { renter, conversation_id, state, review } }: { b
 
 const styles = StyleSheet.create({
   body: { gap: 8, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
+  note: { paddingHorizontal: space.md, paddingVertical: space.sm },
   top: { flexDirection: 'row', alignItems: 'center' },
   person: { ...layout.row, flex: 1 },
   name: { flexShrink: 1 },

@@ -1,4 +1,3 @@
-import type { Booking } from '@rental/contract'
 import { netOf } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -9,16 +8,18 @@ import StateChip from '@/components/base/StateChip'
 import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import BookingFlags from '@/components/bookings/BookingFlags'
-import { colors, layout, space, tones } from '@/config/theme'
+import Countdown from '@/components/bookings/detail/Countdown'
+import { isDelivered } from '@/components/bookings/detail/Place'
+import { colors, layout, space } from '@/config/theme'
 import { useSession } from '@/context/SessionContext'
+import type { ShownBooking } from '@/hooks/useBooking'
 import { carName } from '@/hooks/useCars'
-import { useCountdown } from '@/hooks/useCountdown'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 import { netKindOf, type Standing } from '@/utils/bookingStanding'
 
 interface SummaryProps {
-  booking: Booking
+  booking: ShownBooking
   standing: Standing
 }
 
@@ -37,24 +38,6 @@ const Net = ({ booking, standing }: SummaryProps): ReactElement => {
   )
 }
 
-const Countdown = (props: SummaryProps): ReactElement => {
-  const t = useT()
-  const { text, urgent, share } = useCountdown(props.booking.expires_at)
-  const ink = urgent ? tones.danger.text : colors.link
-  return (
-    <View style={{ backgroundColor: urgent ? tones.danger.background : colors.tint }}>
-      <View style={styles.lead}>
-        <View accessible>
-          <Text variant="caption" style={{ color: ink }}>{t('bookings.detail.answerWithin')}</Text>
-          <Text variant="figure" testID="countdown" style={[styles.digits, { color: ink }]}>{text}</Text>
-        </View>
-        <Net {...props} />
-      </View>
-      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: urgent ? colors.error : colors.brand }]} />
-    </View>
-  )
-}
-
 const Moment = ({ label, at, align }: { label: string, at: string, align?: 'right' }): ReactElement => {
   const format = useFormat()
   return (
@@ -69,12 +52,22 @@ const Moment = ({ label, at, align }: { label: string, at: string, align?: 'righ
 const Summary = (props: SummaryProps): ReactElement => {
   const t = useT()
   const { booking, standing } = props
-  const delivered = booking.delivery_lat !== null
+  const delivered = isDelivered(booking)
+  const { requested_car: requested } = booking
+  const direct = booking.source === 'direct'
   return (
     <Card rows>
       {standing.state === 'requested'
-        ? <Countdown {...props} />
-        : <View style={styles.lead}><View style={styles.flags}><StateChip state={standing.state} /><BookingFlags {...props} /></View><Net {...props} /></View>}
+        ? <Countdown until={booking.expires_at}><Net {...props} /></Countdown>
+        : (
+            <View style={styles.lead}>
+              <View style={styles.flags}>
+                <StateChip state={standing.label} />
+                <BookingFlags booking={booking} standing={{ ...standing, change: null }} />
+              </View>
+              <Net {...props} />
+            </View>
+          )}
       <View style={styles.deal}>
         <View style={layout.row}>
           <CarPhoto url={booking.car.photo} width={56} height={40} />
@@ -89,8 +82,10 @@ const Summary = (props: SummaryProps): ReactElement => {
           </View>
           <Moment label={t('bookings.detail.return')} at={booking.end_at} align="right" />
         </View>
-        {(booking.with_driver || delivered) && (
+        {(direct || requested || booking.with_driver || delivered) && (
           <View style={layout.wrap}>
+            {direct && <Tag icon="storefront" label={t('bookings.flags.direct')} />}
+            {requested && <Tag icon="swap-horiz" tone="info" label={t('bookings.flags.insteadOf', { car: carName(requested) })} />}
             {booking.with_driver && <Tag icon="person" tone="info" label={t('bookings.flags.driver')} />}
             {delivered && <Tag icon="local-shipping" tone="info" label={t('bookings.flags.delivery')} />}
           </View>
@@ -104,8 +99,6 @@ const styles = StyleSheet.create({
   lead: { ...layout.wrap, paddingHorizontal: space.md, paddingVertical: space.sm },
   flags: { alignItems: 'flex-start', gap: space.xs },
   net: { marginLeft: 'auto' },
-  digits: { fontVariant: ['tabular-nums'] },
-  bar: { height: 3, marginTop: -3 },
   deal: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   length: { alignItems: 'center' },
 })

@@ -3,25 +3,26 @@ import { StyleSheet, View } from 'react-native'
 import Button from '@/components/base/Button'
 import Icon from '@/components/base/Icon'
 import Text from '@/components/base/Text'
+import Warnings from '@/components/bookings/Warnings'
 import { layout, sizes, space } from '@/config/theme'
-import { useT } from '@/hooks/useT'
 
 interface UnitRowProps {
   plate: string
   note: string
-  onChange?: () => void
+  warnings: string[]
+  action?: { label: string, onPress: () => void }
 }
 
-const UnitRow = ({ plate, note, onChange }: UnitRowProps): ReactElement => {
-  const t = useT()
+const UnitRow = ({ plate, note, warnings, action }: UnitRowProps): ReactElement => {
   return (
     <View style={styles.row}>
       <Icon name="vpn-key" />
       <View accessible style={layout.fill}>
         <Text variant="title" testID="unit-plate">{plate}</Text>
         <Text variant="caption" color="muted">{note}</Text>
+        <Warnings lines={warnings} />
       </View>
-      {onChange && <Button small writes variant="text" label={t('bookings.unit.change')} onPress={onChange} />}
+      {action && <Button small writes variant="text" {...action} />}
     </View>
   )
 }

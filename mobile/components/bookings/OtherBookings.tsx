@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/base/Button'
@@ -6,10 +6,10 @@ import Card from '@/components/base/Card'
 import Icon, { type IconName } from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
+import Warnings from '@/components/bookings/Warnings'
 import { layout, sizes, space, type Tone, tones } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import type { ScreenProps } from '@/navigation/routes'
 
 const SHOWN_AT_FIRST = 2
 
@@ -17,14 +17,14 @@ interface OtherBookingsProps {
   title: string
   icon: IconName
   tone: Tone
-  bookings: { id: string, renter_name: string, start_at: string, end_at: string, aside: string }[]
+  bookings: { id: string, renter_name: string, start_at: string, end_at: string, aside: string, warning?: string }[]
 }
 
-/** The bookings that accepting a request would affect, each a link. */
+/** The bookings that an action would affect, each a link. */
 const OtherBookings = ({ title, icon, tone, bookings }: OtherBookingsProps): ReactElement => {
   const t = useT()
   const format = useFormat()
-  const navigation = useNavigation<ScreenProps<'BookingDetail'>['navigation']>()
+  const navigation = useNavigation()
   const [all, setAll] = useState(false)
   const shown = all || bookings.length <= SHOWN_AT_FIRST + 1 ? bookings : bookings.slice(0, SHOWN_AT_FIRST)
   const { background, text } = tones[tone]
@@ -34,14 +34,15 @@ const OtherBookings = ({ title, icon, tone, bookings }: OtherBookingsProps): Rea
         <Icon name={icon} size={18} color={text} />
         <Text variant="label" role="heading" style={[layout.fill, { color: text }]}>{title}</Text>
       </View>
-      {shown.map(({ id, renter_name, start_at, end_at, aside }) => (
-        <Touchable key={id} onPress={() => navigation.push('BookingDetail', { id })} style={styles.row}>
+      {shown.map(({ id, renter_name, start_at, end_at, aside, warning }) => (
+        <Touchable key={id} onPress={() => navigation.dispatch(StackActions.push('BookingDetail', { id }))} style={styles.row}>
           <View style={layout.fill}>
             <View style={styles.line}>
               <Text variant="label" numberOfLines={1} style={styles.name}>{renter_name}</Text>
               <Text variant="label" style={styles.aside}>{aside}</Text>
             </View>
             <Text variant="caption" color="muted">{format.span(start_at, end_at)}</Text>
+            <Warnings lines={warning ? [warning] : []} />
           </View>
           <Icon name="chevron-right" size={20} />
         </Touchable>

@@ -1,0 +1,27 @@
+export const newDates = {
+  change: {
+    title: 'Asks for new dates',
+    banner: 'Request for new dates',
+    booked: 'Booked',
+    stays: 'stays %{value}',
+    asked: 'New dates: %{dates}',
+    samePrice: 'Same price',
+    newUnit: 'The booking itself moves to %{plate}.',
+    accept: 'Accept new dates',
+    accepted: 'New dates accepted',
+    rejectTitle: 'Reject the new dates?',
+    rejectMessage: 'The booking stays as it is: %{dates}.',
+    rejectConfirm: 'Reject new dates',
+    rejected: 'New dates rejected',
+  },
+  dates: {
+    action: 'Change dates',
+    extend: 'Extend',
+    extendTitle: 'Extend the rental',
+    agreed: 'You can add time, at no charge. Only the renter can give up time or agree to pay more, from their own app.',
+    total: 'Another total (optional)',
+    newTotal: 'New total',
+    confirm: 'Save dates',
+    done: 'Dates changed',
+  },
+}
