@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto'
 import { endpoints, pathTo } from '@rental/contract'
 import sharp from 'sharp'
 import { ok } from '../../../testing/client'
+import { directBody, directBooking } from '../../../testing/direct'
 import { acceptedBooking, BUSINESS, CAR, createCar, createOwner, createRenter, newEmail, PASSWORD, requestBooking, signUp } from '../../../testing/world'
 import { march } from './suite'
 
+const TIMES = { start_at: march(10), end_at: march(12) }
 const DAYS = { from: '2027-03-20', to: '2027-03-21' }
 
 /** An owner whose requests send no mail, so that nothing changes behind a test's back. */
@@ -28,6 +30,8 @@ export const samplesFor = (server, owner) => {
     return { params: { id, change_id: asked.change.id }, body: {} }
   }
   const conversation = async () => ({ id: (await requested()).conversation_id })
+  const customer = async () =>
+    (await directBooking(owner, await car(), march(10), march(12), { customer: { name: randomUUID() } })).renter
   const block = ({ units }) => ({ unit_id: units[0].id, ...DAYS })
   const plate = () => randomUUID().slice(0, 8)
 
@@ -86,6 +90,11 @@ export const samplesFor = (server, owner) => {
     previewDates: on(accepted, () => ({ query: { end_at: march(6) } })),
     acceptChange: on(accepted, pendingChange),
     rejectChange: on(accepted, pendingChange),
+    readAvailability: plain({ query: TIMES }),
+    planDirectBooking: on(car, () => ({ query: TIMES })),
+    createDirectBooking: async () => ({ body: directBody(await car(), TIMES.start_at, TIMES.end_at) }),
+    suggestCustomers: plain({ query: { q: 'budi' } }),
+    updateCustomer: withBody(customer, { phone: '0812 0000 1111' }),
     readRenter: on(async () => (await requested()).renter),
     createReview: async () => ({ body: { booking_id: (await returned()).id, rating: 5 } }),
     readStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),

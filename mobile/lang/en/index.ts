@@ -3,6 +3,7 @@ import { auth } from './auth'
 import { bookings } from './bookings'
 import { business } from './business'
 import { chat } from './chat'
+import { direct, search } from './direct'
 import { errors, problems } from './errors'
 import { fleet } from './fleet'
 import { renter } from './renter'
@@ -11,4 +12,4 @@ import { settings } from './settings'
 import { shared } from './shared'
 import { statistics } from './statistics'
 
-export const en = { ...shared, errors, problems, allotment, auth, bookings, business, chat, fleet, renter, selling, settings, statistics }
+export const en = { ...shared, errors, problems, allotment, auth, bookings, business, chat, direct, search, fleet, renter, selling, settings, statistics }
