@@ -73,6 +73,7 @@ export interface HoldsTable {
   out_at: Instant | null
   odometer_out: number | null
   odometer_in: number | null
+  is_direct: boolean
 }
 
 export interface BookingEventsTable {

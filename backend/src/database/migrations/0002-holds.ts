@@ -22,14 +22,15 @@ create table holds (
   -- When the unit was handed over.
   out_at timestamptz,
   odometer_out int,
-  odometer_in int check (odometer_in >= odometer_out)
+  odometer_in int check (odometer_in >= odometer_out),
+  is_direct boolean not null
 );
 
 insert into holds
 select id, 0, business_id, car_model_id, car_unit_id, case state when 'returned' then 'ended' else state end,
   least(start_at, picked_up_at), coalesce(returned_at, end_at),
   least(first_day, picked_up_on), coalesce(held_to_day, last_day),
-  start_at, picked_up_at, odometer_out, odometer_in
+  start_at, picked_up_at, odometer_out, odometer_in, false
 from bookings where state in ('accepted', 'picked_up', 'returned') order by start_at;
 
 alter table holds
@@ -46,6 +47,9 @@ create index holds_of_unit on holds (car_unit_id, last_day) include (first_day, 
 drop index bookings_car_unit_id_last_day_first_day_idx;
 alter table bookings
   drop constraint bookings_one_holder,
+  -- A withdrawn request is cancelled, and has no unit.
+  drop constraint bookings_check2,
+  add check (car_unit_id is not null or state not in ('accepted', 'picked_up', 'returned')),
   drop picked_up_on,
   drop held_to_day,
   alter conversation_id drop not null,

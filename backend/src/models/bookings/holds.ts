@@ -28,6 +28,7 @@ export const USES = jsonRows(sql<UnitUse>`
 interface Holder extends Span {
   id: string
   businessId: string
+  isDirect?: boolean
 }
 
 /** The stored form of a booking's holds. */
@@ -48,6 +49,7 @@ export const holdRows = (booking: Holder, uses: UnitUse[], zone: string): HoldsT
     out_at: use.outAt === null ? null : iso(use.outAt),
     odometer_out: use.odometerOut,
     odometer_in: use.odometerIn,
+    is_direct: booking.isDirect ?? false,
   }
 })
 

@@ -157,7 +157,7 @@ export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Ac
   if (KINDS_TRACED.includes(kind)) {
     event.changes = differences(withReadings(before, before.uses.at(position)), withReadings(after, uses.at(position)))
   }
-  const holds = holdRows({ ...stayOf(after), id: before.id, businessId }, uses, clock.zone)
+  const holds = holdRows({ ...stayOf(after), id: before.id, businessId, isDirect: before.source === 'direct' }, uses, clock.zone)
   const [row] = await update(db, toWrite(scope, before.id, columns, holds, event))
   return toBooking(found(row), clock)
 }
@@ -191,7 +191,7 @@ export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBook
   const { id, car_model_id, car_unit_id } = booking
   const state = car_unit_id ? 'accepted' : 'requested'
   const uses = car_unit_id ? [promisedUnit(car_model_id, car_unit_id)] : []
-  const holds = holdRows({ ...stayOf(booking), id, businessId }, uses, clock.zone)
+  const holds = holdRows({ ...stayOf(booking), id, businessId, isDirect: booking.source === 'direct' }, uses, clock.zone)
   const columns = { source: 'marketplace', ...booking, business_id: businessId, state }
   const values = toWrite(scope, id, columns, holds, { ...eventBy(scope, actor, state), car_unit_id })
   const names = sql.join(Object.keys(columns).sort().map(sql.ref))

@@ -24,7 +24,7 @@ export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
 /** A row of `holds h` as the rules take it. */
 export const HOLD_COLUMNS = sql`
   h.booking_id as id, h.car_unit_id as "unitId", h.state, ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
-  h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt"`
+  h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt", h.is_direct as "isDirect"`
 
 const LIVE_HOLDS = sql`select ${HOLD_COLUMNS} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
 
@@ -63,19 +63,23 @@ export interface Horizon {
 }
 
 /**
- * Enough of the model `c` for the planner: all from today on, with every live hold. Ended holds matter to a turnaround,
- * which reaches at most two days back from any booking that could be placed or moved.
+ * The first day on which the model's ended holds matter, or null. They stand in the way of a direct booking, and with a
+ * turnaround of any, which reaches at most two days back. A booking that a plan could move may have started already.
  */
-export const plannerColumns = ({ today, endedSince = null }: Horizon): RawBuilder<unknown> =>
-  columnsWith({ from: today, to: LAST_DAY }, sql`
+const endedHoldsSince = ({ today, endedSince = null }: Horizon): RawBuilder<Day | null> => sql`(
+  select least(min(first_day), ${endedSince}::date, case when ${TURNAROUND} is not null then ${today}::date end) - 2
+  from holds where car_model_id = c.id and state = 'accepted' and first_day <= ${today} and last_day >= ${today}
+    and (is_direct or ${TURNAROUND} is not null))`
+
+/** Enough of the model `c` for the planner: all from today on, every live hold, and the ended ones that matter. */
+export const plannerColumns = (horizon: Horizon): RawBuilder<unknown> =>
+  columnsWith({ from: horizon.today, to: LAST_DAY }, sql`
     ${LIVE_HOLDS}
     union all
-    select ${HOLD_COLUMNS} from car_units u cross join lateral (
-      select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= (
-        select least(min(first_day), ${today}::date, ${endedSince}::date) - 2 from holds
-        where car_model_id = c.id and state = 'accepted' and first_day < ${today} and last_day >= ${today})
-      offset 0) h
-    where u.car_model_id = c.id and (${endedSince}::date is not null or ${TURNAROUND} is not null)`)
+    select ${HOLD_COLUMNS} from ${endedHoldsSince(horizon)} since(day) cross join lateral (
+      select h.* from car_units u cross join lateral (
+        select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= since.day offset 0) h
+      where u.car_model_id = c.id and since.day is not null offset 0) h`)
 
 /** The planner's stock of one model, as a column of a larger statement. */
 export const plannerStock = (carId: RawBuilder<unknown>, horizon: Horizon): RawBuilder<Stock | null> => sql`(

@@ -109,5 +109,5 @@ export const holdsOf = ({ businessId, clock }: World, { row }: SampleBooking): H
     odometerOut: row.odometer_out ?? null,
     odometerIn: row.odometer_in ?? null,
   }]
-  return holdRows({ ...stayOf(row), id: row.id, businessId }, uses, clock.zone)
+  return holdRows({ ...stayOf(row), id: row.id, businessId, isDirect: row.source === 'direct' }, uses, clock.zone)
 }
