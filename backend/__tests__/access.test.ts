@@ -76,6 +76,7 @@ const ROUTES = {
   readRenter: itsMembers(200),
   createReview: itsMembers(201),
   readStats: owners(200),
+  readListSums: owners(200),
   exportStats: owners(200),
   listConversations: members(200),
   countUnreadChats: members(200),

@@ -27,7 +27,7 @@ describe('GET /openapi.json', () => {
     ])
     expect(Boolean(requestBody)).toBe(Boolean(endpoint.body ?? endpoint.upload))
     const success = responses[endpoint.creates ? 201 : endpoint.response ? 200 : 204]
-    expect(Object.keys(success.content ?? {})).toEqual(endpoint.response ? [endpoint.produces ?? 'application/json'] : [])
+    expect(Object.keys(success.content ?? {})).toEqual(endpoint.response ? endpoint.produces ?? ['application/json'] : [])
   })
 
   it('gives the statuses and the fields that the marketplace is written against', () => {

@@ -22,6 +22,8 @@ export const bundleServer = async (entryPoints: Record<string, string>, outdir: 
     external: EXTERNAL,
     banner: { js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);" },
     logLevel: 'warning',
+    // A package below exceljs has a harmless slip in its package.json.
+    logOverride: { 'package.json': 'silent' },
   })
   await writeBlankDatabase(outdir)
 }

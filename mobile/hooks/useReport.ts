@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Stats } from '@rental/contract'
-import type { BookingState, Day, DayRange } from '@rental/rules'
+import type { Comparison, DayRange } from '@rental/rules'
 import { createContext, useContext } from 'react'
-import { useCars } from '@/hooks/useCars'
+import { carName, useCars } from '@/hooks/useCars'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 import type { BookingFilter } from '@/services/bookingLists'
-import type { Wording } from '@/utils/figures'
+import type { Wording } from '@/utils/changes'
+import { type FigureList, filterOf } from '@/utils/figureLists'
+import type { PeriodParams } from '@/utils/periods'
 
 interface Subject {
   stats: Stats
+  comparison: Comparison
   /** The one model that the figures are about, if not the whole fleet. */
   carId?: string
 }
@@ -17,35 +20,39 @@ interface Subject {
 export const ReportContext = createContext<Subject | null>(null)
 
 export interface Report extends Subject, Wording {
+  /** For opening another screen of Statistics on the same period. */
+  params: Required<PeriodParams>
+  /** `Toyota Avanza 2022` */
+  modelName: (carId: string) => string
   isDeleted: (carId: string) => boolean
-  /** The bookings behind the earnings of the period, of a stretch of it, or of one unit. */
-  openReturned: (within?: { range?: DayRange, unit?: Stats['units'][number] }) => void
-  /** The bookings behind one count of `bookings_by_state`. */
-  openCreated: (state: BookingState) => void
-  openAllotment: (carId: string, date?: Day) => void
+  /** Opens the bookings behind a figure: of the whole period, unless another `range`, or null for none, is given. */
+  openList: (list: FigureList, title: string, within?: { range?: DayRange | null, filter?: BookingFilter }) => void
 }
 
-/** What every panel of Statistics needs: the figures, their wording, and the ways to what lies behind them. */
+/** What every panel of Statistics needs: the figures, their wording, and the way to the bookings behind them. */
 export const useReport = (): Report => {
   const subject = useContext(ReportContext) as Subject
   const t = useT()
   const format = useFormat()
   const navigation = useNavigation()
   const cars = useCars().data
-  const { stats, carId } = subject
-  const openList = (name: string, range: DayRange, filter: BookingFilter): void =>
-    navigation.navigate('BookingList', { title: `${name} · ${format.dayRange(range)}`, filter: { ...filter, car_model_id: carId } })
+  const { stats, comparison, carId } = subject
 
   return {
     ...subject,
     t,
     format,
     counted: (key, count) => t(key, { count, n: format.number(count) }),
+    params: { from: stats.from, to: stats.to, compare: comparison },
+    modelName: (id) => {
+      const car = stats.top_cars.find((row) => row.car_model_id === id) ?? cars?.find((row) => row.id === id)
+      return car ? `${carName(car)} ${car.year}` : ''
+    },
     isDeleted: (id) => cars?.every((car) => car.id !== id) ?? false,
-    openReturned: ({ range = stats, unit } = {}) => openList(unit?.plate ?? t('statistics.figures.earnings'), range, {
-      state: 'returned', returned_from: range.from, returned_to: range.to, car_unit_id: unit?.car_unit_id,
+    openList: (list, title, { range = stats, filter } = {}) => navigation.navigate('BookingList', {
+      title,
+      subtitle: range ? format.dayRange(range) : undefined,
+      filter: { ...filterOf(list, range ?? stats, carId), ...filter },
     }),
-    openCreated: (state) => openList(t(`states.${state}`), stats, { state, created_from: stats.from, created_to: stats.to }),
-    openAllotment: (id, date) => navigation.navigate('Allotment', { carId: id, date }),
   }
 }

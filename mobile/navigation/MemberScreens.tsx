@@ -22,7 +22,12 @@ import RenterProfileScreen from '@/screens/RenterProfileScreen'
 import SellingRulesScreen from '@/screens/SellingRulesScreen'
 import SettingsScreen from '@/screens/SettingsScreen'
 import StaffScreen from '@/screens/StaffScreen'
+import StatisticsAheadScreen from '@/screens/StatisticsAheadScreen'
+import StatisticsTopicScreen from '@/screens/StatisticsTopicScreen'
 import UnitTimelineScreen from '@/screens/UnitTimelineScreen'
+
+/** From iOS 26 on, a slide anywhere goes back, and would take the slide along a chart. The screen's edge still does. */
+const WITH_CHARTS = { fullScreenGestureEnabled: false }
 
 const MemberScreens = (): ReactElement => {
   const { isOwner } = useSession()
@@ -47,7 +52,11 @@ const MemberScreens = (): ReactElement => {
         <>
           <Stack.Screen name="EditDays" component={EditDaysScreen} />
           <Stack.Screen name="EditFleet" component={EditFleetScreen} />
-          <Stack.Screen name="CarStatistics" component={CarStatisticsScreen} />
+          <Stack.Group screenOptions={WITH_CHARTS}>
+            <Stack.Screen name="CarStatistics" component={CarStatisticsScreen} />
+            <Stack.Screen name="StatisticsTopic" component={StatisticsTopicScreen} />
+            <Stack.Screen name="StatisticsAhead" component={StatisticsAheadScreen} />
+          </Stack.Group>
           <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
           <Stack.Screen name="Staff" component={StaffScreen} />
         </>

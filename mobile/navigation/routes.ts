@@ -15,6 +15,9 @@ export interface DirectBookingStart {
   /** Its length; one day unless given. */
   days?: number
 }
+import type { PeriodParams } from '@/utils/periods'
+
+export type StatisticsTopic = 'money' | 'plates' | 'usage' | 'missed'
 
 export type TabParams = {
   Home: undefined
@@ -30,7 +33,7 @@ export type ScreenParams = {
   BusinessSetup: undefined
   Tabs: NavigatorScreenParams<TabParams> | undefined
   BookingDetail: { id: string }
-  BookingList: { title: string, filter: BookingFilter }
+  BookingList: { title: string, subtitle?: string, filter: BookingFilter }
   DirectBooking: DirectBookingStart | undefined
   RenterProfile: { id: string }
   CarDetail: { id: string }
@@ -40,10 +43,12 @@ export type ScreenParams = {
   /** `dates` chooses just those days. The view decides what the editor offers first. */
   EditDays: { carId: string, date?: Day, dates?: Day[], view?: CalendarView }
   BlockUnit: { carId: string, date?: Day, unitId?: string, reason?: BlockReason }
-  UnitTimeline: { carId: string, date?: Day }
+  UnitTimeline: { carId: string, unitId?: string, date?: Day }
   FleetOverview: { date?: Day, view?: CalendarView } | undefined
   EditFleet: { date?: Day, view?: CalendarView } | undefined
-  CarStatistics: { carId: string, from: Day, to: Day }
+  CarStatistics: PeriodParams & { carId: string }
+  StatisticsTopic: PeriodParams & { topic: StatisticsTopic, carId?: string }
+  StatisticsAhead: { carId?: string } | undefined
   ChatThread: { id: string }
   Settings: undefined
   BusinessProfile: undefined
@@ -90,6 +95,8 @@ export const memberLinks = linksTo({
   FleetOverview: 'fleet/overview',
   EditFleet: 'fleet/edit',
   CarStatistics: 'cars/:carId/statistics',
+  StatisticsAhead: 'statistics/ahead',
+  StatisticsTopic: 'statistics/:topic',
   ChatThread: 'chats/:id',
   Settings: 'settings',
   BusinessProfile: 'settings/business',

@@ -1,29 +1,35 @@
 import type { ReactElement } from 'react'
 import PagedList from '@/components/base/PagedList'
 import Screen from '@/components/base/Screen'
-import Text from '@/components/base/Text'
 import BookingCard from '@/components/bookings/BookingCard'
-import NetSums from '@/components/bookings/NetSums'
+import ListSums from '@/components/statistics/ListSums'
+import PreventExpiry from '@/components/statistics/PreventExpiry'
 import { useSession } from '@/context/SessionContext'
 import { useBookingList } from '@/hooks/useBookingList'
+import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
-import { serverNow } from '@/services/clock'
-import { netKindOf, standingOf } from '@/utils/bookingStanding'
+import { readListSums } from '@/services/statistics'
 
-const BookingListScreen = ({ route: { params: { title, filter } } }: ScreenProps<'BookingList'>): ReactElement => {
+/** The bookings behind a figure. An owner also sees what they add up to. */
+const BookingListScreen = ({ route: { params } }: ScreenProps<'BookingList'>): ReactElement => {
+  const { title, subtitle, filter } = params
   const t = useT()
   const { isOwner } = useSession()
   const list = useBookingList(filter)
-  const addsUp = isOwner && list.items.some((booking) => netKindOf(standingOf(booking, serverNow())))
-  // The sum of only some pages would pass for the whole.
-  const sums = list.query.hasNextPage ? <Text color="muted" align="center">{t('bookings.sums.partial')}</Text> : <NetSums bookings={list.items} />
+  const { data: sums } = useRead(readListSums(filter), { enabled: isOwner })
+  const footer = sums && sums.count > 0 && <ListSums sums={sums} />
   return (
-    <Screen title={title} scroll={false} footer={addsUp && sums}>
+    <Screen title={title} subtitle={subtitle} scroll={false} footer={footer}>
       <PagedList
         list={list}
+        ListHeaderComponent={isOwner && filter.state === 'expired' ? <PreventExpiry /> : null}
         renderItem={(booking) => <BookingCard showNet={isOwner} booking={booking} />}
-        empty={{ icon: 'event-note', title: t('bookings.empty.filtered.title'), message: t('bookings.empty.filtered.message') }}
+        empty={{
+          icon: 'event-note',
+          title: t('bookings.empty.filtered.title'),
+          message: t('bookings.empty.filtered.message'),
+        }}
       />
     </Screen>
   )

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react'
 import ReportScreen from '@/components/statistics/ReportScreen'
 import type { ScreenProps } from '@/navigation/routes'
 
-/** A link may leave the period out. */
-const CarStatisticsScreen = ({ route: { params: { carId, from, to } } }: ScreenProps<'CarStatistics'>): ReactElement =>
-  <ReportScreen carId={carId} initial={from && to ? { from, to } : undefined} />
+const CarStatisticsScreen = ({ route: { params } }: ScreenProps<'CarStatistics'>): ReactElement =>
+  <ReportScreen carId={params.carId} initial={params} />
 
 export default CarStatisticsScreen

@@ -98,6 +98,7 @@ export const samplesFor = (server, owner) => {
     readRenter: on(async () => (await requested()).renter),
     createReview: async () => ({ body: { booking_id: (await returned()).id, rating: 5 } }),
     readStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
+    readListSums: plain({ query: { state: 'returned' } }),
     exportStats: plain({ query: { from: '2027-03-01', to: '2027-03-31' } }),
     listConversations: plain(),
     countUnreadChats: plain(),

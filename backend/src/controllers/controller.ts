@@ -14,8 +14,8 @@ export type Call<E extends Endpoint> = Services & Caller<E['access']> & {
   response: Response
 }
 
-/** A file is given a piece at a time, so its size costs no memory. */
-type Result<E extends Endpoint> = E extends { produces: string } ? AsyncIterable<string> : AnswerOf<E>
+/** A file is given a piece at a time, so its size costs no memory. Its controller sets its media type. */
+type Result<E extends Endpoint> = E extends { produces: string[] } ? AsyncIterable<string | Buffer> : AnswerOf<E>
 
 export type Controller<Name extends keyof Endpoints> = (call: Call<Endpoints[Name]>) => Promise<Result<Endpoints[Name]>>
 

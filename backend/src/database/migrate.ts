@@ -5,6 +5,7 @@ import holds from './migrations/0002-holds'
 import accounts from './migrations/0003-accounts'
 import customersAndSearch from './migrations/0004-customers-and-search'
 import selling from './migrations/0005-selling'
+import statistics from './migrations/0006-statistics'
 import delivery from './migrations/0007-delivery'
 import type { Db } from './tables'
 
@@ -18,6 +19,7 @@ const SCRIPTS: Record<string, string | MigrationStep[]> = {
   '0003-accounts': accounts,
   '0004-customers-and-search': customersAndSearch,
   '0005-selling': selling,
+  '0006-statistics': statistics,
   '0007-delivery': delivery,
 }
 

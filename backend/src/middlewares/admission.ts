@@ -39,6 +39,7 @@ const KINDS: Partial<Record<string, WorkKind>> = {
   readFleetCalendar: 'reports',
   readTimeline: 'reports',
   readStats: 'reports',
+  readListSums: 'reports',
   exportStats: 'downloads',
   searchCars: 'searches',
   login: 'sign-ins',

@@ -54,7 +54,9 @@ const successes = ({ response, produces, creates, repeatable }: Endpoint): Route
   if (!response) {
     return { 204: { description: 'Done' } }
   }
-  const answer = produces ? { content: { [produces]: { schema: response } } } : json(response)
+  const answer = produces
+    ? { content: Object.fromEntries(produces.map((type) => [type, { schema: response }])) }
+    : json(response)
   return creates
     ? { ...repeatable && { 200: { description: 'What an earlier call made', ...answer } }, 201: { description: 'Created', ...answer } }
     : { 200: { description: 'OK', ...answer } }

@@ -57,7 +57,7 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
       }
       if (endpoint.produces) {
         const pieces = await (controller as Step)(call as never) as Pieces
-        await sendFile(pieces, response.type(endpoint.produces), (work) => services.admission.lanes.reports(party, work))
+        await sendFile(pieces, response, (work) => services.admission.lanes.reports(party, work))
       } else {
         const { status, body } = await runOnce(endpoint, call, workOf(endpoint, controller, call, response))
         response.status(status).type('json').send(body ?? undefined)

@@ -5,26 +5,37 @@ import Text from '@/components/base/Text'
 import ValueRow from '@/components/base/ValueRow'
 import { colors, radius, space } from '@/config/theme'
 import type { Report } from '@/hooks/useReport'
-import { type FigureName, figureParts, figureText } from '@/utils/figures'
+import { type FigureName, FIGURES, figureText } from '@/utils/figures'
+
+interface FigureDialogProps {
+  name: FigureName
+  /** A dialog is drawn outside its screen, where `useReport` has no figures. */
+  report: Report
+  onClose: () => void
+}
 
 /** A headline figure, worked out from the period's own numbers. */
-const FigureDialog = ({ name, report, onClose }: { name: FigureName, report: Report, onClose: () => void }): ReactElement => {
-  const { t, format, stats, counted, openReturned } = report
+const FigureDialog = ({ name, report, onClose }: FigureDialogProps): ReactElement => {
+  const { t, format, stats, openList } = report
+  const { parts, list, hasBookings } = FIGURES[name]
   const title = t(`statistics.figures.${name}`)
-  const seeRentals = (): void => {
+  const seeBookings = (): void => {
     onClose()
-    openReturned()
+    openList(list, title)
   }
-  const action = name === 'earnings' && stats.rentals > 0 ? { label: counted('statistics.money.seeRentals', stats.rentals), onPress: seeRentals } : undefined
+  const action = hasBookings(stats) ? { label: t('statistics.explain.seeBookings'), onPress: seeBookings } : undefined
   return (
     <Dialog title={title} closeLabel={t('common.close')} onClose={onClose} action={action}>
       <Text>{t(`statistics.explain.${name}`)}</Text>
       <View style={styles.sum}>
-        {figureParts(name, stats, report).map(([label, value]) => <ValueRow key={label} label={label} value={value} />)}
+        {parts(stats, report).map(([label, value]) => <ValueRow key={label} label={label} value={value} />)}
         <View style={styles.rule} />
         <ValueRow strong label={title} value={figureText(name, stats, report)} />
       </View>
-      <ValueRow label={t('statistics.explain.before', { range: format.dayRange(stats.previous) })} value={figureText(name, stats.previous, report)} />
+      <ValueRow
+        label={t('statistics.explain.before', { range: format.dayRange(stats.previous) })}
+        value={figureText(name, stats.previous, report)}
+      />
     </Dialog>
   )
 }

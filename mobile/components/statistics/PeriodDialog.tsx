@@ -1,5 +1,5 @@
 import { fieldErrors, statsPeriod } from '@rental/contract'
-import { type DayRange, monthOf } from '@rental/rules'
+import { type DayRange, monthOf, monthPeriod } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import ChoiceChips from '@/components/base/ChoiceChips'
 import Dialog from '@/components/base/Dialog'
@@ -7,6 +7,7 @@ import DayField from '@/components/form/DayField'
 import { useMessages } from '@/hooks/useMessages'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
+import { sameDays } from '@/utils/periods'
 
 interface PeriodDialogProps {
   initial: DayRange
@@ -24,17 +25,18 @@ const PeriodDialog = ({ initial, onPick, onClose }: PeriodDialogProps): ReactEle
   const { error } = statsPeriod.safeParse(period)
   const problems = error ? fieldErrors(error) : {}
   const ranges = {
-    thisMonth: { from: monthOf(today).from, to: today },
+    thisMonth: monthPeriod(today, today),
     lastMonth: monthOf(today, -1),
     thisYear: { from: `${today.slice(0, 4)}-01-01`, to: today },
   }
+  const show = { label: t('statistics.period.show'), disabled: Boolean(error), onPress: () => onPick(period) }
 
   return (
-    <Dialog title={t('statistics.period.choose')} onClose={onClose} action={{ label: t('statistics.period.show'), disabled: Boolean(error), onPress: () => onPick(period) }}>
+    <Dialog title={t('statistics.period.choose')} onClose={onClose} action={show}>
       <ChoiceChips
         label={t('statistics.period.shortcuts')}
         options={SHORTCUTS.map((value) => ({ value, label: t(`statistics.period.${value}`) }))}
-        value={SHORTCUTS.find((name) => ranges[name].from === period.from && ranges[name].to === period.to)}
+        value={SHORTCUTS.find((name) => sameDays(ranges[name], period))}
         onPick={(name) => setPeriod(ranges[name])}
       />
       {(['from', 'to'] as const).map((end) => (

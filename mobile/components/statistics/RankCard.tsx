@@ -5,22 +5,33 @@ import { useReport } from '@/hooks/useReport'
 
 interface RankCardProps<Item> {
   top?: ReactNode
+  footer?: ReactNode
   items: Item[]
   /** Gives a `RankRow` with a key. */
   renderItem: (item: Item) => ReactElement
-  /** How many show until the rest are asked for. */
+  /** How many show until more are asked for. */
   first: number
 }
 
-const RankCard = <Item extends object>({ top, items, renderItem, first }: RankCardProps<Item>): ReactElement => {
+/** The rows lie in a scrolling page, which draws them all, so a long list unfolds in steps. */
+const STEP = 50
+
+const RankCard = <Item extends object>({ top, footer, items, renderItem, first }: RankCardProps<Item>): ReactElement => {
   const { t, counted } = useReport()
-  const [all, setAll] = useState(false)
-  const folds = items.length > first + 1
+  const [wanted, setWanted] = useState(first)
+  // A button in place of a single row would save nothing.
+  const shown = items.length > wanted + 1 ? items.slice(0, wanted) : items
+  const hidden = items.length - shown.length
+  const moreLabel = hidden > STEP + 1 ? counted('statistics.showMore', STEP) : counted('statistics.showAll', items.length)
   return (
     <Card rows>
       {top}
-      {(folds && !all ? items.slice(0, first) : items).map(renderItem)}
-      {folds && <Button small variant="text" label={all ? t('statistics.showFewer') : counted('statistics.showAll', items.length)} onPress={() => setAll(!all)} />}
+      {shown.map(renderItem)}
+      {hidden > 0 && <Button small variant="text" label={moreLabel} onPress={() => setWanted(wanted + STEP)} />}
+      {hidden === 0 && wanted > first && (
+        <Button small variant="text" label={t('statistics.showFewer')} onPress={() => setWanted(first)} />
+      )}
+      {footer}
     </Card>
   )
 }

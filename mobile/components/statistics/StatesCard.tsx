@@ -14,35 +14,44 @@ import { useReport } from '@/hooks/useReport'
 const IN_ORDER = Object.keys(stateFills) as BookingState[]
 
 const StatesCard = (): ReactElement => {
-  const { t, format, stats: { bookings_by_state: counts }, openCreated } = useReport()
+  const { t, format, stats: { bookings_by_state: counts }, openList } = useReport()
   const states = IN_ORDER.filter((state) => counts[state] > 0)
   const total = sumOf(states, (state) => counts[state])
+  const title = t('statistics.states.title')
   if (total === 0) {
-    return <Card><CardTitle title={t('statistics.states.title')} /><Note icon="inbox" text={t('statistics.states.none')} /></Card>
+    return <Card><CardTitle title={title} /><Note icon="inbox" text={t('statistics.states.none')} /></Card>
   }
+  const noun = t('statistics.states.total', { count: total })
   const centre = (): ReactElement => (
     <>
       <Text variant="figure" align="center" allowFontScaling={false}>{format.number(total)}</Text>
-      <Text variant="caption" color="muted" align="center" allowFontScaling={false}>{t('statistics.states.total', { count: total })}</Text>
+      <Text variant="caption" color="muted" align="center" allowFontScaling={false}>{noun}</Text>
     </>
   )
   return (
     <Card>
-      <CardTitle title={t('statistics.states.title')} about={t('statistics.states.about')} />
-      <View accessible role="img" aria-label={`${format.number(total)} ${t('statistics.states.total', { count: total })}`} style={styles.ring}>
-        <PieChart
-          donut
-          data={states.map((state) => ({ value: counts[state], color: stateFills[state] }))}
-          radius={76}
-          innerRadius={54}
-          strokeWidth={states.length > 1 ? 1 : 0}
-          strokeColor={colors.card}
-          centerLabelComponent={centre}
-        />
-      </View>
+      <CardTitle title={title} about={t('statistics.states.about')} />
+      <Touchable aria-label={`${format.number(total)} ${noun}`} onPress={() => openList('created', title)} style={styles.ring}>
+        <View style={styles.drawing}>
+          <PieChart
+            donut
+            data={states.map((state) => ({ value: counts[state], color: stateFills[state] }))}
+            radius={76}
+            innerRadius={54}
+            strokeWidth={states.length > 1 ? 1 : 0}
+            strokeColor={colors.card}
+            centerLabelComponent={centre}
+          />
+        </View>
+      </Touchable>
       <View>
         {states.map((state) => (
-          <Touchable key={state} aria-label={`${t(`states.${state}`)}: ${format.number(counts[state])}`} onPress={() => openCreated(state)} style={styles.row}>
+          <Touchable
+            key={state}
+            aria-label={`${t(`states.${state}`)}: ${format.number(counts[state])}`}
+            onPress={() => openList('created', t(`states.${state}`), { filter: { state } })}
+            style={styles.row}
+          >
             <View style={[styles.dot, { backgroundColor: stateFills[state] }]} />
             <Text style={layout.fill}>{t(`states.${state}`)}</Text>
             <Text variant="label">{format.number(counts[state])}</Text>
@@ -56,7 +65,8 @@ const StatesCard = (): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', paddingVertical: space.xs },
+  ring: { alignSelf: 'center', paddingVertical: space.xs },
+  drawing: { pointerEvents: 'none' },
   row: { ...layout.row, minHeight: sizes.touch, marginRight: -space.sm },
   dot: { width: 12, height: 12, borderRadius: radius.round },
   share: { minWidth: 40 },

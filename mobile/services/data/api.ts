@@ -14,7 +14,7 @@ import { endSession, tokenStore } from '@/services/session'
 const LONGEST_QUIET_WAIT_MS = 2000
 
 /** Progress counts bytes handed to the system, whose buffer takes a while to empty on a slow link. */
-const UPLOAD_STALL_MS = 2 * REQUEST_TIMEOUT_MS
+const STALL_MS = 2 * REQUEST_TIMEOUT_MS
 
 const http = axios.create({ timeout: REQUEST_TIMEOUT_MS })
 
@@ -38,18 +38,36 @@ axiosRetry(http, {
   retryCondition: (error) => error.config?.method === 'get' && mayPass(error),
 })
 
-/** An upload takes as long as the link needs, and is given up only when it stops moving. */
-const uploadUntilStalled = async <Result>(request: AxiosRequestConfig): Promise<AxiosResponse<Result>> => {
+/** A file takes as long as the link needs, and is given up only when it stops moving. */
+const transferUntilStalled = async <Result>(request: AxiosRequestConfig): Promise<AxiosResponse<Result>> => {
   const stop = new AbortController()
   const giveUpSoon = debounce(() => {
     stop.abort()
     void probeServer()
-  }, UPLOAD_STALL_MS)
+  }, STALL_MS)
   giveUpSoon()
-  const headers = { ...request.headers, 'Content-Type': 'multipart/form-data' }
-  return http.request<Result>({ ...request, headers, timeout: 0, signal: stop.signal, onUploadProgress: giveUpSoon })
-    .finally(giveUpSoon.cancel)
+  const watching = { timeout: 0, signal: stop.signal, onUploadProgress: giveUpSoon, onDownloadProgress: giveUpSoon }
+  return http.request<Result>({ ...request, ...watching }).finally(giveUpSoon.cancel)
 }
+
+/** A file comes as its bytes, and a refusal of it as the usual JSON. */
+const AS_FILE: AxiosRequestConfig = {
+  responseType: 'arraybuffer',
+  transformResponse: (bytes: ArrayBuffer, headers) =>
+    (String(headers['content-type']).includes('json') ? JSON.parse(new TextDecoder().decode(bytes)) : bytes),
+}
+
+const transfer = <Result>(endpoint: Endpoint, request: AxiosRequestConfig): Promise<AxiosResponse<Result>> => {
+  if (endpoint.upload) {
+    return transferUntilStalled({ ...request, headers: { ...request.headers, 'Content-Type': 'multipart/form-data' } })
+  }
+  return endpoint.produces ? transferUntilStalled({ ...request, ...AS_FILE }) : http.request(request)
+}
+
+/** A hotspot's sign-in page answers 200 too. */
+const isOurAnswer = ({ response, produces }: Endpoint, { data, headers }: AxiosResponse): boolean => (produces
+  ? produces.some((type) => String(headers['content-type']).startsWith(type))
+  : !response || typeof data === 'object')
 
 export type CallInput<E extends Endpoint>
   = & (keyof ParamsOf<E> extends never ? { params?: undefined } : { params: ParamsOf<E> })
@@ -59,7 +77,7 @@ export type CallInput<E extends Endpoint>
 /** The input may be left out where the route needs none. */
 export type CallArguments<E extends Endpoint> = Record<never, never> extends CallInput<E> ? [input?: CallInput<E>] : [input: CallInput<E>]
 
-export type Answer<E extends Endpoint> = E extends { produces: string } ? string : AnswerOf<E>
+export type Answer<E extends Endpoint> = E extends { produces: string[] } ? ArrayBuffer : AnswerOf<E>
 
 type Routes = typeof endpoints
 
@@ -92,9 +110,8 @@ export const send = async <Result>(endpoint: Endpoint, input: UncheckedInput = {
     },
   }
   try {
-    const response = await (endpoint.upload ? uploadUntilStalled<Result>(request) : http.request<Result>(request))
-    // A hotspot's sign-in page answers 200 too.
-    if (endpoint.response && !endpoint.produces && typeof response.data !== 'object') {
+    const response = await transfer<Result>(endpoint, request)
+    if (!isOurAnswer(endpoint, response)) {
       throw new Failure('no_answer')
     }
     noteServerDate(response.headers.date)

@@ -24,14 +24,16 @@ export const signedOutClient = new QueryClient({ defaultOptions: { mutations: WR
 
 type StoredQuery = PersistedClient['clientState']['queries'][number]
 
-/** Without these two the app cannot open offline. */
-const isSession = ({ queryKey }: StoredQuery): number => Number(queryKey[0] === 'me' || queryKey[0] === 'business')
+/** Without the session the app cannot open offline. Statistics are large, and must not push out the daily lists. */
+const RANKS: Partial<Record<string, number>> = { me: 1, business: 1, stats: -1 }
+
+const rankOf = ({ queryKey }: StoredQuery): number => RANKS[String(queryKey[0])] ?? 0
 
 /** Keeps the newest answers that fit. A list whose last refetch failed is still a good list. */
 const serialize = (stored: PersistedClient): string => {
   let room = STORED_LENGTH
   const queries = [...stored.clientState.queries]
-    .sort((a, b) => isSession(b) - isSession(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map((query) => ({
       ...query,
       cached_at: new Date(query.state.dataUpdatedAt).toISOString(),

@@ -3,12 +3,13 @@ import { bookingSchema, bookingSourceSchema, bookingStateSchema } from './bookin
 import { defineEndpoints } from './endpoint'
 import { anyText, dayField, idField, pageOf, pageQuery, under } from './fields'
 import { LIMITS } from './limits'
+import { figureFilters } from './statsFilters'
 
 const statesField = z.string()
   .transform((states) => states.toLowerCase().split(',').map((state) => state.trim()).filter(Boolean))
   .pipe(z.array(bookingStateSchema).max(20))
 
-export const bookingsQuery = pageQuery.extend({
+const filterFields = {
   /** Part of a name, a plate or a reference, whatever its case, accents, spacing or punctuation. */
   q: anyText(LIMITS.nameLength).optional(),
   state: statesField.optional(),
@@ -24,9 +25,18 @@ export const bookingsQuery = pageQuery.extend({
   created_to: dayField.optional(),
   returned_from: dayField.optional(),
   returned_to: dayField.optional(),
+  ...figureFilters.shape,
+}
+
+/** Which bookings a list has, whatever its order and its pages. */
+export const bookingsFilter = z.object(filterFields)
+  .refine(({ from, to }) => !from || !to || from <= to, under('to', 'reversed_range'))
+
+export const bookingsQuery = bookingsFilter.safeExtend({
+  ...pageQuery.shape,
   /** `start`: the latest start first. */
   order: z.enum(['start']).optional(),
-}).refine(({ from, to }) => !from || !to || from <= to, under('to', 'reversed_range'))
+})
 
 export const bookingListEndpoints = defineEndpoints({
   listBookings: {

@@ -20,8 +20,8 @@ export interface Endpoint {
   repeatable?: true
   /** The body is multipart, with an image in the field `file`. */
   upload?: true
-  /** The answer is text of this media type, not JSON. */
-  produces?: string
+  /** The answer is a file of one of these media types, not JSON. */
+  produces?: string[]
 }
 
 /** Names one intent of a user's. For 24 hours, a write that repeats it gets the first answer and changes nothing. */

@@ -42,6 +42,7 @@ export * from './renters'
 export * from './reviews'
 export * from './socket'
 export * from './stats'
+export * from './statsFilters'
 export * from './team'
 
 /** Every route of the API, by name. */

@@ -1,70 +1,80 @@
-import type { Headline, Stats } from '@rental/contract'
-import { type DayRange, eachDay, periodBefore, stretchesOf, sumOf } from '@rental/rules'
-import { type DayEarnings, earningsByDay, earningsByUnit, liveBookings, type Slice } from '../../models/statistics/earnings'
-import { modelHistories, returnedRuns, turnedDownRuns } from '../../models/statistics/fleetHistory'
+import type { Stats } from '@rental/contract'
+import {
+  barsOf, carRows, comparedPeriod, type Comparison, type CountedPeriod, countPeriod, countsByHour, idleRows,
+  responseBands, soldOutAhead, soldOutRows, sourceFigures, unitRows, upcomingFigures, weekdayUsage,
+} from '@rental/rules'
 import { readTogether } from '../../database/readTogether'
-import { answerGroups, expiredSlots, topRejectReasons } from '../../models/statistics/requestFigures'
 import type { Scope } from '../../models/scope'
-import { type AnswerFigures, answerFigures } from './answerFigures'
-import { fleetFigures } from './fleetFigures'
+import {
+  directEarnings, earningsByDay, earningsByUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue,
+} from '../../models/statistics/earnings'
+import { endedRuns, modelHistories, modelsAhead, turnedAwayRuns } from '../../models/statistics/fleetHistory'
+import { type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons } from '../../models/statistics/requests'
+import type { Slice } from '../../models/statistics/slice'
+
+const countCompared = async (scope: Scope, slice: Slice): Promise<CountedPeriod> => {
+  const records = await readTogether(scope.db, {
+    dayEarnings: earningsByDay(scope, slice),
+    unitEarnings: earningsByUnit(scope, slice),
+    beforeSwaps: kilometresBeforeSwaps(scope, slice),
+    states: stateCounts(scope, slice),
+    expired: expiredByHour(scope, slice),
+    models: modelHistories(scope, slice),
+    endedRuns: endedRuns(scope, slice),
+  })
+  return countPeriod(slice, records, scope.clock)
+}
+
+const readSoldOutAhead = async (scope: Scope, slice: Slice): Promise<Stats['sold_out_ahead']> => {
+  const { models } = await readTogether(scope.db, { models: modelsAhead(scope, slice) })
+  return soldOutAhead(models, scope.clock)
+}
 
 /**
  * Every figure of a period. Its money and its requests are one statement, and so one snapshot, since they must agree
- * with each other. The requests of the period before, and the unit-days, are read beside that.
+ * with each other. The unit-days, the days ahead and the compared period are read beside that.
  */
-export const readReport = async (scope: Scope, slice: Slice): Promise<Stats> => {
+export const readReport = async (scope: Scope, slice: Slice, comparison: Comparison): Promise<Stats> => {
   const { db, clock } = scope
-  const before = { ...slice, ...periodBefore(slice) }
-  const both = { ...slice, from: before.from }
-  const [{ earned, earnedByUnit, live, reject_reasons, ...requests }, requestsBefore, history] = await Promise.all([
+  const [money, stock, before, sold_out_ahead] = await Promise.all([
     readTogether(db, {
-      earned: earningsByDay(scope, both),
-      earnedByUnit: earningsByUnit(scope, slice),
-      live: liveBookings(scope, slice.carId),
-      reject_reasons: topRejectReasons(scope, slice),
-      groups: answerGroups(scope, slice, { charted: true }),
-      slots: expiredSlots(scope, slice, { charted: true }),
+      dayEarnings: earningsByDay(scope, slice),
+      unitEarnings: earningsByUnit(scope, slice),
+      beforeSwaps: kilometresBeforeSwaps(scope, slice),
+      direct: directEarnings(scope, slice),
+      returnedAndDue: returnedAndDue(scope, slice),
+      live: liveBookings(scope, slice),
+      requests: chartedRequests(scope, slice),
+      expired: expiredByHour(scope, slice),
+      rejectReasons: topRejectReasons(scope, slice),
     }),
     readTogether(db, {
-      groups: answerGroups(scope, before, { charted: false }),
-      slots: expiredSlots(scope, before, { charted: false }),
+      models: modelHistories(scope, slice, { withEndedStays: true }),
+      endedRuns: endedRuns(scope, slice),
+      turnedAway: turnedAwayRuns(scope, slice),
     }),
-    readTogether(db, {
-      models: modelHistories(scope, both),
-      returned: returnedRuns(scope, both),
-      turnedDown: turnedDownRuns(scope, slice, both),
-    }),
+    countCompared(scope, { ...slice, ...comparedPeriod(slice, comparison) }),
+    readSoldOutAhead(scope, slice),
   ])
-  const fleet = fleetFigures({ ...history, earned: earnedByUnit }, slice, { ...both, dates: eachDay(both) }, clock)
-  const answers = answerFigures(requests, clock.zone)
-  const upcoming = live.find((group) => !group.no_show)
-  const earnedIn = ({ from, to }: DayRange, figure: Exclude<keyof DayEarnings, 'day'> = 'earnings'): number =>
-    sumOf(earned, (row) => (row.day >= from && row.day <= to ? row[figure] : 0))
-
-  const headlineOf = (range: DayRange, { headline }: AnswerFigures): Headline => ({
-    from: range.from,
-    to: range.to,
-    earnings: earnedIn(range),
-    gross: earnedIn(range) + earnedIn(range, 'fees'),
-    fees: earnedIn(range, 'fees'),
-    rentals: earnedIn(range, 'rentals'),
-    billed_days: earnedIn(range, 'billed_days'),
-    ...fleet.usageIn(range),
-    ...headline,
-  })
+  const { states, decisions, answeredBefore } = money.requests[0] as ChartedRequests
+  const period = countPeriod(slice, { ...money, ...stock, states }, clock)
+  // A model that is asked for by name has its row, also for days before it was added.
+  const ranked = period.models.filter((model) => slice.carId ?? model.counted.some((unit) => unit.tookPart))
 
   return {
-    ...headlineOf(slice, answers),
-    upcoming_earnings: upcoming?.net ?? 0,
-    upcoming_bookings: upcoming?.count ?? 0,
-    no_shows: live.find((group) => group.no_show)?.count ?? 0,
-    ...answers.panels,
-    ...fleet.panels,
-    reject_reasons,
-    previous: headlineOf(before, answerFigures(requestsBefore, clock.zone)),
-    series: stretchesOf(slice).map((stretch) => {
-      const earlier = periodBefore(slice, stretch)
-      return { ...stretch, earnings: earnedIn(stretch), ...fleet.usageIn(stretch), previous: { ...earlier, earnings: earnedIn(earlier) } }
-    }),
+    ...period.headline,
+    previous: before.headline,
+    ...upcomingFigures(money.live, money.returnedAndDue),
+    by_source: sourceFigures(period.headline, money.direct),
+    series: barsOf(period, decisions, before, comparison),
+    weekdays: weekdayUsage(period),
+    response_bands: responseBands(answeredBefore),
+    top_cars: carRows(ranked, period.days, before),
+    units: unitRows(period, before),
+    expired_by_hour: countsByHour(money.expired),
+    reject_reasons: money.rejectReasons,
+    sold_out: soldOutRows(period, stock.turnedAway, clock),
+    sold_out_ahead,
+    idle_units: idleRows(period, clock.today),
   }
 }

@@ -1,13 +1,21 @@
-import { type endpoints, exportName, statsPeriod } from '@rental/contract'
-import { laterDay, presetPeriod } from '@rental/rules'
-import type { Slice } from '../../models/statistics/earnings'
+import { type endpoints, EXPORT_TYPES, exportName, statsPeriod } from '@rental/contract'
+import { type Day, laterDay, presetPeriod } from '@rental/rules'
 import { everHadCar } from '../../models/statistics/fleetHistory'
-import type { Call, Controller } from '../controller'
+import { sumList } from '../../models/statistics/listSums'
+import { returnedRentals } from '../../models/statistics/returnedRentals'
+import type { Slice } from '../../models/statistics/slice'
 import { ApiError, checked, namedId } from '../../utils/errors'
+import type { Call, Controller } from '../controller'
 import { earningsCsv } from './earningsCsv'
+import { earningsWorkbook } from './earningsWorkbook'
+import { exportColumns } from './exportColumns'
 import { readReport } from './report'
 
-const sliceOf = async ({ scope, query, request }: Pick<Call<typeof endpoints.readStats>, 'scope' | 'query' | 'request'>): Promise<Slice> => {
+type SliceCall = Pick<Call<typeof endpoints.readStats>, 'scope' | 'request'> & { query: () => { from?: Day, to?: Day } }
+
+const WRITERS = { csv: earningsCsv, xlsx: earningsWorkbook }
+
+const sliceOf = async ({ scope, query, request }: SliceCall): Promise<Slice> => {
   const carId = namedId(request.query, 'car_model_id')
   if (carId && !await everHadCar(scope, carId)) {
     throw new ApiError('not_found')
@@ -16,10 +24,19 @@ const sliceOf = async ({ scope, query, request }: Pick<Call<typeof endpoints.rea
   return { ...checked(statsPeriod, { from: from ?? presetPeriod('month', to).from, to }), carId }
 }
 
-export const readStats: Controller<'readStats'> = async (call) => readReport(call.scope, await sliceOf(call))
+export const readStats: Controller<'readStats'> = async (call) =>
+  readReport(call.scope, await sliceOf(call), call.query().compare)
+
+export const readListSums: Controller<'readListSums'> = ({ scope, query }) => sumList(scope, query())
 
 export const exportStats: Controller<'exportStats'> = async (call) => {
+  const { scope, settings, response } = call
   const slice = await sliceOf(call)
-  call.response.setHeader('Content-Disposition', `attachment; filename="${exportName(slice)}"`)
-  return earningsCsv(call.scope, slice, call.settings)
+  const { format } = call.query()
+  response.attachment(exportName(slice, format)).type(EXPORT_TYPES[format])
+  return WRITERS[format]({
+    columns: exportColumns(scope.clock.zone, settings),
+    batches: returnedRentals(scope, slice),
+    decimals: settings.CURRENCY_DECIMALS,
+  })
 }

@@ -1,4 +1,4 @@
-import { type Booking, type bookingsQuery, LIMITS, type Page } from '@rental/contract'
+import { type Booking, type bookingsFilter, type bookingsQuery, LIMITS, type Page } from '@rental/contract'
 import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startOfDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
@@ -8,6 +8,7 @@ import { inStates } from './states'
 import { type BookingView, selectBookings, toBooking } from './view'
 import { byTime, mapPage, type Order, readPage } from '../../database/paging'
 import type { Scope } from '../scope'
+import { figureConditions } from '../statistics/figureFilters'
 
 type Filter = z.output<typeof bookingsQuery>
 
@@ -40,7 +41,10 @@ const longestLateEntry = ({ businessId }: Scope): RawBuilder<unknown> => sql`mak
   where business_id = ${businessId} and created_on > returned_on))`
 
 /** Conditions on `bookings as b`, one for each field of the filter that is set. */
-export const conditionsOf = async (filter: Filter, scope: Scope): Promise<RawBuilder<boolean>[]> => {
+export const conditionsOf = async (
+  filter: z.output<typeof bookingsFilter>,
+  scope: Scope,
+): Promise<RawBuilder<boolean>[]> => {
   const { clock } = scope
   return [
     filter.state?.length ? inStates(filter.state, clock) : undefined,
@@ -58,6 +62,7 @@ export const conditionsOf = async (filter: Filter, scope: Scope): Promise<RawBui
     filter.returned_to && sql<boolean>`b.state = 'returned' and b.returned_on <= ${filter.returned_to}
       and b.created_at < ${endOf(filter.returned_to, clock)}::timestamptz + ${longestLateEntry(scope)}`,
     filter.q && await matchingText(scope, filter.q),
+    ...figureConditions(filter, scope),
   ].filter((condition) => typeof condition === 'object')
 }
 

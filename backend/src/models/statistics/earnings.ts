@@ -1,55 +1,54 @@
-import type { Day, DayRange } from '@rental/rules'
+import type { DayEarnings, DayRange, LiveSum, NetSum, UnitEarnings } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
-
-/** What statistics are asked about: some days, of one model or of the whole fleet. */
-export interface Slice extends DayRange {
-  carId?: string
-}
-
-/** What the business keeps of `bookings as b`. */
-export const NET = sql<number>`(b.total - b.platform_fee)`
-
-/** A condition on `bookings as b`. */
-export const ofFleet = ({ businessId }: Scope, carId?: string): RawBuilder<boolean> =>
-  sql`b.business_id = ${businessId} ${carId ? sql`and b.car_model_id = ${carId}` : sql``}`
-
-/** The bookings that earned in these days. Home, Statistics and the export all take this one condition. */
-export const earnedIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<boolean> =>
-  sql`${ofFleet(scope, carId)} and b.state = 'returned' and b.returned_on between ${from} and ${to}`
+import { dueIn, earnedIn, NET, noShow, ofFleet, type Slice } from './slice'
 
 export const sumEarnings = async (scope: Scope, range: DayRange): Promise<number> => {
-  const { earnings } = await scope.db.selectFrom('bookings as b').select(sql<number>`coalesce(sum(${NET}), 0)`.as('earnings'))
-    .where(earnedIn(scope, range)).executeTakeFirstOrThrow()
+  const { earnings } = await scope.db.selectFrom('bookings as b')
+    .select(sql<number>`coalesce(sum(${NET}), 0)`.as('earnings'))
+    .where(earnedIn(scope, range))
+    .executeTakeFirstOrThrow()
   return earnings
 }
 
-export interface DayEarnings {
-  day: Day
-  earnings: number
-  fees: number
-  rentals: number
-  billed_days: number
-}
-
-/** Days with no return have no row. */
 export const earningsByDay = (scope: Scope, slice: Slice): RawBuilder<DayEarnings> => sql`
-  select b.returned_on as day, sum(${NET}) as earnings, sum(b.platform_fee) as fees, count(*) as rentals, sum(b.billed_days) as billed_days
-  from bookings b where ${earnedIn(scope, slice)} group by 1`
+  select b.returned_on as day, sum(${NET}) as earnings from bookings b where ${earnedIn(scope, slice)} group by 1`
 
-export interface UnitEarnings {
-  id: string
-  earnings: number
-  rentals: number
-  kilometres: number
-}
-
+/** A booking's own unit and readings are those of its last hold. */
 export const earningsByUnit = (scope: Scope, slice: Slice): RawBuilder<UnitEarnings> => sql`
-  select b.car_unit_id as id, sum(${NET}) as earnings, count(*) as rentals, sum(b.odometer_in - b.odometer_out) as kilometres
+  select b.car_unit_id as id, sum(${NET}) as earnings, sum(b.platform_fee) as fees, count(*) as rentals,
+    sum(b.billed_days) as billed_days, sum(b.odometer_in - b.odometer_out) as kilometres
   from bookings b where ${earnedIn(scope, slice)} group by 1`
 
-/** The bookings that are accepted or out, as no-shows and the rest. An overdue car earns when it comes back; a no-show never will. */
-export const liveBookings = (scope: Scope, carId?: string): RawBuilder<{ no_show: boolean, count: number, net: number }> => sql`
-  select b.state = 'accepted' and b.end_at <= ${iso(scope.clock.now)} as no_show, count(*) as count, sum(${NET}) as net
-  from bookings b where ${ofFleet(scope, carId)} and (b.state = 'accepted' or b.state = 'picked_up') group by 1`
+/**
+ * For each unit, what the period's returned bookings drove on it before they were swapped off it. The search starts
+ * from the holds that follow a swap, which are few. A hold that ends at midnight has the day before as its last.
+ */
+export const kilometresBeforeSwaps = (
+  scope: Scope,
+  { from, to }: DayRange,
+): RawBuilder<{ id: string, kilometres: number }> => sql`
+  select h.car_unit_id as id, sum(h.odometer_in - h.odometer_out) as kilometres
+  from (
+    select booking_id, max(position) as last_position from holds
+    where business_id = ${scope.businessId} and position > 0 and last_day >= ${from}::date - 1 group by 1) swapped
+  cross join lateral (
+    select from bookings b where b.id = swapped.booking_id and ${earnedIn(scope, { from, to })} offset 0) earned
+  join holds h on h.booking_id = swapped.booking_id and h.position < swapped.last_position
+  group by 1`
+
+const NET_SUM = sql`count(*) as count, coalesce(sum(${NET}), 0) as net`
+
+export const directEarnings = (scope: Scope, slice: Slice): RawBuilder<NetSum> => sql`
+  select ${NET_SUM} from bookings b where ${earnedIn(scope, slice)} and b.source = 'direct'`
+
+/** The returned bookings whose booked end is in the period, whenever they came back. */
+export const returnedAndDue = (scope: Scope, slice: Slice): RawBuilder<NetSum> => sql`
+  select ${NET_SUM} from bookings b
+  where ${ofFleet(scope, slice.carId)} and b.state = 'returned' and ${dueIn(slice, scope.clock)}`
+
+/** All the bookings that are accepted or out. */
+export const liveBookings = (scope: Scope, slice: Slice): RawBuilder<LiveSum> => sql`
+  select ${noShow(scope.clock)} as "isNoShow", ${dueIn(slice, scope.clock)} as "isDue", ${NET_SUM}
+  from bookings b where ${ofFleet(scope, slice.carId)} and (b.state = 'accepted' or b.state = 'picked_up')
+  group by 1, 2`

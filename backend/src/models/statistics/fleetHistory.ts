@@ -1,38 +1,62 @@
-import type { CarFigures } from '@rental/contract'
-import { type Day, type DayRange, type Returned, RUN_LIMIT, type Runs, type Stock } from '@rental/rules'
+import type { Day, DayRange, DayRuns, ModelAhead, ModelHistory, Stay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import { epochMs, jsonRows } from '../../database/json'
 import { withLapsed } from '../bookings/states'
-import { ofFleet, type Slice } from './earnings'
 import type { Scope } from '../scope'
-import { stockColumns } from '../stock/stock'
-
-export type ModelHistory = Stock & Pick<CarFigures, 'car_model_id' | 'make' | 'model' | 'year' | 'photo'>
+import { fromToday, stockColumns } from '../stock/stock'
+import { createdIn, NET, ofFleet, type Slice } from './slice'
 
 const modelsOf = ({ businessId }: Scope, carId?: string): RawBuilder<boolean> =>
   sql`c.business_id = ${businessId} ${carId ? sql`and c.id = ${carId}` : sql``}`
 
 /** Deleted cars count: they keep their history. */
-export const everHadCar = async (scope: Scope, carId: string): Promise<boolean> =>
-  await scope.db.selectFrom('car_models as c').select('c.id').where(modelsOf(scope, carId)).executeTakeFirst() !== undefined
+export const everHadCar = async (scope: Scope, carId: string): Promise<boolean> => {
+  const car = await scope.db.selectFrom('car_models as c').select('c.id').where(modelsOf(scope, carId)).executeTakeFirst()
+  return car !== undefined
+}
 
-/** Every model that the business ever had, in the order added, with its stock on these days. The outings follow from `returnedRuns`. */
-export const modelHistories = (scope: Scope, { carId, ...range }: Slice): RawBuilder<ModelHistory> => sql`
-  select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range })}
+/** The holds `h` of the unit `u` that have ended, and that touch these days. */
+const endedOn = ({ from, to }: DayRange): RawBuilder<boolean> =>
+  sql`h.car_unit_id = u.id and h.state = 'ended' and h.last_day >= ${from} and h.first_day <= ${to}`
+
+/** Of the model `c`. None without a turnaround, which alone needs their times. */
+const endedStays = (range: DayRange): RawBuilder<Stay> => sql`
+  select ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end", h.first_day as "from", h.last_day as "to"
+  from car_units u join holds h on ${endedOn(range)}
+  where u.car_model_id = c.id and (select turnaround_minutes from businesses where id = c.business_id) is not null`
+
+/** Every model that the business ever had, in the order added, with its stock on these days. */
+export const modelHistories = (
+  scope: Scope,
+  { carId, ...range }: Slice,
+  { withEndedStays = false } = {},
+): RawBuilder<ModelHistory> => sql`
+  select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range, past: true })},
+    ${withEndedStays ? jsonRows(endedStays(range)) : sql`'[]'::json`} as "endedStays"
   from car_models c where ${modelsOf(scope, carId)} order by c.position`
 
-const runsOf = (first: RawBuilder<Day>, last: RawBuilder<Day>, origin: Day, filter = sql``): RawBuilder<Runs> =>
-  sql`coalesce(array_agg((${first} - ${origin}::date) * ${sql.lit(RUN_LIMIT)} + (${last} - ${first} + 1)) ${filter}, '{}')`
+/** The days of a table's rows as `DayRuns`, counted from `origin`. */
+const runsOf = (table: 'b' | 'h', origin: Day): RawBuilder<unknown> => sql`
+  array_agg(${sql.ref(`${table}.first_day`)} - ${origin}::date) as firsts,
+  array_agg(${sql.ref(`${table}.last_day`)} - ${origin}::date) as lasts`
 
-/** For each unit, the days that it spent on bookings since returned, counted from the slice's first day. */
-export const returnedRuns = (scope: Scope, { from, to, carId }: Slice): RawBuilder<Returned & { id: string }> => sql`
-  select u.id, runs.* from car_models c join car_units u on u.car_model_id = c.id cross join lateral (
-    select ${runsOf(sql`greatest(b.first_day, b.picked_up_on)`, sql`b.held_to_day`, from)} as out,
-      ${runsOf(sql`b.first_day`, sql`b.held_to_day`, from, sql`filter (where b.picked_up_on > b.first_day)`)} as late
-    from bookings b where b.car_unit_id = u.id and b.state = 'returned' and b.held_to_day >= ${from} and b.first_day <= ${to}
-  ) runs where ${modelsOf(scope, carId)}`
+/** For each unit that has any, the days of its ended holds. */
+export const endedRuns = (scope: Scope, slice: Slice): RawBuilder<DayRuns & { id: string }> => sql`
+  select u.id, runs.* from car_models c join car_units u on u.car_model_id = c.id
+  cross join lateral (select ${runsOf('h', slice.from)} from holds h where ${endedOn(slice)} having count(*) > 0) runs
+  where ${modelsOf(scope, slice.carId)}`
 
-/** For each model, the days that its rejected and expired requests had asked for, counted from the first of `days`. */
-export const turnedDownRuns = (scope: Scope, { from, to, carId }: Slice, days: DayRange): RawBuilder<{ id: string, runs: Runs }> => sql`
-  select b.car_model_id as id, ${runsOf(sql`b.first_day`, sql`b.last_day`, days.from)} as runs
-  from ${withLapsed(['rejected', 'expired'], scope.clock)} b
+const turnedAway = ({ clock }: Scope): RawBuilder<unknown> => withLapsed(['rejected', 'expired'], clock)
+
+/** For each model, the days that rejected and expired requests had asked for, where some lie in the slice. */
+export const turnedAwayRuns = (scope: Scope, { from, to, carId }: Slice): RawBuilder<DayRuns & { id: string }> => sql`
+  select b.car_model_id as id, ${runsOf('b', from)} from ${turnedAway(scope)} b
   where ${ofFleet(scope, carId)} and b.last_day >= ${from} and b.first_day <= ${to} group by 1`
+
+/** The models for which a request of the slice was turned away that had asked for today or later, in the order added. */
+export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<ModelAhead> => sql`
+  select asked.*, ${stockColumns({ range: fromToday(scope) })}
+  from (
+    select b.car_model_id, ${runsOf('b', scope.clock.today)}, array_agg(${NET}) as nets from ${turnedAway(scope)} b
+    where ${createdIn(scope, slice)} and b.last_day >= ${scope.clock.today} group by 1) asked
+  join car_models c on c.id = asked.car_model_id order by c.position`

@@ -1,14 +1,13 @@
 import { setImmediate } from 'node:timers/promises'
+import type { Booking } from '@rental/contract'
 import { sql } from 'kysely'
-import { iso } from '../../utils/time'
-import { earnedIn, NET, type Slice } from './earnings'
 import type { Scope } from '../scope'
+import { earnedIn, NET, type Slice } from './slice'
 
 const BATCH = 500
 
 export interface ReturnedRental {
   id: string
-  returned_on: string
   returned_at: string
   start_at: string
   end_at: string
@@ -20,30 +19,42 @@ export interface ReturnedRental {
   total: number
   platform_fee: number
   net: number
+  source: Booking['source']
 }
 
-const batchAfter = async (scope: Scope, slice: Slice, last?: ReturnedRental): Promise<ReturnedRental[]> => (await sql<ReturnedRental>`
-  select b.id, b.returned_on, b.returned_at, b.start_at, b.end_at, b.billed_days, b.total, b.platform_fee, ${NET} as net,
-    b.odometer_in - b.odometer_out as kilometres,
-    (select display_name from renters where id = b.renter_id) as renter,
-    (select make || ' ' || model from car_models where id = b.car_model_id) as car,
-    (select plate from car_units where id = b.car_unit_id) as plate
-  from bookings b
-  where ${earnedIn(scope, { ...slice, from: last?.returned_on ?? slice.from })} and b.returned_at <= ${iso(scope.clock.now)}
-    ${last ? sql`and (b.returned_at, b.id) > (${last.returned_at}, ${last.id})` : sql``}
-  order by b.returned_on, b.returned_at, b.id limit ${sql.lit(BATCH)}`.execute(scope.db)).rows
+/** As the text of one array for each batch, which is a fraction of the memory that a string for each id takes. */
+const idsByBatch = async (scope: Scope, slice: Slice): Promise<string[]> => {
+  const { rows } = await sql<{ ids: string }>`
+    select array_agg(id order by place)::text as ids
+    from (
+      select b.id, row_number() over (order by b.returned_at, b.id) - 1 as place
+      from bookings b where ${earnedIn(scope, slice)}) listed
+    group by place / ${sql.lit(BATCH)} order by min(place)`.execute(scope.db)
+  return rows.map((row) => row.ids)
+}
+
+const readBatch = async (scope: Scope, slice: Slice, ids: string): Promise<ReturnedRental[]> => {
+  const { rows } = await sql<ReturnedRental>`
+    select b.id, b.returned_at, b.start_at, b.end_at, b.billed_days, b.total, b.platform_fee, ${NET} as net, b.source,
+      (select sum(odometer_in - odometer_out) from holds where booking_id = b.id) as kilometres,
+      (select display_name from renters where id = b.renter_id) as renter,
+      (select make || ' ' || model from car_models where id = b.car_model_id) as car,
+      (select plate from car_units where id = b.car_unit_id) as plate
+    from unnest(${ids}::uuid[]) with ordinality listed(id, place)
+    cross join lateral (select * from bookings where id = listed.id offset 0) b
+    where ${earnedIn(scope, slice)} order by listed.place`.execute(scope.db)
+  return rows
+}
 
 /**
- * The bookings returned in a period and by the scope's instant, oldest first. A returned booking never changes,
- * so the batches agree without a transaction, which a slow download would hold open.
+ * The bookings returned in a period, oldest first, a batch at a time. One statement fixes which they are and their
+ * order, so a return that is corrected meanwhile is neither repeated nor skipped; one that leaves the period before its
+ * batch is read is left out. That needs no transaction, which a slow download would hold open.
  */
 export const returnedRentals = async function* (scope: Scope, slice: Slice): AsyncGenerator<ReturnedRental[]> {
-  let batch = await batchAfter(scope, slice)
-  yield batch
-  while (batch.length === BATCH) {
+  for (const ids of await idsByBatch(scope, slice)) {
+    yield await readBatch(scope, slice, ids)
     // The embedded database answers without leaving the event loop, so other calls get their turn here.
     await setImmediate()
-    batch = await batchAfter(scope, slice, batch.at(-1))
-    yield batch
   }
 }

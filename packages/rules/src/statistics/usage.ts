@@ -1,117 +1,123 @@
-import { addDays, type Day, type DayRange, earlierDay, laterDay } from '../days'
+import { addDays, type Day, type DayRange, eachDay, earlierDay } from '../days'
+import { heldStay } from '../holds'
 import { isNoShow } from '../lifecycle'
-import { heldStay, indexesOf, type Outing, type Stock, stockDays, type StockUnit } from '../stock'
+import { indexesOf, type Stock, type StockDay, stockDays, type StockUnit } from '../stock'
 import type { Clock } from '../zones'
 
-/** The days that are reported on, in order. A place is an index into `dates`. */
-export interface Days extends DayRange {
+/** A range with its days listed once, for all the models that are counted on it. An index is a position in `dates`. */
+export interface ListedDays extends DayRange {
   dates: Day[]
 }
 
-/** Longer than any rental, however overdue: 44 years. */
-export const RUN_LIMIT = 16_384
+export const listDays = ({ from, to }: DayRange): ListedDays => ({ from, to, dates: eachDay({ from, to }) })
 
 /**
- * Runs of days, each as `first place × RUN_LIMIT + number of days`. A run may lie beyond either end of the days.
+ * Runs of days, as the index of each one's first day and of its last. A run may reach beyond the listed days.
  * A large fleet has tens of thousands in a year, which as objects with dates would cost more than all else.
  */
-export type Runs = number[]
-
-/** What one unit did on bookings that have since been returned. */
-export interface Returned {
-  /** The days that it was with the renter. */
-  out: Runs
-  /** The whole of those bookings that were picked up after their first day. */
-  late: Runs
+export interface DayRuns {
+  firsts: number[]
+  lasts: number[]
 }
 
-/** One model, with a value for each place. */
+/** How one model was used, with a value for each of the listed days. */
 export interface Usage {
+  calendar: StockDay[]
   /** For each unit, 1 where a booking held it. */
   held: Map<string, Uint8Array>
-  /** For each unit, 1 where it was blocked. */
-  blocked: Map<string, Uint8Array>
-  booked: number[]
-  /** Never less than `booked`, so utilisation cannot pass 100%. */
-  open: number[]
+  /** The units held. One counts once a day, also when one renter returns it and the next takes it. */
+  booked: Uint16Array
+  /** The calendar's open units, but never fewer than `booked`, so utilisation cannot pass 100%. */
+  open: Uint16Array
+  /** How many ended holds touch the day. */
+  ended: Uint16Array
 }
 
 /** A unit that stands for this many days in a row is worth the owner's notice. */
 export const IDLE_DAYS = 7
 
-/** Calls `visit` with each place of each run that lies among the days. */
-const eachPlace = (runs: Runs, { dates }: Days, visit: (place: number, run: number) => void): void => {
-  for (let run = 0; run < runs.length; run += 1) {
-    const packed = runs[run] ?? 0
-    const first = Math.floor(packed / RUN_LIMIT)
-    const length = packed - first * RUN_LIMIT
-    const after = Math.min(first + length, dates.length)
-    for (let place = Math.max(first, 0); place < after; place += 1) {
-      visit(place, run)
+/** Calls `visit` with each listed day of each run. */
+export const eachDayOfRuns = (runs: DayRuns, days: ListedDays, visit: (index: number, run: number) => void): void => {
+  for (let run = 0; run < runs.firsts.length; run += 1) {
+    const last = Math.min(runs.lasts[run] ?? -1, days.dates.length - 1)
+    for (let index = Math.max(runs.firsts[run] ?? 0, 0); index <= last; index += 1) {
+      visit(index, run)
     }
   }
 }
 
-const marksByUnit = (units: StockUnit[], ranges: Outing[], days: Days): Map<string, Uint8Array> => {
-  const marks = new Map(units.map((unit) => [unit.id, new Uint8Array(days.dates.length)]))
-  for (const range of ranges) {
-    marks.get(range.unitId)?.fill(1, ...indexesOf(days.dates, range))
+/** The sum of the values from one index up to another, which is left out. */
+export const sumBetween = (values: ArrayLike<number>, [first, after]: [number, number], step = 1): number => {
+  let sum = 0
+  for (let index = first; index < after; index += step) {
+    sum += values[index] ?? 0
   }
-  return marks
+  return sum
 }
 
-/** A unit counts once a day, also when one renter returns it and the next takes it. A no-show holds nothing. */
-export const usageOf = (stock: Stock, returnedByUnit: Map<string, Returned>, days: Days, clock: Clock): Usage => {
-  const stays = stock.holds.filter(({ state, end }) => !isNoShow(state, end, clock.now)).map((hold) => ({ ...heldStay(hold, clock), unitId: hold.unitId }))
-  const held = marksByUnit(stock.units, stays, days)
-  const blocked = marksByUnit(stock.units, stock.blocks.map((block) => ({ ...block, to: block.to ?? days.to })), days)
-  const booked = days.dates.map(() => 0)
-  const outings: Outing[] = []
+/** The live holds are the stock's, and the ended ones come as runs for each unit. A no-show holds nothing. */
+export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: ListedDays, clock: Clock): Usage => {
+  const { length } = days.dates
+  const held = new Map(stock.units.map((unit) => [unit.id, new Uint8Array(length)]))
+  for (const hold of stock.holds) {
+    if (hold.state !== 'ended' && !isNoShow(hold.state, hold.end, clock.now)) {
+      held.get(hold.unitId)?.fill(1, ...indexesOf(days.dates, heldStay(hold, clock)))
+    }
+  }
+
+  const booked = new Uint16Array(length)
+  const ended = new Uint16Array(length)
   for (const [unitId, marks] of held) {
-    const returned = returnedByUnit.get(unitId)
-    const isBlocked = blocked.get(unitId)
-    if (returned) {
-      eachPlace(returned.late, days, (place) => (marks[place] = 1))
-      eachPlace(returned.out, days, (place) => {
-        marks[place] = 1
-        if (isBlocked?.[place]) {
-          outings.push({ unitId, from: addDays(days.from, place), to: addDays(days.from, place) })
-        }
-      })
-    }
-    for (let place = 0; place < marks.length; place += 1) {
-      booked[place] = (booked[place] ?? 0) + (marks[place] ?? 0)
+    eachDayOfRuns(endedByUnit.get(unitId) ?? { firsts: [], lasts: [] }, days, (index) => {
+      marks[index] = 1
+      ended[index] = (ended[index] ?? 0) + 1
+    })
+    for (let index = 0; index < length; index += 1) {
+      booked[index] = (booked[index] ?? 0) + (marks[index] ?? 0)
     }
   }
-  const open = stockDays({ ...stock, outings }, days, clock, days.dates).map((day, place) => Math.max(day.open, booked[place] ?? 0))
-  return { held, blocked, booked, open }
+
+  const calendar = stockDays(stock, days, clock, days.dates)
+  const open = booked.map((count, index) => Math.max(count, calendar[index]?.open ?? 0))
+  return { calendar, held, booked, open, ended }
 }
 
-/** The longest run of days within `range` on which a unit was in the fleet with no booking and no block; the latest of equals. */
-export const longestIdleRun = (unit: StockUnit, usage: Usage, days: Days, range: DayRange): DayRange & { days: number } | null => {
-  const [held, blocked] = [usage.held.get(unit.id), usage.blocked.get(unit.id)]
-  const [start, after] = indexesOf(days.dates, {
-    from: laterDay(range.from, unit.addedOn), to: earlierDay(range.to, unit.retiredOn ? addDays(unit.retiredOn, -1) : range.to),
-  })
-  let longest = { length: IDLE_DAYS, last: -1 }
-  for (let place = start, length = 0; place < after; place += 1) {
-    length = held?.[place] || blocked?.[place] ? 0 : length + 1
-    longest = length >= longest.length ? { length, last: place } : longest
+/** Where the days up to today on which a unit belonged to the fleet lie: the first index, and the one after the last. */
+export const fleetIndexes = ({ addedOn, retiredOn }: StockUnit, days: ListedDays, today: Day): [number, number] => {
+  const lastDay = retiredOn === null ? today : earlierDay(today, addDays(retiredOn, -1))
+  const [first, after] = indexesOf(days.dates, { from: addedOn, to: lastDay })
+  return [first, Math.max(first, after)]
+}
+
+export interface IdleRun extends DayRange {
+  days: number
+}
+
+/**
+ * The longest run of days up to today on which a unit was on sale and had no booking; the latest of equals.
+ * Null if none lasted `IDLE_DAYS`. A blocked or a closed day ends a run.
+ */
+export const longestIdleRun = (
+  unit: StockUnit,
+  { blocks, usage }: Pick<Stock, 'blocks'> & { usage: Usage },
+  days: ListedDays,
+  today: Day,
+): IdleRun | null => {
+  const taken = usage.held.get(unit.id)?.slice() ?? new Uint8Array()
+  for (const block of blocks.filter(({ unitId }) => unitId === unit.id)) {
+    taken.fill(1, ...indexesOf(days.dates, block))
   }
-  const { length, last } = longest
-  return last < 0 ? null : { from: addDays(days.from, last - length + 1), to: addDays(days.from, last), days: length }
-}
-
-/** The days on which every open unit was booked and that some of these requests had asked for, and how many of them had. */
-export const soldOutDays = ({ booked, open }: Usage, turnedDown: Runs, days: Days, range: DayRange): { dates: Day[], requests: number } => {
-  const [start, after] = indexesOf(days.dates, range)
-  const places = new Set<number>()
-  const requests = new Set<number>()
-  eachPlace(turnedDown, days, (place, request) => {
-    if (place >= start && place < after && booked[place] && booked[place] === open[place]) {
-      places.add(place)
-      requests.add(request)
+  const [first, after] = fleetIndexes(unit, days, today)
+  let longest: { length: number, last: number } | undefined
+  for (let index = first, length = 0; index < after; index += 1) {
+    length = taken[index] || usage.calendar[index]?.open === 0 ? 0 : length + 1
+    if (length >= (longest?.length ?? IDLE_DAYS)) {
+      longest = { length, last: index }
     }
-  })
-  return { dates: days.dates.filter((_, place) => places.has(place)), requests: requests.size }
+  }
+  if (!longest) {
+    return null
+  }
+  const to = addDays(days.from, longest.last)
+  return { from: addDays(to, 1 - longest.length), to, days: longest.length }
 }

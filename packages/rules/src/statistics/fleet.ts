@@ -1,0 +1,130 @@
+import type { Stay } from '../holds'
+import type { Stock, StockUnit } from '../stock'
+import type { Clock } from '../zones'
+import { ratioOf, sumOf } from './sums'
+import { type DayRuns, fleetIndexes, type ListedDays, sumBetween, type Usage, usageOf } from './usage'
+
+/** The bookings that were returned in a period on one unit. `kilometres` are those of their last holds. */
+export interface UnitEarnings {
+  id: string
+  earnings: number
+  fees: number
+  rentals: number
+  billed_days: number
+  kilometres: number
+}
+
+/** One model with its stock on a period's days. */
+export interface ModelHistory extends Stock {
+  car_model_id: string
+  make: string
+  model: string
+  year: number
+  photo: string | null
+  /** The ended holds with their times. Needed only with a turnaround: without one, each takes a unit for the day. */
+  endedStays: Stay[]
+}
+
+/** What is stored about a fleet in one period. An `id` is a unit's. */
+export interface FleetRecords {
+  models: ModelHistory[]
+  endedRuns: (DayRuns & { id: string })[]
+  unitEarnings: UnitEarnings[]
+  /** What the period's returned bookings drove on units that they were swapped off. */
+  beforeSwaps: { id: string, kilometres: number }[]
+}
+
+/** What a unit, a model or a fleet earned, and on how many days it could have. */
+export interface Yield {
+  earnings: number
+  rentals: number
+  fleet_unit_days: number
+  earnings_per_unit_day: number | null
+}
+
+export interface UsageFigures {
+  booked_unit_days: number
+  open_unit_days: number
+  utilisation: number | null
+}
+
+export interface UnitFigures extends Yield {
+  booked_days: number
+  kilometres: number
+  /** Of its days in the fleet up to today, the share that was booked. */
+  utilisation: number | null
+}
+
+export interface CountedUnit {
+  unit: StockUnit
+  figures: UnitFigures
+  /** It was in the fleet in the period, or has a figure there all the same. */
+  tookPart: boolean
+}
+
+export interface CountedModel extends ModelHistory {
+  usage: Usage
+  counted: CountedUnit[]
+}
+
+/** A fleet as counted on the days of one period. */
+export interface CountedFleet {
+  days: ListedDays
+  models: CountedModel[]
+}
+
+export const yieldOf = (units: CountedUnit[]): Yield => {
+  const earnings = sumOf(units, ({ figures }) => figures.earnings)
+  const unitDays = sumOf(units, ({ figures }) => figures.fleet_unit_days)
+  return {
+    earnings,
+    rentals: sumOf(units, ({ figures }) => figures.rentals),
+    fleet_unit_days: unitDays,
+    earnings_per_unit_day: ratioOf(earnings, unitDays),
+  }
+}
+
+/** Of some models, from one index of the days up to another; with a `step` of 7, on one day of the week. */
+export const usageBetween = (models: CountedModel[], indexes: [number, number], step?: number): UsageFigures => {
+  const booked = sumOf(models, ({ usage }) => sumBetween(usage.booked, indexes, step))
+  const open = sumOf(models, ({ usage }) => sumBetween(usage.open, indexes, step))
+  return { booked_unit_days: booked, open_unit_days: open, utilisation: ratioOf(booked, open) }
+}
+
+export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
+  new Map(rows.map((row) => [row.id, row]))
+
+/** Each model with its use by day, and each of its units with its figures. */
+export const countFleet = (records: FleetRecords, days: ListedDays, clock: Clock): CountedModel[] => {
+  const endedRuns = byId(records.endedRuns)
+  const unitEarnings = byId(records.unitEarnings)
+  const beforeSwaps = byId(records.beforeSwaps)
+
+  const countUnit = (unit: StockUnit, usage: Usage): CountedUnit => {
+    const { earnings = 0, rentals = 0, kilometres: onLastHolds = 0 } = unitEarnings.get(unit.id) ?? {}
+    const kilometres = onLastHolds + (beforeSwaps.get(unit.id)?.kilometres ?? 0)
+    const held = usage.held.get(unit.id) ?? []
+    const bookedDays = sumBetween(held, [0, days.dates.length])
+    const inFleet = fleetIndexes(unit, days, clock.today)
+    const unitDays = inFleet[1] - inFleet[0]
+    const wasInFleet = unit.addedOn <= days.to && (unit.retiredOn === null || unit.retiredOn > days.from)
+    return {
+      unit,
+      tookPart: wasInFleet || rentals + bookedDays + kilometres > 0,
+      figures: {
+        earnings,
+        rentals,
+        kilometres,
+        booked_days: bookedDays,
+        fleet_unit_days: unitDays,
+        earnings_per_unit_day: ratioOf(earnings, unitDays),
+        utilisation: ratioOf(sumBetween(held, inFleet), unitDays),
+      },
+    }
+  }
+
+  return records.models.map((model) => {
+    const usage = usageOf(model, endedRuns, days, clock)
+    return { ...model, usage, counted: model.units.map((unit) => countUnit(unit, usage)) }
+  })
+}
