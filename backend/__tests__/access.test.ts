@@ -87,6 +87,8 @@ const ROUTES = {
   removeStaff: itsOwner(204),
   putRenter: marketplace(200),
   searchCars: marketplace(200),
+  readOfferedCar: marketplace(200),
+  quoteCar: marketplace(200),
   requestBooking: marketplace(201),
   readMarketplaceBooking: marketplace(200),
   cancelAsRenter: marketplace(200),

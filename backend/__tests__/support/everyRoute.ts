@@ -110,6 +110,8 @@ export const samplesFor = (server, owner) => {
     requestDeletion: plain(),
     putRenter: withBody(() => ({ id: randomUUID() }), { display_name: 'Bayu' }),
     searchCars: plain({ query: { start_at: march(10), end_at: march(11) } }),
+    readOfferedCar: on(car, () => ({ query: DAYS })),
+    quoteCar: on(car, () => ({ query: { start_at: march(10), end_at: march(11) } })),
     requestBooking: async () => ({
       body: { id: randomUUID(), car_model_id: (await car()).id, renter_id: (await createRenter(server)).id, start_at: march(10), end_at: march(11) },
     }),

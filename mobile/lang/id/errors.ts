@@ -71,6 +71,7 @@ export const problems: typeof englishProblems = {
   open_units: 'Harus antara 0 dan jumlah unit',
   min_days: 'Harus antara 1 dan 30',
   price_percent: 'Harga salah satu mobil akan melewati batas',
+  price_or_percent: 'Isi harga atau persentase, jangan keduanya',
   empty_edit: 'Pilih setidaknya satu hal untuk diubah',
   no_cars: 'Pilih setidaknya satu mobil',
   turnaround_minutes: 'Harus antara 0 dan 24 jam',

@@ -70,7 +70,10 @@ export const overrideBody = editBody.safeExtend({
   daily_price: integerIn(LIMITS.dailyPrice, 'daily_price').nullish(),
 }).check(
   namesSomething,
-  rule((edit) => edit.daily_price === undefined || edit.price_percent === undefined, under('price_percent', 'wrong_value')),
+  rule(
+    (edit) => edit.daily_price === undefined || edit.price_percent === undefined,
+    under('price_percent', 'price_or_percent'),
+  ),
 )
 export type OverrideBody = z.output<typeof overrideBody>
 

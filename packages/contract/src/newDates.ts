@@ -3,7 +3,7 @@ import { bookingSchema } from './bookings'
 import { defineEndpoints } from './endpoint'
 import { idField, instantField, optionalText } from './fields'
 import { LIMITS } from './limits'
-import { marketplaceBookingSchema } from './marketplace'
+import { expectedTotalField, marketplaceBookingSchema } from './marketplace'
 import { planSchema } from './plans'
 
 /** What a whole rental costs: at most the longest one at the highest prices. */
@@ -35,7 +35,7 @@ export const newDateEndpoints = defineEndpoints({
   askForChange: {
     method: 'post', path: '/marketplace/bookings/:id/changes', access: 'marketplace', creates: true, repeatable: true,
     summary: 'Ask for other dates; a repeated id answers 200 and changes nothing',
-    body: newDates.extend({ id: idField, expected_total: totalField.nullish() }), response: marketplaceBookingSchema,
+    body: newDates.extend({ id: idField, expected_total: expectedTotalField }), response: marketplaceBookingSchema,
   },
   withdrawRequest: {
     method: 'post', path: '/marketplace/bookings/:id/withdraw', access: 'marketplace',

@@ -48,6 +48,7 @@ export const PROBLEM_TEXTS = {
   open_units: 'Must be from 0 to the number of units',
   min_days: 'Must be from 1 to 30',
   price_percent: 'A car\'s price would pass its limits',
+  price_or_percent: 'Name a price or a percentage, not both',
   empty_edit: 'Name at least one thing to change',
   no_cars: 'Choose at least one car',
   turnaround_minutes: 'Must be from 0 to 1,440 minutes',

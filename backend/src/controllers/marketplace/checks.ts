@@ -1,15 +1,10 @@
 import { rentalTimesProblem } from '@rental/contract'
 import {
-  type Clock, type Day, daysAhead, daysTouched, keepingPrices, listTariff,
-  notBookableCause, type PriceLine, quote, type SellingTerms, type Span, type Stock, stockDays, type Tariff,
+  type Clock, type Day, daysAhead, daysTouched, keepingPrices, listTariff, notBookableCause, type PriceLine, quote,
+  type Span, type Stock, stockDays, type Tariff,
 } from '@rental/rules'
+import type { OnSale } from '../../models/marketplace/onSale'
 import { ApiError, invalid } from '../../utils/errors'
-
-/** One model as it is on sale, read for at least the days that are asked for. */
-export interface OnSale {
-  terms: SellingTerms
-  stock: Stock
-}
 
 /** A booking as it stands, when its renter asks for new dates. */
 export interface PresentBooking extends Span {
@@ -31,15 +26,6 @@ export interface Asked {
 export const spanOf = ({ start_at, end_at }: { start_at: string, end_at: string }): Span =>
   ({ start: Date.parse(start_at), end: Date.parse(end_at) })
 
-/** Why no car could be asked for over this time, if so. */
-export const refusalOfTimes = (
-  { span, present }: Pick<Asked, 'span' | 'present'>,
-  clock: Pick<Clock, 'now' | 'zone'>,
-): ApiError | null => {
-  const problem = rentalTimesProblem({ span, source: 'marketplace', present }, clock)
-  return problem && invalid(...problem)
-}
-
 /** The days from today on that have nothing open, apart from those that the booking already has. */
 const closedDays = (stock: Stock, { span, present }: Asked, clock: Clock): Day[] => {
   const had = present && daysTouched(present, clock.zone)
@@ -54,9 +40,9 @@ const closedDays = (stock: Stock, { span, present }: Asked, clock: Clock): Day[]
  */
 export const judgeRequest = ({ terms, stock }: OnSale, asked: Asked, clock: Clock): Tariff | ApiError => {
   const { span, feePercent, withDriver, expectedTotal, present } = asked
-  const badTimes = refusalOfTimes(asked, clock)
+  const badTimes = rentalTimesProblem({ span, present, source: 'marketplace' }, clock)
   if (badTimes) {
-    return badTimes
+    return invalid(...badTimes)
   }
   const driverPrice = present?.driverPrice ?? (withDriver ? terms.driverPrice : 0)
   if (driverPrice === null) {

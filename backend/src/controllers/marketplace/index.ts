@@ -1,3 +1,4 @@
 export * from './bookings'
+export * from './cars'
 export * from './changes'
 export * from './requests'
