@@ -24,10 +24,10 @@ describe('a pasted list', () => {
   })
 
   test('tells what it leaves out of a sheet', () => {
-    const sheet = 'Armada 2027\nNo.\tNo. Polisi\tMobil\n1\tB 1234 XY\tAvanza 1.3 G\t2022\tRp 350.000\n2\t\t'
+    const sheet = 'Armada: 2027\nNo.\tNo. Polisi\tMobil\n1\tB 1234 XY\tAvanza 1.3 G\t2022\tRp 350.000\n2\t\t'
     expect(readPlateList(sheet)).toEqual({
       plates: ['B 1234 XY'],
-      leftOut: ['Armada 2027', 'No.', 'No. Polisi', 'Mobil', 'Avanza 1.3 G', '2022', 'Rp 350.000', '2'],
+      leftOut: ['Armada: 2027', 'No.', 'No. Polisi', 'Mobil', 'Avanza 1.3 G', '2022', 'Rp 350.000', '2'],
     })
   })
 

@@ -15,6 +15,7 @@ const BETWEEN_CELLS = /[\t,;|]| [/&] /
 const ROW_NUMBER = /^\d{1,3}[.)]?$/
 /** `1.`, `2)` or a bullet, in front of a word. */
 const LIST_MARK = /^(?:\d{1,3}[.)] ?(?=\p{L})|\d{1,3}[.)] |[-*•·] )/u
+const LONG_WORD = /(?:^|[^\p{L}\d])\p{L}{5,}(?![\p{L}\d])/u
 const HEADING = /^(?:NO|NOMOR|NOPOL|POL|POLISI|PLAT|PELAT|PLATE|PLATES|NUMBER|LICEN[CS]E|REGISTRATION)+$/
 /** Region, number and series. Only this form is known well enough to be found where spaces are all that divide it. */
 const INDONESIAN_PLATE = /\b[a-z]{1,2} \d{1,4} [a-z]{1,3}\b/gi
@@ -25,7 +26,7 @@ const hasLetter = (cell: string): boolean => /\p{L}/u.test(cell)
 
 /** Letters with digits, but not a title or a model's name, such as `Armada 2027`, nor an amount. */
 const looksLikePlate = (cell: string): boolean =>
-  hasDigit(cell) && hasLetter(cell) && !/(?:^| )\p{L}{5,}(?: |$)|\d[.,]000/u.test(cell)
+  hasDigit(cell) && hasLetter(cell) && !LONG_WORD.test(cell) && !/\d[.,]000/.test(cell)
 
 /** The plates of a text that is nothing but Indonesian plates. A one-line field turns line ends into spaces. */
 const indonesianPlates = (text: string): string[] | undefined => {
