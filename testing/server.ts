@@ -80,6 +80,8 @@ export const startTestServer = async ({ env = {}, now = START, frozen = true } =
     advanceClock: (ms) => server.setClock(server.now() + ms),
     /** Makes a code work for this address without a mail: the stand-in's `000000`. */
     plantCode: (email, code = '000000') => ask('plantCode', email, code),
+    /** The hourly job, now. */
+    sweepUploads: () => ask('sweepUploads'),
     sql: (text, values = []) => ask('sql', text, values),
     /** The clean shutdown that a signal starts. `stop` must still follow. */
     close: () => ask('close'),

@@ -4,6 +4,7 @@ import fs from 'node:fs'
 import { CompiledQuery } from 'kysely'
 import { loadSettings } from '../backend/src/config/settings'
 import { openDatabase } from '../backend/src/database/open'
+import { sweepUploads } from '../backend/src/jobs/unusedUploads'
 import { saveCode } from '../backend/src/models/accounts/signInCodes'
 import { startServer } from '../backend/src/server'
 import { createTokens } from '../backend/src/utils/tokens'
@@ -23,6 +24,7 @@ const commands = {
   setClock,
   plantCode: (email, code) => saveCode({ db: database.db, tokens, email, client: 'test', now: Date.now() }, code),
   close: server.close,
+  sweepUploads: () => sweepUploads(database.db, settings),
   sql: async (text, values) => (await database.db.executeQuery(CompiledQuery.raw(text, values))).rows,
 }
 

@@ -90,6 +90,7 @@ const ROUTES = {
   readOfferedCar: marketplace(200),
   quoteCar: marketplace(200),
   requestBooking: marketplace(201),
+  readFeed: marketplace(200),
   readMarketplaceBooking: marketplace(200),
   cancelAsRenter: marketplace(200),
   withdrawRequest: marketplace(200),

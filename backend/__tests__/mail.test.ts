@@ -3,10 +3,14 @@ import { once } from 'node:events'
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 import { ok } from '../../testing/client'
-import { POSTGRES_URL } from '../../testing/postgres'
+import { freePort } from '../../testing/network'
+import { describeOnPostgres, POSTGRES_URL } from '../../testing/postgres'
+import { sitesPerTest } from '../../testing/program'
 import { START, startTestServer } from '../../testing/server'
-import { createCar, createOwner, createRenter, createStaff, jakarta, newEmail, requestBooking } from '../../testing/world'
-import { eventually } from './support/suite'
+import {
+  acceptedBooking, createCar, createOwner, createRenter, createStaff, jakarta, newEmail, requestBooking,
+} from '../../testing/world'
+import { eventually, march, MINUTE } from './support/suite'
 
 /** A real SMTP server. While `stalled` is a list, it leaves connections there without a greeting. */
 const startSmtp = async () => {
@@ -35,6 +39,8 @@ const startSmtp = async () => {
     stop: () => new Promise((resolve) => listener.close(resolve)),
   })
 }
+
+const newSite = sitesPerTest()
 
 let smtp
 let server
@@ -177,5 +183,131 @@ describe('the mail about a request', () => {
     await request(await createCar(await createOwner(server)))
     await server.close()
     expect([smtp.stalled.length, server.output()]).toEqual([1, expect.not.stringContaining('ETIMEDOUT')])
+  })
+})
+
+describe('a mail that waits', () => {
+  const subjects = () => smtp.mails.map(({ subject }) => subject)
+  const waitingFor = (ms) => server.sql(
+    'select tries from waiting_mails where not is_reminder and due_at = $1', [new Date(server.now() + ms).toISOString()])
+  const noneWaits = () => eventually(async () => expect(await server.sql('select from waiting_mails')).toEqual([]))
+
+  it('is tried again at growing intervals, until it leaves or its request is answered', async () => {
+    const owner = await createOwner(server)
+    const car = await createCar(owner)
+    smtp.refuses = owner.email
+    const [answered] = [await request(car), await request(await createCar(owner, { model: 'Rush' }))]
+    for (const [index, ms] of [2000, 4000, 8000].entries()) {
+      await eventually(async () => expect(await waitingFor(ms)).toEqual([{ tries: index + 1 }, { tries: index + 1 }]))
+      if (ms === 8000) {
+        await ok(owner.post(`/bookings/${answered.id}/reject`))
+        smtp.refuses = null
+      }
+      await server.advanceClock(ms)
+    }
+    expect(await finalRecipients(1)).toEqual([owner.email])
+    expect(subjects()).toEqual(['New request: Toyota Rush'])
+  })
+
+  it('arrives after a dead mail server and a kill -9', async () => {
+    const site = await newSite()
+    const preparing = await site.serve()
+    const owner = await createOwner(preparing)
+    const car = await createCar(owner)
+    await preparing.stop()
+    const doomed = await site.serve({ SMTP_URL: `smtp://127.0.0.1:${await freePort()}` })
+    await request(car, {}, doomed)
+    await doomed.prints(/(was not sent)/)
+    await doomed.stop('SIGKILL')
+
+    await site.serve({ SMTP_URL: smtp.url }, march(3, '09:05'))
+    await mailed(1)
+    expect(smtp.mails).toMatchObject([{ recipients: [owner.email], subject: 'New request: Toyota Avanza' }])
+  }, 120_000)
+
+  it('reminds once, 15 minutes before the end, those who then want mails of a request that still waits', async () => {
+    const owner = await createOwner(server)
+    const [tired, keen] = [await createStaff(server, owner), await createStaff(server, owner)]
+    const wantsMails = (user, request_emails) => ok(user.patch('/me', { notifications: { request_emails } }))
+    await wantsMails(keen, false)
+    smtp.mails.length = 0
+    const car = await createCar(owner)
+    const [answered] = [await request(car), await request(car)]
+    await mailed(4)
+    await ok(owner.post(`/bookings/${answered.id}/accept`))
+    await Promise.all([wantsMails(tired, false), wantsMails(keen, true)])
+
+    await server.advanceClock(45 * MINUTE - 1)
+    await request(await createCar(await createOwner(server)))
+    await mailed(5)
+    await server.advanceClock(1)
+    await finalRecipients(7)
+    expect(smtp.mails.slice(5).map(({ recipients, subject }) => [recipients[0], subject]).sort()).toEqual(
+      [owner, keen].map(({ email }) => [email, 'Reminder, expires soon. New request: Toyota Avanza']).sort())
+  })
+
+  it('tells of a renter\'s change, and reminds only of the latest', async () => {
+    const owner = await createOwner(server)
+    await ok(owner.patch('/me', { notifications: { request_emails: false } }))
+    const { id } = await acceptedBooking(server, owner, await createCar(owner), march(10), march(12))
+    await ok(owner.patch('/me', { notifications: { request_emails: true } }))
+    for (const [index, end_at] of [march(13), march(14)].entries()) {
+      const change = { id: randomUUID(), start_at: march(10), end_at }
+      await server.marketplace.post(`/marketplace/bookings/${id}/changes`, change).expect(201)
+      await server.marketplace.post(`/marketplace/bookings/${id}/changes`, change).expect(200)
+      await mailed(index + 1)
+    }
+    await server.advanceClock(45 * MINUTE)
+    await noneWaits()
+    const subject = 'Request for new dates: Toyota Avanza'
+    expect(subjects()).toEqual([subject, subject, `Reminder, expires soon. ${subject}`])
+    expect(smtp.mails[2].text).toMatch(/Booked: .*12 Mar.*\nAsked for: .*14 Mar.*\n.*Rp\s1,620,000/)
+  })
+
+  it('is erased with its user, and with its business', async () => {
+    const owner = await createOwner(server)
+    const staff = await createStaff(server, owner)
+    await ok(owner.post(`/bookings/${(await request(await createCar(owner))).id}/reject`))
+    const erase = async (user) =>
+      ok(server.admin.post(`/admin/deletion-requests/${(await ok(user.post('/deletion-requests'))).id}/complete`))
+    const reminded = () => server.sql('select email from waiting_mails join users u on u.id = user_id where is_reminder')
+    await erase(staff)
+    expect(await reminded()).toEqual([{ email: owner.email }])
+    await erase(owner)
+    expect(await server.sql('select from waiting_mails')).toEqual([])
+  })
+
+  describeOnPostgres('with two processes', () => {
+    let second
+    beforeEach(async () => {
+      second = await startTestServer({ env: { SMTP_URL: smtp.url, DATABASE_URL: server.databaseUrl } })
+    })
+
+    it('leaves once, and so does its reminder', async () => {
+      const car = await createCar(await createOwner(server))
+      await Promise.all(Array.from({ length: 20 }, (_, index) => request(car, {}, [server, second][index % 2])))
+      await mailed(20)
+      await eventually(async () => expect(await server.sql('select from waiting_mails')).toHaveLength(20))
+      await Promise.all([server, second].map((each) => each.advanceClock(45 * MINUTE)))
+      await noneWaits()
+      await second.stop()
+      expect(await finalRecipients(40)).toHaveLength(40)
+      expect(new Set(smtp.mails.map(({ messageId }) => messageId)).size).toBe(40)
+    })
+
+    it('stays with a process that is still sending it, and passes on once that has died', async () => {
+      const car = await createCar(await createOwner(server))
+      await server.advanceClock(-MINUTE)
+      smtp.stalled = []
+      await request(car, {}, second)
+      await eventually(() => expect(smtp.stalled).toHaveLength(1))
+      await second.advanceClock(10_000)
+      await server.setClock(second.now())
+      await eventually(async () => expect(await waitingFor(15_000)).toEqual([{ tries: 1 }]))
+      await second.stop()
+      smtp.stalled = null
+      await server.advanceClock(15_000)
+      expect(await finalRecipients(1)).toHaveLength(1)
+    })
   })
 })

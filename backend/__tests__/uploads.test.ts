@@ -3,9 +3,10 @@ import path from 'node:path'
 import { crc32 } from 'node:zlib'
 import { PROBLEM_TEXTS } from '@rental/contract'
 import sharp from 'sharp'
-import { picture } from '../../testing/chat'
-import { createOwner } from '../../testing/world'
-import { serverForFile } from './support/suite'
+import { createChat, picture } from '../../testing/chat'
+import { ok } from '../../testing/client'
+import { createCar, createOwner } from '../../testing/world'
+import { DAY, eventually, serverForFile } from './support/suite'
 
 const TEN_MB = 10 * 1024 * 1024
 
@@ -80,5 +81,38 @@ describe('POST /uploads', () => {
 
   it('shrinks a large photo to 1600 pixels', async () => {
     expect(await sharp(await storedAs(await picture(4000, 3000).jpeg().toBuffer())).metadata()).toMatchObject({ width: 1600, height: 1200 })
+  })
+})
+
+describe('the sweep of uploads', () => {
+  it('deletes a photo once nothing has shown it for a week', async () => {
+    const jpeg = await picture().jpeg().toBuffer()
+    const urls = await Promise.all([1, 2, 3, 4, 5].map(async () => (await ok(upload(jpeg))).url))
+    const [onCar, inChat, replaced, usedLate] = urls
+    const car = await createCar(owner, { photos: [onCar, replaced] })
+    await (await createChat(server, { owner })).say(undefined, { image_url: inChat })
+    const keptAfter = async (ms) => {
+      await server.advanceClock(ms)
+      await server.sweepUploads()
+      return urls.filter((url) => files().includes(url.slice(1)))
+    }
+    expect([await keptAfter(0), await keptAfter(7 * DAY - 1)]).toEqual([urls, urls])
+    await ok(owner.patch(`/cars/${car.id}`, { photos: [onCar, usedLate] }))
+    expect(await keptAfter(1)).toEqual([onCar, inChat, replaced, usedLate])
+    expect(await keptAfter(7 * DAY)).toEqual([onCar, inChat, usedLate])
+    expect((await owner.patch(`/cars/${car.id}`, { photos: [replaced] }).expect(422)).body.field_codes)
+      .toEqual({ photos: 'unknown_image' })
+  })
+
+  it('finds nothing left of the files as they were sent, but after a crash', async () => {
+    const incoming = path.join(server.dataDir, 'incoming')
+    await upload(Buffer.from('Not a picture')).expect(422)
+    await eventually(() => expect(fs.readdirSync(incoming)).toEqual([]))
+    for (const [name, age] of [['abandoned', DAY], ['arriving', 0]]) {
+      fs.writeFileSync(path.join(incoming, name), '')
+      fs.utimesSync(path.join(incoming, name), 0, new Date(server.now() - age))
+    }
+    await server.sweepUploads()
+    expect(fs.readdirSync(incoming)).toEqual(['arriving'])
   })
 })

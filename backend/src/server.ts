@@ -3,11 +3,12 @@ import { createApp } from './app'
 import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
 import { startJobs } from './jobs'
-import { createRequestMails } from './jobs/requestMails'
+import { startRequestMails } from './jobs/requestMails'
 import { answerCalls, createListener, listen } from './listener'
 import { createAdmission } from './middlewares/admission'
 import { createRateLimits } from './models/accounts/rateLimits'
 import { keepCurrency } from './models/accounts/currency'
+import { openFeed } from './models/marketplace/feed'
 import { createBroadcast } from './realtime/broadcast'
 import { startRelay } from './realtime/relay'
 import { acceptSockets, createSocketServer, dropSockets } from './realtime/sockets'
@@ -31,11 +32,12 @@ const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> => Promise
 export const startServer = async (settings: Settings, database: Database, listener = createListener(settings)): Promise<RunningServer> => {
   const { db, scrub } = database
   await keepCurrency(db, settings)
+  await openFeed(db, Date.now())
   const io = createSocketServer()
   const relay = settings.DATABASE_URL ? await startRelay(io, settings.DATABASE_URL) : undefined
   const tokens = await createTokens(settings.TOKEN_SECRET)
   const sendMail = createMailer(settings)
-  const requestMails = createRequestMails(settings, sendMail)
+  const requestMails = startRequestMails(db, settings, sendMail)
   const inFlight = new InFlight()
   const services: Services = {
     settings,

@@ -115,6 +115,7 @@ export const samplesFor = (server, owner) => {
     requestBooking: async () => ({
       body: { id: randomUUID(), car_model_id: (await car()).id, renter_id: (await createRenter(server)).id, start_at: march(10), end_at: march(11) },
     }),
+    readFeed: plain(),
     readMarketplaceBooking: on(requested),
     cancelAsRenter: on(accepted),
     withdrawRequest: on(requested),
@@ -136,9 +137,13 @@ export const callRoute = (client, name, { params, query = {}, body, file }) => {
   return file ? request.attach('file', file, 'photo.png') : request
 }
 
-/** Gives the function that sums up every stored row, but for the counts of tries. */
+/** Counts of tries, and what the server works off by itself. */
+const UNWATCHED = ['rate_limits', 'sign_in_codes', 'socket_io_attachments', 'waiting_mails']
+
+/** Gives the function that sums up every other stored row. */
 export const watchRows = async (server) => {
-  const tables = await server.sql("select tablename from pg_tables where schemaname = 'public' and tablename not in ('rate_limits', 'sign_in_codes', 'socket_io_attachments')")
+  const tables = await server.sql(
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)", [UNWATCHED])
   const statement = `select ${tables.map(({ tablename }) => `(select sum(hashtext(t::text)) from ${tablename} t) as ${tablename}`).join(', ')}`
   return async () => (await server.sql(statement))[0]
 }

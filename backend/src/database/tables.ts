@@ -194,7 +194,7 @@ export interface Tables extends DeliveryTables {
   deletion_requests: { id: Generated<string>, user_id: string, status: DeletionRequest['status'], created_at: Instant }
   businesses: BusinessesTable
   members: MembersTable
-  uploads: { url: string, business_id: string, user_id: string | null, created_at: Instant }
+  uploads: { url: string, business_id: string, user_id: string | null, created_at: Instant, unused_since: Instant | null }
   car_models: CarModelsTable
   car_units: CarUnitsTable
   unit_blocks: UnitBlocksTable

@@ -8,6 +8,9 @@ interface RequestFacts {
   deadline: string
 }
 
+const answerBy = (deadline: string): string =>
+  `Answer in the app by ${deadline}, or the request expires.\nYou can turn these mails off in Settings.`
+
 export const en = {
   signInCode: (code: string): Mail => ({
     subject: `${code} is your Car Rental Owner code`,
@@ -20,6 +23,15 @@ export const en = {
   }),
   newRequest: ({ renter, car, period, earnings, deadline }: RequestFacts): Mail => ({
     subject: `New request: ${car}`,
-    text: `${renter} asks for the ${car}.\n\n${period}\nThe business earns ${earnings}.\n\nAnswer in the app by ${deadline}, or the request expires.\nYou can turn these mails off in Settings.`,
+    text: `${renter} asks for the ${car}.\n\n${period}\nThe business earns ${earnings}.\n\n${answerBy(deadline)}`,
+  }),
+  newDates: ({ renter, car, period, earnings, deadline }: RequestFacts, booked: string): Mail => ({
+    subject: `Request for new dates: ${car}`,
+    text: `${renter} asks for new dates for the ${car}.\n\nBooked: ${booked}\nAsked for: ${period}\n`
+      + `The business would earn ${earnings} in all.\n\n${answerBy(deadline)}`,
+  }),
+  reminder: ({ subject, text }: Mail): Mail => ({
+    subject: `Reminder, expires soon. ${subject}`,
+    text: `Nobody has answered this request yet.\n\n${text}`,
   }),
 }

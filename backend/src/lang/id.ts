@@ -1,5 +1,8 @@
 import type { en } from './en'
 
+const answerBy = (deadline: string): string =>
+  `Jawab di aplikasi sebelum ${deadline}, atau permintaan akan kedaluwarsa.\nEmail ini dapat dimatikan di Pengaturan.`
+
 export const id: typeof en = {
   signInCode: (code) => ({
     subject: `${code} adalah kode Car Rental Owner Anda`,
@@ -12,6 +15,15 @@ export const id: typeof en = {
   }),
   newRequest: ({ renter, car, period, earnings, deadline }) => ({
     subject: `Permintaan baru: ${car}`,
-    text: `${renter} ingin menyewa ${car}.\n\n${period}\nPendapatan usaha: ${earnings}.\n\nJawab di aplikasi sebelum ${deadline}, atau permintaan akan kedaluwarsa.\nEmail ini dapat dimatikan di Pengaturan.`,
+    text: `${renter} ingin menyewa ${car}.\n\n${period}\nPendapatan usaha: ${earnings}.\n\n${answerBy(deadline)}`,
+  }),
+  newDates: ({ renter, car, period, earnings, deadline }, booked) => ({
+    subject: `Permintaan ubah jadwal: ${car}`,
+    text: `${renter} ingin mengubah jadwal sewa ${car}.\n\nSaat ini: ${booked}\nDiminta: ${period}\n`
+      + `Total pendapatan usaha menjadi ${earnings}.\n\n${answerBy(deadline)}`,
+  }),
+  reminder: ({ subject, text }) => ({
+    subject: `Pengingat, segera kedaluwarsa. ${subject}`,
+    text: `Permintaan ini belum dijawab.\n\n${text}`,
   }),
 }

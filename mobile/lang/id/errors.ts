@@ -99,6 +99,7 @@ export const problems: typeof englishProblems = {
   customer_exists: 'Sudah ada pelanggan lain dengan nama dan telepon ini',
   already_invited: 'Alamat itu sudah ada di tim Anda',
   owner_stays: 'Pemilik tidak bisa dikeluarkan',
+  cursor_too_old: 'Peristiwa setelah kursor ini tidak lagi disimpan. Mulai lagi tanpa kursor',
   key_reused: 'Kunci ini sudah dipakai untuk permintaan lain',
   one_kind_of_message: 'Kirim salah satu: teks, gambar, atau lokasi',
 }

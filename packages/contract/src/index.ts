@@ -10,6 +10,7 @@ import { customerEndpoints } from './customers'
 import { directBookingEndpoints } from './directBookings'
 import { handoverEndpoints } from './handover'
 import { homeEndpoints } from './home'
+import { feedEndpoints } from './feed'
 import { marketplaceEndpoints } from './marketplace'
 import { newDateEndpoints } from './newDates'
 import { reviewEndpoints } from './reviews'
@@ -29,6 +30,7 @@ export * from './customers'
 export * from './directBookings'
 export * from './endpoint'
 export * from './errors'
+export * from './feed'
 export * from './fields'
 export * from './handover'
 export * from './home'
@@ -59,6 +61,7 @@ export const endpoints = {
   ...directBookingEndpoints,
   ...handoverEndpoints,
   ...homeEndpoints,
+  ...feedEndpoints,
   ...marketplaceEndpoints,
   ...newDateEndpoints,
   ...reviewEndpoints,

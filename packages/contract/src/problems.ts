@@ -76,6 +76,7 @@ export const PROBLEM_TEXTS = {
   customer_exists: 'Another customer has this name and phone',
   already_invited: 'That address is already on your team',
   owner_stays: 'The owner cannot be removed',
+  cursor_too_old: 'Events after this cursor are no longer kept. Start again without one',
   key_reused: 'This key was already used for another call',
   one_kind_of_message: 'Send one of text, image or location',
 } as const

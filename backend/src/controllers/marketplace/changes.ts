@@ -16,14 +16,16 @@ import type { Controller } from '../controller'
 import { forMarketplace } from './bookings'
 import { checkRequest, spanOf } from './checks'
 
-export const askForChange: Controller<'askForChange'> = async ({ db, settings, broadcast, params, body, request, response }) => {
+export const askForChange: Controller<'askForChange'> = async ({
+  db, settings, broadcast, requestMails, params, body, request, response,
+}) => {
   const call = { scope: found(await findScopeOf(db, 'bookings', params.id)), broadcast, params }
   const sentId = idField.safeParse(request.body?.id).data
   const isRepeat = async (booking: BookingRecord, scope: Scope): Promise<boolean> =>
     sentId !== undefined && hasAskedFor(scope, booking, sentId)
   response.status(200)
 
-  return forMarketplace(await actOnBooking(call, { action: 'new_dates', isRepeat }, async ({ scope, booking, save }) => {
+  const changed = await actOnBooking(call, { action: 'new_dates', isRepeat }, async ({ scope, booking, save }) => {
     const { clock } = scope
     const { id, expected_total, ...times } = body()
     const span = spanOf(times)
@@ -47,5 +49,7 @@ export const askForChange: Controller<'askForChange'> = async ({ db, settings, b
       },
       event: { change_id: id, changes: differences(booking, { ...booking, ...terms }) },
     })
-  }))
+  })
+  requestMails.wake()
+  return forMarketplace(changed)
 }

@@ -1,4 +1,5 @@
 export * from './bookings'
 export * from './cars'
 export * from './changes'
+export * from './feed'
 export * from './requests'

@@ -63,7 +63,7 @@ export const requestBooking: Controller<'requestBooking'> = async (call) => {
     const booking = await withStockLock(scope, { carId: request.car_model_id }, (locked) =>
       placeRequest(locked, request, settings.PLATFORM_FEE_PERCENT))
     broadcast.bookingChanged(booking)
-    requestMails.announce(scope, booking)
+    requestMails.wake()
     return forMarketplace(booking)
   } catch (error) {
     if (!violates(error, 'bookings_pkey')) {

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../../database/tables'
+import { forgetMails } from '../bookings/waitingMails'
 import { saveBusiness } from './businesses'
 import { eraseAnswersNaming, eraseAnswersOf } from './storedAnswers'
 import { forgetClientsOf } from './knownClients'
@@ -46,6 +47,7 @@ export const erasePerson = async (db: Db, userId: string): Promise<void> => {
   const { email } = await lockUser(db, userId)
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('invited_email', '=', email).execute()
   await eraseAnswersNaming(db, userId, email)
+  await forgetMails(db, 'user_id', userId)
   await forgetClientsOf(db, userId)
   await db.deleteFrom('sign_in_codes').where('email', '=', email).execute()
   await db.updateTable('users').set({ email: userId, password_hash: null }).where('id', '=', userId).execute()
@@ -69,6 +71,7 @@ export const eraseBusiness = async (db: Db, businessId: string): Promise<void> =
   await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('business_id', '=', businessId).execute()
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
   await eraseAnswersOf(db, businessId)
+  await forgetMails(db, 'business_id', businessId)
   await eraseCustomers(db, businessId)
   await eraseCorrections(db, businessId)
   await db.deleteFrom('uploads').where('business_id', '=', businessId).execute()

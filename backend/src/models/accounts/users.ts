@@ -3,7 +3,6 @@ import type { Language } from '@rental/rules'
 import { type Selectable, sql } from 'kysely'
 import type { Db, UsersTable } from '../../database/tables'
 import { iso } from '../../utils/time'
-import type { Scope } from '../scope'
 
 export type UserRow = Selectable<UsersTable>
 
@@ -31,8 +30,3 @@ export const savePreferences = async (db: Db, userId: string, changes: { languag
     .set({ language: changes.language, notifications: sql`notifications || ${JSON.stringify(changes.notifications ?? {})}::jsonb` })
     .where('id', '=', userId).execute()
 }
-
-export const requestMailRecipients = ({ db, businessId }: Scope): Promise<Pick<UserRow, 'email' | 'language'>[]> =>
-  db.selectFrom('members as m').innerJoin('users as u', 'u.id', 'm.user_id').select(['u.email', 'u.language'])
-    .where('m.business_id', '=', businessId)
-    .where(sql<boolean>`m.status = 'active' and u.closed_at is null and (u.notifications -> 'request_emails')::boolean`).execute()

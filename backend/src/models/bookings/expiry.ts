@@ -2,6 +2,7 @@ import type { Booking } from '@rental/contract'
 import { type RawBuilder, sql } from 'kysely'
 import type { Db } from '../../database/tables'
 import { iso } from '../../utils/time'
+import { draftBookingItems } from '../marketplace/feed'
 
 const BATCH = 500
 
@@ -22,7 +23,7 @@ const expire = ({ column, waiting, deadline, kind }: (typeof WAITING)[number], n
     returning id, business_id, source, state, ${sql.ref(deadline)} as deadline
   ), events as (
     insert into booking_events (booking_id, kind, at, by) select id, ${sql.lit(kind)}, deadline, 'system' from expired
-  )
+  ), items as (${draftBookingItems(sql`expired`, iso(now))})
   select id, business_id, source, state from expired`
 
 /**

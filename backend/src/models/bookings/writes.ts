@@ -5,12 +5,14 @@ import { prepared } from '../../database/prepared'
 import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
+import { draftBookingItems } from '../marketplace/feed'
 import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
 import type { BookingRecord } from './locked'
 import { type BookingRow, type BookingView, requestedCarOf, stayOf, summaries, toBooking } from './view'
+import { queueRequestMails } from './waitingMails'
 
-// Every write of a booking is one statement here, which also stores its holds and a line of its history.
+// Every write of a booking is one statement here, which also stores its holds, a line of its history and its feed item.
 
 /** Who acts: a member, or with no user the renter. */
 export type Actor = { userId: string } | 'renter'
@@ -32,6 +34,7 @@ interface Written {
   businessId: string
   bookingId: string
   today: Day
+  at: string
   /** Each as JSON. */
   columns: string
   holds: string
@@ -64,7 +67,8 @@ const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilde
   event as (
     insert into booking_events (booking_id, ${columnList(EVENT_FACTS)})
     select b.id, ${columnList(EVENT_FACTS, 'e.')} from b, json_populate_record(null::booking_events, ${values.event}) e
-  )
+  ),
+  item as (${draftBookingItems(sql`b`, values.at)})
   select b.*, ${sql.join(summaries(values.today))} from b`
 
 const update = prepared((values: Written) => withHoldsAndEvent(values, sql`
@@ -76,6 +80,7 @@ const toWrite = ({ businessId, clock }: Scope, bookingId: string, columns: objec
   businessId,
   bookingId,
   today: clock.today,
+  at: iso(clock.now),
   columns: JSON.stringify(columns),
   holds: JSON.stringify(holds),
   event: JSON.stringify(event),
@@ -140,6 +145,14 @@ export const cancellation = ({ clock }: Scope, by: 'business' | 'renter', reason
 const outdatesChange = (before: BookingRow, after: BookingRow): boolean => after.change_state === 'pending'
   && (before.state !== after.state || before.start_at !== after.start_at || before.end_at !== after.end_at)
 
+/** What waits for an answer is mailed to the members, and the mails commit with it. */
+const withMails = async (scope: Scope, kind: EventRow['kind'], booking: Booking): Promise<Booking> => {
+  if (kind === 'requested' || kind === 'change_asked') {
+    await queueRequestMails(scope, booking)
+  }
+  return booking
+}
+
 /** Changes a booking, and gives it as it then is. */
 export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Actor, entry: Entry): Promise<Booking> => {
   const { db, businessId, clock } = scope
@@ -159,7 +172,7 @@ export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Ac
   }
   const holds = holdRows({ ...stayOf(after), id: before.id, businessId, isDirect: before.source === 'direct' }, uses, clock.zone)
   const [row] = await update(db, toWrite(scope, before.id, columns, holds, event))
-  return toBooking(found(row), clock)
+  return withMails(scope, kind, toBooking(found(row), clock))
 }
 
 /** A plan, with the model and the stock that it was made for. */
@@ -197,7 +210,7 @@ export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBook
   const names = sql.join(Object.keys(columns).sort().map(sql.ref))
   const { rows: [row] } = await withHoldsAndEvent(values, sql`
     insert into bookings (${names}) select ${names} from json_populate_record(null::bookings, ${values.columns})`).execute(db)
-  return toBooking(found(row), clock)
+  return withMails(scope, state, toBooking(found(row), clock))
 }
 
 /** Whether the renter has sent this change before, even if a later one has replaced it. */

@@ -3,6 +3,7 @@ import { type Selectable, sql } from 'kysely'
 import type { Db, MessagesTable } from '../../database/tables'
 import { iso } from '../../utils/time'
 import { byPosition, mapPage, type PageRequest, readPage } from '../../database/paging'
+import { draftMessageItem } from '../marketplace/feed'
 import { inTransaction, type Scope } from '../scope'
 
 export type MessageRow = Selectable<MessagesTable>
@@ -56,9 +57,10 @@ export const storeMessage = (thread: Thread, author: Author, { location, ...draf
         .executeTakeFirstOrThrow()
       return { message: toMessage(first), isNew: false }
     }
-    await db.updateTable('conversations')
-      .set((row) => ({ last_message_at: createdAt, unread: row('unread', '+', author.sender === 'renter' ? 1 : 0) }))
-      .where('id', '=', thread.conversationId).execute()
+    await sql`
+      with item as (${draftMessageItem(stored.id, thread.conversationId, iso(thread.clock.now))})
+      update conversations set last_message_at = ${createdAt}, unread = unread + ${author.sender === 'renter' ? 1 : 0}
+      where id = ${thread.conversationId}`.execute(db)
     return { message: toMessage(stored), isNew: true }
   })
 

@@ -18,7 +18,7 @@ import { damaged, type Entry, LAYOUT, MANIFEST, type Manifest, manifestSchema, r
 import { advanceSequences, listTables } from './catalog'
 
 /** A server fills these though nobody has signed up. */
-const BOOKKEEPING = ['currency', 'rate_limits', 'sign_in_codes', 'socket_io_attachments']
+const BOOKKEEPING = ['currency', 'feed_marks', 'rate_limits', 'sign_in_codes', 'socket_io_attachments']
 
 const readManifest = async (entries: AsyncGenerator<Entry>): Promise<Manifest> => {
   const first = await entries.next()
