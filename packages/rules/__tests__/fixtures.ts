@@ -10,14 +10,22 @@ export const at = (offset, hour = 0) => MIDNIGHT + (offset * 24 + hour) * HOUR_M
 export const clock = clockAt(at(0, 12), DEFAULT_TIME_ZONE)
 
 export const stay = (start, end) => ({ start, end, ...daysTouched({ start, end }, DEFAULT_TIME_ZONE) })
-export const request = (start, end) => ({ id: 'request', ...stay(start, end) })
-export const accepted = (id, unitId, start, end) => ({ id, unitId, state: 'accepted', pickedUpOn: null, ...stay(start, end) })
+export const request = (start, end, fields = {}) => ({ id: 'request', limit: 'open', ...stay(start, end), ...fields })
+export const accepted = (id, unitId, start, end) =>
+  ({ id, unitId, state: 'accepted', outAt: null, ...stay(start, end) })
 export const pickedUp = (id, unitId, start, end) =>
-  ({ ...accepted(id, unitId, start, end), state: 'picked_up', pickedUpOn: stay(Math.min(start, clock.now), end).from })
+  ({ ...accepted(id, unitId, start, end), state: 'picked_up', outAt: start })
+export const ended = (id, unitId, start, end) => ({ ...pickedUp(id, unitId, start, end), state: 'ended' })
 
 export const unit = (id, fields = {}) => ({ id, plate: `B ${id}`, addedOn: day(-100), retiredOn: null, ...fields })
 export const block = (unitId, from, to) => ({ unitId, from: day(from), to: to === null ? null : day(to) })
 export const override = (offset, openUnits, note = null) => ({ date: day(offset), openUnits, note })
 
-export const stockOf = (units, fields = {}) =>
-  ({ units: units.map((each) => (typeof each === 'string' ? unit(each) : each)), blocks: [], overrides: [], holds: [], ...fields })
+export const stockOf = (units, fields = {}) => ({
+  units: units.map((each) => (typeof each === 'string' ? unit(each) : each)),
+  blocks: [],
+  overrides: [],
+  holds: [],
+  turnaroundMinutes: null,
+  ...fields,
+})

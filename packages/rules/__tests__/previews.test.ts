@@ -12,4 +12,11 @@ describe('previewBlock', () => {
     const stock = stockOf(['a', 'b'], { blocks: [block('b', 700, 700)], holds: [accepted('far', 'a', at(700, 10), at(701, 10))] })
     expect(previewBlock(stock, block('a', 1, null), clock)).toMatchObject({ atRisk: [{ hold: { id: 'far' }, spare: null }], shortDays: [{ date: day(700), short: 1 }] })
   })
+
+  it('offers no spare that is overdue, and none twice within the turnaround', () => {
+    const pair = [accepted('first', 'a', at(1), at(1, 10)), accepted('second', 'a', at(1, 11), at(2))]
+    const holds = [...pair, pickedUp('late', 'b', at(-3), at(-1))]
+    const stock = stockOf(['a', 'b', 'c'], { holds, turnaroundMinutes: 120 })
+    expect(previewBlock(stock, block('a', 1, 1), clock).atRisk).toMatchObject([{ spare: { id: 'c' } }, { spare: null }])
+  })
 })

@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals'
 import fc from 'fast-check'
-import { fullDays, heldStay, stockDays } from '../src'
-import { accepted, at, block, clock, day, override, pickedUp, stockOf, unit } from './fixtures'
+import { addDays, fullDays, stockDays } from '../src'
+import { accepted, at, block, clock, day, ended, override, pickedUp, request, stockOf, unit } from './fixtures'
 import { smallCase } from './fleets'
+import { oracleFor } from './oracle'
 
 const calendar = (stock, from, to) => stockDays(stock, { from: day(from), to: day(to) }, clock)
 const figures = (stock, name, from = 0, to = 3) => calendar(stock, from, to).map((each) => each[name])
@@ -32,7 +33,7 @@ test('a blocked unit that is out with a renter is subtracted once', () => {
 })
 
 test('returning a blocked unit changes today and no past day', () => {
-  const stock = stockOf(['A'], { blocks: [block('A', -3, null)], outings: [{ unitId: 'A', from: day(-2), to: day(0) }] })
+  const stock = stockOf(['A'], { blocks: [block('A', -3, null)], holds: [ended('a', 'A', at(-2), at(0, 9))] })
   expect(figures(stock, 'open', -3, 0)).toEqual([0, 1, 1, 0])
 })
 
@@ -48,19 +49,27 @@ test('closing a booked day makes it short', () => {
 
 test('full days are named from today on', () => {
   const stock = stockOf(['A'], { overrides: [override(-1, 0), override(1, 0)], holds: [accepted('a', 'A', at(3), at(5))] })
-  expect(fullDays(stock, { from: day(-1), to: day(3) }, clock)).toEqual([day(1), day(3)])
-  expect(fullDays(stock, { from: day(-2), to: day(-1) }, clock)).toEqual([])
+  expect(fullDays(stock, request(at(-1), at(4)), clock)).toEqual([day(1), day(3)])
+  expect(fullDays(stock, request(at(-2), at(0)), clock)).toEqual([])
+})
+
+test('a returned booking takes no stock, and one picked up the evening before takes that day', () => {
+  const holds = [ended('a', 'A', at(-2), at(0, 9)), pickedUp('b', 'B', at(-1, 23.7), at(1))]
+  expect(figures(stockOf(['A', 'B'], { holds }), 'booked', -2, 1)).toEqual([0, 1, 1, 0])
+})
+
+test('with a turnaround, two bookings that lie far enough apart need one unit on their day', () => {
+  const holds = [accepted('a', 'A', at(1), at(2, 10)), accepted('b', 'B', at(2, 13), at(3))]
+  const bookedWith = (turnaroundMinutes) => figures(stockOf(['A', 'B'], { holds, turnaroundMinutes }), 'booked', 2, 2)
+  expect([null, 0, 180, 181].flatMap(bookedWith)).toEqual([2, 1, 1, 2])
 })
 
 test('any window of the calendar matches counting each day by its definition', () => {
-  fc.assert(fc.property(smallCase, fc.nat(8), fc.nat(8), ({ stock }, from, length) => {
-    for (const { date, in_service, booked } of calendar(stock, from, from + length)) {
-      const covers = (range) => range.from <= date && date <= (range.to ?? date)
-      const held = stock.holds.filter((hold) => covers(heldStay(hold, clock)))
-      const isOut = (id) => held.some((hold) => hold.unitId === id && hold.state === 'picked_up')
-      const isBlocked = (id) => stock.blocks.some((each) => each.unitId === id && covers(each))
-      expect(booked).toBe(held.length)
-      expect(in_service).toBe(stock.units.filter(({ id, retiredOn }) => !retiredOn && (isOut(id) || !isBlocked(id))).length)
+  fc.assert(fc.property(smallCase('accept'), fc.nat(8), fc.nat(8), (each, first, length) => {
+    const oracle = oracleFor(each)
+    const from = addDays(each.clock.today, first)
+    for (const { date, in_service, booked } of stockDays(each.stock, { from, to: addDays(from, length) }, each.clock)) {
+      expect({ booked, inService: in_service }).toEqual(oracle.figuresOn(date))
     }
   }), { seed: 1, numRuns: 300 })
 })

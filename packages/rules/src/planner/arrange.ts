@@ -1,10 +1,7 @@
-import type { Span } from '../zones'
-import type { Board } from './board'
+import { type Board, byStart } from './board'
 import { type Arrangement, COST } from './costs'
 import { type Bounds, improve } from './search'
 import { sweep } from './sweep'
-
-export const byStart = (a: Span, b: Span): number => a.start - b.start
 
 /** Moving others is pointless in a rescue that leaves the booking at risk. */
 const highestCeiling = (board: Board): number => (board.isRescue ? COST.wantedAtRisk : COST.refused)

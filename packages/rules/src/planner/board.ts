@@ -1,7 +1,7 @@
 import { heldStay, type Hold, isLive, isOverdueHold, type Stay } from '../holds'
 import { isAtRisk } from '../risk'
 import type { Stock, StockBlock, StockUnit } from '../stock'
-import type { Clock } from '../zones'
+import type { Clock, Span } from '../zones'
 import { isOverdueSwap, replacedHold, type Want, wantedStay } from './want'
 
 /** A hold as the planner sees it, with the time that it takes as of now. */
@@ -44,6 +44,10 @@ export interface Board {
   turnaroundMinutes: number | null
   clock: Clock
 }
+
+export const byStart = (a: Span, b: Span): number => a.start - b.start
+
+export const lengthOf = (rentals: Rental[]): number => rentals.reduce((sum, { start, end }) => sum + end - start, 0)
 
 const rentalOf = (id: string, stay: Stay, hold: Hold | null, home: Schedule | null, present = stay): Rental =>
   ({ id, start: stay.start, end: stay.end, from: stay.from, to: stay.to, hold, home, present })

@@ -1,6 +1,6 @@
 import { DAY_MS } from '../days'
 import { areTight, type Hold } from '../holds'
-import type { Board, Rental, Schedule } from './board'
+import { type Board, byStart, type Rental, type Schedule } from './board'
 import { COST, pairCost, unitCost, waitsForOverdue } from './costs'
 
 export type Caution = 'tight' | 'overdue'
@@ -28,7 +28,7 @@ export const warningOn = (board: Board, schedule: Schedule, others: Rental[]): W
   if (waitsForOverdue(board, wanted, schedule)) {
     return { caution: 'overdue', neighbour: others.find((other) => other.id === schedule.overdueId)?.hold ?? null }
   }
-  const tight = others.filter((other) => areTight(other, wanted, turnaroundMinutes)).sort((a, b) => a.start - b.start)
+  const tight = others.filter((other) => areTight(other, wanted, turnaroundMinutes)).sort(byStart)
   // The rental before matters most, since its return may run late.
   const neighbour = tight.filter((other) => other.start < wanted.start).at(-1) ?? tight[0]
   return neighbour ? { caution: 'tight', neighbour: neighbour.hold } : { caution: null, neighbour: null }

@@ -1,5 +1,5 @@
 import { areTight } from '../holds'
-import type { Board, Rental, Schedule } from './board'
+import { type Board, lengthOf, type Rental, type Schedule } from './board'
 import { type Arrangement, COST, neighboursOn, pairCost, unitCost } from './costs'
 
 /** A step is about one look at one unit or rental. Counting steps, not time, gives every machine the same plan. */
@@ -41,8 +41,6 @@ export interface Bounds {
   /** It is of use only if it costs less than this. */
   ceiling: number
 }
-
-const lengthOf = (rentals: Rental[]): number => rentals.reduce((sum, { start, end }) => sum + end - start, 0)
 
 const byWorkLeft = (a: Draft, b: Draft): number =>
   a.waitingMs - b.waitingMs || a.cautions - b.cautions || a.moves - b.moves
@@ -123,8 +121,11 @@ export const improve = (board: Board, known: Arrangement | null, { floor, ceilin
     for (const landing of landingsFor(rental)) {
       const { schedule } = landing
       const cost = (before?.cautions ?? 0) + landing.cost + (arrivalCosts.get(schedule) ?? 0)
-      const inTheWay = landing.inTheWay.filter(isThere)
       steps += 1 + landing.inTheWay.length / 4
+      if (!couldWin(cost, movesBefore)) {
+        continue
+      }
+      const inTheWay = landing.inTheWay.filter(isThere)
       if (!couldWin(cost, movesBefore + inTheWay.length)) {
         continue
       }
