@@ -1,9 +1,12 @@
 import fs from 'node:fs'
 import path from 'node:path'
+import { setTimeout } from 'node:timers/promises'
+import { isWithdrawn } from '@rental/contract'
 import { clientOf, ok } from '../../testing/client'
 import { runProgram } from '../../testing/program'
 import { temporaryFolder } from '../../testing/server'
 import { openSocket } from '../../testing/sockets'
+import { until } from '../../testing/until'
 
 const SLOW_MS = 180_000
 
@@ -14,6 +17,7 @@ describe('the demo command', () => {
   let demo
   let url
   let owner
+  const startedAt = Date.now()
   const signIn = async (email) => clientOf(url, (await ok(clientOf(url).post('/auth/login', { email, password: await demo.prints(/Password +(\S+)/) }))).token)
   const start = async () => {
     demo = runProgram(['demo'], { cwd, env })
@@ -43,6 +47,25 @@ describe('the demo command', () => {
     await ok(owner.post(`/bookings/${soonest.id}/pickup`, { odometer_out: 90_000 }))
     expect((await ok(owner.post(`/bookings/${soonest.id}/return`, { odometer_in: 90_120 }))).state).toBe('returned')
   })
+
+  it('has direct customers, and an overdue car whose next renter can be moved to another', async () => {
+    expect((await ok(owner.get('/bookings?source=direct&state=returned'))).items.length).toBeGreaterThan(10)
+    const { overdue, at_risk } = await ok(owner.get('/home'))
+    const waiting = at_risk.find(({ car_unit_id }) => overdue.some((late) => late.car_unit_id === car_unit_id))
+    expect((await ok(owner.post(`/bookings/${waiting.id}/unit`, { make_room: true }))).at_risk).toBe(false)
+  })
+
+  it('asks for a change that can be accepted, and withdraws a request', async () => {
+    const { changes: [{ id, change }] } = await ok(owner.get('/home'))
+    const accepted = await ok(owner.post(`/bookings/${id}/changes/${change.id}/accept`, { make_room: true }))
+    expect(accepted.end_at).toBe(change.end_at)
+
+    await until(async () => {
+      await setTimeout(500)
+      const { items } = await ok(owner.get('/bookings?limit=3'))
+      expect(items.some((booking) => isWithdrawn(booking) && Date.parse(booking.created_at) > startedAt)).toBe(true)
+    })
+  }, SLOW_MS)
 
   it('answers a chat message as the renter', async () => {
     const { items: [{ chat_channel_id }] } = await ok(owner.get('/conversations'))

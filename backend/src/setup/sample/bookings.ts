@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import type { BookingSource } from '@rental/contract'
 import { ANSWER_WINDOW_MS, dayOf, daysTouched, eachDay } from '@rental/rules'
 import type { Insertable } from 'kysely'
 import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
@@ -12,10 +13,12 @@ import type { SampleRenter } from './renters'
 import type { Story } from './stories'
 import { CANCEL_REASONS, NO_CAR_FREE, REJECT_REASONS, RETURN_NOTES } from './words'
 
+type Row = Insertable<BookingsTable>
+
 export interface SampleBooking {
   story: Story
   renter: SampleRenter
-  row: Insertable<BookingsTable>
+  row: Row
   events: Insertable<BookingEventsTable>[]
 }
 
@@ -31,12 +34,16 @@ const takeUnit = ({ random, clock }: World, { car, span, createdAt, cancelledAt,
   return unit
 }
 
-const request = ({ random, clock: { zone }, businessId, feePercent }: World, { car, span, createdAt }: Story, renter: SampleRenter): SampleBooking['row'] => {
+const newRow = (world: World, { car, span, createdAt }: Story, renter: SampleRenter, source: BookingSource): Row => {
+  const { random, clock: { zone } } = world
+  const isDirect = source === 'direct'
   const driverPrice = random.chance(0.25) ? car.row.driver_price : null
-  const delivered = random.chance(0.3)
+  const delivered = !isDirect && random.chance(0.3)
+  const tariff = { dailyPrice: car.row.daily_price, driverPrice: driverPrice ?? 0, feePercent: isDirect ? 0 : world.feePercent }
   return {
     id: randomUUID(),
-    business_id: businessId,
+    business_id: world.businessId,
+    source,
     car_model_id: car.row.id,
     renter_id: renter.row.id,
     conversation_id: renter.conversationId,
@@ -44,45 +51,72 @@ const request = ({ random, clock: { zone }, businessId, feePercent }: World, { c
     with_driver: driverPrice !== null,
     delivery_lat: delivered ? PREMISES.lat + random.int(-400, 400) / 10_000 : null,
     delivery_lng: delivered ? PREMISES.lng + random.int(-400, 400) / 10_000 : null,
-    ...requestTerms(span, { dailyPrice: car.row.daily_price, driverPrice: driverPrice ?? 0, feePercent }, { now: createdAt, today: dayOf(createdAt, zone), zone }),
+    ...requestTerms(span, tariff, { now: createdAt, today: dayOf(createdAt, zone), zone }),
   }
 }
 
-/** Plays a story up to now. Stories compete for units in the order in which they are played. */
-export const playStory = (world: World, story: Story, renter: SampleRenter): SampleBooking => {
-  const { random, clock: { now, zone } } = world
-  const row = request(world, story, renter)
-  const events: SampleBooking['events'] = []
-  const reach = (at: number, by: BookingEventsTable['by'], changes: Partial<SampleBooking['row']> & Pick<BookingsTable, 'state'>, userId = random.pick(world.userIds)): void => {
-    if (at <= now) {
-      Object.assign(row, changes)
-      events.push({ booking_id: row.id, kind: changes.state, at: iso(at), by, user_id: by === 'business' ? userId : null, car_unit_id: changes.car_unit_id })
-    }
-  }
-  const { answer, answeredAt, cancelledAt, pickedUpAt, returnedAt } = story
-  const response = { responded_at: iso(answeredAt), handled_by: random.pick(world.userIds) }
-  const unit = answer === 'accept' ? takeUnit(world, story) : undefined
+/** One step of a booking's life. */
+interface Step {
+  at: number
+  by: BookingEventsTable['by']
+  set: Partial<Row> & Pick<Row, 'state'>
+}
 
-  reach(story.createdAt, 'renter', { state: 'requested' })
+const cancelStep = ({ random }: World, at: number, by: 'business' | 'renter'): Step => {
+  const cancel_reason = by === 'business' ? random.pick(CANCEL_REASONS) : null
+  return { at, by, set: { state: 'cancelled', cancelled_at: iso(at), cancelled_by: by, cancel_reason } }
+}
+
+const answerStep = (world: World, { answer, createdAt, answeredAt }: Story, unit?: SampleUnit): Step => {
+  const { random, userIds } = world
   if (answer === 'none') {
-    reach(story.createdAt + ANSWER_WINDOW_MS, 'system', { state: 'expired' })
-  } else if (!unit) {
-    reach(answeredAt, 'business', { ...response, state: 'rejected', reject_reason: answer === 'accept' ? NO_CAR_FREE : random.pick(REJECT_REASONS) }, response.handled_by)
-  } else {
-    reach(answeredAt, 'business', { ...response, state: 'accepted', car_unit_id: unit.row.id }, response.handled_by)
-    if (cancelledAt) {
-      const by = random.chance(0.8) ? 'renter' : 'business'
-      reach(cancelledAt, by, { state: 'cancelled', cancelled_at: iso(cancelledAt), cancelled_by: by, cancel_reason: by === 'business' ? random.pick(CANCEL_REASONS) : null })
-    } else {
-      reach(pickedUpAt, 'business', { state: 'picked_up', picked_up_at: iso(pickedUpAt) })
-      reach(returnedAt, 'business', {
-        state: 'returned',
-        returned_at: iso(returnedAt),
-        returned_on: dayOf(returnedAt, zone),
-        notes: random.chance(0.15) ? random.pick(RETURN_NOTES) : null,
-      })
-    }
+    return { at: createdAt + ANSWER_WINDOW_MS, by: 'system', set: { state: 'expired' } }
   }
+  if (answer === 'withdraw') {
+    return cancelStep(world, answeredAt, 'renter')
+  }
+  const outcome: Step['set'] = unit
+    ? { state: 'accepted', car_unit_id: unit.row.id }
+    : { state: 'rejected', reject_reason: answer === 'accept' ? NO_CAR_FREE : random.pick(REJECT_REASONS) }
+  return { at: answeredAt, by: 'business', set: { ...outcome, responded_at: iso(answeredAt), handled_by: random.pick(userIds) } }
+}
+
+const stepsOnceAccepted = (world: World, { cancelledAt, pickedUpAt, returnedAt }: Story, source: BookingSource): Step[] => {
+  const { random, clock } = world
+  if (cancelledAt) {
+    return [cancelStep(world, cancelledAt, source === 'marketplace' && random.chance(0.8) ? 'renter' : 'business')]
+  }
+  const returned = { returned_at: iso(returnedAt), returned_on: dayOf(returnedAt, clock.zone) }
+  const notes = random.chance(0.15) ? random.pick(RETURN_NOTES) : null
+  return [
+    { at: pickedUpAt, by: 'business', set: { state: 'picked_up', picked_up_at: iso(pickedUpAt) } },
+    { at: returnedAt, by: 'business', set: { state: 'returned', ...returned, notes } },
+  ]
+}
+
+/** Plays a story up to now. Stories compete for units in the order in which they are played. */
+export const playStory = (world: World, story: Story, renterFrom: (source: BookingSource) => SampleRenter): SampleBooking => {
+  const { random, clock, userIds } = world
+  const unit = story.unit ?? (story.answer === 'accept' ? takeUnit(world, story) : undefined)
+  const source = story.isDirect && unit ? 'direct' : 'marketplace'
+  const renter = renterFrom(source)
+  const row = newRow(world, story, renter, source)
+
+  const at = story.createdAt
+  const opening: Step[] = source === 'direct'
+    ? [{ at, by: 'business', set: { state: 'accepted', car_unit_id: unit?.row.id, handled_by: random.pick(userIds) } }]
+    : [{ at, by: 'renter', set: { state: 'requested' } }, answerStep(world, story, unit)]
+  const steps = [...opening, ...unit ? stepsOnceAccepted(world, story, source) : []].filter((step) => step.at <= clock.now)
+
+  Object.assign(row, ...steps.map((step) => step.set))
+  const events = steps.map(({ by, set, ...step }) => ({
+    booking_id: row.id,
+    kind: set.state,
+    at: iso(step.at),
+    by,
+    user_id: by === 'business' ? set.handled_by ?? random.pick(userIds) : null,
+    car_unit_id: set.car_unit_id,
+  }))
   return { story, renter, row, events }
 }
 

@@ -10,9 +10,14 @@ import { EXCHANGES } from './words'
 type MessageRow = Insertable<MessagesTable>
 type ConversationRow = Insertable<ConversationsTable> & { unread: number }
 
+/** A booking of the marketplace's: a direct one has no chat. */
+type WithChat = SampleBooking & { renter: { conversationId: string } }
+
+const hasChat = (booking: SampleBooking): booking is WithChat => booking.renter.conversationId !== null
+
 const RECENT_MS = 14 * DAY_MS
 
-const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: SampleBooking): MessageRow[] => {
+const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: WithChat): MessageRow[] => {
   const message = (text: string, at: number, userId: string | null): MessageRow =>
     ({ conversation_id: renter.conversationId, client_id: randomUUID(), sender: userId ? 'business' : 'renter', user_id: userId, text, created_at: iso(at) })
   const lines = story.answer !== 'none' && random.chance(clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1) ? random.pick(EXCHANGES) : []
@@ -24,7 +29,8 @@ const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: Sam
 }
 
 /** One conversation for each renter, from bookings that come oldest first. What renters wrote last in the past half hour is unread. */
-export const createChats = (world: World, bookings: SampleBooking[]): { conversations: ConversationRow[], messages: MessageRow[] } => {
+export const createChats = (world: World, all: SampleBooking[]): { conversations: ConversationRow[], messages: MessageRow[] } => {
+  const bookings = all.filter(hasChat)
   const conversations = new Map<string, ConversationRow>()
   for (const { row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id } } of bookings) {
     const first = conversations.get(conversation_id) ?? { id: conversation_id, business_id, renter_id, last_message_at: created_at, unread: 0 }

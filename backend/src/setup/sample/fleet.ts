@@ -30,6 +30,10 @@ const OVERRIDE_NOTES = ['Kept for a hotel partner', 'Kept for walk-in customers'
 
 export const takeDays = (unit: SampleUnit, days: Day[], until = Infinity): void => days.forEach((day) => unit.takenUntil.set(day, until))
 
+/** Whether the unit is in the fleet on all these days, and spoken for on none. */
+export const isFreeOn = (unit: SampleUnit, days: Day[]): boolean =>
+  days.every((day) => day >= unit.row.added_on && !unit.takenUntil.has(day))
+
 /** Runs of days at uneven gaps, from `firstDay` to the last day that can be requested. */
 const nowAndThen = ({ random, clock }: World, firstDay: Day, meanGap: number): Day[] => {
   const days: Day[] = []

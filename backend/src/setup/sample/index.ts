@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { addDays, clockAt, DEFAULT_TIME_ZONE, eachDay, nameKey, startOfDay } from '@rental/rules'
+import { addDays, clockAt, DEFAULT_TIME_ZONE, eachDay, startOfDay } from '@rental/rules'
 import type { Insertable } from 'kysely'
 import type { Tables } from '../../database/tables'
 import { iso } from '../../utils/time'
@@ -56,7 +56,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
   const today = todaysStories(world, fleet).slice(0, plan.bookings)
   const nextRenter = renterSupply(world)
   const bookings = [...today, ...everydayStories(world, fleet, plan.bookings - today.length)]
-    .map((story, index) => playStory(world, story, nextRenter(index < today.length)))
+    .map((story, index) => playStory(world, story, (source) => nextRenter(source, index < today.length)))
     .sort((a, b) => a.story.createdAt - b.story.createdAt)
   driveOdometers(world, bookings)
   const reviews = bookings.flatMap((booking) => settleWithRenter(world, booking))
@@ -67,7 +67,7 @@ export const generateSample = (plan: SamplePlan): Sample => {
     car_units: fleet.flatMap((car) => car.units.map((unit) => unit.row)),
     unit_blocks: fleet.flatMap((car) => car.blocks),
     allotment_overrides: fleet.flatMap((car) => car.overrides),
-    renters: [...new Set(bookings.map((booking) => booking.renter.row))].map((row) => ({ ...row, name_key: nameKey(row.display_name) })),
+    renters: [...new Set(bookings.map((booking) => booking.renter.row))],
     ...createChats(world, bookings),
     bookings: bookings.map((booking) => booking.row),
     holds: bookings.flatMap((booking) => holdsOf(world, booking)),
