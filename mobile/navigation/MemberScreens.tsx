@@ -15,6 +15,7 @@ import CarDetailScreen from '@/screens/CarDetailScreen'
 import CarFormScreen from '@/screens/CarFormScreen'
 import CarStatisticsScreen from '@/screens/CarStatisticsScreen'
 import ChatThreadScreen from '@/screens/ChatThreadScreen'
+import DirectBookingScreen from '@/screens/DirectBookingScreen'
 import EditDaysScreen from '@/screens/EditDaysScreen'
 import EditFleetScreen from '@/screens/EditFleetScreen'
 import FleetOverviewScreen from '@/screens/FleetOverviewScreen'
@@ -38,6 +39,7 @@ const MemberScreens = (): ReactElement => {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="BookingList" component={BookingListScreen} />
+      <Stack.Screen name="DirectBooking" component={DirectBookingScreen} />
       <Stack.Screen name="RenterProfile" component={RenterProfileScreen} />
       <Stack.Screen name="CarDetail" component={CarDetailScreen} />
       <Stack.Screen name="CarForm" component={CarFormScreen} />

@@ -92,6 +92,14 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
           <DayFigures day={day} basePrice={calendar.data.base_price} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
           {(['requests', 'booked'] as const).map((kind) => day[kind] > 0 && <DayBookings key={kind} carId={carId} date={day.date} kind={kind} count={day[kind]} />)}
           {day.requests + day.booked === 0 && <Text color="muted">{t('allotment.day.noBookings')}</Text>}
+          <Button
+            small
+            writes
+            variant="secondary"
+            icon="add"
+            label={t('direct.onDay')}
+            onPress={() => navigation.navigate('DirectBooking', target)}
+          />
         </>
       )}
       {otherBlocks.length > 0 && (

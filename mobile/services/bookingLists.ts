@@ -1,4 +1,5 @@
-import { type Booking, endpoints, type Home, type Page } from '@rental/contract'
+import { type Booking, type BookingSource, endpoints, type Home, type Page } from '@rental/contract'
+import type { DayRange } from '@rental/rules'
 import type { QueryClient, QueryKey } from '@tanstack/react-query'
 import type { QueryOf } from '@/services/data/api'
 import {
@@ -13,6 +14,23 @@ export const listBookings = (filter: BookingFilter): PagedRead<Booking> =>
 
 export const readFirstBookings = (filter: BookingFilter, limit: number): Read<Page<Booking>> =>
   read('bookings', endpoints.listBookings, { query: { ...filter, limit } })
+
+export interface SearchFilters {
+  dates?: DayRange
+  source?: BookingSource
+  carId?: string
+}
+
+export const hasFilters = (filters: SearchFilters): boolean => Object.values(filters).some(Boolean)
+
+/** Each pause in the typing makes a search, and those must not crowd the offline lists out of the cache. */
+const SEARCH_KEPT_MS = 60_000
+
+/** Across all states. */
+export const searchBookings = (text: string, { dates, source, carId }: SearchFilters): PagedRead<Booking> => {
+  const list = listBookings({ q: text, ...dates, source, car_model_id: carId, order: 'start' })
+  return Object.assign(list, { gcTime: SEARCH_KEPT_MS })
+}
 
 type CachedList = Page<Booking> | Pages<Booking>
 

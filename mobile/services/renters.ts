@@ -1,4 +1,5 @@
-import { endpoints, type RenterProfile, type Review } from '@rental/contract'
+import { type Customer, endpoints, type RenterProfile, type Review } from '@rental/contract'
+import { keepPreviousData } from '@tanstack/react-query'
 import type { BodyOf } from '@/services/data/api'
 import { type Read, read } from '@/services/data/read'
 import { type Write, write } from '@/services/data/write'
@@ -9,3 +10,10 @@ export const readRenter = (id: string): Read<RenterProfile> =>
 
 export const rateRenter = (body: BodyOf<'createReview'>): Write<Review> =>
   write(endpoints.createReview, { body }, { stale: ['renters', 'bookings'] })
+
+/** The last suggestions stay on show while the next are fetched. */
+export const suggestCustomers = (text: string): Read<{ items: Customer[] }> =>
+  read('renters', endpoints.suggestCustomers, { query: { q: text } }, { gcTime: 0, placeholderData: keepPreviousData })
+
+export const updateCustomer = (id: string, body: BodyOf<'updateCustomer'>): Write<Customer> =>
+  write(endpoints.updateCustomer, { params: { id }, body }, { stale: ['renters', 'bookings', 'home', 'allotment'] })

@@ -1,6 +1,6 @@
-import { useRoute } from '@react-navigation/native'
+import { useNavigation, useRoute } from '@react-navigation/native'
 import { blockBody, blockReasonSchema, type Car, withinReach } from '@rental/contract'
-import type { Day, DayRange } from '@rental/rules'
+import { type Day, dayCount, type DayRange } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import BlockOutcome from '@/components/allotment/BlockOutcome'
@@ -28,6 +28,7 @@ import { toast } from '@/services/feedback'
 const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
   const t = useT()
   const { params } = useRoute<ScreenProps<'BlockUnit'>['route']>()
+  const navigation = useNavigation<ScreenProps<'BlockUnit'>['navigation']>()
   const units = liveUnits(car)
   const firstUnit = units.find(({ id }) => id === params.unitId || units.length === 1)
   const schema = blockBody.check(...withinReach(useToday()))
@@ -58,6 +59,11 @@ const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
     void form.trigger(['from', 'to'])
   }
 
+  // A rental is a booking: as a block it would have no customer, handover or money.
+  const enterAsBooking = (): void => navigation.replace('DirectBooking', {
+    carId: car.id, unitId: unit_id || undefined, date: from, days: dayCount({ from, to: lastDay }),
+  })
+
   return (
     <Screen
       title={t('allotment.block.title')}
@@ -70,7 +76,13 @@ const BlockEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
       )}
     >
       <UnitPicker units={units} value={unit_id} error={errors.unit_id && t('allotment.block.chooseUnit')} onPick={(id) => form.setValue('unit_id', id, { shouldValidate: true })} />
-      <FormChoice control={control} name="reason" label={t('allotment.block.reason')} options={blockReasonSchema.options.map((value) => ({ value, label: t(`allotment.block.reasons.${value}`) }))} />
+      <FormChoice
+        control={control}
+        name="reason"
+        label={t('allotment.block.reason')}
+        options={blockReasonSchema.options.map((value) => ({ value, label: t(`allotment.block.reasons.${value}`) }))}
+        instead={{ rented_outside: enterAsBooking }}
+      />
       <PeriodFields value={{ from, to: lastDay }} openEnded={to === null} errors={errors} onChange={(range) => setPeriod(range, to === null)} />
       <Card rows>
         <SwitchRow title={t('allotment.block.openEnded')} value={to === null} onChange={(openEnded) => setPeriod({ from, to: lastDay }, openEnded)} />

@@ -10,14 +10,19 @@ interface FormChoiceProps<Typed extends FieldValues, Values> extends Bound<Typed
   label: string
   options: readonly Choice<string | number>[]
   helper?: string
+  /** For choices that lead elsewhere, and leave the field as it is. */
+  instead?: Record<string, () => void>
 }
 
-const FormChoice = <Typed extends FieldValues, Values>({ control, name, label, options, helper }: FormChoiceProps<Typed, Values>): ReactElement => {
+const FormChoice = <Typed extends FieldValues, Values>(
+  { control, name, label, options, helper, instead }: FormChoiceProps<Typed, Values>,
+): ReactElement => {
   const { field, fieldState } = useController({ control, name })
+  const pick = (value: string | number): void => (instead?.[value] ?? field.onChange)(value)
   return (
     <View>
       <Text color="muted">{label}</Text>
-      <ChoiceChips<string | number> label={label} options={options} value={field.value} onPick={field.onChange} />
+      <ChoiceChips<string | number> label={label} options={options} value={field.value} onPick={pick} />
       <FieldNote error={fieldState.error?.message} helper={helper} />
     </View>
   )

@@ -17,6 +17,7 @@ const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): R
   const navigation = useNavigation()
   const [rating, setRating] = useState(false)
   const { id, state, review } = rental
+  const canBeRated = state === 'returned' && rental.source === 'marketplace'
   const facts = [format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) }), format.money(rental.total)]
   return (
     <>
@@ -24,7 +25,7 @@ const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): R
         <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={<StateChip state={state} />} onPress={() => navigation.navigate('BookingDetail', { id })} />
         {review
           ? <Row left={<Icon name="star" color={colors.brand} />} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
-          : state === 'returned' && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
+          : canBeRated && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
       </Card>
       {rating && !review && <RatingDialog bookingId={id} summary={[carName(rental.car), ...facts].join(' · ')} onClose={() => setRating(false)} />}
     </>

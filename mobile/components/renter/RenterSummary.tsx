@@ -1,4 +1,4 @@
-import type { Renter } from '@rental/contract'
+import type { RenterProfile } from '@rental/contract'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Avatar from '@/components/base/Avatar'
@@ -20,9 +20,15 @@ const Figure = ({ value, label, starred }: { value: string, label: string, starr
   </View>
 )
 
-const RenterSummary = ({ renter }: { renter: Renter }): ReactElement => {
+const RenterSummary = ({ renter }: { renter: RenterProfile }): ReactElement => {
   const t = useT()
   const format = useFormat()
+  // Badges, cancellations and ratings are the marketplace's, which knows nothing of a customer.
+  const isCustomer = renter.source === 'direct'
+  const since = format.day(renter.member_since, 'D MMMM YYYY')
+  const rating = renter.avg_rating === null
+    ? { value: '–', label: t('renter.noRatings') }
+    : { value: format.number(renter.avg_rating, 1), label: t('renter.ratings', { count: renter.rating_count }) }
   return (
     <Card rows>
       <View style={styles.person}>
@@ -30,19 +36,15 @@ const RenterSummary = ({ renter }: { renter: Renter }): ReactElement => {
           <Avatar name={renter.display_name} url={renter.photo_url} size={72} />
           <View style={layout.fill}>
             <Text variant="heading" role="heading">{renter.display_name}</Text>
-            <Text color="muted">{t('renter.memberSince', { date: format.day(renter.member_since, 'D MMMM YYYY') })}</Text>
+            <Text color="muted">{t(isCustomer ? 'renter.customer.since' : 'renter.memberSince', { date: since })}</Text>
           </View>
         </View>
-        <View style={layout.wrap}>
-          <RenterBadges renter={renter} />
-        </View>
+        {!isCustomer && <View style={layout.wrap}><RenterBadges renter={renter} /></View>}
       </View>
       <View style={styles.figures}>
         <Figure value={format.number(renter.completed_count)} label={t('renter.completed')} />
-        <Figure value={format.number(renter.cancel_count)} label={t('renter.cancelled')} />
-        {renter.avg_rating === null
-          ? <Figure value="–" label={t('renter.noRatings')} />
-          : <Figure starred value={format.number(renter.avg_rating, 1)} label={t('renter.ratings', { count: renter.rating_count })} />}
+        {!isCustomer && <Figure value={format.number(renter.cancel_count)} label={t('renter.cancelled')} />}
+        {!isCustomer && <Figure {...rating} starred={renter.avg_rating !== null} />}
       </View>
     </Card>
   )

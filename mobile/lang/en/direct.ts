@@ -8,7 +8,8 @@ export const direct = {
   backDated: 'This has started already. After saving, record the handover on the booking.',
   car: {
     title: 'Car',
-    change: 'Change',
+    change: 'Other car',
+    otherUnit: 'Other unit',
     free: { one: '1 unit free', other: '%{count} units free' },
     needsMoves: 'Fits if other bookings change unit',
     notFree: 'No unit free',

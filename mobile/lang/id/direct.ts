@@ -11,7 +11,8 @@ export const direct: Translation<typeof directInEnglish> = {
   backDated: 'Sewa ini sudah dimulai. Setelah disimpan, catat serah terimanya di pesanan.',
   car: {
     title: 'Mobil',
-    change: 'Ganti',
+    change: 'Mobil lain',
+    otherUnit: 'Unit lain',
     free: '%{count} unit tersedia',
     needsMoves: 'Bisa jika pesanan lain pindah unit',
     notFree: 'Tidak ada unit tersedia',
