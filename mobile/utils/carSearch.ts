@@ -1,8 +1,10 @@
 import type { FleetRow } from '@rental/contract'
-import { plateKey } from '@rental/rules'
+import { foldText } from '@rental/rules'
 
-export const plateMatches = (plate: string, search: string): boolean => plateKey(plate).includes(plateKey(search))
+export const plateMatches = (plate: string, search: string): boolean => foldText(plate).includes(foldText(search))
 
-/** Every word must be in the name, in any order. Case and spacing are ignored, as they are in plates. */
-export const nameMatches = ({ make, model, year }: FleetRow, search: string): boolean =>
-  search.split(/\s+/).every((word) => plateMatches(`${make}${model}${year}`.replaceAll('-', ''), word.replaceAll('-', '')))
+/** Every word must be in the name, in any order, whatever its case, accents or punctuation. */
+export const nameMatches = ({ make, model, year }: FleetRow, search: string): boolean => {
+  const name = foldText(`${make}${model}${year}`)
+  return search.split(/\s+/).every((word) => name.includes(foldText(word)))
+}

@@ -4,7 +4,7 @@ import {
 import type { z } from 'zod'
 import { describeFault, logger, traceFault } from './logger'
 
-interface Refusal extends Pick<ErrorBody, 'fields' | 'details'> {
+interface Refusal extends Pick<ErrorBody, 'details'> {
   message?: string
   /** What is wrong with each field. The answer has both the codes and their sentences. */
   problems?: Record<string, Problem>
@@ -22,10 +22,10 @@ export class ApiError extends Error {
   readonly retryAfterSeconds: number | undefined
 
   constructor(code: ErrorCode, refusal: Refusal = {}) {
-    const { message = ERRORS[code].message, problems, fields, details, retryAfterSeconds, cause } = refusal
+    const { message = ERRORS[code].message, problems, details, retryAfterSeconds, cause } = refusal
     super(message, { cause })
     this.status = ERRORS[code].status
-    this.body = { code, message, fields: problems ? inEnglish(problems) : fields, field_codes: problems, details }
+    this.body = { code, message, fields: problems && inEnglish(problems), field_codes: problems, details }
     this.retryAfterSeconds = retryAfterSeconds
   }
 }
