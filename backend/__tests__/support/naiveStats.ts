@@ -1,71 +1,78 @@
-// Every figure of /stats, worked out the slow and obvious way from a ledger of what was done. It shares no code with the product.
+// Every figure of /stats, counted day by day from a ledger of what was done. It shares no code with the product.
+import { daysOf, naiveFleet, shiftDay, sum } from './naiveFleet'
+
 const STATES = ['requested', 'accepted', 'rejected', 'expired', 'picked_up', 'returned', 'cancelled']
+const BANDS = [[0, 5], [5, 15], [15, 30], [30, 45], [45, 60]]
 
-export const shiftDay = (day, count) => new Date(Date.parse(day) + count * 86_400_000).toISOString().slice(0, 10)
-
-/** `2027-03-28 03:00:00` on the clocks of a zone. */
-export const localTimeIn = (timeZone) => {
-  const format = new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'medium' })
-  const known = new Map()
-  return (instant) => known.get(instant) ?? known.set(instant, format.format(new Date(instant))).get(instant)
-}
-
-const daysOf = (from, to) => (from > to ? [] : [from, ...daysOf(shiftDay(from, 1), to)])
-const sum = (items, value) => items.reduce((total, item) => total + value(item), 0)
 const divide = (above, below) => (below ? above / below : null)
 const net = (booking) => booking.total - booking.platform_fee
 const waited = (booking) => Date.parse(booking.responded_at) - Date.parse(booking.created_at)
+const inState = (list, ...states) => list.filter((booking) => states.includes(booking.state))
+const takings = (returned) => ({ earnings: sum(returned, net), rentals: returned.length })
+const mostFirst = (key) => (a, b) => b[key] - a[key]
+const endsOf = (dates) => ({ from: dates[0], to: dates.at(-1) })
+const monthsOf = (dates) => [...new Set(dates.map((date) => date.slice(0, 7)))]
 
-export const naiveStats = (ledger, now, { from, to, car_model_id }) => {
-  const day = (instant) => ledger.localTime(instant).slice(0, 10)
-  const today = day(now)
+const daysOfMonthBefore = (date, months) => {
+  const month = new Date(Date.UTC(date.slice(0, 4), date.slice(5, 7) - 1 - months)).toISOString().slice(0, 7)
+  return daysOf(`${month}-01`, shiftDay(`${month}-01`, 31)).filter((each) => each.startsWith(month))
+}
+
+/** The days with which some of a period's days are compared; null for a daily bar that has none. */
+const comparedDays = (some, dates, compare, isDailyBar = false) => {
+  if (compare === 'days') {
+    return some.map((date) => shiftDay(date, -dates.length))
+  }
+  const months = compare === 'year' ? 12 : monthsOf(dates).length
+  const same = (date) => daysOfMonthBefore(date, months)[date.slice(8) - 1]
+  const last = (date) => daysOfMonthBefore(date, months).at(-1)
+  const { from, to } = endsOf(some)
+  const end = shiftDay(to, 1).endsWith('-01') ? last(to) : same(to) ?? last(to)
+  return isDailyBar && !same(from) ? null : daysOf(same(from) ?? last(from), end)
+}
+
+export const naiveStats = (ledger, now, { from, to, car_model_id, compare = 'days' }) => {
+  const fleet = naiveFleet(ledger, now)
+  const { day, today, holders, inFleet, blocked, onSale, isSoldOut } = fleet
   const cars = ledger.cars.filter((car) => !car_model_id || car.id === car_model_id)
-  const bookings = [...ledger.bookings.values()].filter((booking) => cars.some((car) => car.id === booking.car_model_id))
-    .map((booking) => (booking.state === 'requested' && now - Date.parse(booking.created_at) >= 3_600_000 ? { ...booking, state: 'expired' } : booking))
-  const inState = (list, ...states) => list.filter((booking) => states.includes(booking.state))
-  const hasEnded = (booking) => Date.parse(booking.end_at) <= now
-  const touches = (booking, date, end = booking.end_at) => date === day(booking.start_at) || (date > day(booking.start_at) && date <= day(Date.parse(end) - 1))
+  const bookings = fleet.bookings.filter((booking) => cars.some((car) => car.id === booking.car_model_id))
 
-  const holds = (booking, date) => ({
-    accepted: () => !hasEnded(booking) && touches(booking, date),
-    picked_up: () => touches(booking, date) || (date >= day(booking.start_at) && date <= today),
-    returned: () => touches(booking, date, booking.returned_at),
-  })[booking.state]?.()
-  const holders = (unit, date) => bookings.filter((booking) => booking.car_unit_id === unit.id && holds(booking, date))
-  const inFleet = (unit, date) => unit.added <= date && !(unit.retired <= date)
-  const blocked = (unit, date) => ledger.blocks.some((block) => block.unit_id === unit.id && block.from <= date && date <= block.to)
-  const wasOut = (unit, date) => holders(unit, date).some((booking) => booking.picked_up_at && day(booking.picked_up_at) <= date && (!booking.returned_at || date < today))
-  const booked = (car, date) => car.units.filter((unit) => holders(unit, date).length > 0).length
-  const open = (car, date) => {
-    const inService = car.units.filter((unit) => inFleet(unit, date) && (!blocked(unit, date) || wasOut(unit, date))).length
-    return Math.max(booked(car, date), Math.min(inService, car.overrides[date] ?? Infinity))
-  }
+  const isBooked = (unit, date) => holders(unit, date).length > 0
+  const booked = (car, date) => car.units.filter((unit) => isBooked(unit, date)).length
   const usage = (dates, models = cars) => {
-    const [booked_unit_days, open_unit_days] = [booked, open].map((count) => sum(models, (car) => sum(dates, (date) => count(car, date))))
-    return { booked_unit_days, open_unit_days, utilisation: divide(booked_unit_days, open_unit_days) }
+    const total = (count) => sum(models, (car) => sum(dates, (date) => count(car, date)))
+    const open_unit_days = total((car, date) => Math.max(booked(car, date), onSale(car, date)))
+    return { booked_unit_days: total(booked), open_unit_days, utilisation: divide(total(booked), open_unit_days) }
   }
-  const returnedOn = (dates) => inState(bookings, 'returned').filter((booking) => dates.includes(day(booking.returned_at)))
+  const returnedOn = (dates, among = bookings) =>
+    inState(among, 'returned').filter((booking) => dates.includes(day(booking.uses.at(-1).back)))
   const createdOn = (dates) => bookings.filter((booking) => dates.includes(day(booking.created_at)))
-  const takings = (returned) => ({ earnings: sum(returned, net), rentals: returned.length })
+  const fleetDays = (unit, dates) => dates.filter((date) => date <= today && inFleet(unit, date))
+  const yieldOf = (units, dates) => {
+    const earned = takings(returnedOn(dates).filter(({ uses }) => units.some((unit) => unit.id === uses.at(-1).unitId)))
+    const fleet_unit_days = sum(units, (unit) => fleetDays(unit, dates).length)
+    return { ...earned, fleet_unit_days, earnings_per_unit_day: divide(earned.earnings, fleet_unit_days) }
+  }
+  const decisions = (dates) => {
+    const requests = createdOn(dates).filter((booking) => booking.source === 'marketplace' && !booking.wasWithdrawn)
+    const accepted_requests = inState(requests, 'accepted', 'picked_up', 'returned', 'cancelled').length
+    return { accepted_requests, decided_requests: accepted_requests + inState(requests, 'rejected', 'expired').length }
+  }
 
   const headline = (dates) => {
-    const [returned, created] = [returnedOn(dates), createdOn(dates)]
-    const accepted = inState(created, 'accepted', 'picked_up', 'returned', 'cancelled').length
-    const decided = accepted + inState(created, 'rejected', 'expired').length
+    const [returned, created, decided] = [returnedOn(dates), createdOn(dates), decisions(dates)]
     const answered = created.filter((booking) => booking.responded_at)
     return {
-      from: dates[0],
-      to: dates.at(-1),
-      ...takings(returned),
+      ...endsOf(dates),
+      ...yieldOf(cars.flatMap((car) => car.units), dates),
       ...usage(dates),
+      ...decided,
       gross: sum(returned, (booking) => booking.total),
       fees: sum(returned, (booking) => booking.platform_fee),
       billed_days: sum(returned, (booking) => booking.price.days),
       missed_earnings: sum(inState(created, 'expired'), net),
       bookings_by_state: Object.fromEntries(STATES.map((state) => [state, inState(created, state).length])),
-      accepted_requests: accepted,
-      decided_requests: decided,
-      acceptance_rate: divide(accepted, decided),
+      acceptance_rate: divide(decided.accepted_requests, decided.decided_requests),
       answered_requests: answered.length,
       total_response_seconds: sum(answered, waited) / 1000,
       avg_response_seconds: divide(sum(answered, waited) / 1000, answered.length),
@@ -73,61 +80,90 @@ export const naiveStats = (ledger, now, { from, to, car_model_id }) => {
   }
 
   const dates = daysOf(from, to)
-  const before = (some) => some.map((date) => shiftDay(date, -dates.length))
-  const stretches = dates.length <= 92
+  const before = comparedDays(dates, dates, compare)
+  const isDaily = dates.length <= 92
+  const stretches = isDaily
     ? dates.map((date) => [date])
-    : [...new Set(dates.map((date) => date.slice(0, 7)))].map((month) => dates.filter((date) => date.startsWith(month)))
+    : monthsOf(dates).map((month) => dates.filter((date) => date.startsWith(month)))
   const created = createdOn(dates)
-  const upcoming = bookings.filter((booking) => booking.state === 'picked_up' || (booking.state === 'accepted' && !hasEnded(booking)))
+  const upcoming = inState(bookings, 'accepted', 'picked_up').filter((booking) => !booking.isNoShow)
+  const onTheBooks = [...upcoming, ...inState(bookings, 'returned')].filter(({ end }) => dates.includes(day(end)))
   const reasons = inState(created, 'rejected').map((booking) => booking.reject_reason)
-  const mostFirst = (key) => (a, b) => b[key] - a[key]
+  const fromSource = (source) => takings(returnedOn(dates).filter((booking) => booking.source === source))
 
-  const unitRows = (car) => car.units.flatMap((unit) => {
-    const returned = returnedOn(dates).filter((booking) => booking.car_unit_id === unit.id)
-    const booked_days = dates.filter((date) => holders(unit, date).length > 0).length
-    const kilometres = sum(returned, (booking) => booking.odometer_in - booking.odometer_out)
-    const counts = returned.length + booked_days > 0 || (unit.added <= to && !(unit.retired <= from))
-    return counts ? { car_unit_id: unit.id, plate: unit.plate, ...takings(returned), booked_days, kilometres } : []
+  const asEarlier = ({ earnings, rentals, earnings_per_unit_day, utilisation }) => ({
+    previous_earnings: earnings,
+    previous_rentals: rentals,
+    previous_earnings_per_unit_day: earnings_per_unit_day,
+    previous_utilisation: utilisation,
   })
+  const unitFigures = (unit, some) => {
+    const uses = returnedOn(some, fleet.bookings).flatMap((booking) => booking.uses)
+    const ownDays = fleetDays(unit, some)
+    return {
+      ...yieldOf([unit], some),
+      booked_days: some.filter((date) => isBooked(unit, date)).length,
+      utilisation: divide(ownDays.filter((date) => isBooked(unit, date)).length, ownDays.length),
+      kilometres: sum(uses.filter((use) => use.unitId === unit.id), (use) => use.odometerIn - use.odometerOut),
+    }
+  }
+  const nameOf = (car, unit) => ({ car_model_id: car.id, car_unit_id: unit.id, plate: unit.plate })
+  const unitRows = (car) => car.units.flatMap((unit) => {
+    const [figures, earlier] = [unitFigures(unit, dates), unitFigures(unit, before)]
+    const wasUsed = figures.rentals + figures.booked_days + figures.kilometres > 0
+    const row = { ...nameOf(car, unit), ...figures, ...asEarlier(earlier), previous_kilometres: earlier.kilometres }
+    return wasUsed || (unit.added <= to && !(unit.retired <= from)) ? row : []
+  })
+  const carFigures = (car, some) => ({ ...yieldOf(car.units, some), ...usage(some, [car]) })
 
-  const idleRun = (unit) => {
-    const stood = (date) => date >= from && date <= today && inFleet(unit, date) && !blocked(unit, date) && holders(unit, date).length === 0
+  const idleRun = (car, unit) => {
+    const stood = (date) => date >= from && date <= today && inFleet(unit, date)
+      && !blocked(unit, date) && !isBooked(unit, date) && onSale(car, date) > 0
     const runEndingOn = (date) => (stood(date) ? 1 + runEndingOn(shiftDay(date, -1)) : 0)
     const [longest] = dates.map((date) => ({ to: date, days: runEndingOn(date) })).reverse().sort(mostFirst('days'))
-    return { from: shiftDay(longest.to, 1 - longest.days), ...longest }
+    return { ...nameOf(car, unit), from: shiftDay(longest.to, 1 - longest.days), ...longest }
   }
+  const soldOut = (requests, counts) => cars.map((car) => {
+    const lostDays = (booking) => booking.days.filter((date) => counts(date) && isSoldOut(car, date))
+    const lost = inState(requests, 'rejected', 'expired')
+      .filter((booking) => booking.car_model_id === car.id && lostDays(booking).length > 0)
+    const asked = [...new Set(lost.flatMap(lostDays))].sort()
+    return { car_model_id: car.id, dates: asked, requests: lost.length, net: sum(lost, net) }
+  }).filter((row) => row.requests > 0)
 
   return {
     ...headline(dates),
-    previous: headline(before(dates)),
+    previous: headline(before),
     upcoming_earnings: sum(upcoming, net),
     upcoming_bookings: upcoming.length,
-    no_shows: inState(bookings, 'accepted').filter(hasEnded).length,
-    series: stretches.map((some) => ({
-      from: some[0],
-      to: some.at(-1),
-      earnings: sum(returnedOn(some), net),
-      ...usage(some),
-      previous: { from: before(some)[0], to: before(some).at(-1), earnings: sum(returnedOn(before(some)), net) },
-    })),
-    weekdays: [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, ...usage(dates.filter((date) => new Date(date).getUTCDay() === weekday % 7)) })),
-    response_bands: [[0, 5], [5, 15], [15, 30], [30, 45], [45, 60]].map(([from_minutes, to_minutes]) => ({
-      from_minutes, to_minutes, count: created.filter((booking) => waited(booking) >= from_minutes * 60_000 && waited(booking) < to_minutes * 60_000).length,
-    })),
+    no_shows: bookings.filter((booking) => booking.isNoShow).length,
+    on_the_books: sum(onTheBooks, net),
+    bookings_on_the_books: onTheBooks.length,
+    by_source: { marketplace: fromSource('marketplace'), direct: fromSource('direct') },
+    series: stretches.map((some) => {
+      const earlier = comparedDays(some, dates, compare, isDaily)
+      const previous = earlier && { ...endsOf(earlier), earnings: sum(returnedOn(earlier), net) }
+      return { ...endsOf(some), earnings: sum(returnedOn(some), net), ...usage(some), ...decisions(some), previous }
+    }),
+    weekdays: [1, 2, 3, 4, 5, 6, 7].map((weekday) =>
+      ({ weekday, ...usage(dates.filter((date) => new Date(date).getUTCDay() === weekday % 7)) })),
+    response_bands: BANDS.map(([from_minutes, to_minutes]) => {
+      const isWithin = (booking) => waited(booking) >= from_minutes * 60_000 && waited(booking) < to_minutes * 60_000
+      return { from_minutes, to_minutes, count: created.filter(isWithin).length }
+    }),
     top_cars: cars.filter((car) => car_model_id || unitRows(car).length > 0).map((car) => ({
       car_model_id: car.id, make: car.make, model: car.model, year: car.year, photo: null,
-      ...takings(returnedOn(dates).filter((booking) => booking.car_model_id === car.id)), ...usage(dates, [car]),
+      ...carFigures(car, dates), ...asEarlier(carFigures(car, before)),
     })).sort(mostFirst('earnings')),
-    units: car_model_id ? unitRows(cars[0]).sort(mostFirst('earnings')) : [],
-    expired_by_hour: Array.from({ length: 24 }, (_, hour) =>
-      inState(created, 'expired').filter((booking) => Number(ledger.localTime(booking.created_at).slice(11, 13)) === hour).length),
-    reject_reasons: [...new Set(reasons)].sort().map((reason) => ({ reason, count: reasons.filter((each) => each === reason).length })).sort(mostFirst('count')).slice(0, 5),
-    sold_out: cars.map((car) => {
-      const full = dates.filter((date) => booked(car, date) > 0 && booked(car, date) >= open(car, date))
-      const refused = inState(bookings, 'rejected', 'expired').filter((booking) => booking.car_model_id === car.id && full.some((date) => touches(booking, date)))
-      return { car_model_id: car.id, dates: full.filter((date) => refused.some((booking) => touches(booking, date))), requests: refused.length }
-    }).filter((row) => row.requests > 0).sort(mostFirst('requests')),
-    idle_units: cars.flatMap((car) => car.units.map((unit) => ({ car_model_id: car.id, car_unit_id: unit.id, plate: unit.plate, ...idleRun(unit) })))
+    units: cars.flatMap(unitRows).sort(mostFirst('earnings')),
+    expired_by_hour: Array.from({ length: 24 }, (_, hour) => inState(created, 'expired')
+      .filter((booking) => Number(ledger.localTime(booking.created_at).slice(11, 13)) === hour).length),
+    reject_reasons: [...new Set(reasons)].sort()
+      .map((reason) => ({ reason, count: reasons.filter((each) => each === reason).length }))
+      .sort(mostFirst('count')).slice(0, 5),
+    sold_out: soldOut(bookings, (date) => dates.includes(date)).map(({ net: _net, ...row }) => row).sort(mostFirst('requests')),
+    sold_out_ahead: soldOut(created, (date) => date >= today).sort(mostFirst('net')),
+    idle_units: cars.flatMap((car) => car.units.map((unit) => idleRun(car, unit)))
       .filter((run) => run.days >= 7).sort(mostFirst('days')),
   }
 }
