@@ -58,5 +58,9 @@ export const migrate = async (db: Db): Promise<void> => {
     if (error) {
       throw error
     }
+    if (stored) {
+      // Until then, the database would plan its statements as if the new tables were empty.
+      await sql`vacuum analyze`.execute(db)
+    }
   }
 }
