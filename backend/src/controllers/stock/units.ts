@@ -2,18 +2,17 @@ import { endpoints, LIMITS, type Unit, type UnitStatus } from '@rental/contract'
 import type { Stock } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
 import { insertBlock, liftTodaysBlocks } from '../../models/stock/blocks'
-import { toUnit } from '../../models/stock/fleetView'
+import { loadFleetFacts } from '../../models/stock/fleetView'
 import { type Scope, withStockLock } from '../../models/scope'
 import { loadStockAhead } from '../../models/stock/stock'
-import { insertUnits, loadTwinIds, renameUnit, retireUnit } from '../../models/stock/units'
+import { insertUnits, renameUnit, retireUnit } from '../../models/stock/units'
 import { requireNoneActive } from '../bookings/planning'
 import type { Controller } from '../controller'
 import { checked, found, invalid } from '../../utils/errors'
 
 const readUnit = async (scope: Scope, carId: string, unitId: string | undefined): Promise<Unit> => {
-  const stock = await loadStockAhead(scope, carId)
-  const unit = found(stock.units.find(({ id }) => id === unitId))
-  return toUnit(stock, unit, scope.clock, await loadTwinIds(scope))
+  const { units } = await loadFleetFacts(scope, carId)
+  return found(units.find(({ id }) => id === unitId))
 }
 
 const setStatus = async (scope: Scope, stock: Stock, carId: string, unitId: string, status: UnitStatus): Promise<void> => {

@@ -1,4 +1,4 @@
-import { findTwins, firstDuplicatePlate, plateKey } from '@rental/rules'
+import { firstDuplicatePlate, plateKey } from '@rental/rules'
 import { sql, type Updateable } from 'kysely'
 import { violates } from '../../database/connect'
 import type { CarUnitsTable } from '../../database/tables'
@@ -53,15 +53,6 @@ export const renameUnit = (scope: Scope, unit: { id: string, plate: string }, pl
   }
   const write = (): Promise<void> => updateUnits(scope, 'id', unit.id, { plate, plate_key: key, twin_no: 0 })
   return storingPlates(scope, { field: 'plate', plates: [plate] }, write)
-}
-
-/** The business's units that have a twin. Most businesses have none, which one look at an index shows. */
-export const loadTwinIds = async ({ db, businessId }: Scope): Promise<Set<string>> => {
-  const { rows } = await sql<{ id: string, plate: string }>`
-    select id, plate from car_units
-    where business_id = ${businessId} and retired_on is null and plate_key = any(array(
-      select plate_key from car_units where business_id = ${businessId} and twin_no > 0))`.execute(db)
-  return new Set(findTwins(rows).keys())
 }
 
 export const retireUnit = (scope: Scope, unitId: string): Promise<void> => updateUnits(scope, 'id', unitId, { retired_on: scope.clock.today })
