@@ -85,6 +85,10 @@ const ROUTES = {
   listStaff: owners(200),
   inviteStaff: owners(201),
   removeStaff: itsOwner(204),
+  listInvitations: anyUser(200),
+  // The one who is invited is the removed staff member.
+  acceptInvitation: [404, 404, 200, 404, 401, 401, 401],
+  declineInvitation: [404, 404, 200, 404, 401, 401, 401],
   putRenter: marketplace(200),
   searchCars: marketplace(200),
   readOfferedCar: marketplace(200),
@@ -106,8 +110,8 @@ const ROUTES = {
 const CHAT = ['ok', 'ok', 'not_allowed', 'not_found', 'unauthorized', 'unauthorized', 'unauthorized']
 const EVENTS = { 'channel:join': CHAT, 'message:send': CHAT, 'conversation:read': CHAT }
 
-/** These end their caller's token or membership, so each gets people of its own. */
-const USES_UP_CALLERS = ['logout', 'requestDeletion', 'createBusiness']
+/** These end their caller's token or change a membership, so each gets people of its own. */
+const USES_UP_CALLERS = ['logout', 'requestDeletion', 'createBusiness', 'acceptInvitation', 'declineInvitation']
 
 const castCallers = async () => {
   const [owner, other] = [await quietOwner(server), await quietOwner(server)]
@@ -133,7 +137,7 @@ it('has a row for every route and every socket event', () => {
 
 it.each(Object.keys(ROUTES))('%s', async (name) => {
   const callers = USES_UP_CALLERS.includes(name) ? await castCallers() : regulars
-  const makeSample = samplesFor(server, callers[0])[name]
+  const makeSample = samplesFor(server, callers[0], callers[2])[name]
   const statuses = []
   let sample
   for (const index of [...callers.keys()].reverse()) {

@@ -17,7 +17,8 @@ export const quietOwner = async (server) => {
   return owner
 }
 
-export const samplesFor = (server, owner) => {
+export const samplesFor = (server, owner, invitee = owner) => {
+  const invitation = async () => ok((await createOwner(server)).post('/staff/invite', { email: invitee.email }))
   const car = () => createCar(owner, { units: 2 })
   const requested = async () => requestBooking(server, await car(), march(10), march(12))
   const accepted = async () => acceptedBooking(server, owner, await car(), march(3), march(5))
@@ -107,6 +108,9 @@ export const samplesFor = (server, owner) => {
     listStaff: plain(),
     inviteStaff: async () => ({ body: { email: newEmail() } }),
     removeStaff: on(() => ok(owner.post('/staff/invite', { email: newEmail() }))),
+    listInvitations: plain(),
+    acceptInvitation: on(invitation),
+    declineInvitation: on(invitation),
     requestDeletion: plain(),
     putRenter: withBody(() => ({ id: randomUUID() }), { display_name: 'Bayu' }),
     searchCars: plain({ query: { start_at: march(10), end_at: march(11) } }),

@@ -36,7 +36,7 @@ export const problems: typeof englishProblems = {
   unclear_separators: 'Titik dan komanya tidak jelas. Masukkan angka saja',
   other_currency: 'Itu mata uang lain. Masukkan jumlahnya dalam mata uang usaha Anda',
   email_ending: 'Akhiran alamatnya belum ada, misalnya .com',
-  one_plate: 'Masukkan satu pelat nomor saja',
+  one_plate: 'Masukkan satu pelat nomor saja, tanpa tulisan lain',
   plate: 'Pelat nomor harus berisi huruf atau angka',
   no_unit_free: 'Tidak ada unit yang tersedia',
   unit_unavailable: 'Unit itu tidak tersedia',

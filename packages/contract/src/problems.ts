@@ -30,7 +30,7 @@ export const PROBLEM_TEXTS = {
   seats: 'Must be from 2 to 20',
   plates_missing: 'Add at least one plate',
   plate: 'A plate needs letters or digits',
-  one_plate: 'Enter one plate only',
+  one_plate: 'Enter one plate, and nothing else',
   duplicate_plate: 'Duplicate plate: your fleet already has it',
   no_unit_free: 'No unit free',
   unit_unavailable: 'That unit is not available',
