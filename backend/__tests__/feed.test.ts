@@ -48,7 +48,7 @@ describe('the marketplace\'s feed', () => {
     socket.close()
     const accept = () => chat.owner.post(`/bookings/${chat.booking.id}/accept`).set('Idempotency-Key', 'accept')
     expect([await outcome(accept()), await outcome(accept())]).toEqual([200, 200])
-    expect(await outcome(chat.owner.post(`/bookings/${chat.booking.id}/reject`))).toBe('already_handled')
+    expect(await outcome(chat.owner.post(`/bookings/${chat.booking.id}/reject`, { reason: 'Full' }))).toBe('already_handled')
     await ok(server.marketplace.post(`/marketplace/bookings/${chat.booking.id}/cancel`))
 
     const items = [
@@ -91,7 +91,7 @@ describe('the marketplace\'s feed', () => {
 
   it('keeps items for 30 days, and refuses a cursor only once it has missed one', async () => {
     const chat = await createChat(server)
-    await ok(chat.owner.post(`/bookings/${chat.booking.id}/reject`))
+    await ok(chat.owner.post(`/bookings/${chat.booking.id}/reject`, { reason: 'Full' }))
     const late = await upToDateReader()
     const said = await chat.say('Halo')
     await server.advanceClock(30 * DAY - 1)

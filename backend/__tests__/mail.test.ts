@@ -200,7 +200,7 @@ describe('a mail that waits', () => {
     for (const [index, ms] of [2000, 4000, 8000].entries()) {
       await eventually(async () => expect(await waitingFor(ms)).toEqual([{ tries: index + 1 }, { tries: index + 1 }]))
       if (ms === 8000) {
-        await ok(owner.post(`/bookings/${answered.id}/reject`))
+        await ok(owner.post(`/bookings/${answered.id}/reject`, { reason: 'Full' }))
         smtp.refuses = null
       }
       await server.advanceClock(ms)
@@ -267,7 +267,7 @@ describe('a mail that waits', () => {
   it('is erased with its user, and with its business', async () => {
     const owner = await createOwner(server)
     const staff = await createStaff(server, owner)
-    await ok(owner.post(`/bookings/${(await request(await createCar(owner))).id}/reject`))
+    await ok(owner.post(`/bookings/${(await request(await createCar(owner))).id}/reject`, { reason: 'Full' }))
     const erase = async (user) =>
       ok(server.admin.post(`/admin/deletion-requests/${(await ok(user.post('/deletion-requests'))).id}/complete`))
     const reminded = () => server.sql('select email from waiting_mails join users u on u.id = user_id where is_reminder')
