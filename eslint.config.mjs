@@ -28,10 +28,36 @@ const APP = {
   },
 }
 
-const appLayer = (folders, ...patterns) => ({
-  files: folders.map((folder) => `mobile/${folder}/**`),
+/** The server goes one way: route → controller → rules and model → database. */
+const SERVER = {
+  entry: { group: ['**/setup/**', '**/server', '**/app'], message: 'Only the commands start or assemble the server.' },
+  routes: { group: ['**/routes', '**/routes/**'], message: 'This layer lies below the routes.' },
+  controllers: {
+    group: ['**/controllers/**', '**/middlewares/**', '**/realtime/**', '**/jobs/**', '**/services', 'express'],
+    message: 'This layer lies below the controllers, and knows nothing of calls, sockets or jobs.',
+  },
+  models: { group: ['**/models/**'], message: 'This layer lies below the models.' },
+  sql: {
+    group: ['kysely', 'pg', '@electric-sql/*', '**/database/prepared', '**/database/json'],
+    allowTypeImports: true,
+    message: 'SQL belongs in models/, database/ or setup/.',
+  },
+  io: {
+    group: ['node:*', '@rental/contract', '**/backend/**', '**/mobile/**'],
+    message: 'Rules are pure, and lie below everything.',
+  },
+}
+
+const QUERY_BUILDERS = /^(selectFrom|insertInto|updateTable|deleteFrom|executeQuery|transaction)$/
+
+const layer = (files, ...patterns) => ({
+  files,
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 })
+
+const appLayer = (folders, ...patterns) => layer(folders.map((folder) => `mobile/${folder}/**`), ...patterns)
+
+const serverLayer = (folders, ...patterns) => layer(folders.map((folder) => `backend/src/${folder}/**`), ...patterns)
 
 export default [
   { ignores: ['**/dist/', '**/.expo/', '**/test-results/', 'data/', 'demo-data/', 'mobile/android/', 'mobile/ios/'] },
@@ -76,6 +102,23 @@ export default [
   appLayer(['hooks', 'context'], APP.screens, { ...APP.components, allowTypeImports: true }, APP.api, APP.cache),
   appLayer(['services'], APP.screens, APP.components, APP.hooks),
   appLayer(['utils'], APP.screens, APP.components, APP.hooks, APP.api, APP.cache),
+  layer(['backend/src/*.ts'], SERVER.sql),
+  serverLayer(['routes'], SERVER.entry, SERVER.sql),
+  serverLayer(['controllers', 'middlewares', 'realtime', 'jobs'], SERVER.entry, SERVER.routes, SERVER.sql),
+  serverLayer(['models'], SERVER.entry, SERVER.routes, SERVER.controllers),
+  serverLayer(['database'], SERVER.entry, SERVER.routes, SERVER.controllers, SERVER.models),
+  serverLayer(['utils', 'lang', 'config'], SERVER.entry, SERVER.routes, SERVER.controllers, SERVER.models, SERVER.sql),
+  layer(['packages/rules/src/**'], SERVER.io),
+  {
+    files: ['backend/src/**'],
+    ignores: ['backend/src/{models,database,setup}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: `CallExpression[callee.property.name=${QUERY_BUILDERS}]`, message: SERVER.sql.message },
+      ],
+    },
+  },
   { files: ['**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: tests, languageOptions: { globals: { ...globals.jest, ...globals.browser } } },
 ]

@@ -93,7 +93,7 @@ describe('a write with an Idempotency-Key', () => {
   })
 
   it('may come from a browser', async () => {
-    const asked = { 'Origin': 'https://app.example', 'Access-Control-Request-Headers': 'idempotency-key' }
+    const asked = { Origin: 'https://app.example', 'Access-Control-Request-Headers': 'idempotency-key' }
     const { headers } = await fetch(`${server.url}/cars`, { method: 'OPTIONS', headers: asked })
     expect(headers.get('Access-Control-Allow-Headers')).toBe('idempotency-key')
   })

@@ -34,7 +34,7 @@ describe('a lane', () => {
   it('gives parties turns, however many calls one of them has sent', async () => {
     const { call, finishOne, started } = laneOf({})
     const calls = [...'aaaabbc'].map(call)
-    for (const _call of calls) {
+    while (calls.pop()) {
       await finishOne()
     }
     expect(started.join('')).toBe('abcabaa')

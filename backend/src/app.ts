@@ -2,7 +2,7 @@ import compression from 'compression'
 import cors from 'cors'
 import express, { type Express } from 'express'
 import helmet from 'helmet'
-import { sql } from 'kysely'
+import { ping } from './database/ping'
 import errorHandler from './middlewares/errorHandler'
 import apiRouter from './routes'
 import filesRouter from './routes/files'
@@ -35,7 +35,7 @@ export const createApp = (services: Services): Express => express()
   .use(cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 }))
   .use(compression({ level: 1, threshold: 4096 }))
   .get('/health', async (_request, response) => {
-    await sql`select 1`.execute(services.db)
+    await ping(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })
   })
   .get('/openapi.json', async (_request, response) => {
