@@ -38,6 +38,8 @@ const KINDS: Partial<Record<string, WorkKind>> = {
   listCars: 'reports',
   readFleetCalendar: 'reports',
   readTimeline: 'reports',
+  readAvailability: 'reports',
+  listSubstitutes: 'reports',
   readStats: 'reports',
   readListSums: 'reports',
   exportStats: 'downloads',
