@@ -3,10 +3,12 @@ import fs from 'node:fs'
 import path from 'node:path'
 import { PGlite } from '@electric-sql/pglite'
 import { btree_gist } from '@electric-sql/pglite/contrib/btree_gist'
+import { pg_trgm } from '@electric-sql/pglite/contrib/pg_trgm'
 import { dayOf } from '@rental/rules'
 import pg from 'pg'
 import sharp from 'sharp'
 import { clientOf, ok } from '../../testing/client'
+import { directBooking } from '../../testing/direct'
 import { createDatabase, POSTGRES_URL } from '../../testing/postgres'
 import { runProgram } from '../../testing/program'
 import { KEYS, temporaryFolder } from '../../testing/server'
@@ -23,6 +25,8 @@ const OWNER = {
   account_no: '7730 4418 2265',
 }
 const FORMER_PHONE = '+62 811 2200 4417'
+const CUSTOMER = { name: 'Ketut Suardana', phone: '0813 6620 7754' }
+const CUSTOMER_AS_SEARCHED = ['ketutsuardana', '81366207754']
 const STAFF_EMAIL = 'ana@example.com'
 const BYSTANDER = { ...BUSINESS, email: 'wayan@example.com', account_no: '1188 5520 3094' }
 const NAMESAKE_EMAIL = `di${STAFF_EMAIL}`
@@ -38,7 +42,7 @@ const start = async () => {
   server = { url, now: Date.now, anonymous: clientOf(url), admin: clientOf(url, KEYS.ADMIN_KEY), marketplace: clientOf(url, KEYS.MARKETPLACE_KEY) }
 }
 
-const AS_THE_SERVER_OPENS_IT = { extensions: { btree_gist }, startParams: [...PGlite.defaultStartParams, '-c', 'wal_recycle=off'] }
+const AS_THE_SERVER_OPENS_IT = { extensions: { btree_gist, pg_trgm }, startParams: [...PGlite.defaultStartParams, '-c', 'wal_recycle=off'] }
 
 /** Stops the server, runs a statement on its database, and starts it again. */
 const whileDown = async (statement) => {
@@ -79,7 +83,7 @@ const openBusiness = async ({ email, ...details }) => {
 }
 
 /** Uploads a photo and types `text` wherever a business can type. Gives the photo's address. */
-const useEverything = async (owner, text) => {
+const useEverything = async (owner, text, customer) => {
   const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } }).png().toBuffer()
   const { url } = await ok(owner.post('/uploads').attach('file', image, 'car.png'))
   const car = await createCar(owner, { photos: [url] })
@@ -90,6 +94,8 @@ const useEverything = async (owner, text) => {
     await (action === 'cancel' && ok(owner.post(`/bookings/${id}/accept`, {})))
     await ok(owner.post(`/bookings/${id}/${action}`, { reason: text }))
   }
+  const direct = await directBooking(owner, await createCar(owner), booking.start_at, booking.end_at, { customer, notes: text })
+  await ok(owner.post(`/bookings/${direct.id}/cancel`))
   const day = dayOf(Date.now() + 5 * 86_400_000, 'Asia/Jakarta')
   for (const open_units of [0, 1]) {
     await ok(owner.put(`/cars/${car.id}/allotment`, { from: day, to: day, open_units, note: text }))
@@ -116,10 +122,10 @@ beforeAll(async () => {
   database = POSTGRES_URL ? await createDatabase() : undefined
   await start()
   const bystander = await openBusiness(BYSTANDER)
-  photos.kept = await useEverything(bystander, 'Keys are at the desk')
+  photos.kept = await useEverything(bystander, 'Keys are at the desk', { name: 'Nyoman Tetap' })
   const owner = await openBusiness({ ...OWNER, phone: FORMER_PHONE, lat: -8.70512, lng: 115.17834 })
   await ok(owner.patch('/business', { phone: OWNER.phone }))
-  photos.erased = await useEverything(owner, `Call ${OWNER.phone}, write to ${OWNER.email} or pay into ${OWNER.account_no}`)
+  photos.erased = await useEverything(owner, `Call ${OWNER.phone}, write to ${OWNER.email} or pay into ${OWNER.account_no}`, CUSTOMER)
   await ok(owner.post('/staff/invite', { email: 'new.colleague@example.com' }))
   for (const email of [OWNER.email, STAFF_EMAIL]) {
     await ok(bystander.post('/staff/invite', { email }))
@@ -149,7 +155,7 @@ describe('a completed deletion', () => {
   }, 180_000)
 
   it('leaves nothing of an owner, though it was cut short twice', async () => {
-    const texts = [...Object.values(OWNER), FORMER_PHONE]
+    const texts = [...Object.values(OWNER), FORMER_PHONE, ...Object.values(CUSTOMER), ...CUSTOMER_AS_SEARCHED]
     if (!database) {
       expect(new Set(onDisk(texts).map(([text]) => text))).toEqual(new Set(texts))
     }
@@ -162,7 +168,7 @@ describe('a completed deletion', () => {
     }
     expect((await complete(requests.owner).expect(200)).body.status).toBe('done')
 
-    await expectGone([...texts, 'push-token-of-owner', '115.17834'], [BYSTANDER.email, BYSTANDER.account_no, 'Keys are at the desk'])
+    await expectGone([...texts, 'push-token-of-owner', '115.17834'], [BYSTANDER.email, BYSTANDER.account_no, 'Keys are at the desk', 'Nyoman Tetap'])
     await server.anonymous.get(photos.erased).expect(404)
     await server.anonymous.get(photos.kept).expect(200)
   }, 300_000)
