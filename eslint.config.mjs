@@ -94,7 +94,9 @@ export default [
     // The types allow all of ES2023, and the phones' engine has all of it but this.
     files: ['mobile/**', 'packages/*/src/**'],
     ignores: tests,
-    rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' }] },
+    rules: {
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it: sort a copy.' }],
+    },
   },
   appLayer(['navigation'], APP.api, APP.cache),
   appLayer(['screens'], APP.api, APP.cache, APP.queries),

@@ -31,7 +31,9 @@ test('an invitation names who invites; Decline leads to Business Setup, and Join
   expect(await ok(user.get('/me'))).toMatchObject({ role: 'staff', business_id: owner.business_id })
 })
 
-test('an address with no dot is refused at sign-up and in an invitation, and still signs in', async ({ app, server }) => {
+test('an address with no dot is refused at sign-up and in an invitation, and still signs in', async ({
+  app, server,
+}) => {
   const email = newEmail().replace('.com', '')
   const refusal = app.text('The address lacks its ending, such as .com')
   await app.open()

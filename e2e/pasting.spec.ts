@@ -8,7 +8,9 @@ const DRIVER = 'With-driver price (optional)'
 
 const carsOf = async (owner) => (await ok(owner.get('/cars'))).items
 
-test('a list from a sheet shows its plates one by one, or names the line that is unclear', async ({ app, page, server }) => {
+test('a list from a sheet shows its plates one by one, or names the line that is unclear', async ({
+  app, page, server,
+}) => {
   const owner = await createOwner(server)
   await app.open(owner, 'car-form')
   await app.fill({ ...BRIO, 'Plate numbers': 'B 1234 XY\nB 5678 ZZ\tCX-5\tPutih' })
@@ -65,7 +67,8 @@ test('a car\'s page points out a twin in another model, until it is renamed', as
 test('a cut-out picture gets a white background', async ({ app, page, server }) => {
   const owner = await createOwner(server)
   const car = await createCar(owner)
-  const buffer = await sharp({ create: { width: 2000, height: 900, channels: 4, background: '#0000' } }).png().toBuffer()
+  const buffer = await sharp({ create: { width: 2000, height: 900, channels: 4, background: '#0000' } })
+    .png().toBuffer()
   await app.open(owner, `car-form/${car.id}`)
   const [chooser, upload] = [page.waitForEvent('filechooser'), page.waitForResponse('**/uploads')]
   await app.button('Add photos').click()

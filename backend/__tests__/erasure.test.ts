@@ -131,6 +131,7 @@ beforeAll(async () => {
     await ok(bystander.post('/staff/invite', { email }))
   }
   const staff = await signUp(STAFF_EMAIL)
+  await ok(staff.post(`/invitations/${(await ok(staff.get('/invitations'))).items[0].id}/accept`))
   await returnedBooking(server, staff, await createCar(bystander))
   for (const [name, user, email] of [['staff', staff, STAFF_EMAIL], ['owner', owner, OWNER.email]]) {
     await ok(user.post('/devices', { token: `push-token-of-${name}` }))

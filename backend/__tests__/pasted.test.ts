@@ -21,15 +21,17 @@ it('a field error has a code beside its sentence', async () => {
   })
 })
 
-it.each([...'\u200b\u200e\u202a\u202b\u202c\u202d\u202e\u2066\ufeff'].map((mark) => [mark.codePointAt(0).toString(16), mark]))(
+it.each(['200B', '200E', '202A', '202B', '202C', '202D', '202E', '2066', 'FEFF'])(
   'U+%s around a code, an address, a phone or an account number is dropped',
-  async (_, mark) => {
+  async (hex) => {
+    const mark = String.fromCodePoint(parseInt(hex, 16))
     const marked = (text) => `${mark} ${text}${mark}`
     const email = newEmail()
     await ok(server.anonymous.post('/auth/code', { email: marked(email) }))
     await ok(server.anonymous.post('/auth/login', { email: marked(email), code: marked(server.lastCode(email)) }))
     const details = { phone: marked('+62 812\u20115550\u20111234'), account_no: marked('123\u2011456') }
-    expect(await ok(owner.patch('/business', details))).toMatchObject({ phone: '+62 812-5550-1234', account_no: '123-456' })
+    expect(await ok(owner.patch('/business', details)))
+      .toMatchObject({ phone: '+62 812-5550-1234', account_no: '123-456' })
   },
 )
 
@@ -65,7 +67,8 @@ describe('a time', () => {
 
   it.each([
     '2027-03-10T09:00+07:00', '2027-03-10T09:00:00+0700', '2027-03-10T09+07', '20270310T090000+0700', '20270310T0200Z',
-    '2027-03-10 09:00:00 +0700', '2027-03-10t02:00:00z', '2027-03-10T09:00:00,000000+07:00', '2027-03-09T22:30\u221203:30',
+    '2027-03-10 09:00:00 +0700', '2027-03-10t02:00:00z', '2027-03-10T09:00:00,000000+07:00',
+    '2027-03-09T22:30\u221203:30',
   ])('is read from %s', async (start) => {
     expect((await ok(request(start))).start_at).toBe('2027-03-10T02:00:00.000Z')
   })

@@ -18,7 +18,9 @@ const addUnit = (car, plate) => owner.post(`/cars/${car.id}/units`, { plate })
 const editUnit = (car, changes) => owner.patch(`/cars/${car.id}/units/${car.units[0].id}`, changes)
 
 describe('a new plate', () => {
-  it.each(['B-1234-XY', 'B.1234.XY', 'b\u20111234\u2011xy', 'B,1234,XY'])('%j is B 1234 XY on every path', async (plate) => {
+  it.each(['B-1234-XY', 'B.1234.XY', 'b\u20111234\u2011xy', 'B,1234,XY'])('%j is B 1234 XY on every path', async (
+    plate,
+  ) => {
     await createCar(owner, { plates: ['B 1234 XY'] })
     const other = await createCar(owner)
     const calls = [owner.post('/cars', { ...CAR, plates: [plate] }), addUnit(other, plate), editUnit(other, { plate })]
@@ -66,7 +68,9 @@ describe('twins that the first release stored', () => {
       .toMatchObject({ plate: 'B.1.A', status: 'maintenance', twin: true })
   })
 
-  it.each([{ plate: 'B 2 A' }, { status: 'retired' }])('lose their marks after %j, and get no new twin', async (change) => {
+  it.each([{ plate: 'B 2 A' }, { status: 'retired' }])('lose their marks after %j, and get no new twin', async (
+    change,
+  ) => {
     await ok(editUnit(first, change))
     expect(await marked()).toEqual([])
     expect(await outcome(addUnit(first, 'B 1 A'))).toBe('duplicate_plate')
@@ -76,7 +80,8 @@ describe('twins that the first release stored', () => {
     const answers = await Promise.all([editUnit(second, { plate: 'B 3 A' }), addUnit(first, 'B-3-A')].map(outcome))
     expect(tally(answers).duplicate_plate).toBe(1)
     await ok(editUnit(second, { plate: 'B 4 A' }))
-    expect(await server.sql('select twin_no from car_units where id = $1', [second.units[0].id])).toEqual([{ twin_no: 0 }])
+    expect(await server.sql('select twin_no from car_units where id = $1', [second.units[0].id]))
+      .toEqual([{ twin_no: 0 }])
   })
 
   it('do not include plates of punctuation alone, which stay editable', async () => {
@@ -105,7 +110,8 @@ it('the migration keeps every unit, and numbers those that share a plate', async
     }))).execute()
 
     await db.transaction().execute((trx) => applyFormats(trx, FORMATS.slice(1)))
-    const units = await db.selectFrom('car_units').select(['plate', 'plate_key', 'twin_no']).orderBy('position').execute()
+    const units = await db.selectFrom('car_units').select(['plate', 'plate_key', 'twin_no'])
+      .orderBy('position').execute()
     expect(units.map(Object.values)).toEqual([
       ['B/1/A', 'B1A', 0], ['B-1-A', 'B1A', 0], ['B 1 A', 'B1A', 1], ['b.1.a', 'B1A', 2],
       ['-', '', 0], ['..', '', 1], ['TÖL-1', 'TÖL1', 0], ['TOL 1', 'TOL1', 0],

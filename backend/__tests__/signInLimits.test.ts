@@ -12,7 +12,8 @@ beforeEach(() => {
 
 /** A client at this address, as the proxy in front of the server reports it. */
 const clientAt = (address, phone_key?) => {
-  const post = (path, body) => server.anonymous.post(path, { email, phone_key, ...body }).set('X-Forwarded-For', address)
+  const post = (path, body) =>
+    server.anonymous.post(path, { email, phone_key, ...body }).set('X-Forwarded-For', address)
   const client = {
     ask: () => outcome(post('/auth/code', {})),
     code: async () => {
@@ -36,7 +37,8 @@ const besiege = () => times(105, (index) => stranger(index % 11).login({ code: '
 describe('failed sign-ins', () => {
   it('stop the client that made them, and nobody else', async () => {
     await clientAt('192.0.2.1').signUp()
-    expect(await times(12, () => stranger(1).login({ password: 'a guess' }))).toEqual({ unauthorized: 10, rate_limited: 2 })
+    expect(await times(12, () => stranger(1).login({ password: 'a guess' })))
+      .toEqual({ unauthorized: 10, rate_limited: 2 })
     expect(await stranger(1).login({ password: PASSWORD })).toBe('rate_limited')
     expect(await clientAt('192.0.2.1').login({ password: PASSWORD })).toBe(200)
     expect(await clientAt('192.0.2.2').login({ password: PASSWORD })).toBe(200)
@@ -112,7 +114,8 @@ describe('a code', () => {
     await times(12, (index) => stranger(index + 6).ask())
     const live = await server.sql('select distinct fingerprint from sign_in_codes where email = $1', [email])
     expect(live).toHaveLength(3)
-    expect(await times(4, (index) => clientAt(`192.0.2.${index + 2}`).login({ code }))).toEqual({ 200: 1, unauthorized: 3 })
+    expect(await times(4, (index) => clientAt(`192.0.2.${index + 2}`).login({ code })))
+      .toEqual({ 200: 1, unauthorized: 3 })
   })
 
   it('is mailed 100 times an hour for strangers, and still for a phone that has signed in', async () => {

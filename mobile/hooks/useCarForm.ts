@@ -84,7 +84,8 @@ export const useCarForm = (car: Car | undefined, onDone: () => void): CarForm =>
       photos: opened?.photos ?? [],
     },
     askFirst,
-    send: ({ plates, ...values }) => (opened ? updateCar(opened.id, changesIn(values)) : createCar({ ...values, plates })),
+    send: ({ plates, ...values }) =>
+      (opened ? updateCar(opened.id, changesIn(values)) : createCar({ ...values, plates })),
     refusals: { duplicate_plate: ({ details }) => ['plates', duplicateText(details.plate)] },
     success: t('fleet.form.saved'),
     onDone,

@@ -32,7 +32,10 @@ const SignedIn = (): ReactElement => {
     shownId.current = businessId
   }, [businessId, client])
 
-  const session = useMemo(() => (me && business ? { me, business, isOwner: me.role === 'owner' } : null), [me, business])
+  const session = useMemo(
+    () => (me && business ? { me, business, isOwner: me.role === 'owner' } : null),
+    [me, business],
+  )
 
   if (session) {
     return (
@@ -41,9 +44,18 @@ const SignedIn = (): ReactElement => {
       </SessionContext>
     )
   }
-  return me && !businessId
-    ? <Navigator key="setup" links={setupLinks}><Stack.Screen name="BusinessSetup">{() => <NewcomerScreen email={me.email} />}</Stack.Screen></Navigator>
-    : <Navigator key="starting"><Stack.Screen name="Starting">{() => <StartingScreen query={me ? businessQuery : meQuery} />}</Stack.Screen></Navigator>
+  if (me && !businessId) {
+    return (
+      <Navigator key="setup" links={setupLinks}>
+        <Stack.Screen name="BusinessSetup">{() => <NewcomerScreen email={me.email} />}</Stack.Screen>
+      </Navigator>
+    )
+  }
+  return (
+    <Navigator key="starting">
+      <Stack.Screen name="Starting">{() => <StartingScreen query={me ? businessQuery : meQuery} />}</Stack.Screen>
+    </Navigator>
+  )
 }
 
 export default SignedIn

@@ -45,7 +45,16 @@ const CodeForm = ({ claim, onBack }: { claim: Claim, onBack: () => void }): Reac
       <Section title={t('auth.checkMail')}>
         <Text color="muted">{t('auth.codeSent', { email: claim.email })}</Text>
       </Section>
-      <FormText control={save.control} name="code" label={t('auth.code')} patient inputMode="numeric" autoComplete="one-time-code" autoFocus onSubmitEditing={save.submit} />
+      <FormText
+        control={save.control}
+        name="code"
+        label={t('auth.code')}
+        patient
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={save.submit}
+      />
       <SaveError write={save} />
       <Button writes label={t('auth.confirm')} busy={save.busy} onPress={save.submit} />
       <View>

@@ -94,11 +94,22 @@ const CredentialsForm = ({ hidden, onCodeSent }: CredentialsFormProps): ReactEle
         />
       )}
       <SaveError write={save} />
-      <Button writes label={t(mode === 'signIn' || mode === 'signUp' ? `auth.${mode}` : 'auth.sendCode')} busy={save.busy} onPress={save.submit} />
+      <Button
+        writes
+        label={t(mode === 'signIn' || mode === 'signUp' ? `auth.${mode}` : 'auth.sendCode')}
+        busy={save.busy}
+        onPress={save.submit}
+      />
       <View>
-        {mode === 'signIn' && <Button small variant="text" label={t('auth.useCode')} onPress={() => switchTo('code')} />}
-        {mode === 'signIn' && <Button small variant="text" label={t('auth.forgot')} onPress={() => switchTo('reset')} />}
-        {(mode === 'code' || mode === 'reset') && <Button small variant="text" label={t('auth.usePassword')} onPress={() => switchTo('signIn')} />}
+        {mode === 'signIn' && (
+          <Button small variant="text" label={t('auth.useCode')} onPress={() => switchTo('code')} />
+        )}
+        {mode === 'signIn' && (
+          <Button small variant="text" label={t('auth.forgot')} onPress={() => switchTo('reset')} />
+        )}
+        {(mode === 'code' || mode === 'reset') && (
+          <Button small variant="text" label={t('auth.usePassword')} onPress={() => switchTo('signIn')} />
+        )}
       </View>
     </>
   )

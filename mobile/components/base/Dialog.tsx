@@ -35,14 +35,26 @@ const Dialog = ({ title, onClose, action, closeLabel, dirty, wide, children }: D
   const dismissable = !dirty && !action?.busy
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onClose} dismissable={dismissable} dismissableBackButton={dismissable} style={[styles.dialog, fit]}>
+      <PaperDialog
+        visible
+        onDismiss={onClose}
+        dismissable={dismissable}
+        dismissableBackButton={dismissable}
+        style={[styles.dialog, fit]}
+      >
         <View role="dialog" aria-label={title} testID="dialog" style={styles.body}>
           <Text variant="heading" role="heading" style={styles.title}>{title}</Text>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, wide && styles.bare]}>
             {children}
           </ScrollView>
           <View style={styles.actions}>
-            <Button small variant="text" label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')} disabled={action?.busy} onPress={onClose} />
+            <Button
+              small
+              variant="text"
+              label={closeLabel ?? t(action ? 'common.cancel' : 'common.close')}
+              disabled={action?.busy}
+              onPress={onClose}
+            />
             {action && <Button small {...action} />}
           </View>
         </View>
@@ -52,12 +64,25 @@ const Dialog = ({ title, onClose, action, closeLabel, dirty, wide, children }: D
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, marginTop: 0, borderRadius: radius.control, backgroundColor: colors.card },
+  dialog: {
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    marginTop: 0,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   body: { flexShrink: 1 },
   title: { paddingHorizontal: space.lg },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
   bare: { paddingHorizontal: 0 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
 })
 
 export default Dialog

@@ -18,7 +18,7 @@ const draw = ({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElem
 
 const config: ToastConfig = { success: draw, error: draw }
 
-/** Above a tab bar and a main action together. At the top it would hide the state and the amount that have just changed. */
+/** Above a tab bar and a main action together. At the top it would hide what has just changed. */
 const CLEARANCE = 2 * (sizes.control + space.lg)
 
 /** The library follows the keyboard on iOS only, so the toast's frame ends above the keyboard on both platforms. */
@@ -33,7 +33,14 @@ const ToastHost = (): ReactElement => {
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
-  toast: { ...layout.row, maxWidth: '90%', paddingHorizontal: space.md, paddingVertical: space.sm + 2, borderRadius: radius.control, backgroundColor: colors.text },
+  toast: {
+    ...layout.row,
+    maxWidth: '90%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.control,
+    backgroundColor: colors.text,
+  },
   error: { backgroundColor: tones.danger.text },
   text: { flexShrink: 1 },
 })

@@ -22,9 +22,12 @@ const UnitList = ({ car }: { car: Car }): ReactElement => {
   const hasTwins = kept.some((unit) => unit.twin)
   const twinNote = useTwinNote({ enabled: hasTwins })
   const retired = car.units.filter((unit) => unit.status === 'retired')
+  const addButton = (
+    <Button small writes variant="secondary" icon="add" label={t('fleet.units.add')} onPress={() => setOpen({})} />
+  )
 
   return (
-    <Section title={t('fleet.units.title')} right={<Button small writes variant="secondary" icon="add" label={t('fleet.units.add')} onPress={() => setOpen({})} />}>
+    <Section title={t('fleet.units.title')} right={addButton}>
       {hasTwins && <Banner tone="warning" title={t('fleet.twins.title')} message={t('fleet.twins.message')} />}
       {kept.length === 0 ? <Text color="muted">{t('fleet.units.none')}</Text> : (
         <Card rows>
@@ -37,7 +40,9 @@ const UnitList = ({ car }: { car: Car }): ReactElement => {
               onPress={() => setOpen({ unit })}
               right={(
                 <View style={layout.row}>
-                  {unit.status === 'maintenance' ? <Tag tone="warning" icon="build" label={t('fleet.units.maintenance')} /> : <Tag label={t('fleet.units.available')} />}
+                  {unit.status === 'maintenance'
+                    ? <Tag tone="warning" icon="build" label={t('fleet.units.maintenance')} />
+                    : <Tag label={t('fleet.units.available')} />}
                   <Icon name="more-vert" />
                 </View>
               )}
@@ -45,7 +50,11 @@ const UnitList = ({ car }: { car: Car }): ReactElement => {
           ))}
         </Card>
       )}
-      {retired.length > 0 && <Text variant="caption" color="muted">{t('fleet.units.retiredPlates', { plates: retired.map((unit) => unit.plate).join(', ') })}</Text>}
+      {retired.length > 0 && (
+        <Text variant="caption" color="muted">
+          {t('fleet.units.retiredPlates', { plates: retired.map((unit) => unit.plate).join(', ') })}
+        </Text>
+      )}
       {open && <UnitDialog carId={car.id} unit={open.unit} onClose={() => setOpen(null)} />}
     </Section>
   )

@@ -10,7 +10,8 @@ export const roleSchema = z.enum(['owner', 'staff'])
 export type Role = z.infer<typeof roleSchema>
 
 /** bcrypt reads only the first 72 bytes, so a longer password would be weaker than it looks. */
-export const fitsPasswordHash = (password: string): boolean => new TextEncoder().encode(password).length <= LIMITS.password.maxBytes
+export const fitsPasswordHash = (password: string): boolean =>
+  new TextEncoder().encode(password).length <= LIMITS.password.maxBytes
 
 export const newPasswordField = z.string()
   .min(LIMITS.password.minLength, PROBLEMS.password_short)
@@ -65,14 +66,16 @@ export const accountEndpoints = defineEndpoints({
     body: z.object({ email: emailField, language: z.enum(LANGUAGES).optional(), phone_key: phoneKeyField }),
   },
   login: {
-    method: 'post', path: '/auth/login', access: 'public', summary: 'Sign in by password or code; a code can also set the password',
+    method: 'post', path: '/auth/login', access: 'public',
+    summary: 'Sign in by password or code; a code can also set the password',
     body: loginBody, response: sessionSchema,
   },
   logout: { method: 'post', path: '/auth/logout', access: 'user', summary: 'End this token' },
   readMe: { method: 'get', path: '/me', access: 'user', summary: 'The signed-in user', response: meSchema },
   updateMe: {
     method: 'patch', path: '/me', access: 'user', summary: 'Change the language or the notification switches',
-    body: z.object({ language: z.enum(LANGUAGES), notifications: notificationsSchema.partial() }).partial(), response: meSchema,
+    body: z.object({ language: z.enum(LANGUAGES), notifications: notificationsSchema.partial() }).partial(),
+    response: meSchema,
   },
   addDevice: {
     method: 'post', path: '/devices', access: 'user', summary: 'Record a push token',

@@ -22,7 +22,7 @@ export const plateField = requiredText(LIMITS.plateLength)
 
 const yearField = z.int().min(LIMITS.firstYear, PROBLEMS.year)
 
-/** Up to next year by the business's calendar. The server and the form both put this in place of the body's own `year`. */
+/** Up to next year by the business's calendar. The server and the form use this in place of the body's `year`. */
 export const yearFieldOn = (today: Day): z.ZodNumber => yearField.max(Number(today.slice(0, 4)) + 1, PROBLEMS.year)
 
 export const carFields = z.object({
@@ -37,7 +37,9 @@ export const carFields = z.object({
   photos: z.array(uploadUrlField).max(LIMITS.photosPerCar).optional(),
 })
 
-export const newCarBody = carFields.extend({ plates: z.array(plateField).min(1, PROBLEMS.plates_missing).max(LIMITS.unitsPerCar) })
+export const newCarBody = carFields.extend({
+  plates: z.array(plateField).min(1, PROBLEMS.plates_missing).max(LIMITS.unitsPerCar),
+})
 
 export const unitSchema = z.object({
   id: z.string(),
@@ -68,24 +70,36 @@ export const carSchema = carModelSchema.extend({ units: z.array(unitSchema), fre
 export type Car = z.infer<typeof carSchema>
 
 export const carEndpoints = defineEndpoints({
-  listCars: { method: 'get', path: '/cars', access: 'member', summary: 'The fleet, in the order added', query: pageQuery, response: pageOf(carSchema) },
-  createCar: { method: 'post', path: '/cars', access: 'owner', summary: 'Add a car model with its units', creates: true, body: newCarBody, response: carSchema },
+  listCars: {
+    method: 'get', path: '/cars', access: 'member', summary: 'The fleet, in the order added', query: pageQuery,
+    response: pageOf(carSchema),
+  },
+  createCar: {
+    method: 'post', path: '/cars', access: 'owner', summary: 'Add a car model with its units', creates: true,
+    body: newCarBody, response: carSchema,
+  },
   readCar: { method: 'get', path: '/cars/:id', access: 'member', summary: 'One car model', response: carSchema },
   updateCar: {
-    method: 'patch', path: '/cars/:id', access: 'member', summary: 'Edit a car; only the owner changes prices or hides it',
+    method: 'patch', path: '/cars/:id', access: 'member',
+    summary: 'Edit a car; only the owner changes prices or hides it',
     body: carFields.extend({ active: z.boolean() }).partial(), response: carSchema,
   },
-  deleteCar: { method: 'delete', path: '/cars/:id', access: 'owner', summary: 'Delete a car that has no active bookings; its history stays' },
+  deleteCar: {
+    method: 'delete', path: '/cars/:id', access: 'owner',
+    summary: 'Delete a car that has no active bookings; its history stays',
+  },
   addUnit: {
     method: 'post', path: '/cars/:id/units', access: 'member', summary: 'Add a unit', creates: true,
     body: z.object({ plate: plateField }), response: unitSchema,
   },
   updateUnit: {
-    method: 'patch', path: '/cars/:id/units/:unit_id', access: 'member', summary: 'Rename a unit or set its status; only the owner retires one',
+    method: 'patch', path: '/cars/:id/units/:unit_id', access: 'member',
+    summary: 'Rename a unit or set its status; only the owner retires one',
     body: z.object({ plate: plateField, status: unitStatusSchema }).partial(), response: unitSchema,
   },
   upload: {
-    method: 'post', path: '/uploads', access: 'member', summary: 'Store an image of at most 10 MB', creates: true, upload: true,
+    method: 'post', path: '/uploads', access: 'member', summary: 'Store an image of at most 10 MB', creates: true,
+    upload: true,
     response: z.object({ url: z.string() }),
   },
 })

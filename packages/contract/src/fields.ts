@@ -73,7 +73,7 @@ export const emailField = pasted
   .max(254)
   .check(z.email({ pattern: z.regexes.html5Email, error: PROBLEMS.email }))
 
-/** For forms that take an address for the first time. `dewi@gmail` is a slip there, though such an account may exist. */
+/** For forms that take a new address. `dewi@gmail` is a slip there, though such an account may exist. */
 export const newEmailField = emailField.refine((email) => email.split('@')[1]?.includes('.'), PROBLEMS.email_ending)
 
 export const latField = z.number().min(-90).max(90)

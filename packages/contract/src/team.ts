@@ -35,12 +35,18 @@ export const deletionRequestSchema = z.object({
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>
 
 export const teamEndpoints = defineEndpoints({
-  listStaff: { method: 'get', path: '/staff', access: 'owner', summary: 'Members and open invitations', query: pageQuery, response: pageOf(memberSchema) },
+  listStaff: {
+    method: 'get', path: '/staff', access: 'owner', summary: 'Members and open invitations', query: pageQuery,
+    response: pageOf(memberSchema),
+  },
   inviteStaff: {
     method: 'post', path: '/staff/invite', access: 'owner', summary: 'Invite someone by e-mail', creates: true,
     body: z.object({ email: emailField }), response: memberSchema,
   },
-  removeStaff: { method: 'delete', path: '/staff/:id', access: 'member', summary: 'Remove a member; staff may remove only themselves' },
+  removeStaff: {
+    method: 'delete', path: '/staff/:id', access: 'member',
+    summary: 'Remove a member; staff may remove only themselves',
+  },
   listInvitations: {
     method: 'get', path: '/invitations', access: 'user', summary: 'The user\'s open invitations, newest first',
     response: z.object({ items: z.array(invitationSchema) }),
@@ -54,7 +60,8 @@ export const teamEndpoints = defineEndpoints({
     summary: 'Turn an invitation down',
   },
   requestDeletion: {
-    method: 'post', path: '/deletion-requests', access: 'user', summary: 'Ask for the user\'s data to be erased; ends all their tokens', creates: true,
+    method: 'post', path: '/deletion-requests', access: 'user',
+    summary: 'Ask for the user\'s data to be erased; ends all their tokens', creates: true,
     response: deletionRequestSchema,
   },
   adminListDeletionRequests: {

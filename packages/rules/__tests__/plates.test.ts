@@ -32,7 +32,8 @@ describe('a pasted list', () => {
   })
 
   test('names a line in which the plate cannot be told from another column', () => {
-    expect(readPlateList('B 1234 XY\nB 5678 ZZ\tCX-5\tPutih').unclear).toEqual({ line: 2, text: 'B 5678 ZZ CX-5 Putih' })
+    expect(readPlateList('B 1234 XY\nB 5678 ZZ\tCX-5\tPutih').unclear)
+      .toEqual({ line: 2, text: 'B 5678 ZZ CX-5 Putih' })
   })
 
   test.each(['12-345 TL', '54321', '1.234.AB', 'BOSS', 'กข 1234', '1ABC234', '7'])('%j alone is a plate', (plate) => {

@@ -20,10 +20,10 @@ export type Language = keyof typeof MARKS
 
 /** The currencies that a sign or a word can stand for, besides their own codes. */
 const CURRENCIES_BY_SIGN: Partial<Record<string, string[]>> = {
-  'RP': ['IDR'],
-  'RUPIAH': ['IDR'],
-  'RM': ['MYR'],
-  '$': ['USD', 'AUD', 'BND', 'CAD', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD'],
+  RP: ['IDR'],
+  RUPIAH: ['IDR'],
+  RM: ['MYR'],
+  $: ['USD', 'AUD', 'BND', 'CAD', 'HKD', 'MXN', 'NZD', 'SGD', 'TWD'],
   '€': ['EUR'],
   '£': ['GBP'],
   '¥': ['JPY', 'CNY'],
@@ -80,7 +80,7 @@ export const parseAmount = (typed: string, money?: Currency): ParsedAmount => {
   return Number.isSafeInteger(value) ? { value } : { problem: 'not_a_number' }
 }
 
-/** Whether an amount is under a hundredth of a usual one, as when `150` is typed for 150,000. Zero is meant as it is. */
+/** Whether an amount is under a hundredth of a usual one, as when `150` is typed for 150,000. Zero is not. */
 export const looksLikeShorthand = (amount: number, usual: number): boolean => amount > 0 && amount * 100 < usual
 
 /** Written without `Intl`, whose engines disagree on how many decimals a currency has. */
@@ -93,5 +93,5 @@ export const formatAmount = (minorUnits: number, decimals: number, language: Lan
 
 export const currencySymbol = (currency: string): string => SYMBOLS[currency] ?? currency
 
-export const formatMoney = (minorUnits: number, { currency, currency_decimals }: Currency, language: Language): string =>
-  `${currencySymbol(currency)}\u00a0${formatAmount(minorUnits, currency_decimals, language)}`
+export const formatMoney = (minorUnits: number, money: Currency, language: Language): string =>
+  `${currencySymbol(money.currency)}\u00a0${formatAmount(minorUnits, money.currency_decimals, language)}`

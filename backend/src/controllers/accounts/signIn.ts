@@ -15,7 +15,8 @@ import { identifyClient, networkOf } from './clients'
 
 const TOKEN_LIFE_MS = 30 * DAY_MS
 
-const wrongCredentials = (): ApiError => new ApiError('unauthorized', { message: 'Wrong e-mail address, password or code' })
+const wrongCredentials = (): ApiError =>
+  new ApiError('unauthorized', { message: 'Wrong e-mail address, password or code' })
 
 const userByPassword = async (db: Db, email: string, password: string): Promise<UserRow | undefined> => {
   const user = await findUserByEmail(db, email)

@@ -15,7 +15,13 @@ const readUnit = async (scope: Scope, carId: string, unitId: string | undefined)
   return found(units.find(({ id }) => id === unitId))
 }
 
-const setStatus = async (scope: Scope, stock: Stock, carId: string, unitId: string, status: UnitStatus): Promise<void> => {
+const setStatus = async (
+  scope: Scope,
+  stock: Stock,
+  carId: string,
+  unitId: string,
+  status: UnitStatus,
+): Promise<void> => {
   const { today } = scope.clock
   if (status === 'available') {
     await liftTodaysBlocks(scope, unitId)

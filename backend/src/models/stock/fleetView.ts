@@ -40,7 +40,10 @@ const toFleetFacts = (stock: TodayRow | undefined, clock: Clock): Pick<Car, 'uni
 }
 
 /** Gives the function that adds to each of these cars its units and today's free number. */
-export const loadFleetView = async ({ db, businessId, clock }: Scope, cars: CarRow[]): Promise<(car: CarRow) => Car> => {
+export const loadFleetView = async (
+  { db, businessId, clock }: Scope,
+  cars: CarRow[],
+): Promise<(car: CarRow) => Car> => {
   const rows = await readManyToday(db, { businessId, today: clock.today, carIds: cars.map((car) => car.id) })
   const stocks = new Map(rows.map((row) => [row.id, row]))
   return (car) => Object.assign(toCarModel(car), toFleetFacts(stocks.get(car.id), clock))

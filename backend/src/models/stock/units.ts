@@ -28,22 +28,37 @@ const storingPlates = async <Result>(
   })
 }
 
-const updateUnits = async ({ db, businessId }: Scope, by: 'id' | 'car_model_id', id: string, changes: Updateable<CarUnitsTable>): Promise<void> => {
-  await db.updateTable('car_units').set(changes).where('business_id', '=', businessId).where(by, '=', id).where('retired_on', 'is', null).execute()
+const updateUnits = async (
+  { db, businessId }: Scope,
+  by: 'id' | 'car_model_id',
+  id: string,
+  changes: Updateable<CarUnitsTable>,
+): Promise<void> => {
+  await db.updateTable('car_units').set(changes).where('business_id', '=', businessId).where(by, '=', id)
+    .where('retired_on', 'is', null).execute()
 }
 
 /** Those that are not retired. */
 export const countUnits = async ({ db, businessId }: Scope, carId: string): Promise<number> => {
   const { count } = await db.selectFrom('car_units').select(db.fn.countAll<number>().as('count'))
-    .where('business_id', '=', businessId).where('car_model_id', '=', carId).where('retired_on', 'is', null).executeTakeFirstOrThrow()
+    .where('business_id', '=', businessId).where('car_model_id', '=', carId)
+    .where('retired_on', 'is', null).executeTakeFirstOrThrow()
   return count
 }
 
 /** `field` is where the caller sent the plates, for the error. */
-export const insertUnits = (scope: Scope, carId: string, plates: string[], field: 'plate' | 'plates'): Promise<{ id: string }[]> =>
-  storingPlates(scope, { field, plates }, () => scope.db.insertInto('car_units')
-    .values(plates.map((plate) => ({ business_id: scope.businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: scope.clock.today })))
-    .returning('id').execute())
+export const insertUnits = (
+  scope: Scope,
+  carId: string,
+  plates: string[],
+  field: 'plate' | 'plates',
+): Promise<{ id: string }[]> => {
+  const shared = { business_id: scope.businessId, car_model_id: carId, added_on: scope.clock.today }
+  const units = plates.map((plate) => ({ ...shared, plate, plate_key: plateKey(plate) }))
+  const write = (): Promise<{ id: string }[]> => scope.db.insertInto('car_units')
+    .values(units).returning('id').execute()
+  return storingPlates(scope, { field, plates }, write)
+}
 
 /** A unit may always respell its own plate, even while it has a twin. */
 export const renameUnit = (scope: Scope, unit: { id: string, plate: string }, plate: string): Promise<void> => {
@@ -55,6 +70,8 @@ export const renameUnit = (scope: Scope, unit: { id: string, plate: string }, pl
   return storingPlates(scope, { field: 'plate', plates: [plate] }, write)
 }
 
-export const retireUnit = (scope: Scope, unitId: string): Promise<void> => updateUnits(scope, 'id', unitId, { retired_on: scope.clock.today })
+export const retireUnit = (scope: Scope, unitId: string): Promise<void> =>
+  updateUnits(scope, 'id', unitId, { retired_on: scope.clock.today })
 
-export const retireUnitsOf = (scope: Scope, carId: string): Promise<void> => updateUnits(scope, 'car_model_id', carId, { retired_on: scope.clock.today })
+export const retireUnitsOf = (scope: Scope, carId: string): Promise<void> =>
+  updateUnits(scope, 'car_model_id', carId, { retired_on: scope.clock.today })
