@@ -89,7 +89,7 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
       </CalendarCard>
       {calendar.data && day && (
         <>
-          <DayFigures day={day} basePrice={calendar.data.base_price} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
+          <DayFigures day={day} basePrice={calendar.data.base_price} view={view} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
           {(['requests', 'booked'] as const).map((kind) => day[kind] > 0 && <DayBookings key={kind} carId={carId} date={day.date} kind={kind} count={day[kind]} />)}
           {day.requests + day.booked === 0 && <Text color="muted">{t('allotment.day.noBookings')}</Text>}
           <Button

@@ -61,5 +61,6 @@ const together = (a: CalendarDay, b: CalendarDay): CalendarDay => {
 export const totalDays = ([first, ...others]: NamedCalendar[]): CalendarDay[] =>
   first?.days.map((day, index) => others.reduce((total, { days }) => together(total, days[index] ?? day), day)) ?? []
 
-/** Whether the day has a price or a rule of its own. */
-export const hasTerms = (day: CalendarDay): boolean => day.price_override !== null || day.min_days > 1 || !day.handover
+/** Whether the day has a rule of its own or, among prices, a price of its own. */
+export const hasTerms = (day: CalendarDay, view: CalendarView): boolean =>
+  day.min_days > 1 || !day.handover || (view === 'prices' && day.price_override !== null)

@@ -33,12 +33,16 @@ const DayCell = ({ day, view, marksTerms, name, onPress, selected, children, sty
   const look = state && STATE_LOOKS[state]
   const tone = look && tones[look.tone]
   const ink = tone && { color: tone.text }
-  const stateIcon = look && <Icon name={look.icon} size={view === 'stock' ? 13 : 10} color={tone?.text} />
+  const stateIcon = look && <Icon name={look.icon} size={13} color={tone?.text} />
+  const ratio = (
+    <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, ink]}>{booked}/{open}</Text>
+  )
+  const hasOwnPrice = day.price_override !== null
   const spoken = [
     t('allotment.cell', { day: name, free, booked, open }),
     state && t(`allotment.state.${state}`),
     override !== null && t('allotment.key.override'),
-    (view === 'prices' || day.price_override !== null) && t('allotment.day.price', { price: format.money(day.daily_price) }),
+    (view === 'prices' || hasOwnPrice) && t('allotment.day.price', { price: format.money(day.daily_price) }),
     day.min_days > 1 && t('allotment.day.minDays', { count: day.min_days }),
     !day.handover && t('allotment.edit.handover.stop'),
     requests > 0 && t('allotment.requests', { count: requests }),
@@ -52,23 +56,27 @@ const DayCell = ({ day, view, marksTerms, name, onPress, selected, children, sty
       style={[styles.cell, selected && styles.tinted, tone && { backgroundColor: tone.background }, style]}
     >
       {children}
-      <View style={styles.figure}>
-        {view === 'stock' && stateIcon}
-        {view === 'stock'
-          ? <Text {...CELL_TEXT} variant="figure" testID="free" style={[styles.free, ink]}>{free}</Text>
-          : (
-              <Text {...CELL_TEXT} testID="price" weight={day.price_override === null ? 'regular' : 'bold'} style={[styles.price, ink]}>
+      {view === 'stock'
+        ? (
+            <>
+              <View style={styles.figure}>
+                {stateIcon}
+                <Text {...CELL_TEXT} variant="figure" testID="free" style={[styles.free, ink]}>{free}</Text>
+              </View>
+              {ratio}
+            </>
+          )
+        : (
+            <>
+              <Text {...CELL_TEXT} testID="price" weight={hasOwnPrice ? 'bold' : 'regular'} style={[styles.price, ink]}>
                 {format.shortMoney(day.daily_price)}
               </Text>
-            )}
-      </View>
-      <View style={styles.figure}>
-        {view === 'prices' && stateIcon}
-        <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, ink]}>{booked}/{open}</Text>
-      </View>
-      {marksTerms && <TermMarks day={day} />}
+              {stateIcon ?? ratio}
+            </>
+          )}
+      {marksTerms && <TermMarks day={day} view={view} />}
       {requests > 0 && <View style={styles.requests}><RequestsMark count={requests} /></View>}
-      {override !== null && <View style={styles.override}><OverrideMark /></View>}
+      {view === 'stock' && override !== null && <View style={styles.override}><OverrideMark /></View>}
       {selected && <View style={styles.ring} />}
     </Touchable>
   )
@@ -79,7 +87,7 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: colors.tint },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   free: { fontSize: 19, lineHeight: 23 },
-  price: { fontSize: 12, lineHeight: 23, letterSpacing: -0.3 },
+  price: { fontSize: 12, lineHeight: 20, letterSpacing: -0.3 },
   ratio: { fontSize: 11, lineHeight: 14 },
   longRatio: { fontSize: 9 },
   requests: { position: 'absolute', top: 2, right: 2 },

@@ -15,7 +15,7 @@ import { useSession } from '@/context/SessionContext'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 import type { Translate } from '@/lang/i18n'
-import { stateOf } from '@/utils/calendar'
+import { type CalendarView, hasTerms, stateOf } from '@/utils/calendar'
 
 const FIGURES = ['in_service', 'open', 'booked', 'free'] as const
 
@@ -32,19 +32,22 @@ const overrideText = ({ override, in_service }: CalendarDay, t: Translate): stri
 interface DayFiguresProps {
   day: CalendarDay
   basePrice: number
+  view: CalendarView
   /** Those that cover the day. */
   blocks: Block[]
   onOpenBlock: (block: Block) => void
 }
 
 /** Why a day has its number, its price and its marks. */
-const DayFigures = ({ day, basePrice, blocks, onOpenBlock }: DayFiguresProps): ReactElement => {
+const DayFigures = ({ day, basePrice, view, blocks, onOpenBlock }: DayFiguresProps): ReactElement => {
   const t = useT()
   const format = useFormat()
   const { business } = useSession()
   const state = stateOf(day)
+  const terms = <DayTerms day={day} basePrice={basePrice} />
   return (
     <Section title={format.day(day.date, 'dddd, D MMMM YYYY')} right={state && <Tag label={t(`allotment.state.${state}`)} {...STATE_LOOKS[state]} />}>
+      {view === 'prices' && terms}
       <Card rows testID="day-figures">
         <View style={styles.figures}>
           {FIGURES.map((figure) => (
@@ -59,7 +62,7 @@ const DayFigures = ({ day, basePrice, blocks, onOpenBlock }: DayFiguresProps): R
       </Card>
       {day.short > 0 && <Banner tone="danger" icon="warning" title={t('allotment.day.short', { count: day.short })} message={t('allotment.day.shortHint')} />}
       {state === 'soldOut' && business.turnaround_minutes !== null && <Text color="muted">{t('allotment.day.gapHint')}</Text>}
-      <DayTerms day={day} basePrice={basePrice} />
+      {view === 'stock' && hasTerms(day, 'prices') && terms}
     </Section>
   )
 }

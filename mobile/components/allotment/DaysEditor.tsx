@@ -8,8 +8,10 @@ import EditTopics from '@/components/allotment/EditTopics'
 import MonthGrid from '@/components/allotment/MonthGrid'
 import PeriodFields from '@/components/allotment/PeriodFields'
 import WeekdayToggles from '@/components/allotment/WeekdayToggles'
+import Card from '@/components/base/Card'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
+import SwitchRow from '@/components/base/SwitchRow'
 import Text from '@/components/base/Text'
 import FormText from '@/components/form/FormText'
 import SaveFooter from '@/components/form/SaveFooter'
@@ -20,7 +22,7 @@ import { useEditPreview } from '@/hooks/useEditPreview'
 import { useT } from '@/hooks/useT'
 import type { CalendarView } from '@/utils/calendar'
 import { carName } from '@/utils/cars'
-import { removesNote } from '@/utils/typedEdit'
+import { removesNote, unitsActionOf } from '@/utils/typedEdit'
 
 interface DaysEditorProps {
   /** One car, or those of the fleet that are chosen. */
@@ -57,6 +59,7 @@ const DaysEditor = ({ target, children, ...start }: DaysEditorProps): ReactEleme
   }
   const tap = (date: Day): void => (typed.dates ? tapAmong(typed.dates, date) : tapInRange(date))
 
+  const couldReopen = closedCount > 0 && ![null, 'close'].includes(unitsActionOf(editor.choices))
   const hint = typed.dates ? 'tapEach' : firstTap ? 'tapLast' : 'tapFirst'
   const showsLowest = editor.view === 'prices' && edited.cars.length > 1
   const caption = (
@@ -75,12 +78,21 @@ const DaysEditor = ({ target, children, ...start }: DaysEditorProps): ReactEleme
   return (
     <Screen title={t(car ? 'allotment.edit.title' : 'allotment.edit.fleetTitle')} subtitle={car && carName(car)} footer={footer}>
       {children}
-      <EditTopics editor={editor} car={car} closedCount={closedCount} />
+      <EditTopics editor={editor} car={car} />
       <CalendarCard window={window} caption={caption}>
         <QueryState query={shownQuery}>
           {() => <MonthGrid days={shownDays} view={editor.view} isSelected={isAmong(typed)} onPick={tap} />}
         </QueryState>
       </CalendarCard>
+      {couldReopen && (
+        <Card rows>
+          <SwitchRow
+            title={t('allotment.edit.keepClosed', { count: closedCount })}
+            value={editor.choices.keepClosed}
+            onChange={(keepClosed) => editor.choose({ keepClosed })}
+          />
+        </Card>
+      )}
       <PeriodFields
         value={typed}
         errors={errors}

@@ -7,8 +7,7 @@ import Card from '@/components/base/Card'
 import Section from '@/components/base/Section'
 import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
-import ValueRow from '@/components/base/ValueRow'
-import { layout } from '@/config/theme'
+import { layout, space } from '@/config/theme'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
 import { carName } from '@/utils/cars'
@@ -40,7 +39,12 @@ const FirstRows = ({ rows }: { rows: { key: string, label: string, value: string
   const t = useT()
   return (
     <Card>
-      {rows.slice(0, SHOWN).map(({ key, ...row }) => <ValueRow key={key} {...row} />)}
+      {rows.slice(0, SHOWN).map(({ key, label, value }) => (
+        <View key={key} accessible style={styles.row}>
+          <Text color="muted">{label}</Text>
+          <Text variant="label" align="right" style={styles.value}>{value}</Text>
+        </View>
+      ))}
       {rows.length > SHOWN && <Text color="muted">{t('allotment.more', { count: rows.length - SHOWN })}</Text>}
     </Card>
   )
@@ -100,4 +104,7 @@ export const OutcomeDetails = ({ outcome: { changes, short }, edit, cars }: Outc
 
 const styles = StyleSheet.create({
   line: { ...layout.wrap, justifyContent: 'space-between', minHeight: 24 },
+  // Two prices stay on one line, under the label if need be.
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  value: { flexGrow: 1 },
 })

@@ -3,10 +3,8 @@ import { currencySymbol } from '@rental/rules'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import CountField from '@/components/allotment/CountField'
-import Card from '@/components/base/Card'
-import ChoiceChips from '@/components/base/ChoiceChips'
+import TopicToggles from '@/components/allotment/TopicToggles'
 import Segments from '@/components/base/Segments'
-import SwitchRow from '@/components/base/SwitchRow'
 import Text from '@/components/base/Text'
 import FormAmount from '@/components/form/FormAmount'
 import { space } from '@/config/theme'
@@ -15,19 +13,17 @@ import { liveUnits } from '@/hooks/useCars'
 import type { EditForm } from '@/hooks/useEditForm'
 import { useFormat } from '@/hooks/useFormat'
 import { useT } from '@/hooks/useT'
-import { EDIT_TOPICS, type EditTopic, type PriceAction, type UnitsAction } from '@/utils/typedEdit'
+import type { EditTopic, PriceAction, UnitsAction } from '@/utils/typedEdit'
 
 interface TopicProps {
   editor: EditForm
   /** Absent in an edit of the fleet, where no one number or price suits every car. */
   car?: Car
-  /** How many of the chosen days are closed now. */
-  closedCount: number
 }
 
-const Units = ({ editor, car, closedCount }: TopicProps): ReactElement => {
+const Units = ({ editor, car }: TopicProps): ReactElement => {
   const t = useT()
-  const { units, keepClosed } = editor.choices
+  const { units } = editor.choices
   const unitCount = car ? liveUnits(car).length : 0
   const actions: UnitsAction[] = car ? ['close', 'open', 'number', 'clear'] : ['close', 'reopen']
   return (
@@ -50,15 +46,6 @@ const Units = ({ editor, car, closedCount }: TopicProps): ReactElement => {
         />
       )}
       {units && units !== 'number' && <Text color="muted">{t(`allotment.edit.hints.${units}`)}</Text>}
-      {units && units !== 'close' && closedCount > 0 && (
-        <Card rows>
-          <SwitchRow
-            title={t('allotment.edit.keepClosed', { count: closedCount })}
-            value={keepClosed}
-            onChange={(keep) => editor.choose({ keepClosed: keep })}
-          />
-        </Card>
-      )}
     </>
   )
 }
@@ -139,30 +126,28 @@ const PANELS: Record<EditTopic, (props: TopicProps) => ReactElement> = {
   handover: Handover,
 }
 
-/** What the edit changes: a chip for each topic, and the fields of those that are ticked. */
+/** What the edit changes: a toggle for each topic, and the fields of those that are ticked. */
 const EditTopics = (props: TopicProps): ReactElement => {
   const t = useT()
   const { choices: { topics }, choose } = props.editor
-  const toggle = (topic: EditTopic): void =>
-    choose({ topics: EDIT_TOPICS.filter((other) => topics.includes(other) !== (other === topic)) })
   return (
     <View style={styles.topics}>
-      <ChoiceChips
-        label={t('allotment.edit.what')}
-        options={EDIT_TOPICS.map((value) => ({ value, label: t(`allotment.edit.topics.${value}`) }))}
-        value={topics}
-        onPick={toggle}
-      />
+      <TopicToggles value={topics} onChange={(ticked) => choose({ topics: ticked })} />
       {topics.map((topic) => {
         const Panel = PANELS[topic]
-        return <View key={topic} style={styles.panel}><Panel {...props} /></View>
+        return (
+          <View key={topic} style={styles.panel}>
+            {topics.length > 1 && <Text variant="title" role="heading">{t(`allotment.edit.topics.${topic}`)}</Text>}
+            <Panel {...props} />
+          </View>
+        )
       })}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  topics: { gap: space.md, marginTop: -space.xs },
+  topics: { gap: space.md },
   panel: { gap: space.sm },
 })
 

@@ -41,6 +41,8 @@ export const CalendarKey = ({ days = [], view, listed }: CalendarKeyProps): Reac
     return [<Icon key={state} name={icon} size={13} color={tones[tone].text} />, t(`allotment.state.${state}`)]
   }
   const free: Entry = [<Text key="free" variant="label" weight="bold">2</Text>, t('allotment.key.free')]
+  const override: Entry = [<OverrideMark key="override" />, t('allotment.key.override')]
+  const ownPrice: Entry = [<TermIcon key="price" of="price" />, t('allotment.key.ownPrice')]
   return (
     <Key
       listed={listed}
@@ -48,10 +50,10 @@ export const CalendarKey = ({ days = [], view, listed }: CalendarKeyProps): Reac
         ...view === 'stock' ? [free] : [],
         [<Text key="ratio" variant="caption">1/3</Text>, t('allotment.key.ratio')],
         [<RequestsMark key="requests" count={1} />, t('allotment.key.requests')],
-        [<OverrideMark key="override" />, t('allotment.key.override')],
+        ...view === 'stock' ? [override] : [],
         ...(['soldOut', 'short', 'closed'] as const).map(stateEntry),
         ...ifAny((day) => stateOf(day) === 'offRoad', stateEntry('offRoad')),
-        ...ifAny((day) => day.price_override !== null, [<TermIcon key="price" of="price" />, t('allotment.key.ownPrice')]),
+        ...ifAny((day) => view === 'prices' && day.price_override !== null, ownPrice),
         ...ifAny((day) => day.min_days > 1, [<MinDaysMark key="days" count={3} />, t('allotment.key.minDays')]),
         ...ifAny((day) => !day.handover, [<TermIcon key="stop" of="noHandover" />, t('allotment.edit.handover.stop')]),
       ]}

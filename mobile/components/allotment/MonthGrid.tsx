@@ -10,7 +10,8 @@ import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { type CalendarView, dayOnWeekday, hasTerms, inWeeks, WEEKDAYS } from '@/utils/calendar'
 
-const CELL_HEIGHT = 66
+const CELL_HEIGHT = 60
+const MARKS_HEIGHT = 11
 const GAP = 2
 
 /** The room that five weeks take, to keep while they load. */
@@ -26,7 +27,7 @@ interface MonthGridProps {
 const MonthGrid = ({ days, view, isSelected, onPick }: MonthGridProps): ReactElement => {
   const format = useFormat()
   const today = useToday()
-  const marksTerms = days.some(hasTerms)
+  const marksTerms = days.some((day) => hasTerms(day, view))
   const cell = (day: CalendarDay): ReactElement => {
     const { date } = day
     const startsMonth = date.endsWith('-01')
@@ -39,7 +40,7 @@ const MonthGrid = ({ days, view, isSelected, onPick }: MonthGridProps): ReactEle
         name={format.day(date)}
         selected={isSelected(date)}
         onPress={() => onPick(date)}
-        style={styles.cell}
+        style={[styles.cell, marksTerms && styles.marked]}
       >
         <Text {...CELL_TEXT} color={date === today ? 'link' : 'text'} weight={date === today || startsMonth ? 'bold' : 'regular'} style={styles.date}>
           {format.day(date, startsMonth && day.requests === 0 ? 'D MMM' : 'D')}
@@ -66,6 +67,7 @@ const styles = StyleSheet.create({
   week: { flexDirection: 'row', gap: GAP },
   weekday: { flex: 1, height: 20 },
   cell: { flex: 1, height: CELL_HEIGHT },
+  marked: { height: CELL_HEIGHT + MARKS_HEIGHT },
   date: { alignSelf: 'stretch', paddingLeft: 5, fontSize: 11, lineHeight: 14 },
 })
 

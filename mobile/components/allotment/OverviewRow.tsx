@@ -27,7 +27,7 @@ export const OverviewLabel = ({ car, plate }: { car: FleetRow, plate?: string })
 const Days = ({ car, view }: { car: FleetRow, view: CalendarView }): ReactElement[] => {
   const format = useFormat()
   const navigation = useNavigation()
-  const marksTerms = car.days.some(hasTerms)
+  const marksTerms = car.days.some((day) => hasTerms(day, view))
   return car.days.map((day) => (
     <DayCell
       key={day.date}

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Card from '@/components/base/Card'
+import Row from '@/components/base/Row'
 import SwitchRow from '@/components/base/SwitchRow'
+import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import { space } from '@/config/theme'
 import { useSession } from '@/context/SessionContext'
+import { useT } from '@/hooks/useT'
 
 interface RuleCardProps {
   title: string
@@ -19,10 +22,13 @@ interface RuleCardProps {
 }
 
 const RuleCard = ({ title, hint, on, onSwitch, example, advice, children }: RuleCardProps): ReactElement => {
+  const t = useT()
   const { isOwner } = useSession()
   return (
     <Card rows>
-      <SwitchRow title={title} subtitle={hint} value={on} disabled={!isOwner} onChange={onSwitch} />
+      {isOwner
+        ? <SwitchRow title={title} subtitle={hint} value={on} onChange={onSwitch} />
+        : <Row title={title} subtitle={hint} right={<Tag label={t(on ? 'selling.on' : 'selling.off')} />} />}
       <View style={styles.body}>
         {on && children}
         <Text aria-live="polite" color={on ? 'text' : 'muted'}>{example}</Text>

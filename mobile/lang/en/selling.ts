@@ -2,6 +2,8 @@ export const selling = {
   title: 'Selling rules',
   hint: 'Turnaround, notice, handover hours',
   ownerOnly: 'Only the owner can change these.',
+  on: 'On',
+  off: 'Off',
   staysAsIs: 'Bookings and requests that you already have stay as they are.',
   saved: 'Selling rules saved',
   shorter: '%{rule}: shorter',

@@ -109,7 +109,7 @@ export const allotment: Translation<typeof english> = {
     shortBy: '%{days}: kurang %{count}',
     shortHint: 'Pesanan tetap berlaku. Tidak ada yang dibatalkan.',
     saved: 'Tersimpan',
-    fleetSaved: 'Tersimpan untuk armada',
+    fleetSaved: 'Armada diatur',
     undo: 'Urungkan',
     undone: 'Perubahan diurungkan',
     cannotUndo: 'Tidak diurungkan: tanggal ini sudah diubah lagi.',

@@ -5,6 +5,8 @@ export const selling: Translation<typeof english> = {
   title: 'Aturan sewa',
   hint: 'Jeda antarsewa, batas pemesanan, jam serah terima',
   ownerOnly: 'Hanya pemilik yang bisa mengubahnya.',
+  on: 'Aktif',
+  off: 'Nonaktif',
   staysAsIs: 'Pesanan dan permintaan yang sudah ada tidak berubah.',
   saved: 'Aturan sewa tersimpan',
   shorter: '%{rule}: lebih singkat',
