@@ -57,6 +57,25 @@ test('restarted with only the server unreachable, the app shows its lists and ca
   await expect(app.text(/^Offline/)).toHaveCount(0)
 })
 
+test('a request seen on Home, and then its accept, are in their lists offline', async ({ app, context, page, server }) => {
+  const { owner, booking } = await createChat(server)
+  await app.open(owner)
+  await untilCached(page, '/bookings', booking.id)
+  await createChat(server, { owner, display_name: 'Budi Santoso' })
+  await page.getByTestId(`booking-${booking.id}`).getByRole('button').click()
+  await app.button('Accept').click()
+  await expect(app.text('Accepted by you')).toBeVisible()
+  await app.button('Back').click()
+  await expect(app.text('Budi Santoso')).toBeVisible()
+
+  await context.setOffline(true)
+  await app.tab('Bookings').click()
+  await expect(app.button(/^(?!New request).*Budi Santoso/)).toBeVisible()
+  await expect(app.button(/Sari Wulandari/)).toHaveCount(0)
+  await page.getByRole('tab', { name: 'Upcoming' }).click()
+  await expect(app.button(/Sari Wulandari/)).toBeVisible()
+})
+
 test('a thread is readable offline, and nothing typed there is queued', async ({ app, page, server }) => {
   const chat = await createChat(server)
   const link = await controlLink(page)
