@@ -28,13 +28,21 @@ const backlogOf = (client: QueryClient): Backlog => {
   return backlog
 }
 
-export const under = (roots: readonly Root[]): QueryFilters =>
+const under = (roots: readonly Root[]): QueryFilters =>
   ({ predicate: ({ queryKey }) => roots.includes(queryKey[0] as Root) })
+
+/** Drops the answers on their way to the focused screen: they may predate a change, and would be taken as fresh. */
+export const cancelOnShow = (client: QueryClient, roots: readonly Root[]): Promise<void> =>
+  client.cancelQueries({ ...under(roots), type: 'active' })
 
 /** Refetches what the focused screen shows under these roots. The rest is marked, and refetched when it is shown. */
 export const refetchNow = async (client: QueryClient, roots: readonly Root[]): Promise<void> => {
-  // A first load that is under way may predate the change, and invalidating alone would keep it.
-  await client.cancelQueries(under(roots))
+  // A list that is being fetched for offline use is better old than missing, so it is marked once it has come.
+  const unseen = client.getQueryCache().findAll({ ...under(roots), type: 'inactive', fetchStatus: 'fetching' })
+  for (const { queryKey, promise } of unseen) {
+    promise?.then(() => client.invalidateQueries({ queryKey, exact: true }), () => undefined)
+  }
+  await cancelOnShow(client, roots)
   await client.invalidateQueries(under(roots))
 }
 

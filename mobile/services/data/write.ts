@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query'
 import { type Answer, type CallInput, send, type UncheckedInput } from '@/services/data/api'
 import type { Intent } from '@/services/data/intent'
 import type { Root } from '@/services/data/read'
-import { refetchAfterEvent, refetchAfterWrite, under } from '@/services/data/refetch'
+import { cancelOnShow, refetchAfterEvent, refetchAfterWrite } from '@/services/data/refetch'
 import { toFailure } from '@/services/failure'
 import { atMost } from '@/utils/wait'
 
@@ -42,8 +42,7 @@ export const write = <E extends Endpoint>(
     throw error
   })
   if (store) {
-    // An answer on its way may predate the write, and would undo what is stored here.
-    await client.cancelQueries(under(stale))
+    await cancelOnShow(client, stale)
     store(client, answer)
   } else {
     await atMost(REFETCH_WAIT_MS, refetching)
