@@ -100,6 +100,7 @@ export const useDirectBookingForm = (params: DirectBookingStart): DirectBookingF
       id,
       customer: { name, phone },
       total: total ?? undefined,
+      with_driver: withDriver,
       // A unit is named only if the user chose it, so that a suggestion that was taken meanwhile gives way to the next.
       unit_id: namedPlacement?.unit.id,
       make_room: Boolean(placement?.moves.length),
@@ -118,7 +119,9 @@ export const useDirectBookingForm = (params: DirectBookingStart): DirectBookingF
   const hasTyped = [typed.name, typed.phone, typed.total, typed.notes].some((text) => text.trim() !== '')
   const leave = useDiscardGuard(hasTyped, () => navigation.replace('BookingDetail', { id }))
 
-  const listPrice = (typed.with_driver ? room.offer?.total_with_driver : room.offer?.total) ?? undefined
+  // The switch is gone if the model loses its driver while the form is open.
+  const withDriver = typed.with_driver && room.offer?.total_with_driver !== null
+  const listPrice = (withDriver ? room.offer?.total_with_driver : room.offer?.total) ?? undefined
   const named = parseAmount(typed.total, business)
   const total = 'value' in named ? named.value : listPrice
 

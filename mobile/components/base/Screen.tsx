@@ -17,12 +17,16 @@ interface ScreenProps extends HeaderProps {
   footer?: ReactNode
   /** False where the content scrolls by itself, as a list does. It then has no padding. */
   scroll?: boolean
+  /** More room between the field in focus and the keyboard, for what appears under it. */
+  roomUnderField?: number
   /** Pull to refresh. */
   onRefresh?: () => unknown
 }
 
 /** The frame of every screen. Tab screens get the gear, and the others a back button. */
-const Screen = ({ children, top, footer, scroll = true, onRefresh, ...header }: ScreenProps): ReactElement => {
+const Screen = (
+  { children, top, footer, scroll = true, roomUnderField = 0, onRefresh, ...header }: ScreenProps,
+): ReactElement => {
   const online = useOnline()
   const tabBarHeight = useContext(BottomTabBarHeightContext)
   const isTab = tabBarHeight !== undefined
@@ -41,7 +45,7 @@ const Screen = ({ children, top, footer, scroll = true, onRefresh, ...header }: 
         {scroll
           ? (
               <KeyboardAwareScrollView
-                bottomOffset={(footer ? footerHeight : 0) + 2 * space.lg}
+                bottomOffset={(footer ? footerHeight : 0) + 2 * space.lg + roomUnderField}
                 extraKeyboardSpace={footer ? -bottom : 0}
                 keyboardShouldPersistTaps="handled"
                 refreshControl={refreshControl}

@@ -6,7 +6,6 @@ import Section from '@/components/base/Section'
 import Text from '@/components/base/Text'
 import CarPicker from '@/components/direct/CarPicker'
 import ChosenCar from '@/components/direct/ChosenCar'
-import FieldNote from '@/components/form/FieldNote'
 import type { DirectBookingForm } from '@/hooks/useDirectBookingForm'
 import { useT } from '@/hooks/useT'
 
@@ -27,11 +26,9 @@ const CarSection = ({ booking, cars }: { booking: DirectBookingForm, cars: Car[]
 
   const timesAreWrong = !availability.isEnabled || availability.error?.code === 'invalid'
   const change = <Button small variant="text" label={t('direct.car.change')} onPress={() => choose('')} />
-  const error = form.formState.submitCount > 0 ? form.formState.errors.car_model_id?.message : undefined
 
   return (
     <Section title={t('direct.car.title')} right={chosen && cars.length > 1 && change}>
-      <FieldNote error={error} />
       {timesAreWrong
         ? <Text color="muted">{t('direct.car.noTimes')}</Text>
         : (

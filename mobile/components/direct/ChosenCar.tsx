@@ -32,7 +32,10 @@ const ChosenCar = ({ booking, car }: { booking: DirectBookingForm, car: Car }): 
 
   const isNamed = placement.key === unitId
   const lostUnit = !isNamed && car.units.find((unit) => unit.id === unitId)
-  const note = t(isNamed ? 'bookings.unit.chosen' : placements.length > 1 ? 'bookings.unit.best' : 'bookings.unit.only')
+  const suggested = placements.length > 1 ? 'bookings.unit.best' : 'bookings.unit.only'
+  const note = placement.moves.length > 0
+    ? t('bookings.unit.afterMoves', { count: placement.moves.length })
+    : t(isNamed ? 'bookings.unit.chosen' : suggested)
   const change = placements.length > 1
     ? { label: t('direct.car.otherUnit'), onPress: () => setChoosing(true) }
     : undefined

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import type { RenterProfile } from '@rental/contract'
+import { isWithdrawn, type RenterProfile } from '@rental/contract'
 import { type ReactElement, useState } from 'react'
 import Card from '@/components/base/Card'
 import Icon from '@/components/base/Icon'
@@ -18,11 +18,12 @@ const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): R
   const [rating, setRating] = useState(false)
   const { id, state, review } = rental
   const canBeRated = state === 'returned' && rental.source === 'marketplace'
+  const chip = <StateChip state={isWithdrawn(rental) ? 'withdrawn' : state} />
   const facts = [format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) }), format.money(rental.total)]
   return (
     <>
       <Card rows testID={`rental-${id}`}>
-        <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={<StateChip state={state} />} onPress={() => navigation.navigate('BookingDetail', { id })} />
+        <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={chip} onPress={() => navigation.navigate('BookingDetail', { id })} />
         {review
           ? <Row left={<Icon name="star" color={colors.brand} />} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
           : canBeRated && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
