@@ -12,7 +12,7 @@ const LANES = {
   reads: { total: 32, each: 8, eachInCompany: 2, waiting: 300, next: 1000 },
   writes: { total: 16, each: 4, waiting: 300, next: 1000 },
   reports: { total: 4, each: 3, eachInCompany: 1, waiting: 100, next: 100, rests: true },
-  searches: { total: 3, each: 3, waiting: 200, next: 1 },
+  searches: { total: 4, each: 4, eachInCompany: 2, waiting: 200, next: 1, rests: true },
   // Hashes and images take three of Node's four worker threads at most. Files and gzip need the last.
   'sign-ins': { total: 2, each: 2, eachInCompany: 1, waiting: 100, next: 40 },
   images: { total: 1, each: 1, waiting: 100, next: 100 },
@@ -30,7 +30,7 @@ const EMBEDDED_LANES: Record<WorkKind, LaneSize> = {
   reads: { ...LANES.reads, eachInCompany: 1 },
   writes: { ...LANES.writes, each: 2 },
   reports: { ...LANES.reports, total: 1, each: 1 },
-  searches: { ...LANES.searches, total: 1, each: 1, rests: true },
+  searches: { ...LANES.searches, total: 1, each: 1, eachInCompany: 1 },
 }
 
 /** Any other route is a plain read or write. Reports are the reads whose work grows with the fleet or the period. */
