@@ -7,9 +7,10 @@ alter table businesses
 
 -- Runs of days on which a model has its own price, a minimum length or no handover. A model's runs never overlap.
 -- They lie apart from allotment_overrides, so that reading stock never passes over prices.
+-- No foreign keys: rows are written only under their model's lock, and the checks were half of a fleet edit's time.
 create table terms_by_date (
-  business_id uuid not null references businesses,
-  car_model_id uuid not null references car_models,
+  business_id uuid not null,
+  car_model_id uuid not null,
   first_day date not null,
   last_day date not null check (last_day >= first_day),
   daily_price int check (daily_price > 0),
