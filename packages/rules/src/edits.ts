@@ -65,6 +65,8 @@ export const editedTerms = (before: DayTerms, edit: DayEdit, basePrice: number):
 
 const termsKey = ({ dailyPrice, minDays, handover }: DayTerms): string => `${dailyPrice} ${minDays} ${handover}`
 
+const USUAL_KEY = termsKey(USUAL_TERMS)
+
 /** A model's runs after some dates, which are in order, have taken new terms. Days on the usual terms need no run. */
 export const withTerms = (runs: TermsRun[], dates: Day[], change: (before: DayTerms, date: Day) => DayTerms): TermsRun[] => {
   const [firstDate, lastDate] = [dates[0], dates.at(-1)]
@@ -75,11 +77,12 @@ export const withTerms = (runs: TermsRun[], dates: Day[], change: (before: DayTe
   const reach = { from: earlierDay(runs[0]?.from ?? firstDate, firstDate), to: laterDay(runs.at(-1)?.to ?? lastDate, lastDate) }
   const days = eachDay(reach).map((date) => {
     const before = termsSetOn(runs, date)
-    return { date, terms: changed.has(date) ? change(before, date) : before }
+    const terms = changed.has(date) ? change(before, date) : before
+    return { date, terms, key: termsKey(terms) }
   })
-  return runsOf(days, ({ terms }) => termsKey(terms))
-    .filter(({ first }) => termsKey(first.terms) !== termsKey(USUAL_TERMS))
-    .map(({ from, to, first }) => ({ ...first.terms, from, to }))
+  return runsOf(days, ({ key }) => key)
+    .filter(({ first }) => first.key !== USUAL_KEY)
+    .map(({ from, to, first: { terms: { dailyPrice, minDays, handover } } }) => ({ from, to, dailyPrice, minDays, handover }))
 }
 
 /** A day's terms on a calendar. */

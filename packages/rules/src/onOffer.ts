@@ -1,4 +1,4 @@
-import { addDays, type Day, type DayRange, MINUTE_MS } from './days'
+import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS } from './days'
 import { fits, fullDays, unitOptions, type Want } from './planner'
 import type { Stock, StockDay } from './stock'
 import { type Clock, daysTouched, type Span, startOfDay } from './zones'
@@ -11,8 +11,9 @@ const marketplaceWant = (span: Span, zone: string): Want => ({ id: '', ...span, 
 export const hasRoomFor = (stock: Stock, span: Span, clock: Clock): boolean =>
   fits(stock, marketplaceWant(span, clock.zone), clock)
 
-/** The days whose live holds can touch a rental on these days, through a turnaround of up to 24 hours. */
-export const daysAround = ({ from, to }: DayRange): DayRange => ({ from: addDays(from, -2), to: addDays(to, 2) })
+/** The days whose live holds can touch this rental, through a turnaround of up to 24 hours. */
+export const daysAround = ({ start, end }: Span, zone: string): DayRange =>
+  daysTouched({ start: start - DAY_MS, end: end + DAY_MS }, zone)
 
 /**
  * What `hasRoomFor` would say, from only the live holds of the `daysAround` the rental. Null where those cannot tell:

@@ -8,7 +8,6 @@ import type { Db } from '../../database/tables'
 import { findOffer, OFFER_ORDER, type OfferRow, pageOfOffers } from '../../models/marketplace/offers'
 import { loadOnSale } from '../../models/marketplace/onSale'
 import { loadOfferedStocks } from '../../models/stock/stock'
-import { termDays } from '../../models/stock/terms'
 import { ApiError, found } from '../../utils/errors'
 import { requireRentable } from '../bookings/dateChecks'
 import type { Controller } from '../controller'
@@ -30,9 +29,9 @@ const appraise = async (db: Db, offers: OfferRow[], asked: Asked, now: number): 
   const zones = [...new Set(offers.map(({ business }) => business.time_zone))]
   const clocks = new Map(zones.map((zone) => [zone, clockAt(now, zone)]))
   const clockOf = ({ business }: OfferRow): Clock => found(clocks.get(business.time_zone))
-  const days = zones.map((zone) => termDays(span, zone))
+  const days = zones.map((zone) => daysAround(span, zone))
     .reduce((a, b) => ({ from: earlierDay(a.from, b.from), to: laterDay(a.to, b.to) }))
-  const onSale = await loadOnSale(db, offers.map(({ id }) => id), daysAround(days))
+  const onSale = await loadOnSale(db, offers.map(({ id }) => id), days)
 
   const judged = offers.map((offer) => {
     const tariff = judgeRequest(onSale(offer.id), asked, clockOf(offer))

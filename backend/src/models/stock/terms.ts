@@ -15,10 +15,12 @@ export const termDays = ({ start, end }: Span, zone: string): DayRange =>
 const RUN_COLUMNS = sql`
   t.first_day as "from", t.last_day as "to", t.daily_price as "dailyPrice", t.min_days as "minDays", t.handover`
 
-/** The runs of the model `c` that meet a range. */
+/** The runs of the model `c` that meet a range. Runs do not overlap, so the scan stops at the first that outlasts it. */
 export const termRuns = ({ from, to }: DayRange): RawBuilder<TermsRun[]> => jsonRows(sql<TermsRun>`
   select ${RUN_COLUMNS} from terms_by_date t
-  where t.car_model_id = c.id and t.last_day >= ${from} and t.first_day <= ${to} order by t.last_day`)
+  where t.car_model_id = c.id and t.first_day <= ${to} and t.last_day between ${from} and (
+    select coalesce(min(last_day), 'infinity') from terms_by_date where car_model_id = c.id and last_day >= ${to})
+  order by t.last_day`)
 
 /** The selling terms of the model `c`, good for the days of a range. */
 export const sellingTerms = (range: DayRange): RawBuilder<SellingTerms> => sql`(
