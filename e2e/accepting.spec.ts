@@ -2,12 +2,11 @@ import { MINUTE_MS } from '@rental/rules'
 import { ok } from '../testing/client'
 import { acceptedBooking, createCar, createOwner, createRenter, createStaff, jakarta, requestBooking } from '../testing/world'
 import { expect, test } from './fixtures'
+import { read } from './rentals'
 
 const FROM = jakarta('2027-03-10 10:00')
 const TO = jakarta('2027-03-12 10:00')
 const PLATES = ['B 1111 AA', 'B 2222 BB', 'B 3333 CC']
-
-const read = (member, { id }) => ok(member.get(`/bookings/${id}`))
 
 const pendingRequest = async (server, units = 1) => {
   const owner = await createOwner(server)
@@ -63,7 +62,7 @@ test('Acceptance check 5: Accept limit', async ({ app, page, server }) => {
   await expect(app.text('Requested')).toBeVisible()
   expect((await read(owner, request)).state).toBe('requested')
 
-  await expect(page.getByRole('alert').getByRole('button')).toHaveText(['Thu 11 Mar', 'Fri 12 Mar'])
+  await expect(page.getByRole('alert').getByRole('button')).toHaveText(['Thu 11 Mar', 'Fri 12 Mar', /^Sari Wulandari · B \d+ \w+11 Mar, 10:00 – 14 Mar/])
   await app.button('Fri 12 Mar').click()
   await expect(page).toHaveURL(new RegExp(`/cars/${car.id}/allotment\\?date=2027-03-12`))
 })

@@ -1,19 +1,11 @@
 import { addDays } from '@rental/rules'
 import { ok } from '../testing/client'
-import { acceptedBooking, createCar, createOwner, createRenter, createStaff, jakarta, requestBooking } from '../testing/world'
+import { acceptedBooking, createStaff, jakarta, requestBooking } from '../testing/world'
 import { expect, test } from './fixtures'
+import { by, fleetOf, read } from './rentals'
 
 const NOW = jakarta('2027-03-03 09:30')
 const IN_TWO_DAYS = jakarta('2027-03-05 09:30')
-
-const read = (member, { id }) => ok(member.get(`/bookings/${id}`))
-
-const by = async (server, display_name) => ({ renter_id: (await createRenter(server, { display_name })).id })
-
-const fleetOf = async (server, ...plates) => {
-  const owner = await createOwner(server)
-  return { owner, car: await createCar(owner, { plates }) }
-}
 
 /** Scrolls the list on show until something comes into being at its end. */
 const scrollUntil = (page, locator) => expect(async () => {
@@ -58,13 +50,15 @@ test('one tap on Home moves an at-risk booking, or says that no unit is free', a
   await app.open(owner)
   await ok(owner.patch(`/cars/${car.id}/units/${broken.id}`, { status: 'maintenance' }))
 
-  const move = ({ id }) => page.getByTestId(`booking-${id}`).getByRole('button', { name: 'Move to a free unit' })
+  const move = ({ id }) => page.getByTestId(`booking-${id}`).getByRole('button', { name: 'Move to B 2222 BB' })
   await move(movable).click()
   await expect(app.text('Moved to B 2222 BB')).toBeVisible()
   await expect(move(movable)).toBeHidden()
   expect(await read(owner, movable)).toMatchObject({ plate: 'B 2222 BB', at_risk: false })
 
-  await move(stuck).click()
+  await expect(page.getByTestId(`booking-${stuck.id}`))
+    .toContainText('B 1111 AA is blocked on these dates. No other unit of this model is free.')
+  await app.button('Offer another model').click()
   await expect(app.text('No other unit is free for these dates.')).toBeVisible()
   expect(await read(owner, stuck)).toMatchObject({ plate: 'B 1111 AA', at_risk: true })
 })
