@@ -1,7 +1,7 @@
 import type { Stats } from '@rental/contract'
 import {
-  barsOf, carRows, comparedPeriod, type Comparison, type CountedPeriod, countPeriod, countsByHour, idleRows,
-  responseBands, soldOutAhead, soldOutRows, sourceFigures, unitRows, upcomingFigures, weekdayUsage,
+  barsOf, carRows, comparedPeriod, type Comparison, countPeriod, countsByHour, fleetUsage, idleRows, responseBands,
+  soldOutAhead, soldOutRows, sourceFigures, unitRows, upcomingFigures, type UsedFleet, weekdayUsage,
 } from '@rental/rules'
 import { readTogether } from '../../database/readTogether'
 import type { Scope } from '../../models/scope'
@@ -9,34 +9,36 @@ import {
   directEarnings, earningsByDay, earningsByUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue,
 } from '../../models/statistics/earnings'
 import { endedRuns, modelHistories, modelsAhead, turnedAwayRuns } from '../../models/statistics/fleetHistory'
-import { type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons } from '../../models/statistics/requests'
+import {
+  type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons,
+} from '../../models/statistics/requests'
 import type { Slice } from '../../models/statistics/slice'
 
-const countCompared = async (scope: Scope, slice: Slice): Promise<CountedPeriod> => {
+const readUsage = async (scope: Scope, slice: Slice): Promise<UsedFleet & Pick<Stats, 'sold_out'>> => {
   const records = await readTogether(scope.db, {
-    dayEarnings: earningsByDay(scope, slice),
-    unitEarnings: earningsByUnit(scope, slice),
-    beforeSwaps: kilometresBeforeSwaps(scope, slice),
-    states: stateCounts(scope, slice),
-    expired: expiredByHour(scope, slice),
-    models: modelHistories(scope, slice),
+    models: modelHistories(scope, slice, { withEndedStays: true }),
     endedRuns: endedRuns(scope, slice),
+    turnedAway: turnedAwayRuns(scope, slice),
   })
-  return countPeriod(slice, records, scope.clock)
+  const fleet = fleetUsage(slice, records, scope.clock)
+  return { ...fleet, sold_out: soldOutRows(fleet, records.turnedAway, scope.clock) }
 }
 
-const readSoldOutAhead = async (scope: Scope, slice: Slice): Promise<Stats['sold_out_ahead']> => {
-  const { models } = await readTogether(scope.db, { models: modelsAhead(scope, slice) })
-  return soldOutAhead(models, scope.clock)
+const readUsageBefore = async (scope: Scope, slice: Slice): Promise<UsedFleet> => {
+  const records = await readTogether(scope.db, { models: modelHistories(scope, slice), endedRuns: endedRuns(scope, slice) })
+  return fleetUsage(slice, records, scope.clock)
 }
 
 /**
  * Every figure of a period. Its money and its requests are one statement, and so one snapshot, since they must agree
- * with each other. The unit-days, the days ahead and the compared period are read beside that.
+ * with each other. Three more run beside it, and the unit-days are counted while the others are still being read.
  */
 export const readReport = async (scope: Scope, slice: Slice, comparison: Comparison): Promise<Stats> => {
   const { db, clock } = scope
-  const [money, stock, before, sold_out_ahead] = await Promise.all([
+  const compared = { ...slice, ...comparedPeriod(slice, comparison) }
+  const [usage, usageBefore, money, { ahead, ...moneyBefore }] = await Promise.all([
+    readUsage(scope, slice),
+    readUsageBefore(scope, compared),
     readTogether(db, {
       dayEarnings: earningsByDay(scope, slice),
       unitEarnings: earningsByUnit(scope, slice),
@@ -49,15 +51,17 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
       rejectReasons: topRejectReasons(scope, slice),
     }),
     readTogether(db, {
-      models: modelHistories(scope, slice, { withEndedStays: true }),
-      endedRuns: endedRuns(scope, slice),
-      turnedAway: turnedAwayRuns(scope, slice),
+      dayEarnings: earningsByDay(scope, compared),
+      unitEarnings: earningsByUnit(scope, compared),
+      beforeSwaps: kilometresBeforeSwaps(scope, compared),
+      states: stateCounts(scope, compared),
+      expired: expiredByHour(scope, compared),
+      ahead: modelsAhead(scope, slice),
     }),
-    countCompared(scope, { ...slice, ...comparedPeriod(slice, comparison) }),
-    readSoldOutAhead(scope, slice),
   ])
   const { states, decisions, answeredBefore } = money.requests[0] as ChartedRequests
-  const period = countPeriod(slice, { ...money, ...stock, states }, clock)
+  const period = countPeriod(usage, { ...money, states }, clock.today)
+  const before = countPeriod(usageBefore, moneyBefore, clock.today)
   // A model that is asked for by name has its row, also for days before it was added.
   const ranked = period.models.filter((model) => slice.carId ?? model.counted.some((unit) => unit.tookPart))
 
@@ -73,8 +77,8 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
     units: unitRows(period, before),
     expired_by_hour: countsByHour(money.expired),
     reject_reasons: money.rejectReasons,
-    sold_out: soldOutRows(period, stock.turnedAway, clock),
-    sold_out_ahead,
+    sold_out: usage.sold_out,
+    sold_out_ahead: soldOutAhead(ahead, clock),
     idle_units: idleRows(period, clock.today),
   }
 }

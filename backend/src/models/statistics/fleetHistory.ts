@@ -55,8 +55,9 @@ export const turnedAwayRuns = (scope: Scope, { from, to, carId }: Slice): RawBui
 
 /** The models for which a request of the slice was turned away that had asked for today or later, in the order added. */
 export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<ModelAhead> => sql`
-  select asked.*, ${stockColumns({ range: fromToday(scope) })}
+  select car_model_id, firsts, lasts, nets, ${stockColumns({ range: fromToday(scope), onlyOn: sql`asked.days` })}
   from (
-    select b.car_model_id, ${runsOf('b', scope.clock.today)}, array_agg(${NET}) as nets from ${turnedAway(scope)} b
-    where ${createdIn(scope, slice)} and b.last_day >= ${scope.clock.today} group by 1) asked
+    select b.car_model_id, ${runsOf('b', scope.clock.today)}, array_agg(${NET}) as nets,
+      range_agg(daterange(b.first_day, b.last_day, '[]')) as days
+    from ${turnedAway(scope)} b where ${createdIn(scope, slice)} and b.last_day >= ${scope.clock.today} group by 1) asked
   join car_models c on c.id = asked.car_model_id order by c.position`

@@ -44,17 +44,37 @@ const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<un
   ${jsonRows(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
-/** A blocked unit counts as in service on the days that it was out, so past days need these. */
-const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => sql`
-  select ${HOLD_COLUMNS} from unit_blocks k join holds h on h.car_unit_id = k.car_unit_id and h.state = 'ended'
-    and h.last_day >= greatest(k.first_day, ${range.from}::date) and h.first_day <= least(k.last_day, ${range.to}::date)
-  where ${meetsRange(range)}`
+/**
+ * A blocked unit counts as in service on the days that it was out, so past days need these. A unit is with one renter
+ * at a time, so of the holds that ended after a block only the first can have been out during it, and the scan stops there.
+ */
+const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
+  const blockEnd = sql`least(k.last_day, ${range.to}::date)`
+  const ended = sql`car_unit_id = k.car_unit_id and state = 'ended'`
+  return sql`
+    select ${HOLD_COLUMNS} from unit_blocks k cross join lateral (
+      select * from holds where ${ended} and first_day <= ${blockEnd}
+        and last_day between greatest(k.first_day, ${range.from}::date)
+          and coalesce((select min(last_day) from holds where ${ended} and last_day > ${blockEnd}), ${blockEnd})
+      offset 0) h
+    where ${meetsRange(range)}`
+}
 
-/** Enough of the model `c` for its figures on the days of a range. `past`: some of them may lie before today. */
-export const stockColumns = ({ range, past }: { range: DayRange, past?: boolean }): RawBuilder<unknown> =>
-  columnsWith(range, sql`
-    ${LIVE_HOLDS} and h.first_day <= ${range.to} and (h.last_day >= ${range.from} or h.state = 'picked_up')
+interface StockQuery {
+  range: DayRange
+  /** Some of its days may lie before today. */
+  past?: boolean
+  /** A `datemultirange`, where only these days of the range will be looked at. */
+  onlyOn?: RawBuilder<unknown>
+}
+
+/** Enough of the model `c` for its figures on the days of a range. */
+export const stockColumns = ({ range, past, onlyOn }: StockQuery): RawBuilder<unknown> => {
+  const isWanted = onlyOn ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')` : sql`h.last_day >= ${range.from}`
+  return columnsWith(range, sql`
+    ${LIVE_HOLDS} and h.first_day <= ${range.to} and (${isWanted} or h.state = 'picked_up')
     ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`)
+}
 
 export interface Horizon {
   today: Day

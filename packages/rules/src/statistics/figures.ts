@@ -1,13 +1,11 @@
 import { type Day, type DayRange, weekdayOf } from '../days'
 import { indexesOf } from '../stock'
-import type { Clock } from '../zones'
 import {
-  type CountedFleet, countFleet, type FleetRecords, usageBetween, type UsageFigures, type Yield, yieldOf,
+  type CountedFleet, countUnits, type UnitRecords, usageBetween, type UsageFigures, type UsedFleet, type Yield, yieldOf,
 } from './fleet'
 import { comparedStretch, type Comparison, stretchesOf } from './periods'
 import { type DayDecisions, type ExpiredInHour, requestFigures, type RequestFigures, type StateCount } from './requests'
 import { sumOf, sumWithin } from './sums'
-import { listDays } from './usage'
 
 /** Days with no return have no row. */
 export interface DayEarnings {
@@ -15,8 +13,8 @@ export interface DayEarnings {
   earnings: number
 }
 
-/** What is stored about one period: the one asked for, or the one that it is compared with. */
-export interface PeriodRecords extends FleetRecords {
+/** The money and the requests of one period: the one asked for, or the one that it is compared with. */
+export interface PeriodRecords extends UnitRecords {
   dayEarnings: DayEarnings[]
   states: StateCount[]
   expired: ExpiredInHour[]
@@ -34,14 +32,14 @@ export interface CountedPeriod extends CountedFleet {
   dayEarnings: DayEarnings[]
 }
 
-export const countPeriod = (range: DayRange, records: PeriodRecords, clock: Clock): CountedPeriod => {
-  const days = listDays(range)
-  const models = countFleet(records, days, clock)
+export const countPeriod = (fleet: UsedFleet, records: PeriodRecords, today: Day): CountedPeriod => {
+  const { days } = fleet
+  const models = countUnits(fleet, records, today)
   const fleetYield = yieldOf(models.flatMap((model) => model.counted))
   const fees = sumOf(records.unitEarnings, (unit) => unit.fees)
   const headline = {
-    from: range.from,
-    to: range.to,
+    from: days.from,
+    to: days.to,
     ...fleetYield,
     gross: fleetYield.earnings + fees,
     fees,

@@ -1,8 +1,9 @@
+import type { Day, DayRange } from '../days'
 import type { Stay } from '../holds'
 import type { Stock, StockUnit } from '../stock'
 import type { Clock } from '../zones'
 import { ratioOf, sumOf } from './sums'
-import { type DayRuns, fleetIndexes, type ListedDays, sumBetween, type Usage, usageOf } from './usage'
+import { type DayRuns, fleetIndexes, type ListedDays, listDays, sumBetween, type Usage, usageOf } from './usage'
 
 /** The bookings that were returned in a period on one unit. `kilometres` are those of their last holds. */
 export interface UnitEarnings {
@@ -25,10 +26,14 @@ export interface ModelHistory extends Stock {
   endedStays: Stay[]
 }
 
-/** What is stored about a fleet in one period. An `id` is a unit's. */
-export interface FleetRecords {
+/** What is stored about a fleet's stock in one period. An `id` is a unit's. */
+export interface StockRecords {
   models: ModelHistory[]
   endedRuns: (DayRuns & { id: string })[]
+}
+
+/** What is stored about a fleet's earnings in one period. An `id` is a unit's. */
+export interface UnitRecords {
   unitEarnings: UnitEarnings[]
   /** What the period's returned bookings drove on units that they were swapped off. */
   beforeSwaps: { id: string, kilometres: number }[]
@@ -62,14 +67,22 @@ export interface CountedUnit {
   tookPart: boolean
 }
 
-export interface CountedModel extends ModelHistory {
+export interface UsedModel extends ModelHistory {
   usage: Usage
+}
+
+/** A fleet with its use on each day of one period. */
+export interface UsedFleet {
+  days: ListedDays
+  models: UsedModel[]
+}
+
+export interface CountedModel extends UsedModel {
   counted: CountedUnit[]
 }
 
-/** A fleet as counted on the days of one period. */
-export interface CountedFleet {
-  days: ListedDays
+/** The same, with the figures of each unit. */
+export interface CountedFleet extends UsedFleet {
   models: CountedModel[]
 }
 
@@ -85,7 +98,7 @@ export const yieldOf = (units: CountedUnit[]): Yield => {
 }
 
 /** Of some models, from one index of the days up to another; with a `step` of 7, on one day of the week. */
-export const usageBetween = (models: CountedModel[], indexes: [number, number], step?: number): UsageFigures => {
+export const usageBetween = (models: UsedModel[], indexes: [number, number], step?: number): UsageFigures => {
   const booked = sumOf(models, ({ usage }) => sumBetween(usage.booked, indexes, step))
   const open = sumOf(models, ({ usage }) => sumBetween(usage.open, indexes, step))
   return { booked_unit_days: booked, open_unit_days: open, utilisation: ratioOf(booked, open) }
@@ -94,9 +107,13 @@ export const usageBetween = (models: CountedModel[], indexes: [number, number], 
 export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
   new Map(rows.map((row) => [row.id, row]))
 
-/** Each model with its use by day, and each of its units with its figures. */
-export const countFleet = (records: FleetRecords, days: ListedDays, clock: Clock): CountedModel[] => {
+export const fleetUsage = (range: DayRange, records: StockRecords, clock: Clock): UsedFleet => {
+  const days = listDays(range)
   const endedRuns = byId(records.endedRuns)
+  return { days, models: records.models.map((model) => ({ ...model, usage: usageOf(model, endedRuns, days, clock) })) }
+}
+
+export const countUnits = ({ days, models }: UsedFleet, records: UnitRecords, today: Day): CountedModel[] => {
   const unitEarnings = byId(records.unitEarnings)
   const beforeSwaps = byId(records.beforeSwaps)
 
@@ -105,7 +122,7 @@ export const countFleet = (records: FleetRecords, days: ListedDays, clock: Clock
     const kilometres = onLastHolds + (beforeSwaps.get(unit.id)?.kilometres ?? 0)
     const held = usage.held.get(unit.id) ?? []
     const bookedDays = sumBetween(held, [0, days.dates.length])
-    const inFleet = fleetIndexes(unit, days, clock.today)
+    const inFleet = fleetIndexes(unit, days, today)
     const unitDays = inFleet[1] - inFleet[0]
     const wasInFleet = unit.addedOn <= days.to && (unit.retiredOn === null || unit.retiredOn > days.from)
     return {
@@ -123,8 +140,5 @@ export const countFleet = (records: FleetRecords, days: ListedDays, clock: Clock
     }
   }
 
-  return records.models.map((model) => {
-    const usage = usageOf(model, endedRuns, days, clock)
-    return { ...model, usage, counted: model.units.map((unit) => countUnit(unit, usage)) }
-  })
+  return models.map((model) => ({ ...model, counted: model.units.map((unit) => countUnit(unit, model.usage)) }))
 }

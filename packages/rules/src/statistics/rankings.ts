@@ -49,9 +49,11 @@ export const carRows = (models: CountedModel[], days: ListedDays, before: Counte
 /** The units that took part in the period, by earnings. */
 export const unitRows = ({ models }: CountedFleet, before: CountedFleet): UnitRow[] => {
   const earlier = new Map(before.models.flatMap((model) => model.counted).map(({ unit, figures }) => [unit.id, figures]))
+  // Spreading several objects into one is many times slower than `assign`, which shows with hundreds of units.
   const rowOf = (model: CountedModel, counted: CountedUnit): UnitRow => {
     const figures = earlier.get(counted.unit.id)
-    return { ...nameOf(model, counted), ...counted.figures, ...asEarlier(figures), previous_kilometres: figures?.kilometres ?? 0 }
+    const previous_kilometres = figures?.kilometres ?? 0
+    return Object.assign(nameOf(model, counted), counted.figures, asEarlier(figures), { previous_kilometres })
   }
   return models
     .flatMap((model) => model.counted.filter((unit) => unit.tookPart).map((unit) => rowOf(model, unit)))
@@ -62,5 +64,5 @@ export const unitRows = ({ models }: CountedFleet, before: CountedFleet): UnitRo
 export const idleRows = ({ models, days }: CountedFleet, today: Day): (UnitName & IdleRun)[] =>
   models.flatMap((model) => model.counted.flatMap((counted) => {
     const run = longestIdleRun(counted.unit, model, days, today)
-    return run ? { ...nameOf(model, counted), ...run } : []
+    return run ? Object.assign(nameOf(model, counted), run) : []
   })).sort(mostFirst('days'))

@@ -2,7 +2,7 @@ import { addDays, type Day } from '../days'
 import { heldStay } from '../holds'
 import { bookedPerDay, type Stock, stockDays } from '../stock'
 import type { Clock } from '../zones'
-import { byId, type CountedFleet, type CountedModel } from './fleet'
+import { byId, type UsedFleet, type UsedModel } from './fleet'
 import { mostFirst, sumOf } from './sums'
 import { type DayRuns, eachDayOfRuns, type ListedDays, listDays } from './usage'
 
@@ -29,10 +29,10 @@ const askedFor = (soldOut: boolean[], turnedAway: DayRuns, days: ListedDays): { 
 }
 
 /** What the calendar's `booked` would be on each day if ended holds counted as live ones do. */
-const bookedWithEnded = (model: CountedModel, days: ListedDays, clock: Clock): ArrayLike<number> => {
+const bookedWithEnded = (model: UsedModel, days: ListedDays, clock: Clock): ArrayLike<number> => {
   const { holds, usage, endedStays, turnaroundMinutes } = model
   if (turnaroundMinutes === null) {
-    return usage.ended.map((count, index) => count + (usage.calendar[index]?.booked ?? 0))
+    return usage.calendar.map(({ booked }, index) => booked + (usage.ended[index] ?? 0))
   }
   const liveStays = holds.filter((hold) => hold.state !== 'ended').map((hold) => heldStay(hold, clock))
   return bookedPerDay([...liveStays, ...endedStays], days.dates, turnaroundMinutes)
@@ -43,7 +43,7 @@ const bookedWithEnded = (model: CountedModel, days: ListedDays, clock: Clock): A
  * ended since. The `id` of the runs is a model's.
  */
 export const soldOutRows = (
-  { models, days }: CountedFleet,
+  { models, days }: UsedFleet,
   turnedAway: (DayRuns & { id: string })[],
   clock: Clock,
 ): SoldOut[] => {
@@ -61,7 +61,7 @@ export const soldOutRows = (
   }).sort(mostFirst('requests'))
 }
 
-/** A model's stock from today on, and the turned-away requests for those days with what each would have earned. */
+/** A model's turned-away requests with what each would have earned, and its stock on their days from today on. */
 export interface ModelAhead extends Stock, DayRuns {
   car_model_id: string
   nets: number[]

@@ -29,6 +29,8 @@ export interface Usage {
   booked: Uint16Array
   /** The calendar's open units, but never fewer than `booked`, so utilisation cannot pass 100%. */
   open: Uint16Array
+  /** 1 where the calendar has no open unit. */
+  closed: Uint8Array
   /** How many ended holds touch the day. */
   ended: Uint16Array
 }
@@ -78,8 +80,13 @@ export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: L
   }
 
   const calendar = stockDays(stock, days, clock, days.dates)
-  const open = booked.map((count, index) => Math.max(count, calendar[index]?.open ?? 0))
-  return { calendar, held, booked, open, ended }
+  const open = new Uint16Array(length)
+  const closed = new Uint8Array(length)
+  calendar.forEach((day, index) => {
+    open[index] = Math.max(day.open, booked[index] ?? 0)
+    closed[index] = day.open === 0 ? 1 : 0
+  })
+  return { calendar, held, booked, open, closed, ended }
 }
 
 /** Where the days up to today on which a unit belonged to the fleet lie: the first index, and the one after the last. */
@@ -110,7 +117,7 @@ export const longestIdleRun = (
   const [first, after] = fleetIndexes(unit, days, today)
   let longest: { length: number, last: number } | undefined
   for (let index = first, length = 0; index < after; index += 1) {
-    length = taken[index] || usage.calendar[index]?.open === 0 ? 0 : length + 1
+    length = taken[index] || usage.closed[index] ? 0 : length + 1
     if (length >= (longest?.length ?? IDLE_DAYS)) {
       longest = { length, last: index }
     }
