@@ -57,8 +57,8 @@ test('an event refetches only the tab on show, and another tab catches up when i
 
   network.calls.length = 0
   await createCar(owner, { model: 'Innova' })
-  await expect.poll(() => network.callsTo(/^GET \/bookings$/)).not.toEqual([])
-  expect(network.callsTo(/^GET \/(cars|home|conversations)$/)).toEqual([])
+  await expect.poll(() => network.callsTo(/^GET \/home$/)).not.toEqual([])
+  expect(network.callsTo(/^GET \/(cars|bookings|conversations)$/)).toEqual([])
   await app.tab('Fleet').click()
   await expect(app.button(/Toyota Innova/)).toBeVisible()
 })

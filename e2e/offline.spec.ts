@@ -26,7 +26,7 @@ const expectRequestIsReadOnly = async (app, page, booking) => {
 test('Acceptance check 10: Offline', async ({ app, clock, context, page, server }) => {
   const { owner, booking } = await createChat(server)
   await app.open(owner)
-  await untilCached(page, '/bookings', booking.id)
+  await untilCached(page, '/home', booking.id)
 
   await context.setOffline(true)
   await expect(app.text(OFFLINE_BAR)).toBeVisible()
@@ -44,7 +44,7 @@ test('restarted with only the server unreachable, the app shows its lists and ca
   const { owner, booking } = await createChat(server)
   const link = await controlLink(page)
   await app.open(owner)
-  await untilCached(page, '/bookings', booking.id)
+  await untilCached(page, '/home', booking.id)
 
   await link.cut()
   await clock.advance(20 * 60_000)
@@ -57,10 +57,10 @@ test('restarted with only the server unreachable, the app shows its lists and ca
   await expect(app.text(/^Offline/)).toHaveCount(0)
 })
 
-test('a request seen on Home, and then its accept, are in their lists offline', async ({ app, context, page, server }) => {
+test('a new request, and one just accepted, are in their lists offline', async ({ app, context, page, server }) => {
   const { owner, booking } = await createChat(server)
   await app.open(owner)
-  await untilCached(page, '/bookings', booking.id)
+  await untilCached(page, '/home', booking.id)
   await createChat(server, { owner, display_name: 'Budi Santoso' })
   await page.getByTestId(`booking-${booking.id}`).getByRole('button').click()
   await app.button('Accept').click()
@@ -104,7 +104,7 @@ test('signing out, also offline, wipes the cache, and the next user sees none of
   const next = await createOwner(server, { name: 'Surya Rental' })
   const link = await controlLink(page)
   await app.open(owner, 'settings')
-  await untilCached(page, '/bookings', booking.id)
+  await untilCached(page, '/home', booking.id)
 
   await link.cut()
   await expect(app.text(OFFLINE_BAR)).toBeVisible()

@@ -1,7 +1,9 @@
 // Each write loses its answer after the server has acted. Its retry must change nothing more, and end as a success.
+import { randomUUID } from 'node:crypto'
 import { picture } from '../testing/chat'
 import { ok } from '../testing/client'
 import { at, day } from '../testing/days'
+import { directBooking } from '../testing/direct'
 import {
   acceptedBooking, createCar, createOwner, createStaff, newEmail, requestBooking, returnedBooking, signUp,
 } from '../testing/world'
@@ -47,6 +49,13 @@ const editDays = async ({ app, page, car, open }) => {
   await open(`cars/${car.id}/allotment`)
   await app.button('Edit days').click()
   await page.getByRole('tab', { name: 'Close all' }).click()
+}
+
+const openChange = async ({ server, accepted, openFrom }) => {
+  const { id } = await accepted(at(3), at(4))
+  const change = { id: randomUUID(), start_at: at(3), end_at: at(6) }
+  await ok(server.marketplace.post(`/marketplace/bookings/${id}/changes`, change))
+  await openFrom('Requests')
 }
 
 /**
@@ -128,6 +137,86 @@ const WRITES = {
       await expect(app.text(`Moved to ${PLATES[1]}`)).toBeVisible()
       await expect(app.text('Nothing needs you right now')).toBeVisible()
     },
+  },
+  'swap a car': {
+    call: /^POST .*\/swap$/,
+    reach: async ({ app, pickedUp, openFrom }) => {
+      await pickedUp()
+      await openFrom('Ongoing')
+      await app.button('Swap').click()
+      await app.button('Next').click()
+      await app.fill({ [`Odometer of ${PLATES[0]}`]: '1010', [`Odometer of ${PLATES[1]}`]: '500' })
+    },
+    send: ({ confirm }) => confirm('Swap car'),
+    shows: ({ app, expectMoved }) =>
+      app.button('Keep on sale').click().then(() => expectMoved('Ongoing', 'Ongoing', PLATES[1])),
+  },
+  'correct a handover': {
+    call: /^PATCH .*\/handover$/,
+    reach: async ({ app, pickedUp, open }) => {
+      await open(`bookings/${(await pickedUp()).id}`)
+      await app.button('Correct').click()
+      await app.fill({ Notes: 'Scratch on the door' })
+    },
+    send: ({ confirm }) => confirm('Save'),
+    shows: ({ app }) => expect(app.text('Handover corrected')).toBeVisible(),
+  },
+  'undo a pickup': {
+    call: /^POST \/bookings\/.*\/undo$/,
+    reach: async ({ app, pickedUp, openFrom }) => {
+      await pickedUp()
+      await openFrom('Ongoing')
+      await app.button(/^More/).click()
+      await app.button(/^Undo pickup/).click()
+    },
+    send: ({ confirm }) => confirm('Undo pickup'),
+    shows: ({ expectMoved }) => expectMoved('Ongoing', 'Upcoming', 'Accepted'),
+  },
+  'change the dates': {
+    call: /^POST .*\/dates$/,
+    reach: async ({ app, accepted, openFrom }) => {
+      await accepted(at(3), at(4))
+      await openFrom('Upcoming')
+      await app.button('Change dates').click()
+      await app.field('Return').fill(day(6))
+    },
+    send: ({ confirm }) => confirm('Save dates'),
+    shows: ({ expectMoved }) => expectMoved('Upcoming', 'Upcoming', '9 Mar'),
+  },
+  'accept a renter\'s new dates': {
+    call: /^POST .*\/changes\/.*\/accept$/,
+    reach: openChange,
+    send: ({ app }) => app.button('Accept new dates').click(),
+    shows: ({ expectMoved }) => expectMoved('Requests', 'Upcoming', '9 Mar'),
+  },
+  'reject a renter\'s new dates': {
+    call: /^POST .*\/changes\/.*\/reject$/,
+    reach: (yard) => openChange(yard).then(() => yard.app.button('Reject').click()),
+    send: ({ confirm }) => confirm('Reject new dates'),
+    shows: ({ expectMoved }) => expectMoved('Requests', 'Upcoming', '7 Mar'),
+  },
+  'enter a direct booking': {
+    call: /^POST \/bookings$/,
+    reach: async ({ app, page, open }) => {
+      await open(`new-booking?date=${day(2)}`)
+      await page.getByRole('radio', { name: /Toyota Avanza/ }).click()
+      await app.fill({ Name: 'Wayan' })
+    },
+    send: ({ app }) => app.button(/^Save · /).click(),
+    shows: async ({ app, owner }) => {
+      await expect(app.text('Booking Detail')).toBeVisible()
+      expect((await ok(owner.get('/bookings'))).items).toHaveLength(1)
+    },
+  },
+  'edit a customer': {
+    call: /^PATCH \/customers\//,
+    reach: async ({ app, owner, car, open }) => {
+      await open(`renters/${(await directBooking(owner, car, at(3), at(4))).renter_id}`)
+      await app.button('Edit name or phone').click()
+      await app.fill({ Name: 'Budi Santosa' })
+    },
+    send: ({ confirm }) => confirm('Save'),
+    shows: ({ page }) => expect(page.getByRole('heading', { name: 'Budi Santosa' })).toBeVisible(),
   },
   'rate a renter': {
     call: /^POST \/reviews$/,
@@ -220,8 +309,8 @@ const WRITES = {
     shows: ({ free }) => expect(free(0)).toHaveText('2'),
   },
   'close the whole fleet': {
-    call: /^(POST|PUT) \/allotment(\/close)?$/,
-    reach: ({ open }) => open('fleet/close'),
+    call: /^PUT \/allotment$/,
+    reach: ({ page, open }) => open('fleet/edit').then(() => page.getByRole('tab', { name: 'Close all' }).click()),
     send: ({ app }) => app.button('Save').click(),
     shows: async ({ app, free }) => {
       await expect(app.button('Undo')).toBeVisible()
@@ -267,6 +356,22 @@ const WRITES = {
     send: ({ app }) => app.button('Save').click(),
     shows: ({ page }) => expect(page.getByRole('heading', { name: 'Surya Rental' })).toBeVisible(),
   },
+  'set a selling rule': {
+    call: /^PATCH \/business$/,
+    reach: ({ page, open }) => open('settings/selling').then(() => page.getByRole('switch', { name: 'Notice' }).click()),
+    send: ({ app }) => app.button('Save').click(),
+    shows: ({ app }) => expect(app.tab('Home')).toBeVisible(),
+  },
+  'join a business': {
+    call: /^POST \/invitations\/.*\/accept$/,
+    reach: async ({ app, server, owner }) => {
+      const user = await signUp(server)
+      await ok(owner.post('/staff/invite', { email: user.email }))
+      await app.open(user)
+    },
+    send: ({ app }) => app.button('Join').click(),
+    shows: ({ page }) => expect(page.getByRole('heading', { name: 'Mentari Rental' })).toBeVisible(),
+  },
   'invite staff': {
     call: /^POST \/staff\/invite$/,
     reach: async ({ app, open }) => {
@@ -298,6 +403,8 @@ Object.entries(WRITES).forEach(([name, { call, again, reach, send, shows }], ind
 
   test(`${name}: the retry of a lost answer (${loss}) takes effect once`, async ({ app, network, yard }) => {
     await reach(yard)
+    // Held reads use up the browser's six connections, so those of the app's start must be over.
+    await expect.poll(() => network.calls.length > 1 && network.calls.every(({ status }) => status)).toBe(true)
     // With the news held back, only the retry can tell the screen what happened.
     network.fate = (made) => call.test(made) && (network.holdNews() ?? loss)
     await send(yard)

@@ -1,15 +1,18 @@
-import type { Booking } from '@rental/contract'
-import { useBookingList } from '@/hooks/useBookingList'
+import type { Booking, Home } from '@rental/contract'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useLatestPassed } from '@/hooks/useNow'
-import { type PagedRows, useRead } from '@/hooks/useRead'
+import { useRead } from '@/hooks/useRead'
 import { readHome } from '@/services/home'
 import { answerDueAt, standingOf } from '@/utils/bookingStanding'
 
-/** All that waits for an answer, most urgent first: requests, and renters' changes of dates. */
-export const useRequests = (): PagedRows<Booking> => {
-  const { query, items } = useBookingList({ state: 'requested' })
-  const asked = useRead(readHome()).data?.changes ?? []
+/** All that waits for an answer, most urgent first: requests, and renters' changes of dates. Home has all of both. */
+export const useRequests = (): { query: UseQueryResult<Home>, items: Booking[] } => {
+  const query = useRead(readHome())
+  const asked = query.data ? [...query.data.requests, ...query.data.changes] : []
   const now = useLatestPassed(asked.map(answerDueAt))
-  const changes = asked.filter((booking) => standingOf(booking, now).change && !items.some(({ id }) => id === booking.id))
-  return { query, items: [...items, ...changes].sort((a, b) => answerDueAt(a) - answerDueAt(b)) }
+  const stillWaits = (booking: Booking): boolean => {
+    const { state, change } = standingOf(booking, now)
+    return state === 'requested' || change !== null
+  }
+  return { query, items: asked.filter(stillWaits).sort((a, b) => answerDueAt(a) - answerDueAt(b)) }
 }

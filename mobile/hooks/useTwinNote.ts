@@ -11,7 +11,8 @@ import { carName } from '@/utils/cars'
  */
 export const useTwinNote = ({ enabled = true } = {}): ((unitId: string) => string | undefined) => {
   const t = useT()
-  const fleet = useRead(readFleet(), { enabled }).data
+  // Twins are only ever mended, so a cached fleet will do, and no booking's change fetches it again.
+  const fleet = useRead(readFleet(), { enabled: ({ state }) => enabled && state.data === undefined }).data
   const twins = useMemo(() => {
     const marked = fleet?.flatMap((car) => car.units.filter((unit) => unit.twin).map((unit) => ({ ...unit, car })))
     return findTwins(marked ?? [])

@@ -1,21 +1,38 @@
 import { type Booking, type BookingDetail, endpoints } from '@rental/contract'
-import type { BookingState } from '@rental/rules'
+import { type BookingState, DAY_MS } from '@rental/rules'
 import type { QueryClient } from '@tanstack/react-query'
-import { storeInLists } from '@/services/bookingLists'
+import { newestListed, storeInLists } from '@/services/bookingLists'
+import { serverNow } from '@/services/clock'
 import { type AnswerTo, type BodyOf, call, type QueryOf } from '@/services/data/api'
 import { amend, type Read, read, type Root } from '@/services/data/read'
 import { refetchAfterEvent } from '@/services/data/refetch'
 import { type Effects, type Write, write } from '@/services/data/write'
 import { toFailure } from '@/services/failure'
 
-/** A booking that never had a unit leaves the fleet's counts as they are. */
-const STALE_AFTER_REQUEST: Root[] = ['home', 'bookings', 'allotment', 'stats', 'renters', 'conversations']
-const STATES_WITHOUT_UNIT: BookingState[] = ['requested', 'rejected', 'expired']
+const SHOWS_BOOKINGS: Root[] = ['home', 'bookings', 'allotment', 'stats', 'renters']
 
-export const STALE_AFTER_BOOKING: Root[] = [...STALE_AFTER_REQUEST, 'cars']
+/** The fleet shows how many units are free today. */
+export const STALE_AFTER_BOOKING: Root[] = [...SHOWS_BOOKINGS, 'cars']
 
-export const onBookingChanged = (client: QueryClient, { state }: { state: BookingState }): void =>
-  refetchAfterEvent(client, STATES_WITHOUT_UNIT.includes(state) ? STALE_AFTER_REQUEST : STALE_AFTER_BOOKING)
+interface BookingChange {
+  id: string
+  state: BookingState
+}
+
+/** Not if it never had a unit, nor if it is a request for another day that has just got one. */
+const mayTouchToday = (client: QueryClient, { id, state }: BookingChange): boolean => {
+  const known = newestListed(client, id)?.data
+  const wasLaterRequest = known?.state === 'requested' && Date.parse(known.start_at) > serverNow() + 2 * DAY_MS
+  return !['requested', 'rejected', 'expired'].includes(state) && !(state === 'accepted' && wasLaterRequest)
+}
+
+export const onBookingChanged = (client: QueryClient, change: BookingChange): void => {
+  refetchAfterEvent(client, mayTouchToday(client, change) ? STALE_AFTER_BOOKING : SHOWS_BOOKINGS)
+  // A request opens its renter's conversation, or becomes the booking that it links to.
+  if (change.state === 'requested') {
+    refetchAfterEvent(client, ['conversations'])
+  }
+}
 
 export const readBooking = (id: string): Read<BookingDetail> =>
   read('bookings', endpoints.readBooking, { params: { id } })

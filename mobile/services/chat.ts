@@ -8,7 +8,11 @@ import { refetchAfterEvent } from '@/services/data/refetch'
 import type { Write } from '@/services/data/write'
 import { Failure } from '@/services/failure'
 
-export const listConversations = (): PagedRead<Conversation> => pagedRead('conversations', endpoints.listConversations, {})
+/** Two screenfuls: each message refetches the pages that are loaded. */
+const CONVERSATIONS_PER_PAGE = 20
+
+export const listConversations = (): PagedRead<Conversation> =>
+  pagedRead('conversations', endpoints.listConversations, { query: { limit: CONVERSATIONS_PER_PAGE } })
 
 export const readConversation = (id: string): Read<Conversation> =>
   read('conversations', endpoints.readConversation, { params: { id } })

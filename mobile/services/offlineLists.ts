@@ -6,9 +6,8 @@ import { listConversations } from '@/services/chat'
 import { amend, type Pages, withItems } from '@/services/data/read'
 import { bookingsOnHome, readHome } from '@/services/home'
 
-/** The lists of the day's work, each with the time by which the server orders it. */
+/** Upcoming and Ongoing, each with the time by which the server orders it. Requests are in Home's answer. */
 const LISTS = [
-  { state: 'requested', by: 'expires_at' },
   { state: 'accepted', by: 'start_at' },
   { state: 'picked_up', by: 'end_at' },
 ] as const

@@ -8,7 +8,7 @@ import { shareExport } from '@/services/shareFile'
 export const readStats = (query: QueryOf<'readStats'>): Read<Stats> => read('stats', endpoints.readStats, { query })
 
 export const readListSums = (filter: BookingFilter): Read<ListSums> =>
-  read('stats', endpoints.readListSums, { query: filter })
+  read('bookings', endpoints.readListSums, { query: filter })
 
 /** Hands the period's rentals to the share sheet. */
 export const exportStats = async ({ from, to }: DayRange, format: ExportFormat, carId?: string): Promise<void> => {

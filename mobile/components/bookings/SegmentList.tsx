@@ -1,10 +1,11 @@
 import type { Booking } from '@rental/contract'
 import { PAST_STATES } from '@rental/rules'
 import type { ReactElement } from 'react'
+import List, { type ListProps } from '@/components/base/List'
 import PagedList from '@/components/base/PagedList'
+import QueryState from '@/components/base/QueryState'
 import BookingCard from '@/components/bookings/BookingCard'
 import { useBookingList } from '@/hooks/useBookingList'
-import type { PagedRows } from '@/hooks/useRead'
 import { useRequests } from '@/hooks/useRequests'
 import { useT } from '@/hooks/useT'
 
@@ -15,20 +16,24 @@ const STATES = { upcoming: 'accepted', ongoing: 'picked_up', past: PAST_STATES.j
 
 const ICONS = { requests: 'inbox', upcoming: 'event-available', ongoing: 'vpn-key', past: 'history' } as const
 
-const Cards = ({ segment, list }: { segment: Segment, list: PagedRows<Booking> }): ReactElement => {
+const useCards = (segment: Segment): Pick<ListProps<Booking>, 'renderItem' | 'empty'> => {
   const t = useT()
   const empty = {
     icon: ICONS[segment],
     title: t(`bookings.empty.${segment}.title`),
     message: t(`bookings.empty.${segment}.message`),
   }
-  return <PagedList list={list} renderItem={(booking) => <BookingCard booking={booking} />} empty={empty} />
+  return { empty, renderItem: (booking) => <BookingCard booking={booking} /> }
 }
 
-const Requests = (): ReactElement => <Cards segment="requests" list={useRequests()} />
+const Requests = (): ReactElement => {
+  const { query, items } = useRequests()
+  const cards = useCards('requests')
+  return <QueryState query={query}>{() => <List items={items} onRefresh={query.refetch} {...cards} />}</QueryState>
+}
 
 const InStates = ({ segment }: { segment: keyof typeof STATES }): ReactElement =>
-  <Cards segment={segment} list={useBookingList({ state: STATES[segment] })} />
+  <PagedList list={useBookingList({ state: STATES[segment] })} {...useCards(segment)} />
 
 const SegmentList = ({ segment }: { segment: Segment }): ReactElement =>
   (segment === 'requests' ? <Requests /> : <InStates segment={segment} />)

@@ -6,12 +6,10 @@ import IconButton from '@/components/base/IconButton'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
 import { colors, layout, radius, space } from '@/config/theme'
+import { useBannerSubject } from '@/hooks/useBannerSubject'
 import { carName } from '@/hooks/useCars'
-import { useRead } from '@/hooks/useRead'
-import { useRenterOfChat } from '@/hooks/useRenterOfChat'
 import { useT } from '@/hooks/useT'
 import { navigationRef } from '@/navigation/routes'
-import { readBooking } from '@/services/bookings'
 import type { PushMessage } from '@/services/push'
 
 /** Shows at once, and gains the names when they have loaded. */
@@ -19,10 +17,9 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const t = useT()
   const params = { id: push.id }
   const isRequest = push.kind === 'request'
-  const booking = useRead(readBooking(push.id), { enabled: isRequest }).data
-  const renter = useRenterOfChat(isRequest ? undefined : push.id)
+  const { renter, car } = useBannerSubject(push) ?? {}
 
-  const who = booking && `${booking.renter.display_name} · ${carName(booking.car)}`
+  const who = renter && car && `${renter.display_name} · ${carName(car)}`
   const [title, line] = isRequest
     ? [t(push.newDates ? 'bookings.change.banner' : 'chat.newRequest'), who ?? t('chat.tapToAnswer')]
     : [renter ? t('chat.messageFrom', { name: renter.display_name }) : t('chat.newMessage'), push.preview]

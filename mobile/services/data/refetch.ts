@@ -11,11 +11,17 @@ const EVENT_GAP_MS = 1200
 /** How long an event waits for the answer to this phone's own write, whose echo it may be. */
 const ECHO_WAIT_MS = 1500
 
+const CATCH_UP_WAIT_MS = 3000
+
+/** A report is many times the size of any list, so events leave it as it stands until it is opened or pulled again. */
+const NOT_LIVE: Root[] = ['stats']
+
 interface Backlog {
   stale: Set<Root>
   writes: Set<Promise<unknown>>
   latestRefetch: Promise<void>
-  draining: boolean
+  /** Set while events wait for their refetch, or it is under way. */
+  draining?: Promise<void>
   nextDrainAt: number
 }
 
@@ -23,7 +29,7 @@ const backlogs = new WeakMap<QueryClient, Backlog>()
 
 const backlogOf = (client: QueryClient): Backlog => {
   const backlog = backlogs.get(client)
-    ?? { stale: new Set(), writes: new Set(), latestRefetch: Promise.resolve(), draining: false, nextDrainAt: 0 }
+    ?? { stale: new Set(), writes: new Set(), latestRefetch: Promise.resolve(), nextDrainAt: 0 }
   backlogs.set(client, backlog)
   return backlog
 }
@@ -58,24 +64,29 @@ const refetchBacklog = (client: QueryClient): Promise<void> => {
 /** Each refetch waits for the one before, so that a steady stream of events cannot starve a slow network. */
 const drain = async (client: QueryClient): Promise<void> => {
   const backlog = backlogOf(client)
-  backlog.draining = true
   while (backlog.stale.size > 0) {
     await sleep(Math.max(GATHER_MS, backlog.nextDrainAt - performance.now()))
     await atMost(ECHO_WAIT_MS, Promise.allSettled(backlog.writes))
     backlog.nextDrainAt = performance.now() + EVENT_GAP_MS
     await refetchBacklog(client)
   }
-  backlog.draining = false
+  backlog.draining = undefined
 }
 
 /** For news from the server: a burst of it causes one refetch soon, and at most one more each `EVENT_GAP_MS`. */
 export const refetchAfterEvent = (client: QueryClient, roots: readonly Root[]): void => {
   const backlog = backlogOf(client)
-  roots.forEach((root) => backlog.stale.add(root))
-  if (!backlog.draining) {
-    void drain(client)
+  const isLive = (root: Root): boolean => !NOT_LIVE.includes(root)
+  void client.invalidateQueries({ ...under(roots.filter((root) => !isLive(root))), refetchType: 'none' })
+  roots.filter(isLive).forEach((root) => backlog.stale.add(root))
+  if (backlog.stale.size > 0) {
+    backlog.draining ??= drain(client)
   }
 }
+
+/** Waits until the focused screen has caught up with the events heard so far, but not for ever. */
+export const caughtUp = (client: QueryClient): Promise<void> =>
+  atMost(CATCH_UP_WAIT_MS, Promise.resolve(backlogOf(client).draining))
 
 /** Refetches once `write` has ended, well or not, and takes the events heard meanwhile along. */
 export const refetchAfterWrite = async (
