@@ -34,7 +34,8 @@ const holdsOf = (clock, unitId, { firstStart, bookings, firstState, isDirect }) 
     next += length + gap
     const state = index === 0 && first < 0 ? firstState : 'accepted'
     const stay = stayAt(clock, first, state === 'ended' ? Math.min(length, -first) : length)
-    return { id: `${unitId}${index}`, unitId, state, outAt: state === 'accepted' ? null : stay.start, isDirect, ...stay }
+    const outAt = state === 'accepted' ? null : stay.start
+    return { id: `${unitId}${index}`, unitId, state, outAt, isDirect, ...stay }
   })
 }
 

@@ -187,7 +187,8 @@ describe('a car that is out', () => {
 
 describe('the undo of a return', () => {
   const back = ended('back', 'A', at(-2), at(-1))
-  const undoUntil = (end) => request(back.start, end, { id: 'back', limit: 'in_service', unitId: 'A', ignoresBlocks: true })
+  const undoUntil = (end) =>
+    request(back.start, end, { id: 'back', limit: 'in_service', unitId: 'A', ignoresBlocks: true })
 
   test('takes the unit back under a block, and moves the booking that took it', () => {
     const stock = twoUnits([back, accepted('since', 'A', at(2), at(3))], { blocks: [block('A', 0, 0)] })
@@ -226,7 +227,8 @@ describe('with a turnaround of three hours', () => {
   })
 
   test('the hours count across midnight, and after a return that has happened', () => {
-    expect(fits(withTurnaround([accepted('night', 'A', at(1), at(1, 23))]), request(at(2, 1), at(3)), clock)).toBe(false)
+    const night = accepted('night', 'A', at(1), at(1, 23))
+    expect(fits(withTurnaround([night]), request(at(2, 1), at(3)), clock)).toBe(false)
     expect(fits(withTurnaround([ended('back', 'A', at(-1), at(0, 11))]), request(at(0, 13), at(3)), clock)).toBe(false)
   })
 

@@ -1,9 +1,7 @@
 import { earlierDay, laterDay } from './days'
 import { heldStay, type Hold, isLive } from './holds'
 import { unitOptions } from './planner'
-import {
-  blockMeets, daysAhead, type Stock, type StockBlock, type StockDay, stockDay, stockDays, type StockUnit,
-} from './stock'
+import { blockMeets, daysAhead, type Stock, type StockBlock, type StockDay, stockDays, type StockUnit } from './stock'
 import type { Clock } from './zones'
 
 export interface BlockOutcome {

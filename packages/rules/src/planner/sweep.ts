@@ -5,7 +5,7 @@ import { type Arrangement, COST } from './costs'
 import { choosesFirst, costOn, emptyLayout, isOverfull, NEVER, ownRow, type Row, rowsFor, tightAtEnd } from './rows'
 
 /** The most work spent on going back over choices. A step is about one look at one unit. */
-const MAX_STEPS = 20_000
+const MAX_STEPS = 10_000
 
 /** Where a rental is for now, and where else it could go. */
 interface Choice {
