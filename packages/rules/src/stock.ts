@@ -3,8 +3,6 @@ import { heldStay, type Hold, isLive, type Stay } from './holds'
 import { firstPassing } from './sorted'
 import { type Clock, dayOf } from './zones'
 
-export { heldStay } from './holds'
-
 export interface StockUnit {
   id: string
   plate: string
