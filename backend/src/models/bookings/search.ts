@@ -30,10 +30,12 @@ interface Sought {
 
 const lookUp = async ({ db, businessId }: Scope, key: string): Promise<Sought> => {
   const pattern = `%${key}%`
+  // For less than a trigram, reading the table is quicker than reading the whole index.
+  const isNamed = key.length < TRIGRAM ? sql`strpos(name_key, ${key}) > 0` : sql`name_key like ${pattern}`
   // Materialized, so that the limit cannot make reading the whole table look cheaper than the index.
   const renterIds = sql<string[]>`to_json(array(
     with named as materialized (
-      select id from renters where name_key like ${pattern} and (business_id is null or business_id = ${businessId}))
+      select id from renters where ${isNamed} and (business_id is null or business_id = ${businessId}))
     select id from named limit ${sql.lit(FEW.renters + 1)}))`
   const units = jsonRows(sql<{ id: string, plate: string }>`
     select u.id, u.plate from car_models c join car_units u on u.car_model_id = c.id
