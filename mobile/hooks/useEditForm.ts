@@ -1,5 +1,6 @@
 import {
-  atMostUnits, type Car, fleetCloseBody, fleetEditBody, keepsPricesInLimits, type OverrideBody, overrideBody, withinReach,
+  atMostUnits, type Car, fleetCloseBody, fleetEditBody, keepsPricesInLimits, type OverrideBody, overrideBody,
+  withinReach,
 } from '@rental/contract'
 import type { Day, DaySelection } from '@rental/rules'
 import { useState } from 'react'

@@ -20,7 +20,8 @@ interface RuleTexts {
 export const useRuleTexts = (): RuleTexts => {
   const t = useT()
   const format = useFormat()
-  const length: RuleTexts['length'] = (minutes) => (minutes > 0 ? format.duration(minutes * MINUTE_MS) : t('selling.noTime'))
+  const length: RuleTexts['length'] = (minutes) =>
+    (minutes > 0 ? format.duration(minutes * MINUTE_MS) : t('selling.noTime'))
   const hours: RuleTexts['hours'] = ({ from, to }) => `${format.timeOfDay(from)} – ${format.timeOfDay(to)}`
 
   return {

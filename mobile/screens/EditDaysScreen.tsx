@@ -14,7 +14,9 @@ const CarDaysEditor = ({ car, day }: { car: Car, day: Day }): ReactElement => {
   const navigation = useNavigation<Props['navigation']>()
   const { params } = useRoute<Props['route']>()
   const today = useToday()
-  const datesAhead = [...new Set(params.dates)].filter((date) => dayField.safeParse(date).success && date >= today).sort()
+  const datesAhead = [...new Set(params.dates)]
+    .filter((date) => dayField.safeParse(date).success && date >= today)
+    .sort()
   return (
     <DaysEditor
       target={car}

@@ -29,7 +29,8 @@ const SellingRulesScreen = (): ReactElement => {
   const typed = useWatch({ control: save.control }) as SellingRules
   // Staff follow the owner's changes as they are saved.
   const rules = isOwner ? typed : business
-  const set = (change: Partial<SellingRules>): void => save.form.reset({ ...typed, ...change }, { keepDefaultValues: true })
+  const set = (change: Partial<SellingRules>): void =>
+    save.form.reset({ ...typed, ...change }, { keepDefaultValues: true })
 
   return (
     <Screen title={t('selling.title')} footer={isOwner && <SaveFooter save={save} disabled={!isDirty} />}>

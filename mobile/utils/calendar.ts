@@ -28,7 +28,8 @@ export const stateOf = ({ free, short, open, in_service, override }: StockDay): 
 /** Rows from Monday to Sunday, with gaps before the first day and after the last. */
 export const inWeeks = (days: CalendarDay[]): (CalendarDay | undefined)[][] => {
   const lead = days[0] ? weekdayOf(days[0].date) - 1 : 0
-  return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) => WEEKDAYS.map((weekday) => days[week * 7 + weekday - 1 - lead]))
+  return Array.from({ length: Math.ceil((lead + days.length) / 7) }, (_, week) =>
+    WEEKDAYS.map((weekday) => days[week * 7 + weekday - 1 - lead]))
 }
 
 /** One model's days. */

@@ -43,7 +43,8 @@ export const outcomeOf = (calendars: NamedCalendar[], edit: DayEdit & DaySelecti
     date: before.date,
     before,
     after: totalsAfter[index] ?? before,
-    fields: CHANGING.filter((field) => edited.some(({ days }, car) => days[index]?.[field] !== calendars[car]?.days[index]?.[field])),
+    fields: CHANGING.filter((field) =>
+      edited.some(({ days }, car) => days[index]?.[field] !== calendars[car]?.days[index]?.[field])),
   }))
   const short = edited.map(({ name, days }, car) => ({
     name,

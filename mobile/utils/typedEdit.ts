@@ -35,7 +35,8 @@ export interface TypedEdit {
   note: string
 }
 
-export const unitsActionOf = ({ topics, units }: EditChoices): UnitsAction | null => (topics.includes('units') ? units : null)
+export const unitsActionOf = ({ topics, units }: EditChoices): UnitsAction | null =>
+  (topics.includes('units') ? units : null)
 
 export const removesNote = (choices: EditChoices): boolean => ['clear', 'reopen'].includes(unitsActionOf(choices) ?? '')
 

@@ -38,7 +38,12 @@ const CarsPicker = ({ fleet, chosen, onChange }: CarsPickerProps): ReactElement 
         onClose={() => setDraft(undefined)}
       >
         <View style={layout.row}>
-          <Button small variant="secondary" label={t('allotment.edit.cars.tickAll')} onPress={() => setDraft(fleet.map((car) => car.id))} />
+          <Button
+            small
+            variant="secondary"
+            label={t('allotment.edit.cars.tickAll')}
+            onPress={() => setDraft(fleet.map((car) => car.id))}
+          />
           <Button small variant="secondary" label={t('allotment.edit.cars.tickNone')} onPress={() => setDraft([])} />
         </View>
         <ChoiceChips
@@ -56,7 +61,7 @@ const CarsPicker = ({ fleet, chosen, onChange }: CarsPickerProps): ReactElement 
       <Card rows>
         <Row
           icon="directions-car"
-          title={t(isAll ? 'allotment.edit.cars.all' : 'allotment.edit.cars.some', { count: chosen.length, all: fleet.length })}
+          title={t(`allotment.edit.cars.${isAll ? 'all' : 'some'}`, { count: chosen.length, all: fleet.length })}
           subtitle={isAll ? undefined : names}
           onPress={() => setDraft(chosen.map((car) => car.id))}
         />

@@ -23,7 +23,14 @@ const CountField = ({ editor, name, min, max, steps, ...field }: CountFieldProps
   const stepTo = (value: number): void => editor.form.setValue(name, String(value), { shouldValidate: true })
   return (
     <View style={styles.stepper}>
-      <FormAmount {...field} control={editor.control} name={name} inputMode="numeric" selectTextOnFocus style={layout.fill} />
+      <FormAmount
+        {...field}
+        control={editor.control}
+        name={name}
+        inputMode="numeric"
+        selectTextOnFocus
+        style={layout.fill}
+      />
       <View style={styles.steps}>
         <IconButton
           icon="remove-circle-outline"

@@ -35,7 +35,9 @@ const DayCell = ({ day, view, marksTerms, name, onPress, selected, children, sty
   const ink = tone && { color: tone.text }
   const stateIcon = look && <Icon name={look.icon} size={13} color={tone?.text} />
   const ratio = (
-    <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, ink]}>{booked}/{open}</Text>
+    <Text {...CELL_TEXT} color="muted" style={[styles.ratio, booked > 99 && styles.longRatio, ink]}>
+      {booked}/{open}
+    </Text>
   )
   const hasOwnPrice = day.price_override !== null
   const spoken = [
@@ -83,7 +85,13 @@ const DayCell = ({ day, view, marksTerms, name, onPress, selected, children, sty
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.page },
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
   tinted: { backgroundColor: colors.tint },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   free: { fontSize: 19, lineHeight: 23 },

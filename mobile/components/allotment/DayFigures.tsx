@@ -46,22 +46,47 @@ const DayFigures = ({ day, basePrice, view, blocks, onOpenBlock }: DayFiguresPro
   const state = stateOf(day)
   const terms = <DayTerms day={day} basePrice={basePrice} />
   return (
-    <Section title={format.day(day.date, 'dddd, D MMMM YYYY')} right={state && <Tag label={t(`allotment.state.${state}`)} {...STATE_LOOKS[state]} />}>
+    <Section
+      title={format.day(day.date, 'dddd, D MMMM YYYY')}
+      right={state && <Tag label={t(`allotment.state.${state}`)} {...STATE_LOOKS[state]} />}
+    >
       {view === 'prices' && terms}
       <Card rows testID="day-figures">
         <View style={styles.figures}>
           {FIGURES.map((figure) => (
             <View key={figure} accessible style={[styles.figure, figure === 'free' && styles.result]}>
               <Text variant="figure" color={figure === 'free' ? 'link' : 'text'}>{day[figure]}</Text>
-              <Text variant="caption" color={figure === 'free' ? 'link' : 'muted'} align="center" maxFontSizeMultiplier={1.3}>{t(`allotment.day.${figure}`)}</Text>
+              <Text
+                variant="caption"
+                color={figure === 'free' ? 'link' : 'muted'}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(`allotment.day.${figure}`)}
+              </Text>
             </View>
           ))}
         </View>
-        {(day.override !== null || day.note !== null) && <Row icon={day.override === 0 ? 'lock' : 'tune'} title={overrideText(day, t)} subtitle={day.note ?? undefined} />}
+        {(day.override !== null || day.note !== null) && (
+          <Row
+            icon={day.override === 0 ? 'lock' : 'tune'}
+            title={overrideText(day, t)}
+            subtitle={day.note ?? undefined}
+          />
+        )}
         {blocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => onOpenBlock(block)} />)}
       </Card>
-      {day.short > 0 && <Banner tone="danger" icon="warning" title={t('allotment.day.short', { count: day.short })} message={t('allotment.day.shortHint')} />}
-      {state === 'soldOut' && business.turnaround_minutes !== null && <Text color="muted">{t('allotment.day.gapHint')}</Text>}
+      {day.short > 0 && (
+        <Banner
+          tone="danger"
+          icon="warning"
+          title={t('allotment.day.short', { count: day.short })}
+          message={t('allotment.day.shortHint')}
+        />
+      )}
+      {state === 'soldOut' && business.turnaround_minutes !== null && (
+        <Text color="muted">{t('allotment.day.gapHint')}</Text>
+      )}
       {view === 'stock' && hasTerms(day, 'prices') && terms}
     </Section>
   )

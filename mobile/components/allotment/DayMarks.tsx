@@ -45,7 +45,15 @@ export const TermMarks = ({ day, view }: { day: CalendarDay, view: CalendarView 
 
 const styles = StyleSheet.create({
   corner: { borderLeftWidth: 9, borderBottomWidth: 9, borderLeftColor: 'transparent', borderBottomColor: colors.text },
-  badge: { minWidth: 15, height: 15, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.round, backgroundColor: colors.primary },
+  badge: {
+    minWidth: 15,
+    height: 15,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.primary,
+  },
   terms: { height: 12, flexDirection: 'row', alignItems: 'center', gap: 1 },
   minDays: { fontSize: 10, lineHeight: 12 },
   count: { fontSize: 10, lineHeight: 13 },

@@ -15,7 +15,11 @@ const DayTerms = ({ day, basePrice }: { day: CalendarDay, basePrice: number }): 
     : t('allotment.day.usualPrice', { price: format.money(basePrice) })
   return (
     <Card rows testID="day-terms">
-      <Row icon={TERM_ICONS.price} title={t('allotment.day.price', { price: format.money(day.daily_price) })} subtitle={usual} />
+      <Row
+        icon={TERM_ICONS.price}
+        title={t('allotment.day.price', { price: format.money(day.daily_price) })}
+        subtitle={usual}
+      />
       {day.min_days > 1 && (
         <Row
           icon="date-range"

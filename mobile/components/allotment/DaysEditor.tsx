@@ -76,7 +76,11 @@ const DaysEditor = ({ target, children, ...start }: DaysEditorProps): ReactEleme
   )
 
   return (
-    <Screen title={t(car ? 'allotment.edit.title' : 'allotment.edit.fleetTitle')} subtitle={car && carName(car)} footer={footer}>
+    <Screen
+      title={t(car ? 'allotment.edit.title' : 'allotment.edit.fleetTitle')}
+      subtitle={car && carName(car)}
+      footer={footer}
+    >
       {children}
       <EditTopics editor={editor} car={car} />
       <CalendarCard window={window} caption={caption}>
@@ -101,8 +105,14 @@ const DaysEditor = ({ target, children, ...start }: DaysEditorProps): ReactEleme
           setDays({ ...range, dates: null })
         }}
       />
-      <WeekdayToggles value={typed.weekdays} error={errors.weekdays?.message} onChange={(weekdays) => setDays({ weekdays })} />
-      {!removesNote(editor.choices) && <FormText control={editor.control} name="note" label={t('allotment.edit.note')} />}
+      <WeekdayToggles
+        value={typed.weekdays}
+        error={errors.weekdays?.message}
+        onChange={(weekdays) => setDays({ weekdays })}
+      />
+      {!removesNote(editor.choices) && (
+        <FormText control={editor.control} name="note" label={t('allotment.edit.note')} />
+      )}
       {edit && shownQuery.data && (
         <QueryState query={outcomeQuery}>
           {() => outcome && <OutcomeDetails outcome={outcome} edit={edit} cars={edited.cars} />}

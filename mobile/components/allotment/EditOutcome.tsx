@@ -56,7 +56,8 @@ interface OutcomeDetailsProps {
   cars: Car[]
 }
 
-export const OutcomeDetails = ({ outcome: { changes, short }, edit, cars }: OutcomeDetailsProps): ReactElement | null => {
+export const OutcomeDetails = ({ outcome, edit, cars }: OutcomeDetailsProps): ReactElement | null => {
+  const { changes, short } = outcome
   const t = useT()
   const format = useFormat()
   if (changes.length === 0) {
@@ -65,7 +66,9 @@ export const OutcomeDetails = ({ outcome: { changes, short }, edit, cars }: Outc
   // Several cars have no one price to show, so their days give the percentage, and each car gets a row of its own.
   const percent = cars.length > 1 ? edit.price_percent : undefined
   const priceChange = (before: number, after: number): string => `${format.money(before)} → ${format.money(after)}`
-  const percentText = percent ? `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%` : t('allotment.edit.price.actions.usual')
+  const percentText = percent
+    ? `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`
+    : t('allotment.edit.price.actions.usual')
 
   const describe = ({ before, after, fields }: DayChange): string => fields.map((field) => {
     switch (field) {
@@ -76,7 +79,9 @@ export const OutcomeDetails = ({ outcome: { changes, short }, edit, cars }: Outc
       case 'price_override':
         return percent === undefined ? priceChange(before.daily_price, after.daily_price) : percentText
       case 'min_days':
-        return after.min_days > 1 ? t('allotment.day.minDays', { count: after.min_days }) : t('allotment.edit.minDays.none')
+        return after.min_days > 1
+          ? t('allotment.day.minDays', { count: after.min_days })
+          : t('allotment.edit.minDays.none')
       case 'handover':
         return t(after.handover ? 'allotment.edit.handover.allow' : 'allotment.edit.handover.stop')
       case 'note':

@@ -42,7 +42,12 @@ const MonthGrid = ({ days, view, isSelected, onPick }: MonthGridProps): ReactEle
         onPress={() => onPick(date)}
         style={[styles.cell, marksTerms && styles.marked]}
       >
-        <Text {...CELL_TEXT} color={date === today ? 'link' : 'text'} weight={date === today || startsMonth ? 'bold' : 'regular'} style={styles.date}>
+        <Text
+          {...CELL_TEXT}
+          color={date === today ? 'link' : 'text'}
+          weight={date === today || startsMonth ? 'bold' : 'regular'}
+          style={styles.date}
+        >
           {format.day(date, startsMonth && day.requests === 0 ? 'D MMM' : 'D')}
         </Text>
       </DayCell>
@@ -52,11 +57,15 @@ const MonthGrid = ({ days, view, isSelected, onPick }: MonthGridProps): ReactEle
     <View style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} {...CELL_TEXT} variant="caption" color="muted" align="center" style={styles.weekday}>{format.day(dayOnWeekday(weekday), 'ddd')}</Text>
+          <Text key={weekday} {...CELL_TEXT} variant="caption" color="muted" align="center" style={styles.weekday}>
+            {format.day(dayOnWeekday(weekday), 'ddd')}
+          </Text>
         ))}
       </View>
       {inWeeks(days).map((week, row) => (
-        <View key={row} style={styles.week}>{week.map((day, column) => (day ? cell(day) : <View key={column} style={layout.fill} />))}</View>
+        <View key={row} style={styles.week}>
+          {week.map((day, column) => (day ? cell(day) : <View key={column} style={layout.fill} />))}
+        </View>
       ))}
     </View>
   )

@@ -12,7 +12,9 @@ export interface DaySelection extends DayRange {
 /** The test of whether a day is among those selected. */
 export const isAmong = ({ from, to, weekdays, dates }: DaySelection): ((day: Day) => boolean) => {
   const named = dates && new Set(dates)
-  return (day) => day >= from && day <= to && (!weekdays || weekdays.includes(weekdayOf(day))) && (!named || named.has(day))
+  return (day) => day >= from && day <= to
+    && (!weekdays || weekdays.includes(weekdayOf(day)))
+    && (!named || named.has(day))
 }
 
 export const editedDays = (selection: DaySelection): Day[] => eachDay(selection).filter(isAmong(selection))
@@ -68,13 +70,20 @@ const termsKey = ({ dailyPrice, minDays, handover }: DayTerms): string => `${dai
 const USUAL_KEY = termsKey(USUAL_TERMS)
 
 /** A model's runs after some dates, which are in order, have taken new terms. Days on the usual terms need no run. */
-export const withTerms = (runs: TermsRun[], dates: Day[], change: (before: DayTerms, date: Day) => DayTerms): TermsRun[] => {
+export const withTerms = (
+  runs: TermsRun[],
+  dates: Day[],
+  change: (before: DayTerms, date: Day) => DayTerms,
+): TermsRun[] => {
   const [firstDate, lastDate] = [dates[0], dates.at(-1)]
   if (!firstDate || !lastDate) {
     return runs
   }
   const changed = new Set(dates)
-  const reach = { from: earlierDay(runs[0]?.from ?? firstDate, firstDate), to: laterDay(runs.at(-1)?.to ?? lastDate, lastDate) }
+  const reach = {
+    from: earlierDay(runs[0]?.from ?? firstDate, firstDate),
+    to: laterDay(runs.at(-1)?.to ?? lastDate, lastDate),
+  }
   const days = eachDay(reach).map((date) => {
     const before = termsSetOn(runs, date)
     const terms = changed.has(date) ? change(before, date) : before
@@ -82,7 +91,10 @@ export const withTerms = (runs: TermsRun[], dates: Day[], change: (before: DayTe
   })
   return runsOf(days, ({ key }) => key)
     .filter(({ first }) => first.key !== USUAL_KEY)
-    .map(({ from, to, first: { terms: { dailyPrice, minDays, handover } } }) => ({ from, to, dailyPrice, minDays, handover }))
+    .map(({ from, to, first }) => {
+      const { dailyPrice, minDays, handover } = first.terms
+      return { from, to, dailyPrice, minDays, handover }
+    })
 }
 
 /** A day's terms on a calendar. */
@@ -95,10 +107,17 @@ export const calendarTerms = (terms: DayTerms, basePrice: number): CalendarTerms
   Object.assign(termsInForce(terms, basePrice), { price_override: terms.dailyPrice })
 
 /** A calendar's day as it would be after an edit. It is the same object if the edit changes nothing. */
-export const previewDay = <Shown extends StockDay & CalendarTerms>(day: Shown, edit: DayEdit, basePrice: number): Shown => {
+export const previewDay = <Shown extends StockDay & CalendarTerms>(
+  day: Shown,
+  edit: DayEdit,
+  basePrice: number,
+): Shown => {
   const limit = editedLimit({ openUnits: day.override, note: day.note }, edit)
-  const present = { dailyPrice: day.price_override, minDays: day.min_days > 1 ? day.min_days : null, handover: day.handover }
+  const minDays = day.min_days > 1 ? day.min_days : null
+  const present = { dailyPrice: day.price_override, minDays, handover: day.handover }
   const terms = editedTerms(present, edit, basePrice)
   const isSame = limit.openUnits === day.override && limit.note === day.note && termsKey(terms) === termsKey(present)
-  return isSame ? day : { ...day, ...stockDay(day.date, day.in_service, day.booked, limit), ...calendarTerms(terms, basePrice) }
+  return isSame
+    ? day
+    : { ...day, ...stockDay(day.date, day.in_service, day.booked, limit), ...calendarTerms(terms, basePrice) }
 }

@@ -5,7 +5,8 @@ import { type Clock, daysTouched, type Span, startOfDay } from './zones'
 
 // Whether the marketplace could have a car. The planner decides, as it does for Accept.
 
-const marketplaceWant = (span: Span, zone: string): Want => ({ id: '', ...span, ...daysTouched(span, zone), limit: 'open' })
+const marketplaceWant = (span: Span, zone: string): Want =>
+  ({ id: '', ...span, ...daysTouched(span, zone), limit: 'open' })
 
 /** Whether a request for this time could be accepted, plainly or by moving bookings. It needs all the stock ahead. */
 export const hasRoomFor = (stock: Stock, span: Span, clock: Clock): boolean =>
@@ -21,7 +22,8 @@ export const daysAround = ({ start, end }: Span, zone: string): DayRange =>
  */
 export const hasRoomNearby = (stock: Stock, span: Span, clock: Clock): boolean | null => {
   const want = marketplaceWant(span, clock.zone)
-  const mayFollowReturn = stock.turnaroundMinutes !== null && span.start < clock.now + stock.turnaroundMinutes * MINUTE_MS
+  const { turnaroundMinutes } = stock
+  const mayFollowReturn = turnaroundMinutes !== null && span.start < clock.now + turnaroundMinutes * MINUTE_MS
   if (!mayFollowReturn && unitOptions(stock, want, clock).length > 0) {
     return true
   }
@@ -43,5 +45,6 @@ export const isDayOffered = (stock: Stock, { date, open, free }: StockDay, clock
   if (date < clock.today || open === 0) {
     return false
   }
-  return free > 0 || (stock.turnaroundMinutes !== null && edgesOf(date, clock).some((edge) => hasRoomFor(stock, edge, clock)))
+  return free > 0
+    || (stock.turnaroundMinutes !== null && edgesOf(date, clock).some((edge) => hasRoomFor(stock, edge, clock)))
 }

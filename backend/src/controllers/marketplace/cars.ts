@@ -40,7 +40,8 @@ const appraise = async (db: Db, offers: OfferRow[], asked: Asked, now: number): 
   })
   const unsettledIds = judged.filter(({ hasRoom }) => hasRoom === null).map(({ offer }) => offer.id)
   // No zone's today is before yesterday in UTC.
-  const stockOf = unsettledIds.length > 0 ? await loadOfferedStocks(db, unsettledIds, addDays(utcDay(now), -1)) : undefined
+  const earliestToday = addDays(utcDay(now), -1)
+  const stockOf = unsettledIds.length > 0 ? await loadOfferedStocks(db, unsettledIds, earliestToday) : undefined
 
   return judged.map(({ offer, tariff, hasRoom }) => {
     if (tariff instanceof ApiError) {

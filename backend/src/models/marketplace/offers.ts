@@ -15,10 +15,12 @@ export const OFFER_ORDER = byPosition('car_models', 'asc')
 const offers = (db: Db): SelectQueryBuilder<Tables, 'car_models' | 'businesses', OfferRow> =>
   db.selectFrom('car_models').innerJoin('businesses', 'businesses.id', 'car_models.business_id').selectAll('car_models')
     .select(sql<OfferedCar['business']>`json_build_object(
-      'id', businesses.id, 'name', name, 'city', city, 'address', address, 'lat', lat, 'lng', lng, 'time_zone', time_zone)`.as('business'))
+      'id', businesses.id, 'name', name, 'city', city, 'address', address,
+      'lat', lat, 'lng', lng, 'time_zone', time_zone)`.as('business'))
     .where(sql<boolean>`active and deleted_at is null and status = 'active' and closed_at is null`)
 
-export const findOffer = (db: Db, carId: string): Promise<OfferRow | undefined> => offers(db).where('car_models.id', '=', carId).executeTakeFirst()
+export const findOffer = (db: Db, carId: string): Promise<OfferRow | undefined> =>
+  offers(db).where('car_models.id', '=', carId).executeTakeFirst()
 
 /** The ways in which businesses have written this city: with any case, accents, spacing or punctuation. */
 const spellingsOf = async (db: Db, city: string): Promise<string[]> => {
@@ -33,7 +35,11 @@ export const pageOfOffers = async (db: Db, city: string | undefined, page: PageR
 }
 
 /** The business behind a booking or a conversation that the marketplace names. It cannot name a direct booking. */
-export const findScopeOf = async (db: Db, table: 'bookings' | 'conversations', id: string): Promise<Scope | undefined> => {
+export const findScopeOf = async (
+  db: Db,
+  table: 'bookings' | 'conversations',
+  id: string,
+): Promise<Scope | undefined> => {
   const named = db.selectFrom(table).select('business_id').where('id', '=', id)
     .$if(table === 'bookings', (bookings) => bookings.where(sql<boolean>`source = 'marketplace'`))
   const business = await db.selectFrom('businesses').select(['id as businessId', 'time_zone as zone'])

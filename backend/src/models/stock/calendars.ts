@@ -14,7 +14,8 @@ import { termRuns } from './terms'
 
 type Counted = Stock & { requests: DayRange[], base_price: number, runs: TermsRun[] }
 
-const liveCars = ({ businessId }: Scope): RawBuilder<unknown> => sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
+const liveCars = ({ businessId }: Scope): RawBuilder<unknown> =>
+  sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
 
 const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuilder<unknown> => sql`
   ${stockColumns({ range, past: range.from < clock.today })},
@@ -35,8 +36,13 @@ const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Da
 
 export const findCalendar = async (scope: Scope, carId: string, range: DayRange): Promise<Calendar | undefined> => {
   const { rows: [car] } = await sql<Counted & { listed: Calendar['blocks'] }>`
-    select ${countedColumns(scope, range)}, ${blockRows(range)} as listed from ${liveCars(scope)} and c.id = ${carId}`.execute(scope.db)
-  return car && { base_price: car.base_price, days: calendarDays(scope, car, range, eachDay(range)), blocks: car.listed }
+    select ${countedColumns(scope, range)}, ${blockRows(range)} as listed
+    from ${liveCars(scope)} and c.id = ${carId}`.execute(scope.db)
+  return car && {
+    base_price: car.base_price,
+    days: calendarDays(scope, car, range, eachDay(range)),
+    blocks: car.listed,
+  }
 }
 
 export const loadFleetCalendar = async (scope: Scope, range: DayRange): Promise<FleetRow[]> => {

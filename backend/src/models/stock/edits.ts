@@ -63,7 +63,11 @@ export const findEdit = ({ db, businessId }: Scope, editId: string): Promise<Edi
     .where('business_id', '=', businessId).where('id', '=', editId).executeTakeFirst()
 
 /** Whether a later edit that still stands wrote any of these cells, even with the same value. */
-export const isEditedSince = async ({ db, businessId }: Scope, edit: Edit, { carIds, dates }: Cells): Promise<boolean> =>
+export const isEditedSince = async (
+  { db, businessId }: Scope,
+  edit: Edit,
+  { carIds, dates }: Cells,
+): Promise<boolean> =>
   await db.selectFrom('allotment_edits').select('id')
     .where('business_id', '=', businessId).where('position', '>', edit.position)
     .where(sql<boolean>`not undone and car_model_ids && ${carIds}::uuid[] and dates && ${dates}::date[]`)

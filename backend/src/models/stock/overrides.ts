@@ -24,7 +24,8 @@ export const changeOverrides = async (
   change: (before: DayLimit) => DayLimit,
 ): Promise<OverrideRow[]> => {
   const replaced = await takeOverrides(scope, cells)
-  const limits = new Map(replaced.map((row) => [row.car_model_id + row.date, { openUnits: row.open_units, note: row.note }]))
+  const limits = new Map(replaced.map((row) =>
+    [row.car_model_id + row.date, { openUnits: row.open_units, note: row.note }]))
   const rows = cells.carIds.flatMap((carId) => cells.dates.map((date) => {
     const { openUnits, note } = change(limits.get(carId + date) ?? NO_LIMIT)
     return { car_model_id: carId, date, open_units: openUnits, note }

@@ -8,14 +8,14 @@ import { found } from '../../utils/errors'
 import type { Scope } from '../scope'
 import type { Cells } from './cells'
 
-/** The days whose terms bear on a rental. A return at 00:00 falls on the new date, though it takes none of its stock. */
+/** The days whose terms bear on a rental. A return at 00:00 falls on the new date, though it takes no stock there. */
 export const termDays = ({ start, end }: Span, zone: string): DayRange =>
   ({ from: dayOf(start, zone), to: dayOf(end, zone) })
 
 const RUN_COLUMNS = sql`
   t.first_day as "from", t.last_day as "to", t.daily_price as "dailyPrice", t.min_days as "minDays", t.handover`
 
-/** The runs of the model `c` that meet a range. Runs do not overlap, so the scan stops at the first that outlasts it. */
+/** The runs of the model `c` that meet a range. Runs do not overlap, so the scan ends at the first to outlast it. */
 export const termRuns = ({ from, to }: DayRange): RawBuilder<TermsRun[]> => jsonRows(sql<TermsRun>`
   select ${RUN_COLUMNS} from terms_by_date t
   where t.car_model_id = c.id and t.first_day <= ${to} and t.last_day between ${from} and (
