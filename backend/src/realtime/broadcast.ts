@@ -30,7 +30,8 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
   bookingChanged: ({ id, business_id, source, state, change_asked }) => {
     const business = io.to(rooms.business(business_id))
     const audience = source === 'direct' ? business : business.to(rooms.marketplace)
-    audience.emit('booking:changed', { id, state, change_asked })
+    // After the caller's own answer, which should not wait for the other processes to be told.
+    setImmediate(() => audience.emit('booking:changed', { id, state, change_asked }))
   },
   stockChanged: (businessId, carIds) => io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),

@@ -46,10 +46,6 @@ export const actOnBooking = async <Action extends BookingAction>(
   const sentUnit = call.request?.body?.unit_id
   const unitId = sentUnit ? idField.safeParse(sentUnit).data : undefined
   const changed = new Map<string, BookingNews>()
-  const noted = (booking: Booking, kind?: Entry['kind']): Booking => {
-    changed.set(booking.id, { ...booking, change_asked: kind === 'change_asked' || undefined })
-    return booking
-  }
 
   const answer = await withBooking(call.scope, { bookingId: call.params.id, unitId, action }, async (scope, booking) => {
     const unchanged = async (): Promise<Booking> => found(await findBooking(scope, booking.id))
@@ -62,8 +58,15 @@ export const actOnBooking = async <Action extends BookingAction>(
       scope,
       booking,
       unchanged,
-      save: async (entry) => noted(await saveBooking(scope, booking, actor, entry), entry.kind),
-      makeRoom: async (placement) => (await applyMoves(scope, actor, placement)).forEach((moved) => noted(moved)),
+      save: async (entry) => {
+        const saved = await saveBooking(scope, booking, actor, entry)
+        changed.set(saved.id, entry.kind === 'change_asked' ? { ...saved, change_asked: true } : saved)
+        return saved
+      },
+      makeRoom: async (placement) => {
+        const moved = await applyMoves(scope, actor, placement)
+        moved.forEach((other) => changed.set(other.id, other))
+      },
     })
   })
   changed.forEach((booking) => call.broadcast.bookingChanged(booking))

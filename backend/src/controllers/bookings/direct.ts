@@ -8,7 +8,7 @@ import { requireOwner } from '../../middlewares/access'
 import { customerFor } from '../../models/bookings/customers'
 import { requestTerms } from '../../models/bookings/terms'
 import { findBooking, isBookingIdTaken } from '../../models/bookings/view'
-import { type Actor, applyMoves, insertBooking } from '../../models/bookings/writes'
+import { type Actor, applyMoves, insertBooking, type MovedBooking } from '../../models/bookings/writes'
 import { type Scope, withStockLock } from '../../models/scope'
 import { findCar } from '../../models/stock/cars'
 import { loadFleetAhead, loadStockAhead } from '../../models/stock/stock'
@@ -70,7 +70,7 @@ export const planDirectBooking: Controller<'planDirectBooking'> = async ({ scope
 }
 
 /** Gives the new booking, and those that moved for it. The model is locked. */
-const placeBooking = async (scope: Scope, userId: string, sent: NewBooking): Promise<[Booking, ...Booking[]]> => {
+const placeBooking = async (scope: Scope, userId: string, sent: NewBooking): Promise<[Booking, ...MovedBooking[]]> => {
   const { clock } = scope
   const { id, car_model_id: carId, with_driver, notes = null } = sent
   const actor: Actor = { userId }

@@ -40,6 +40,12 @@ const longestLateEntry = ({ businessId }: Scope): RawBuilder<unknown> => sql`mak
   select coalesce(max(created_on - returned_on) + 1, 0) from bookings
   where business_id = ${businessId} and created_on > returned_on))`
 
+/** The bookings whose booked time touches a day, or whose car has been out on it and is not back yet. */
+const onDay = (day: Day, clock: Clock): RawBuilder<boolean> => {
+  const booked = sql<boolean>`b.first_day <= ${day} and b.last_day >= ${day}`
+  return day > clock.today ? booked : sql`(${booked} or (b.state = 'picked_up' and b.picked_up_at < ${endOf(day, clock)}))`
+}
+
 /** Conditions on `bookings as b`, one for each field of the filter that is set. */
 export const conditionsOf = async (
   filter: z.output<typeof bookingsFilter>,
@@ -51,8 +57,7 @@ export const conditionsOf = async (
     filter.source && sql<boolean>`b.source = ${sql.lit(filter.source)}`,
     filter.car_model_id && sql<boolean>`b.car_model_id = ${filter.car_model_id}`,
     filter.car_unit_id && sql<boolean>`b.car_unit_id = ${filter.car_unit_id}`,
-    filter.on && sql<boolean>`b.first_day <= ${filter.on}
-      and (b.last_day >= ${filter.on} or (b.state = 'picked_up' and ${filter.on <= clock.today}))`,
+    filter.on && onDay(filter.on, clock),
     filter.from && sql<boolean>`b.last_day >= ${filter.from}`,
     filter.to && sql<boolean>`b.start_at < ${endOf(filter.to, clock)}`,
     filter.created_from && sql<boolean>`b.created_at >= ${iso(startOfDay(filter.created_from, clock.zone))}`,

@@ -11,7 +11,7 @@ import { notEndedBefore } from '../stock/stock'
 export type BookingRow = Selectable<BookingsTable>
 
 /** The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time. */
-interface Summaries {
+export interface Summaries {
   plate: string | null
   renter: [name: string, photo: string | null]
   car: [make: string, model: string, year: string, photo: string | null]

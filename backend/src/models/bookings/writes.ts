@@ -1,15 +1,16 @@
 import { type Booking, type BookingEvent, TRACED_FIELDS } from '@rental/contract'
 import { type Day, dayOf, type Plan, type Stock } from '@rental/rules'
 import { type Insertable, type RawBuilder, sql } from 'kysely'
-import { prepared } from '../../database/prepared'
 import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
+import { SENT_AHEAD } from '../../database/connect'
+import { prepared } from '../../database/prepared'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import { draftBookingItems } from '../marketplace/feed'
 import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
 import type { BookingRecord } from './locked'
-import { type BookingRow, type BookingView, requestedCarOf, stayOf, summaries, toBooking } from './view'
+import { type BookingRow, type BookingView, requestedCarOf, stayOf, type Summaries, summaries, toBooking } from './view'
 import { queueRequestMails } from './waitingMails'
 
 // Every write of a booking is one statement here, which also stores its holds, a line of its history and its feed item.
@@ -52,8 +53,11 @@ const HOLD_FACTS = [
 
 const EVENT_FACTS = ['kind', 'at', 'by', 'user_id', 'car_unit_id', 'changes', 'change_id'] satisfies (keyof EventRow)[]
 
-/** `row` inserts or updates the booking. A unit that it held before the day of being added counts as added from then. */
-const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilder<BookingView> => sql`
+/**
+ * The first part of a statement, after which the booking is `b`. `row` inserts or updates it.
+ * A unit that it held before the day of being added counts as added from then.
+ */
+const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   with b as (${row} returning *),
   released as (delete from holds where booking_id = (select id from b) and position >= ${values.holdCount}),
   held as (
@@ -68,13 +72,17 @@ const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilde
     insert into booking_events (booking_id, ${columnList(EVENT_FACTS)})
     select b.id, ${columnList(EVENT_FACTS, 'e.')} from b, json_populate_record(null::booking_events, ${values.event}) e
   ),
-  item as (${draftBookingItems(sql`b`, values.at)})
-  select b.*, ${sql.join(summaries(values.today))} from b`
+  item as (${draftBookingItems(sql`b`, values.at)})`
 
-const update = prepared((values: Written) => withHoldsAndEvent(values, sql`
+const updating = (values: Written): RawBuilder<unknown> => withHoldsAndEvent(values, sql`
   update bookings set (${columnList(CHANGEABLE)}) = (
     select ${columnList(CHANGEABLE)} from json_populate_record(bookings, ${values.columns}))
-  where id = ${values.bookingId} and business_id = ${values.businessId}`))
+  where id = ${values.bookingId} and business_id = ${values.businessId}`)
+
+const update = prepared((values: Written) =>
+  sql<Summaries>`${updating(values)} select ${sql.join(summaries(values.today))} from b`)
+
+const updateAhead = prepared((values: Written) => sql`${SENT_AHEAD} ${updating(values)} select`)
 
 const toWrite = ({ businessId, clock }: Scope, bookingId: string, columns: object, holds: HoldsTable[], event: EventRow): Written => ({
   businessId,
@@ -161,7 +169,7 @@ export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Ac
   const columns: BookingChanges = { ...columnsFollowing(before, uses, clock.zone), ...Object.fromEntries(given) }
   const after = { ...before, ...columns }
   if (outdatesChange(before, after)) {
-    columns.change_state = 'expired'
+    after.change_state = columns.change_state = 'expired'
   }
   const event = { ...eventBy(scope, actor, kind), ...entry.event }
   if (KINDS_NAMING_UNIT.includes(kind)) {
@@ -171,8 +179,8 @@ export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Ac
     event.changes = differences(withReadings(before, before.uses.at(position)), withReadings(after, uses.at(position)))
   }
   const holds = holdRows({ ...stayOf(after), id: before.id, businessId, isDirect: before.source === 'direct' }, uses, clock.zone)
-  const [row] = await update(db, toWrite(scope, before.id, columns, holds, event))
-  return withMails(scope, kind, toBooking(found(row), clock))
+  const [summarised] = await update(db, toWrite(scope, before.id, columns, holds, event))
+  return withMails(scope, kind, toBooking(Object.assign(after, found(summarised)), clock))
 }
 
 /** A plan, with the model and the stock that it was made for. */
@@ -182,16 +190,18 @@ export interface Placement {
   plan: Plan
 }
 
-/** Gives the accepted bookings that a plan moves their new units, and gives them as they then are. */
-export const applyMoves = async (scope: Scope, actor: Actor, { carId, stock, plan }: Placement): Promise<Booking[]> => {
+export type MovedBooking = Pick<Booking, 'id' | 'business_id' | 'source' | 'state'>
+
+/** Gives the accepted bookings that a plan moves their new units. The write that follows waits for them all. */
+export const applyMoves = async (scope: Scope, actor: Actor, { carId, stock, plan }: Placement): Promise<MovedBooking[]> => {
   const { db, businessId, clock } = scope
-  const moved: Booking[] = []
+  const moved: MovedBooking[] = []
   for (const { bookingId, toUnitId } of plan.moves) {
     const hold = found(stock.holds.find(({ id }) => id === bookingId))
     const holds = holdRows({ ...hold, businessId }, [promisedUnit(carId, toUnitId)], clock.zone)
     const event = { ...eventBy(scope, actor, 'unit_changed'), car_unit_id: toUnitId }
-    const [row] = await update(db, toWrite(scope, bookingId, { car_unit_id: toUnitId }, holds, event))
-    moved.push(toBooking(found(row), clock))
+    await updateAhead(db, toWrite(scope, bookingId, { car_unit_id: toUnitId }, holds, event))
+    moved.push({ id: bookingId, business_id: businessId, source: hold.isDirect ? 'direct' : 'marketplace', state: 'accepted' })
   }
   return moved
 }
@@ -208,8 +218,10 @@ export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBook
   const columns = { source: 'marketplace', ...booking, business_id: businessId, state }
   const values = toWrite(scope, id, columns, holds, { ...eventBy(scope, actor, state), car_unit_id })
   const names = sql.join(Object.keys(columns).sort().map(sql.ref))
-  const { rows: [row] } = await withHoldsAndEvent(values, sql`
-    insert into bookings (${names}) select ${names} from json_populate_record(null::bookings, ${values.columns})`).execute(db)
+  const inserting = sql`
+    insert into bookings (${names}) select ${names} from json_populate_record(null::bookings, ${values.columns})`
+  const { rows: [row] } = await sql<BookingView>`
+    ${withHoldsAndEvent(values, inserting)} select b.*, ${sql.join(summaries(clock.today))} from b`.execute(db)
   return withMails(scope, state, toBooking(found(row), clock))
 }
 
