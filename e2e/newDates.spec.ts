@@ -92,7 +92,7 @@ test('a direct booking has no chat and no fee, and its new dates show their pric
 
   await chooseMore(app, page, 'Change dates')
   await setTime(app, 'End', day(6), '09:30')
-  await expect(page.getByRole('alert')).toContainText(/No unit free.*Citra Dewi/)
+  await expect(page.getByTestId('dialog')).toContainText(/No unit free.*Citra Dewi/)
   await expect(app.button('Save dates')).toBeDisabled()
   await setTime(app, 'End', day(3), '09:30')
   await expect(page.getByTestId('dialog')).toContainText(/New totalRp.1,350,000/)
@@ -128,7 +128,7 @@ test('a booking shows its reference, note, address and price by date, and stands
   await ok(owner.post(`/bookings/${request.id}/accept`))
   await app.open(owner)
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible()
-  await app.button(new RegExp(`Pickup at 10:00.*${request.reference}`)).click()
+  await app.button(new RegExp(`${request.reference}.*Pickup at 10:00`)).click()
   for (const text of [
     `Ref. ${request.reference}`, 'A child seat, please', 'Hotel Melati, lobby', /^4 – 5 Mar: 2 × Rp.450,000$/, /^6 Mar: 1 × Rp.600,000$/,
   ]) {

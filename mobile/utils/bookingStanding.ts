@@ -63,10 +63,12 @@ export const mayChangeDates = ({ state, source }: Booking, isOwner: boolean): bo
 export const mayExtend = (booking: Booking, { trouble, change }: Standing, isOwner: boolean): boolean =>
   trouble === 'overdue' && !change && mayChangeDates(booking, isOwner)
 
-export const NET_KINDS = ['earned', 'expected', 'missed'] as const
+type NetKind = 'earned' | 'expected' | 'missed'
+
+const NET_KINDS: Partial<Record<BookingState, NetKind>> = {
+  returned: 'earned', accepted: 'expected', picked_up: 'expected', expired: 'missed',
+}
 
 /** The figure in Statistics that a booking counts in: earnings, upcoming earnings or missed earnings. */
-export const netKindOf = ({ state, trouble }: Standing): (typeof NET_KINDS)[number] | undefined => {
-  const kinds: Partial<Record<BookingState, (typeof NET_KINDS)[number]>> = { returned: 'earned', accepted: 'expected', picked_up: 'expected', expired: 'missed' }
-  return trouble === 'noShow' ? undefined : kinds[state]
-}
+export const netKindOf = ({ state, trouble }: Standing): NetKind | undefined =>
+  (trouble === 'noShow' ? undefined : NET_KINDS[state])

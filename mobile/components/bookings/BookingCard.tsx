@@ -64,6 +64,7 @@ const BookingCard = ({ booking, showNet, onOpen, tag, children }: BookingCardPro
           <View style={[styles.line, styles.ownRow]}>
             <Icon name="event" size={16} />
             <Text style={layout.fill}>{format.span(booking.start_at, booking.end_at)}</Text>
+            <Text variant="caption" color="muted">{booking.reference}</Text>
           </View>
           {change && (
             <View style={[styles.line, styles.ownRow]}>
@@ -76,7 +77,6 @@ const BookingCard = ({ booking, showNet, onOpen, tag, children }: BookingCardPro
           <BookingFlags booking={booking} standing={standing} />
           {tag && <Tag tone="info" label={tag} />}
           {booking.source === 'direct' && <Tag icon="storefront" label={t('bookings.flags.direct')} />}
-          <Text variant="caption" color="muted">{booking.reference}</Text>
           <View style={styles.money}>
             {netKind && <Text variant="caption" color="muted">{t(`bookings.net.${netKind}`)}</Text>}
             <Text variant="title">{format.money(netKind ? netOf(booking) : booking.total)}</Text>

@@ -21,7 +21,9 @@ const Rescue = ({ booking }: { booking: Booking }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const warningsOf = useUnitWarnings(booking)
-  const { data: detail, isFetching } = useRead(readBooking(booking.id))
+  const { data, isFetching } = useRead(readBooking(booking.id))
+  // A copy from before the trouble knows neither its cause nor the moves.
+  const detail = data?.at_risk ? data : undefined
   const change = useUnitChange(booking.id)
   const [choosing, setChoosing] = useState(false)
 

@@ -13,13 +13,7 @@ export const bookings = {
     filtered: { title: 'No bookings here', message: 'Go back and choose another period.' },
   },
   net: { earned: 'Earned', expected: 'To earn', missed: 'Missed' },
-  sums: {
-    earned: { one: 'Earned on 1 booking', other: 'Earned on %{count} bookings' },
-    expected: { one: 'To earn on 1 booking', other: 'To earn on %{count} bookings' },
-    missed: { one: 'Missed on 1 request', other: 'Missed on %{count} requests' },
-    partial: 'Scroll to the end for the sum',
-    ofTotal: 'of %{total}',
-  },
+  sums: { ofTotal: 'of %{total}' },
   flags: {
     left: '%{time} left',
     overdue: 'Overdue by %{time}',

@@ -3,7 +3,6 @@ export const newDates = {
     title: 'Asks for new dates',
     banner: 'Request for new dates',
     booked: 'Booked',
-    stays: 'stays %{value}',
     asked: 'New dates: %{dates}',
     samePrice: 'Same price',
     newUnit: 'The booking itself moves to %{plate}.',

@@ -15,13 +15,7 @@ export const bookings: Translation<typeof english> = {
     filtered: { title: 'Tidak ada pesanan', message: 'Kembali dan pilih periode lain.' },
   },
   net: { earned: 'Hasil', expected: 'Akan didapat', missed: 'Terlewat' },
-  sums: {
-    earned: 'Hasil %{count} pesanan',
-    expected: 'Akan didapat dari %{count} pesanan',
-    missed: 'Terlewat dari %{count} permintaan',
-    partial: 'Gulir sampai akhir untuk melihat jumlahnya',
-    ofTotal: 'dari %{total}',
-  },
+  sums: { ofTotal: 'dari %{total}' },
   flags: {
     left: 'Sisa %{time}',
     overdue: 'Terlambat %{time}',
@@ -106,7 +100,7 @@ export const bookings: Translation<typeof english> = {
     fullDays: { one: '1 hari penuh: %{day}', other: '%{count} hari penuh, pertama pada %{day}' },
     shutsOut: 'Jika diterima, %{count} permintaan lain tidak kebagian unit',
     showMore: 'Tampilkan %{count} lagi',
-    moves: 'Bisa diterima jika %{count} pesanan pindah unit',
+    moves: 'Bisa jika %{count} pesanan pindah unit',
     movedAtRisk: 'Akan berisiko di unit itu',
     noRoom: 'Tidak ada tempat untuk permintaan ini',
     noSingleUnit: 'Tiap hari ada unit tersedia, tetapi tidak ada satu unit yang kosong sepanjang masa sewa.',

@@ -6,7 +6,6 @@ export const newDates: Translation<typeof english> = {
     title: 'Minta tanggal baru',
     banner: 'Permintaan tanggal baru',
     booked: 'Dipesan',
-    stays: 'tetap %{value}',
     asked: 'Tanggal baru: %{dates}',
     samePrice: 'Harga tetap',
     newUnit: 'Pesanan ini sendiri pindah ke %{plate}.',

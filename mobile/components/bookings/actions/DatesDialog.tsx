@@ -1,6 +1,6 @@
 import { type Booking, instantField, totalField } from '@rental/contract'
 import { currencySymbol, DAY_MS } from '@rental/rules'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import Text from '@/components/base/Text'
@@ -48,12 +48,14 @@ const DatesDialog = ({ booking, onClose }: BookingDialogProps): ReactElement => 
       onSettled: onClose,
     }),
   })
-  const { control } = save
+  const { control, reset } = save
   const [start_at, end_at] = useWatch({ control, name: ['start_at', 'end_at'] })
   const dates: { start_at?: string, end_at: string } = isOut ? { end_at } : { start_at, end_at }
   const preview = useRead(previewDates(booking.id, dates))
   const plan: typeof preview.data = preview.isSuccess ? preview.data : undefined
-  const refused = save.failure?.canRetry ? save : { failure: preview.error, retry: preview.refetch }
+  const refused = preview.error ? { failure: preview.error, retry: preview.refetch } : save
+  // A refusal was of the dates that it was given.
+  useEffect(reset, [reset, start_at, end_at])
 
   return (
     <ActionDialog

@@ -12,21 +12,20 @@ import { useFormat } from '@/hooks/useFormat'
 import { usePriceDifference } from '@/hooks/usePriceDifference'
 import { useT } from '@/hooks/useT'
 
-const OldAndNew = ({ label, from, to }: { label: string, from: string, to: string }): ReactElement => {
-  const t = useT()
-  return from === to
-    ? <Text color="muted">{label} · {t('bookings.change.stays', { value: from })}</Text>
-    : (
-        <View accessible aria-label={`${label}: ${from} → ${to}`}>
-          <Text variant="caption" color="muted">{label}</Text>
+const OldAndNew = ({ label, from, to }: { label: string, from: string, to: string }): ReactElement => (
+  <View accessible aria-label={from === to ? undefined : `${label}: ${from} → ${to}`}>
+    <Text variant="caption" color="muted">{label}</Text>
+    {from === to
+      ? <Text>{from}</Text>
+      : (
           <View style={layout.wrap}>
             <Text color="muted" style={styles.old}>{from}</Text>
             <Icon name="east" size={16} color={colors.brand} />
             <Text variant="label">{to}</Text>
           </View>
-        </View>
-      )
-}
+        )}
+  </View>
+)
 
 /** The renter's change: the booked dates and price against the new ones, and what accepting would move. */
 const ChangeCard = ({ booking, change }: { booking: ShownBooking, change: DateChange }): ReactElement => {
