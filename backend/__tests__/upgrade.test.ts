@@ -66,14 +66,15 @@ const changedAnswers = async (server, email) => {
 const MARCH = '/stats?from=2027-03-01&to=2027-03-31'
 const SPRING = 'allotment?from=2027-02-20&to=2027-04-05'
 
-/** A day is now sold out whenever its calendar shows no free unit, which the release's did on 15 March. */
+/** A day is now sold out whenever its calendar shows no free unit, which the release's did on 7 and 15 March. */
 const expectOnlySoldOutToDiffer = async (server) => {
   const changed = await changedAnswers(server, 'owner@example.com')
   expect(changed.filter((line) => !line.endsWith('.sold_out: 0 items → 1'))).toEqual([])
   const { sold_out } = await ok((await signIn(server, 'owner@example.com')).get(MARCH))
-  expect(sold_out).toMatchObject([{ dates: ['2027-03-15'] }])
+  expect(sold_out).toMatchObject([{ dates: ['2027-03-07', '2027-03-15'] }])
   const calendar = released().answers['owner@example.com'][`/cars/${sold_out[0].car_model_id}/${SPRING}`]
-  expect(calendar.days.find(({ date }) => date === '2027-03-15')).toMatchObject({ open: 3, free: 0 })
+  expect(calendar.days.filter(({ date }) => sold_out[0].dates.includes(date)))
+    .toMatchObject([{ open: 2, free: 0 }, { open: 3, free: 0 }])
 }
 
 /** This business handed three cars over on the evening before their start. Those three days now count as booked. */
