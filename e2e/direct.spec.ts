@@ -6,7 +6,9 @@ import { expect, test } from './fixtures'
 
 const fleetOf = async (server) => {
   const owner = await createOwner(server)
-  const avanza = await createCar(owner, { plates: ['B 1111 AA', 'B 2222 BB'], daily_price: 300_000, driver_price: 150_000 })
+  const avanza = await createCar(owner, {
+    plates: ['B 1111 AA', 'B 2222 BB'], daily_price: 300_000, driver_price: 150_000,
+  })
   const brio = await createCar(owner, { make: 'Honda', model: 'Brio', plates: ['D 3333 CC'], daily_price: 250_000 })
   return { owner, avanza, brio }
 }
@@ -15,7 +17,7 @@ const directBookings = async (member) => (await ok(member.get('/bookings?source=
 
 const iso = (time) => new Date(time).toISOString()
 
-test('a customer on the phone is booked from Home in three taps, and suggested the next time', async ({ app, page, server }) => {
+test('a customer is booked from Home in three taps, and suggested the next time', async ({ app, page, server }) => {
   const { owner } = await fleetOf(server)
   await app.open(owner)
   await app.button('New booking').click()
@@ -82,7 +84,7 @@ test('slips are named beside their fields, and a full model says what is in the 
   expect(await directBookings(owner)).toMatchObject([{ total: 800_000, with_driver: true }])
 })
 
-test('from a calendar day, staff see the moves before saving, and a lost answer makes one booking', async ({ app, page, server }) => {
+test('from a calendar day, staff see the moves, and a lost answer makes one booking', async ({ app, page, server }) => {
   const { owner, avanza } = await fleetOf(server)
   for (const [index, unit] of avanza.units.entries()) {
     await acceptedBooking(server, owner, avanza, at(1 + index), at(1 + index, '18:00'), { unit_id: unit.id })
@@ -101,7 +103,7 @@ test('from a calendar day, staff see the moves before saving, and a lost answer 
   expect(await directBookings(owner)).toMatchObject([{ start_at: iso(at(1, '09:00')), end_at: iso(at(2, '17:00')) }])
 })
 
-test('the block reason "Rented outside" leads to a booking for that unit and those days', async ({ app, page, server }) => {
+test('the block reason "Rented outside" leads to a booking of that unit and days', async ({ app, page, server }) => {
   const { owner, avanza } = await fleetOf(server)
   await app.open(owner, `cars/${avanza.id}/block?date=${day(3)}&unitId=${avanza.units[1].id}`)
   await app.field('To').fill(day(5))
@@ -113,7 +115,7 @@ test('the block reason "Rented outside" leads to a booking for that unit and tho
   expect((await ok(owner.get(`/cars/${avanza.id}/blocks`))).blocks).toEqual([])
 })
 
-test('one search covers all segments, by name, plate or reference, and filters narrow it', async ({ app, page, server }) => {
+test('one search covers all segments, and filters narrow it', async ({ app, page, server }) => {
   const { owner, avanza, brio } = await fleetOf(server)
   const jose = { renter_id: (await createRenter(server, { display_name: 'José Nguyễn' })).id }
   const rejected = await requestBooking(server, avanza, at(1), at(2), jose)

@@ -23,7 +23,8 @@ const available = async (member, start_at, end_at) =>
 /** Each of two units has one of the days 1 and 2, so neither can take both. */
 const splitFleet = async () => {
   const { owner, car } = await withCar({ units: 2 })
-  const book = (offset, unit) => acceptedBooking(server, owner, car, at(offset), at(offset, '18:00'), { unit_id: unit.id })
+  const book = (offset, unit) =>
+    acceptedBooking(server, owner, car, at(offset), at(offset, '18:00'), { unit_id: unit.id })
   return { owner, car, others: [await book(1, car.units[0]), await book(2, car.units[1])] }
 }
 
@@ -45,7 +46,7 @@ describe('a direct booking', () => {
     expect(await outcome(owner.post(`/bookings/${request.id}/accept`))).toBe('no_unit_free')
   })
 
-  it('earns its whole total, cannot be rated, and is in neither the acceptance rate nor the response time', async () => {
+  it('earns its whole total, cannot be rated, and is not in the acceptance rate', async () => {
     const { owner, car } = await withCar()
     const { id, renter_id } = await directBooking(owner, car, at(0, '09:00'), at(1, '09:00'), { total: 250_000 })
     await ok(owner.post(`/bookings/${id}/pickup`, { odometer_out: 100 }))
@@ -117,7 +118,8 @@ describe('a direct booking', () => {
   it('goes to exactly one of those who want the last unit at once', async () => {
     const { owner, car } = await withCar()
     const request = await requestBooking(server, car, at(1), at(3))
-    const calls = [owner.post(`/bookings/${request.id}/accept`), ...[1, 2, 3].map(() => enter(owner, car, at(2), at(4)))]
+    const entries = [1, 2, 3].map(() => enter(owner, car, at(2), at(4)))
+    const calls = [owner.post(`/bookings/${request.id}/accept`), ...entries]
     expect(tally(await Promise.all(calls.map(outcome))).no_unit_free).toBe(3)
   })
 
@@ -194,7 +196,8 @@ describe('availability', () => {
     }])
     const refusal = owner.get(`/cars/${full.id}/availability`).query({ start_at: at(1), end_at: at(3) })
     expect((await refusal.expect(422)).body.details.days).toEqual([day(2), day(3)])
-    expect(await faultedFields(owner.get('/availability').query({ start_at: at(3), end_at: at(1) }))).toEqual(['end_at'])
+    const reversed = { start_at: at(3), end_at: at(1) }
+    expect(await faultedFields(owner.get('/availability').query(reversed))).toEqual(['end_at'])
   })
 })
 

@@ -19,18 +19,22 @@ describe('finding a booking', () => {
   let owner
   let cars
   const made = {}
-  const found = async (query) => (await find(owner, query)).map(({ id }) => Object.keys(made).find((name) => made[name].id === id))
+  const nameOf = ({ id }) => Object.keys(made).find((name) => made[name].id === id)
+  const found = async (query) => (await find(owner, query)).map(nameOf)
 
   beforeAll(async () => {
     owner = await createOwner(server)
-    cars = [await createCar(owner, { plates: ['B 1234 XY', 'D 77 ZZ'] }), await createCar(owner, { plates: ['AB 9 QQ'] })]
+    const withPlates = (...plates) => createCar(owner, { plates })
+    cars = [await withPlates('B 1234 XY', 'D 77 ZZ'), await withPlates('AB 9 QQ')]
     const [first, second] = cars[0].units
     const named = async (display_name) => ({ renter_id: (await createRenter(server, { display_name })).id })
     const jose = await named('José O\'Brien-Nguyễn')
-    made.swapped = await acceptedBooking(server, owner, cars[0], at(0, '09:00'), at(2, '00:00'), { ...jose, unit_id: first.id })
+    const onFirstUnit = (start, end, renter) =>
+      acceptedBooking(server, owner, cars[0], start, end, { ...renter, unit_id: first.id })
+    made.swapped = await onFirstUnit(at(0, '09:00'), at(2, '00:00'), jose)
     await ok(owner.post(`/bookings/${made.swapped.id}/pickup`, { odometer_out: 10 }))
     await ok(owner.post(`/bookings/${made.swapped.id}/swap`, { unit_id: second.id, odometer_in: 20, odometer_out: 5 }))
-    made.cancelled = await acceptedBooking(server, owner, cars[0], at(4), at(6), { ...await named('王小明'), unit_id: first.id })
+    made.cancelled = await onFirstUnit(at(4), at(6), await named('王小明'))
     await ok(owner.post(`/bookings/${made.cancelled.id}/cancel`))
     made.requested = await requestBooking(server, cars[1], at(8), at(9), jose)
     made.direct = await directBooking(owner, cars[1], at(2), at(3), { customer: { name: 'PT 100% Jaya_Motor' } })
@@ -75,7 +79,7 @@ describe('finding a booking', () => {
   })
 
   it('follows a renter who changes their name', async () => {
-    await ok(server.marketplace.put(`/marketplace/renters/${made.cancelled.renter_id}`, { display_name: 'Xiaoming Wang' }))
+    await ok(server.marketplace.put(`/marketplace/renters/${made.cancelled.renter_id}`, { display_name: 'Xiaoming' }))
     expect([await found({ q: 'xiaoming' }), await found({ q: '小明' })]).toEqual([['cancelled'], []])
   })
 
@@ -101,7 +105,8 @@ it('finds the same whether few or many renters and plates match', async () => {
 
   const all = await find(owner, {})
   for (const q of ['wulan', 'wira', 'ra', 'mu', 'k', 'a', '1', 'n']) {
-    const matches = ({ renter, plate, reference }) => [renter.display_name, plate, reference].some((text) => foldText(text).includes(q))
+    const matches = ({ renter, plate, reference }) =>
+      [renter.display_name, plate, reference].some((text) => foldText(text).includes(q))
     expect([q, idsOf(await find(owner, { q, limit: 2 }))]).toEqual([q, idsOf(all.filter(matches))])
   }
 })

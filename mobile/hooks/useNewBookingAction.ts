@@ -5,5 +5,6 @@ import { useT } from '@/hooks/useT'
 export const useNewBookingAction = (): { icon: 'add-circle', label: string, writes: true, onPress: () => void } => {
   const t = useT()
   const navigation = useNavigation()
-  return { icon: 'add-circle', label: t('direct.title'), writes: true, onPress: () => navigation.navigate('DirectBooking') }
+  const onPress = (): void => navigation.navigate('DirectBooking')
+  return { icon: 'add-circle', label: t('direct.title'), writes: true, onPress }
 }

@@ -13,7 +13,7 @@ const DirectBookingScreen = ({ navigation, route: { params = {} } }: ScreenProps
   if (cars.data?.length) {
     return <DirectBookingEditor cars={cars.data} start={params} />
   }
-  const openFleet = { label: t('bookings.home.openFleet'), onPress: () => navigation.popTo('Tabs', { screen: 'Fleet' }) }
+  const openFleet = (): void => navigation.popTo('Tabs', { screen: 'Fleet' })
   return (
     <Screen title={t('direct.title')}>
       <QueryState query={cars}>
@@ -22,7 +22,7 @@ const DirectBookingScreen = ({ navigation, route: { params = {} } }: ScreenProps
             icon="directions-car"
             title={t('bookings.home.noCarsTitle')}
             message={t('direct.car.noCars')}
-            action={openFleet}
+            action={{ label: t('bookings.home.openFleet'), onPress: openFleet }}
           />
         )}
       </QueryState>

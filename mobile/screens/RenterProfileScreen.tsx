@@ -21,12 +21,12 @@ const RenterProfileScreen = ({ route: { params: { id } } }: ScreenProps<'RenterP
   const [editing, setEditing] = useState(false)
   const phone = query.data?.phone
   const isCustomer = query.data?.source === 'direct'
-  const edit = { icon: 'edit', label: t('renter.customer.edit'), writes: true, onPress: () => setEditing(true) } as const
+  const edit = (): void => setEditing(true)
 
   return (
     <Screen
       title={t(isCustomer ? 'renter.customer.title' : 'renter.title')}
-      actions={isCustomer ? [edit] : []}
+      actions={isCustomer ? [{ icon: 'edit', label: t('renter.customer.edit'), writes: true, onPress: edit }] : []}
       onRefresh={query.refetch}
       footer={phone && <Button icon="call" label={t('renter.call', { phone })} onPress={() => dial(phone)} />}
     >

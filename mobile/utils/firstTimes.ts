@@ -9,8 +9,13 @@ export const daysLater = (instant: string, days: number, zone: string): string =
   return new Date(instantAt(addDays(dayOf(ms, zone), days), timeOfDay(ms, zone), zone)).toISOString()
 }
 
-/** Where a new booking's form starts: at the time given, on the morning of the day given, or at the next quarter hour. */
-export const firstStart = ({ startAt, date }: { startAt?: string, date?: Day }, { now, today, zone }: Clock): string => {
+/**
+ * Where a new booking's form starts: at the time given, on the morning of the day given, or at the next quarter hour.
+ */
+export const firstStart = (
+  { startAt, date }: { startAt?: string, date?: Day },
+  { now, today, zone }: Clock,
+): string => {
   const morning = date && date !== today ? instantAt(date, USUAL_PICKUP, zone) : NaN
   const asked = [Date.parse(startAt ?? ''), morning].find(Number.isFinite)
   return new Date(asked ?? Math.ceil(now / STEP_MS) * STEP_MS).toISOString()

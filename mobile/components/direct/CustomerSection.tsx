@@ -22,11 +22,14 @@ interface CustomerRowProps {
 const CustomerRow = ({ customer: { name, phone, completed_count }, ...row }: CustomerRowProps): ReactElement => {
   const t = useT()
   const facts = [phone, completed_count > 0 && t('direct.customer.rentals', { count: completed_count })]
-  return <Row left={<Avatar name={name} size={36} />} title={name} subtitle={facts.filter(Boolean).join(' · ')} {...row} />
+  const subtitle = facts.filter(Boolean).join(' · ')
+  return <Row left={<Avatar name={name} size={36} />} title={name} subtitle={subtitle} {...row} />
 }
 
 /** Only a help: where they cannot be loaded, a name and a phone that were here before are still recognised. */
-const Suggestions = ({ typed, onPick }: { typed: string, onPick: (customer: Customer) => void }): ReactElement | null => {
+const Suggestions = (
+  { typed, onPick }: { typed: string, onPick: (customer: Customer) => void },
+): ReactElement | null => {
   const t = useT()
   const text = useSettled(typed.trim())
   const { data } = useRead(suggestCustomers(text), { enabled: text !== '' })

@@ -19,16 +19,20 @@ const RentalCard = ({ rental }: { rental: RenterProfile['rentals'][number] }): R
   const { id, state, review } = rental
   const canBeRated = state === 'returned' && rental.source === 'marketplace'
   const chip = <StateChip state={isWithdrawn(rental) ? 'withdrawn' : state} />
-  const facts = [format.dayRange({ from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) }), format.money(rental.total)]
+  const days = { from: format.dayOf(rental.start_at), to: format.dayOf(rental.end_at) }
+  const facts = [format.dayRange(days), format.money(rental.total)]
+  const summary = [carName(rental.car), ...facts].join(' · ')
+  const star = <Icon name="star" color={colors.brand} />
+  const open = (): void => navigation.navigate('BookingDetail', { id })
   return (
     <>
       <Card rows testID={`rental-${id}`}>
-        <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={chip} onPress={() => navigation.navigate('BookingDetail', { id })} />
+        <Row title={carName(rental.car)} subtitle={facts.join('\n')} right={chip} onPress={open} />
         {review
-          ? <Row left={<Icon name="star" color={colors.brand} />} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
+          ? <Row left={star} title={t('renter.stars', { count: review.rating })} subtitle={review.note ?? undefined} />
           : canBeRated && <Row writes icon="star-outline" title={t('renter.rate')} onPress={() => setRating(true)} />}
       </Card>
-      {rating && !review && <RatingDialog bookingId={id} summary={[carName(rental.car), ...facts].join(' · ')} onClose={() => setRating(false)} />}
+      {rating && !review && <RatingDialog bookingId={id} summary={summary} onClose={() => setRating(false)} />}
     </>
   )
 }

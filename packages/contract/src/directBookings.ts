@@ -48,7 +48,8 @@ export const directBookingEndpoints = defineEndpoints({
   createDirectBooking: {
     method: 'post', path: '/bookings', access: 'member', creates: true, repeatable: true,
     summary: 'Enter a booking for the business\'s own customer; a repeated id answers 200 with the first',
-    body: directBookingFields.refine((body) => !(body.unit_id && body.make_room), under('unit_id', 'unit_or_make_room')),
+    body: directBookingFields
+      .refine((body) => !(body.unit_id && body.make_room), under('unit_id', 'unit_or_make_room')),
     response: bookingSchema,
   },
 })

@@ -28,7 +28,8 @@ describe('a typed number', () => {
   const finds = (typed, phone) => {
     const sought = soughtPhone(typed)
     const stored = phoneDigits(phone)
-    return sought !== null && (stored.includes(sought.within) || sought.startsWith.some((rest) => stored.startsWith(rest)))
+    return sought !== null
+      && (stored.includes(sought.within) || sought.startsWith.some((rest) => stored.startsWith(rest)))
   }
 
   it.each(['0812 34', '+62 812 34', '6281234567890', '7890', '812-3456'])('%s finds both ways to write it', (typed) => {

@@ -24,7 +24,10 @@ type NewBooking = Checked<typeof endpoints.createDirectBooking, 'body'>
 const NO_ID = ''
 
 /** What a direct booking at these times asks of a model. Overrides limit only the marketplace. */
-const directWant = ({ id = NO_ID, ...times }: { id?: string, start_at: string, end_at: string }, clock: Clock): Want => {
+const directWant = (
+  { id = NO_ID, ...times }: { id?: string, start_at: string, end_at: string },
+  clock: Clock,
+): Want => {
   const span = { start: Date.parse(times.start_at), end: Date.parse(times.end_at) }
   requireRentable({ span, source: 'direct' }, clock)
   return { id, ...span, ...daysTouched(span, clock.zone), limit: 'in_service', clearOfEnded: true }
@@ -36,7 +39,11 @@ const endedSince = (want: Want, { today }: Clock): string | null => (want.from <
 const directTariff = (terms: SellingTerms, driverPrice: number): Tariff =>
   listTariff(terms, { driverPrice, feePercent: 0 })
 
-const listPrices = (terms: SellingTerms, span: Span, zone: string): Pick<AvailableCar, 'total' | 'total_with_driver'> => {
+const listPrices = (
+  terms: SellingTerms,
+  span: Span,
+  zone: string,
+): Pick<AvailableCar, 'total' | 'total_with_driver'> => {
   const totalWith = (driverPrice: number): number => quote(span, zone, directTariff(terms, driverPrice)).total
   return { total: totalWith(0), total_with_driver: terms.driverPrice === null ? null : totalWith(terms.driverPrice) }
 }

@@ -2,7 +2,8 @@ import { addReview, findProfile, findReviewTarget } from '../../models/bookings/
 import type { Controller } from '../controller'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
 
-export const readRenter: Controller<'readRenter'> = async ({ scope, params }) => found(await findProfile(scope, params.id))
+export const readRenter: Controller<'readRenter'> = async ({ scope, params }) =>
+  found(await findProfile(scope, params.id))
 
 export const createReview: Controller<'createReview'> = async ({ scope, body, request }) => {
   const booking = found(await findReviewTarget(scope, namedId(request.body, 'booking_id') ?? body().booking_id))

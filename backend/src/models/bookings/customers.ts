@@ -11,7 +11,9 @@ import type { Scope } from '../scope'
 
 export type CustomerDetails = Pick<Customer, 'name'> & Partial<Pick<Customer, 'phone'>>
 
-type DetailColumns = Pick<Insertable<RentersTable>, 'display_name' | 'phone' | 'name_key' | 'phone_digits' | 'customer_key'>
+type DetailColumns = Pick<
+  Insertable<RentersTable>, 'display_name' | 'phone' | 'name_key' | 'phone_digits' | 'customer_key'
+>
 
 const CUSTOMER = ['id', 'display_name as name', 'phone', 'completed_count'] as const
 

@@ -26,14 +26,20 @@ export const findRenter = (db: Db, renterId: string): Promise<Renter | undefined
   db.selectFrom('renters').select(RENTER_COLUMNS)
     .where('id', '=', renterId).where('business_id', 'is', null).executeTakeFirst()
 
-export const countForRenter = async (db: Db, renterId: string, count: 'completed_count' | 'cancel_count', step = 1): Promise<void> => {
+export const countForRenter = async (
+  db: Db,
+  renterId: string,
+  count: 'completed_count' | 'cancel_count',
+  step = 1,
+): Promise<void> => {
   await db.updateTable('renters').set(count, (row) => row(count, '+', step)).where('id', '=', renterId).execute()
 }
 
 /** Rounding recovers the exact sum of the ratings so far, so the average does not drift however many are added. */
 export const addRating = async (db: Db, renterId: string, rating: number): Promise<void> => {
   await db.updateTable('renters').set({
-    avg_rating: sql`(round((coalesce(avg_rating, 0) * rating_count)::numeric, 6) + ${rating})::float8 / (rating_count + 1)`,
+    avg_rating: sql`(round((coalesce(avg_rating, 0) * rating_count)::numeric, 6) + ${rating})::float8
+      / (rating_count + 1)`,
     rating_count: sql`rating_count + 1`,
   }).where('id', '=', renterId).execute()
 }

@@ -50,7 +50,10 @@ const lookUp = async ({ db, businessId }: Scope, key: string): Promise<Sought> =
 }
 
 /** `offset 0` holds the database to the order written: from each renter or unit to its bookings. */
-const listedByIndexes = ({ businessId }: Scope, { pattern, couldBeReference, unitIds, renterIds }: Sought): Condition => {
+const listedByIndexes = (
+  { businessId }: Scope,
+  { pattern, couldBeReference, unitIds, renterIds }: Sought,
+): Condition => {
   const lists = [
     sql`select b.id from unnest(${renterIds}::uuid[]) as named(id) cross join lateral (
       select id from bookings where renter_id = named.id and business_id = ${businessId} offset 0) b`,
@@ -73,7 +76,9 @@ const testedOneByOne = ({ pattern, couldBeReference, unitIds, renterIds }: Sough
   return sql`(${sql.join(tests, sql` or `)})`
 }
 
-/** A condition on `bookings as b`: the text is part of its renter's name, of a plate that it had, or of its reference. */
+/**
+ * A condition on `bookings as b`: the text is part of its renter's name, of a plate that it had, or of its reference.
+ */
 export const matchingText = async (scope: Scope, text: string): Promise<Condition> => {
   const key = foldText(text)
   if (key === '') {

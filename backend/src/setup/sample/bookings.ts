@@ -23,10 +23,14 @@ export interface SampleBooking {
 }
 
 /** A unit has one booking on a day, a late return included, so no day is overbooked and no handover waits for a car. */
-const takeUnit = ({ random, clock }: World, { car, span, createdAt, cancelledAt, returnedAt }: Story): SampleUnit | undefined => {
+const takeUnit = (
+  { random, clock }: World,
+  { car, span, createdAt, cancelledAt, returnedAt }: Story,
+): SampleUnit | undefined => {
   const days = eachDay(daysTouched({ start: span.start, end: Math.max(span.end, returnedAt + 1) }, clock.zone))
   const requestedOn = dayOf(createdAt, clock.zone)
-  const free = car.units.filter((unit) => unit.row.added_on <= requestedOn && days.every((day) => (unit.takenUntil.get(day) ?? 0) < createdAt))
+  const free = car.units.filter((unit) => unit.row.added_on <= requestedOn
+    && days.every((day) => (unit.takenUntil.get(day) ?? 0) < createdAt))
   const unit = free.length > 0 ? random.pick(free) : undefined
   if (unit) {
     takeDays(unit, days, cancelledAt)
@@ -39,7 +43,8 @@ const newRow = (world: World, { car, span, createdAt }: Story, renter: SampleRen
   const isDirect = source === 'direct'
   const driverPrice = random.chance(0.25) ? car.row.driver_price : null
   const delivered = !isDirect && random.chance(0.3)
-  const tariff = { dailyPrice: car.row.daily_price, driverPrice: driverPrice ?? 0, feePercent: isDirect ? 0 : world.feePercent }
+  const feePercent = isDirect ? 0 : world.feePercent
+  const tariff = { dailyPrice: car.row.daily_price, driverPrice: driverPrice ?? 0, feePercent }
   return {
     id: randomUUID(),
     business_id: world.businessId,
@@ -78,10 +83,15 @@ const answerStep = (world: World, { answer, createdAt, answeredAt }: Story, unit
   const outcome: Step['set'] = unit
     ? { state: 'accepted', car_unit_id: unit.row.id }
     : { state: 'rejected', reject_reason: answer === 'accept' ? NO_CAR_FREE : random.pick(REJECT_REASONS) }
-  return { at: answeredAt, by: 'business', set: { ...outcome, responded_at: iso(answeredAt), handled_by: random.pick(userIds) } }
+  const response = { responded_at: iso(answeredAt), handled_by: random.pick(userIds) }
+  return { at: answeredAt, by: 'business', set: { ...outcome, ...response } }
 }
 
-const stepsOnceAccepted = (world: World, { cancelledAt, pickedUpAt, returnedAt }: Story, source: BookingSource): Step[] => {
+const stepsOnceAccepted = (
+  world: World,
+  { cancelledAt, pickedUpAt, returnedAt }: Story,
+  source: BookingSource,
+): Step[] => {
   const { random, clock } = world
   if (cancelledAt) {
     return [cancelStep(world, cancelledAt, source === 'marketplace' && random.chance(0.8) ? 'renter' : 'business')]
@@ -95,7 +105,11 @@ const stepsOnceAccepted = (world: World, { cancelledAt, pickedUpAt, returnedAt }
 }
 
 /** Plays a story up to now. Stories compete for units in the order in which they are played. */
-export const playStory = (world: World, story: Story, renterFrom: (source: BookingSource) => SampleRenter): SampleBooking => {
+export const playStory = (
+  world: World,
+  story: Story,
+  renterFrom: (source: BookingSource) => SampleRenter,
+): SampleBooking => {
   const { random, clock, userIds } = world
   const unit = story.unit ?? (story.answer === 'accept' ? takeUnit(world, story) : undefined)
   const source = story.isDirect && unit ? 'direct' : 'marketplace'
@@ -106,7 +120,8 @@ export const playStory = (world: World, story: Story, renterFrom: (source: Booki
   const opening: Step[] = source === 'direct'
     ? [{ at, by: 'business', set: { state: 'accepted', car_unit_id: unit?.row.id, handled_by: random.pick(userIds) } }]
     : [{ at, by: 'renter', set: { state: 'requested' } }, answerStep(world, story, unit)]
-  const steps = [...opening, ...unit ? stepsOnceAccepted(world, story, source) : []].filter((step) => step.at <= clock.now)
+  const steps = [...opening, ...unit ? stepsOnceAccepted(world, story, source) : []]
+    .filter((step) => step.at <= clock.now)
 
   Object.assign(row, ...steps.map((step) => step.set))
   const events = steps.map(({ by, set, ...step }) => ({
@@ -123,7 +138,8 @@ export const playStory = (world: World, story: Story, renterFrom: (source: Booki
 /** Each unit's odometer only goes up, from one rental to the next. */
 export const driveOdometers = ({ random }: World, bookings: SampleBooking[]): void => {
   const readings = new Map<unknown, number>()
-  for (const { row } of bookings.filter(({ row }) => row.picked_up_at).sort((a, b) => a.story.pickedUpAt - b.story.pickedUpAt)) {
+  const driven = bookings.filter(({ row }) => row.picked_up_at).sort((a, b) => a.story.pickedUpAt - b.story.pickedUpAt)
+  for (const { row } of driven) {
     row.odometer_out = (readings.get(row.car_unit_id) ?? random.int(3000, 25_000)) + random.int(0, 12)
     if (row.state === 'returned') {
       row.odometer_in = row.odometer_out + row.billed_days * random.int(40, 180)

@@ -28,8 +28,14 @@ const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: Wit
   ].filter(({ created_at }) => created_at <= iso(clock.now))
 }
 
-/** One conversation for each renter, from bookings that come oldest first. What renters wrote last in the past half hour is unread. */
-export const createChats = (world: World, all: SampleBooking[]): { conversations: ConversationRow[], messages: MessageRow[] } => {
+/**
+ * One conversation for each renter, from bookings that come oldest first. What renters wrote last in the past half
+ * hour is unread.
+ */
+export const createChats = (
+  world: World,
+  all: SampleBooking[],
+): { conversations: ConversationRow[], messages: MessageRow[] } => {
   const bookings = all.filter(hasChat)
   const conversations = new Map<string, ConversationRow>()
   for (const { row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id } } of bookings) {

@@ -84,7 +84,10 @@ export const renterSupply = (world: World): RenterSupply => {
 }
 
 /** Adds the booking to its renter's counts and, if the business rated it, to their average. Gives that review. */
-export const settleWithRenter = ({ random, clock }: World, { story, row, renter: { row: renter } }: SampleBooking): Insertable<RenterReviewsTable>[] => {
+export const settleWithRenter = (
+  { random, clock }: World,
+  { story, row, renter: { row: renter } }: SampleBooking,
+): Insertable<RenterReviewsTable>[] => {
   if (row.source === 'direct') {
     renter.member_since = earlierDay(renter.member_since, row.created_on)
   }

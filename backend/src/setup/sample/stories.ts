@@ -48,8 +48,10 @@ const returnTime = (random: Random, { start, end }: Span): number => {
   return end - (end - start > 2 * DAY_MS && random.chance(0.08) ? DAY_MS : 0) - minutes(random, 0, 60)
 }
 
+const OTHER_ANSWERS = [['none', 0.04], ['reject', 0.04], ['withdraw', 0.02]] as const
+
 const drawAnswer = (random: Random): Story['answer'] =>
-  (['none', 'reject', 'withdraw'] as const).find((answer) => random.chance(answer === 'withdraw' ? 0.02 : 0.04)) ?? 'accept'
+  OTHER_ANSWERS.find(([, share]) => random.chance(share))?.[0] ?? 'accept'
 
 const tell = (random: Random, car: SampleCar, span: Span, createdAt: number): Story => {
   const answeredAt = createdAt + Math.round(MINUTE_MS * Math.min(58, 0.5 + random.around(8)))
@@ -65,7 +67,9 @@ const tell = (random: Random, car: SampleCar, span: Span, createdAt: number): St
   }
 }
 
-/** Requests made up to now, oldest first. The more of them for each car, the shorter the stays, so that most still fit. */
+/**
+ * Requests made up to now, oldest first. The more of them for each car, the shorter the stays, so that most still fit.
+ */
 export const everydayStories = (world: World, fleet: SampleCar[], count: number): Story[] => {
   const { random, clock, openedOn, historyDays } = world
   const days = eachDay({ from: addDays(openedOn, 1), to: addDays(clock.today, LONGEST_LEAD_DAYS) })
@@ -81,9 +85,11 @@ export const everydayStories = (world: World, fleet: SampleCar[], count: number)
     const createdAt = midnight - leadDays * DAY_MS + minutes(random, 6 * 60, 22 * 60)
     const nights = Math.min(LONGEST_STAY_DAYS, Math.round(random.around(meanNights)))
     const start = midnight + random.int(7, nights > 0 ? 17 : 9) * HOUR_MS
-    if (random.chance(demand) && leadDays <= LONGEST_LEAD_DAYS && createdAt >= openedAt && createdAt <= Math.min(clock.now, start - 2 * HOUR_MS)) {
+    if (random.chance(demand) && leadDays <= LONGEST_LEAD_DAYS
+      && createdAt >= openedAt && createdAt <= Math.min(clock.now, start - 2 * HOUR_MS)) {
       const span = { start, end: start + (nights * DAY_MS || 12 * HOUR_MS) }
-      stories.push({ ...tell(random, random.pick(carOfEachUnit), span, createdAt), isDirect: random.chance(DIRECT_SHARE) })
+      const story = tell(random, random.pick(carOfEachUnit), span, createdAt)
+      stories.push({ ...story, isDirect: random.chance(DIRECT_SHARE) })
     }
   }
   return stories.sort((a, b) => a.createdAt - b.createdAt)
@@ -109,12 +115,13 @@ const putOnOneUnit = (late: Story, waiting: Story, zone: string): void => {
  */
 export const todaysStories = ({ random, clock }: World, fleet: SampleCar[]): Story[] => {
   const inHours = (hours: number): number => (Math.floor(clock.now / HOUR_MS) + hours) * HOUR_MS
-  const laterToday = (hours: number): number => Math.min(Math.max(inHours(hours), clock.endOfToday - (17 - hours) * HOUR_MS), clock.endOfToday - 1000)
+  const laterToday = (hours: number): number =>
+    Math.min(Math.max(inHours(hours), clock.endOfToday - (17 - hours) * HOUR_MS), clock.endOfToday - 1000)
   const endingAt = (end: number, days: number): Span => ({ start: end - days * DAY_MS, end })
   const startingAt = (start: number, days: number): Span => ({ start, end: start + days * DAY_MS })
   const lastNight = startOfDay(clock.today, clock.zone) - 3 * HOUR_MS
   const scenes = [
-    { span: endingAt(lastNight, 3), text: 'Sorry, a landslide closed the road from Dieng. We are still on our way back.' },
+    { span: endingAt(lastNight, 3), text: 'Sorry, a landslide closed the road from Dieng. We are on our way.' },
     { span: startingAt(laterToday(1), 2), text: 'Halo, titik penjemputannya di mana ya?' },
     { span: endingAt(laterToday(2), 2) },
     { span: endingAt(laterToday(5), 4) },
