@@ -2,6 +2,7 @@ import compression from 'compression'
 import cors from 'cors'
 import express, { type Express } from 'express'
 import helmet from 'helmet'
+import { networkOf } from './controllers/accounts/clients'
 import { ping } from './database/ping'
 import errorHandler from './middlewares/errorHandler'
 import apiRouter from './routes'
@@ -38,9 +39,9 @@ export const createApp = (services: Services): Express => express()
     await ping(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })
   })
-  .get('/openapi.json', async (_request, response) => {
+  .get('/openapi.json', (request, response) => services.admission.lanes.reports(networkOf(request), async () => {
     response.json((await import('./routes/openapi')).openApiDocument)
-  })
+  }))
   .use(apiRouter(services))
   .use(filesRouter(services.settings))
   .use(() => {

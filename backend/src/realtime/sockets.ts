@@ -24,7 +24,8 @@ const roomsFor = async (services: Services, token: string): Promise<string[]> =>
   if (sameSecret(token, services.settings.MARKETPLACE_KEY)) {
     return [rooms.marketplace]
   }
-  const { user, member } = await guards.member(services, token)
+  const { lanes, partyOf } = services.admission
+  const { user, member } = await lanes.reads(await partyOf('member', token), () => guards.member(services, token))
   return [rooms.business(member.businessId), rooms.user(user.id), rooms.session(user.sessionId)]
 }
 
