@@ -9,7 +9,9 @@ const NOW = at(0, '09:00')
 
 const iso = (time) => new Date(time).toISOString()
 
-test('the main job: a request is accepted, picked up, swapped and returned, and its earnings show', async ({ app, clock, page, server }) => {
+test('the main job: a request is accepted, picked up, swapped and returned, and its earnings show', async ({
+  app, clock, page, server,
+}) => {
   const { owner, car } = await fleetOf(server, A, B)
   const request = await requestBooking(server, car, at(0, '09:30'), at(2, '09:30'))
   await app.open(owner)
@@ -30,7 +32,11 @@ test('the main job: a request is accepted, picked up, swapped and returned, and 
   await app.button('Block it').click()
   await app.button('Save').click()
   await expect(app.button('Mark Returned')).toBeVisible()
-  expect((await ok(owner.get(`/cars/${car.id}/blocks`))).blocks).toMatchObject([{ plate: A, reason: 'repair', from: day(1) }])
+  expect((await ok(owner.get(`/cars/${car.id}/blocks`))).blocks).toMatchObject([{
+    plate: A,
+    reason: 'repair',
+    from: day(1),
+  }])
 
   await clock.set(at(2, '09:00'))
   await app.button('Mark Returned').click()
@@ -49,7 +55,9 @@ test('the main job: a request is accepted, picked up, swapped and returned, and 
   await expect(page.getByTestId('month-earnings')).toContainText(/Rp.810,000$/)
 })
 
-test('a slip at the pickup is questioned, and if it is saved all the same, corrected at the return', async ({ app, server }) => {
+test('a slip at the pickup is questioned, and if it is saved all the same, corrected at the return', async ({
+  app, server,
+}) => {
   const { owner, book, handOver, takeBack } = await fleetOf(server, A)
   await takeBack(await handOver(await book(0, NOW, at(1))))
   const booking = await book(0, at(0, '09:30'), at(1))
@@ -77,7 +85,9 @@ test('a slip at the pickup is questioned, and if it is saved all the same, corre
   await expect(app.text('Odometer at pickup: 452,100 km → 45,210 km')).toBeVisible()
 })
 
-test('a return entered late is dated back into its month, and its unlikely reading is questioned', async ({ app, clock, page, server }) => {
+test('a return entered late is dated back into its month, and its unlikely reading is questioned', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A)
   const booking = await book(0, at(27, '21:00'), at(28, '22:00'))
   await clock.set(at(27, '21:00'))
@@ -98,7 +108,9 @@ test('a return entered late is dated back into its month, and its unlikely readi
   expect((await ok(owner.get('/stats?from=2027-03-01&to=2027-03-31'))).earnings).toBe(810_000)
 })
 
-test('a rental that nobody entered is recorded whole, and times that clash name the other booking', async ({ app, clock, page, server }) => {
+test('a rental that nobody entered is recorded whole, and times that clash name the other booking', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A)
   const forgotten = await book(0, at(1, '09:00'), at(2, '09:00'))
   const next = await book(0, at(3, '08:00'), at(4), 'Budi Santoso')
@@ -118,12 +130,18 @@ test('a rental that nobody entered is recorded whole, and times that clash name 
   await setTime(app, 'Returned', day(2), '09:00')
   await app.button('Record').click()
   await expect(app.text('Rental recorded')).toBeVisible()
-  expect(await read(owner, forgotten)).toMatchObject({ state: 'returned', picked_up_at: iso(at(1, '09:00')), returned_at: iso(at(2, '09:00')) })
+  expect(await read(owner, forgotten)).toMatchObject({
+    state: 'returned',
+    picked_up_at: iso(at(1, '09:00')),
+    returned_at: iso(at(2, '09:00')),
+  })
   await app.button('Back').click()
   await expect(page.getByTestId('month-earnings')).toContainText(/Rp.405,000$/)
 })
 
-test('a forgotten pickup is entered after the end while the car is still out, and can be undone', async ({ app, clock, page, server }) => {
+test('a forgotten pickup is entered after the end while the car is still out, and can be undone', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book } = await fleetOf(server, A)
   const booking = await book(0, at(1), at(2))
   await clock.set(at(2, '11:00'))
@@ -144,7 +162,9 @@ test('a forgotten pickup is entered after the end while the car is still out, an
   expect(await read(owner, booking)).toMatchObject({ state: 'accepted', picked_up_at: null, odometer_out: null })
 })
 
-test('a return on the wrong booking is undone with its moves on show, or refused with who is in the way', async ({ app, page, server }) => {
+test('a return on the wrong booking is undone with its moves on show, or refused with who is in the way', async ({
+  app, page, server,
+}) => {
   const { owner, book, handOver, takeBack } = await fleetOf(server, A, B)
   const mistaken = await takeBack(await handOver(await book(0, NOW, at(7))))
   const movable = await book(0, at(2), at(4), 'Budi Santoso')

@@ -15,7 +15,9 @@ const iso = (time) => new Date(time).toISOString()
 const askFor = (server, { id, start_at }, end_at) =>
   ok(server.marketplace.post(`/marketplace/bookings/${id}/changes`, { id: randomUUID(), start_at, end_at }))
 
-test('a renter\'s change arrives with a banner, stands with the requests, and is accepted with its move', async ({ app, page, server }) => {
+test('a renter\'s change arrives with a banner, stands with the requests, and is accepted with its move', async ({
+  app, page, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A, B)
   const booking = await handOver(await book(0, NOW, at(2, '09:00')))
   const next = await book(0, at(3), at(5), 'Budi Santoso')
@@ -41,7 +43,9 @@ test('a renter\'s change arrives with a banner, stands with the requests, and is
   await expect(app.text('No requests waiting')).toBeVisible()
 })
 
-test('a change with no room is rejected, and one that nobody answers leaves with its countdown', async ({ app, clock, page, server }) => {
+test('a change with no room is rejected, and one that nobody answers leaves with its countdown', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book } = await fleetOf(server, A)
   const booking = await book(0, at(5), at(6))
   await book(0, at(8), at(9), 'Budi Santoso')
@@ -61,7 +65,9 @@ test('a change with no room is rejected, and one that nobody answers leaves with
   await expect(app.text('Nothing needs you right now')).toBeVisible()
 })
 
-test('the owner extends an overdue rental from Home at no charge, which staff cannot', async ({ app, clock, server }) => {
+test('the owner extends an overdue rental from Home at no charge, which staff cannot', async ({
+  app, clock, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A)
   const booking = await handOver(await book(0, NOW, at(1, '09:00')))
   await clock.set(at(1, '12:00'))
@@ -74,10 +80,16 @@ test('the owner extends an overdue rental from Home at no charge, which staff ca
   await expect(app.field('End')).toHaveValue(day(2))
   await app.button('Save dates').click()
   await expect(app.button(/^Sari Wulandari/)).toContainText('Return at 09:00')
-  expect(await read(owner, booking)).toMatchObject({ end_at: iso(at(2, '09:00')), total: booking.total, overdue: false })
+  expect(await read(owner, booking)).toMatchObject({
+    end_at: iso(at(2, '09:00')),
+    total: booking.total,
+    overdue: false,
+  })
 })
 
-test('a direct booking has no chat and no fee, and its new dates show their price before they are saved', async ({ app, page, server }) => {
+test('a direct booking has no chat and no fee, and its new dates show their price before they are saved', async ({
+  app, page, server,
+}) => {
   const { owner, car, book } = await fleetOf(server, A)
   const booking = await directBooking(owner, car, at(0, '09:30'), at(1, '09:30'))
   await book(0, at(5), at(6), 'Citra Dewi')
@@ -121,16 +133,22 @@ test('a withdrawn request leaves the list live, and reads "Withdrawn"', async ({
   await expect(app.text(/^Cancelled/)).toBeHidden()
 })
 
-test('a booking shows its reference, note, address and price by date, and stands on Home the day before', async ({ app, page, server }) => {
+test('a booking shows its reference, note, address and price by date, and stands on Home the day before', async ({
+  app, page, server,
+}) => {
   const { owner, car } = await fleetOf(server, A)
   await ok(owner.put(`/cars/${car.id}/allotment`, { from: day(3), to: day(3), daily_price: 600_000 }))
-  const request = await requestBooking(server, car, at(1), at(4), { renter_note: 'A child seat, please', delivery_address: 'Hotel Melati, lobby' })
+  const request = await requestBooking(server, car, at(1), at(4), {
+    renter_note: 'A child seat, please',
+    delivery_address: 'Hotel Melati, lobby',
+  })
   await ok(owner.post(`/bookings/${request.id}/accept`))
   await app.open(owner)
   await expect(page.getByRole('heading', { name: 'Tomorrow' })).toBeVisible()
   await app.button(new RegExp(`${request.reference}.*Pickup at 10:00`)).click()
   for (const text of [
-    `Ref. ${request.reference}`, 'A child seat, please', 'Hotel Melati, lobby', /^4 – 5 Mar: 2 × Rp.450,000$/, /^6 Mar: 1 × Rp.600,000$/,
+    `Ref. ${request.reference}`, 'A child seat, please', 'Hotel Melati, lobby',
+    /^4 – 5 Mar: 2 × Rp.450,000$/, /^6 Mar: 1 × Rp.600,000$/,
   ]) {
     await expect(app.text(text)).toBeVisible()
   }

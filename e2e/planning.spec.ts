@@ -7,7 +7,9 @@ const [A, B] = ['B 1111 AA', 'B 2222 BB']
 const INNOVA = { model: 'Innova', daily_price: 700_000, plates: ['B 7777 UP'] }
 const BRIO = { make: 'Honda', model: 'Brio', seats: 5, daily_price: 300_000, plates: ['B 5555 LO'] }
 
-test('one tap on Home gets a waiting renter a car, and moves the later booking that was in its way', async ({ app, clock, page, server }) => {
+test('one tap on Home gets a waiting renter a car, and moves the later booking that was in its way', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A, B)
   await handOver(await book(0, at(0, '09:00'), at(1, '09:00'), 'Overdue Oki'))
   const waiting = await book(0, at(1, '12:30'), at(5), 'Waiting Wati')
@@ -26,9 +28,12 @@ test('one tap on Home gets a waiting renter a car, and moves the later booking t
   await expect(page.getByRole('heading', { name: 'At risk' })).toBeHidden()
 })
 
-test('the unit picker says why a unit has a caution, and points out twin plates', async ({ app, clock, page, server }) => {
+test('the unit picker says why a unit has a caution, and points out twin plates', async ({
+  app, clock, page, server,
+}) => {
   const { owner, car, book, handOver } = await fleetOf(server, A, B, 'B 3333 CC', 'B 4444 DD')
-  await server.sql(`update car_units set plate = 'B-3333-CC', plate_key = 'B3333CC', twin_no = 1 where id = $1`, [car.units[3].id])
+  const makeTwin = 'update car_units set plate = $1, plate_key = $2, twin_no = 1 where id = $3'
+  await server.sql(makeTwin, ['B-3333-CC', 'B3333CC', car.units[3].id])
   await handOver(await book(0, at(0, '09:00'), at(1, '09:00')))
   await book(1, at(1, '21:00'), at(2, '10:00'))
   await clock.set(at(1, '20:00'))
@@ -37,7 +42,8 @@ test('the unit picker says why a unit has a caution, and points out twin plates'
   await app.button('Change').click()
 
   await expect(page.getByRole('radio')).toHaveText([
-    /Best fit.*Same plate as B.3333.CC/, /Same plate as B.3333.CC/, /B 2222 BB.*Back at 10:00 that day/, /B 1111 AA.*Still out, due 09:00/,
+    /Best fit.*Same plate as B.3333.CC/, /Same plate as B.3333.CC/,
+    /B 2222 BB.*Back at 10:00 that day/, /B 1111 AA.*Still out, due 09:00/,
   ])
   await page.getByRole('radio', { name: A }).click()
   await expect(app.text('Still out, due 09:00')).toBeVisible()
@@ -45,7 +51,9 @@ test('the unit picker says why a unit has a caution, and points out twin plates'
   await expect(app.text(`Accepted on ${A}`)).toBeVisible()
 })
 
-test('a plan that avoids a same-day changeover is offered first, and the plain unit stays a choice', async ({ app, page, server }) => {
+test('a plan that avoids a same-day changeover is offered first, and the plain unit stays a choice', async ({
+  app, page, server,
+}) => {
   const { owner, car, book } = await fleetOf(server, A, B)
   const others = [await book(0, at(5), at(7), 'Early Eka'), await book(1, at(8), at(9), 'Later Lina')]
   const request = await requestBooking(server, car, at(7, '12:00'), at(8, '18:00'))
@@ -65,7 +73,9 @@ test('a plan that avoids a same-day changeover is offered first, and the plain u
   expect(accepted.plate).not.toBe(early.plate)
 })
 
-test('"No unit free" names who is in the way, and offers upgrades only, at the agreed price', async ({ app, page, server }) => {
+test('"No unit free" names who is in the way, and offers upgrades only, at the agreed price', async ({
+  app, page, server,
+}) => {
   const { owner, car, book } = await fleetOf(server, A)
   const innova = await createCar(owner, INNOVA)
   await createCar(owner, BRIO)
@@ -83,7 +93,9 @@ test('"No unit free" names who is in the way, and offers upgrades only, at the a
     .toMatchObject({ state: 'accepted', car_model_id: innova.id, requested_car_model_id: car.id, total: request.total })
 })
 
-test('an at-risk booking is offered the other models, and a lesser one only once its renter has agreed', async ({ app, clock, page, server }) => {
+test('an at-risk booking is offered the other models, and a lesser one only once its renter has agreed', async ({
+  app, clock, page, server,
+}) => {
   const { owner, book, handOver } = await fleetOf(server, A)
   await createCar(owner, INNOVA)
   await createCar(owner, BRIO)
@@ -105,7 +117,9 @@ test('an at-risk booking is offered the other models, and a lesser one only once
   expect(await read(owner, waiting)).toMatchObject({ at_risk: false, total: waiting.total })
 })
 
-test('where only the whole-day rule refuses, the app says so, and leads the owner to the turnaround', async ({ app, page, server }) => {
+test('where only the whole-day rule refuses, the app says so, and leads the owner to the turnaround', async ({
+  app, page, server,
+}) => {
   const { owner, car, book } = await fleetOf(server, A)
   await book(0, at(5), at(7))
   const request = await requestBooking(server, car, at(7, '15:00'), at(9), await by(server, 'Budi Santoso'))

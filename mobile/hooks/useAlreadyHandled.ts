@@ -7,8 +7,9 @@ import type { ShownBooking } from '@/hooks/useBooking'
 export const AlreadyHandledContext = createContext<((handled: boolean) => void) | null>(null)
 
 /** Whether it does what the screen's main action was waiting to do. */
-const settles = ({ kind }: BookingEvent, before?: BookingEvent): boolean =>
-  (kind === 'dates_changed' ? before?.kind === 'change_asked' : !['unit_changed', 'swapped', 'corrected'].includes(kind))
+const settles = ({ kind }: BookingEvent, before?: BookingEvent): boolean => (kind === 'dates_changed'
+  ? before?.kind === 'change_asked'
+  : !['unit_changed', 'swapped', 'corrected'].includes(kind))
 
 /**
  * Whether someone else got to the open booking first. An action reports that through the setter; it is also so

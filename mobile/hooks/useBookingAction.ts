@@ -10,7 +10,9 @@ interface BookingAction<Input> extends Pick<WriteOptions<Input, Booking>, 'send'
 }
 
 /** The options of a `useWrite` or `useSaveForm` that acts on a booking, which a colleague may have handled first. */
-export const useBookingAction = <Input>({ send, onDone, onSettled }: BookingAction<Input>): WriteOptions<Input, Booking> => {
+export const useBookingAction = <Input>(
+  { send, onDone, onSettled }: BookingAction<Input>,
+): WriteOptions<Input, Booking> => {
   const setAlreadyHandled = useContext(AlreadyHandledContext)
   return {
     send,

@@ -11,4 +11,5 @@ export const useCountdown = (expiresAt: string): { text: string, urgent: boolean
 }
 
 /** How long ago something was due, to the minute. */
-export const useLateness = (dueAt: string): string => useFormat().duration(Math.max(MINUTE_MS, useNow(MINUTE_MS) - Date.parse(dueAt)))
+export const useLateness = (dueAt: string): string =>
+  useFormat().duration(Math.max(MINUTE_MS, useNow(MINUTE_MS) - Date.parse(dueAt)))

@@ -35,7 +35,9 @@ const BookingDetail = ({ id }: { id: string }): ReactElement => {
     onPick: setPicked,
     onOpen: (name) => setDialog({ name, state: booking.state }),
   }
-  const actions = detail && ACTIVE_STATES.some((state) => state === detail.standing.state) && <MainActions {...detail} />
+  const actions = detail && ACTIVE_STATES.some((state) => state === detail.standing.state) && (
+    <MainActions {...detail} />
+  )
   const notice = booking && alreadyHandled && <AlreadyHandled booking={booking} />
   return (
     <AlreadyHandledContext value={setAlreadyHandled}>
@@ -47,12 +49,15 @@ const BookingDetail = ({ id }: { id: string }): ReactElement => {
       >
         <QueryState query={query}>{() => detail && <BookingBody {...detail} />}</QueryState>
       </Screen>
-      {booking && dialog && <BookingDialogs name={dialog.name} booking={booking} onClose={() => setDialog(undefined)} />}
+      {booking && dialog && (
+        <BookingDialogs name={dialog.name} booking={booking} onClose={() => setDialog(undefined)} />
+      )}
     </AlreadyHandledContext>
   )
 }
 
 /** A link or a banner can point the open screen at another booking, which must start afresh. */
-const BookingDetailScreen = ({ route: { params: { id } } }: ScreenProps<'BookingDetail'>): ReactElement => <BookingDetail key={id} id={id} />
+const BookingDetailScreen = ({ route: { params: { id } } }: ScreenProps<'BookingDetail'>): ReactElement =>
+  <BookingDetail key={id} id={id} />
 
 export default BookingDetailScreen

@@ -21,5 +21,7 @@ export const substitutePlacement = (substitute: Substitute): Placement =>
   ({ key: substitute.id, unit: substitute, moves: [], substitute })
 
 /** How the routes name a placement. A plan is made afresh, so it names no unit. */
-export const unitChoiceOf = ({ unit, moves, substitute }: Placement): { unit_id?: string, substitute?: true, make_room?: true } =>
+export const unitChoiceOf = (
+  { unit, moves, substitute }: Placement,
+): { unit_id?: string, substitute?: true, make_room?: true } =>
   (moves.length > 0 ? { make_room: true } : { unit_id: unit.id, substitute: substitute && true })

@@ -56,7 +56,11 @@ const BookingCard = ({ booking, showNet, onOpen, tag, children }: BookingCardPro
             </View>
             <View style={styles.line}>
               <Text color="muted" numberOfLines={1} style={styles.shrinking}>{carName(booking.car)}</Text>
-              {booking.plate && <Text variant="label" color="muted" numberOfLines={1} style={styles.plate}>{`· ${booking.plate}`}</Text>}
+              {booking.plate && (
+                <Text variant="label" color="muted" numberOfLines={1} style={styles.plate}>
+                  {`· ${booking.plate}`}
+                </Text>
+              )}
             </View>
           </View>
         </View>
@@ -80,8 +84,14 @@ const BookingCard = ({ booking, showNet, onOpen, tag, children }: BookingCardPro
           <View style={styles.money}>
             {netKind && <Text variant="caption" color="muted">{t(`bookings.net.${netKind}`)}</Text>}
             <Text variant="title">{format.money(netKind ? netOf(booking) : booking.total)}</Text>
-            {change && change.total !== booking.total && <Text variant="label" color="link">{signed(change.total - booking.total)}</Text>}
-            {netKind && <Text variant="caption" color="muted">{t('bookings.sums.ofTotal', { total: format.money(booking.total) })}</Text>}
+            {change && change.total !== booking.total && (
+              <Text variant="label" color="link">{signed(change.total - booking.total)}</Text>
+            )}
+            {netKind && (
+              <Text variant="caption" color="muted">
+                {t('bookings.sums.ofTotal', { total: format.money(booking.total) })}
+              </Text>
+            )}
           </View>
         </View>
       </Touchable>
@@ -98,7 +108,9 @@ const styles = StyleSheet.create({
   ownRow: { width: '100%' },
   plate: { flexShrink: 0, maxWidth: '70%' },
   shrinking: { flexShrink: 1 },
-  money: { ...layout.wrap, alignItems: 'baseline', justifyContent: 'flex-end', rowGap: 0, flexShrink: 1, marginLeft: 'auto' },
+  money: {
+    ...layout.wrap, alignItems: 'baseline', justifyContent: 'flex-end', rowGap: 0, flexShrink: 1, marginLeft: 'auto',
+  },
 })
 
 export default memo(BookingCard)

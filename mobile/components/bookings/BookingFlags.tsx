@@ -8,7 +8,13 @@ import type { Standing } from '@/utils/bookingStanding'
 const CountdownTag = ({ until }: { until: string }): ReactElement => {
   const t = useT()
   const { text, urgent } = useCountdown(until)
-  return <Tag icon={urgent ? 'alarm' : 'hourglass-top'} tone={urgent ? 'danger' : 'warning'} label={t('bookings.flags.left', { time: text })} />
+  return (
+    <Tag
+      icon={urgent ? 'alarm' : 'hourglass-top'}
+      tone={urgent ? 'danger' : 'warning'}
+      label={t('bookings.flags.left', { time: text })}
+    />
+  )
 }
 
 const LateTag = ({ kind, since }: { kind: 'overdue' | 'late', since: string }): ReactElement => {
@@ -17,7 +23,9 @@ const LateTag = ({ kind, since }: { kind: 'overdue' | 'late', since: string }): 
 }
 
 /** What is pressing about a booking, as tags for a wrapping row. */
-const BookingFlags = ({ booking, standing: { state, change, trouble, atRisk } }: { booking: Booking, standing: Standing }): ReactElement => {
+const BookingFlags = (
+  { booking, standing: { state, change, trouble, atRisk } }: { booking: Booking, standing: Standing },
+): ReactElement => {
   const t = useT()
   return (
     <>

@@ -10,7 +10,14 @@ const ExtendButton = ({ booking }: { booking: Booking }): ReactElement => {
   const [open, setOpen] = useState(false)
   return (
     <>
-      <Button small writes variant="secondary" icon="more-time" label={t('bookings.dates.extend')} onPress={() => setOpen(true)} />
+      <Button
+        small
+        writes
+        variant="secondary"
+        icon="more-time"
+        label={t('bookings.dates.extend')}
+        onPress={() => setOpen(true)}
+      />
       {open && <DatesDialog booking={booking} onClose={() => setOpen(false)} />}
     </>
   )

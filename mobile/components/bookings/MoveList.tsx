@@ -14,7 +14,14 @@ const MoveList = ({ moves }: { moves: BookingMove[] }): ReactElement | null => {
   }))
   return moves.length === 0
     ? null
-    : <OtherBookings tone="info" icon="swap-horiz" title={t('bookings.stock.moves', { count: moves.length })} bookings={bookings} />
+    : (
+        <OtherBookings
+          tone="info"
+          icon="swap-horiz"
+          title={t('bookings.stock.moves', { count: moves.length })}
+          bookings={bookings}
+        />
+      )
 }
 
 export default MoveList

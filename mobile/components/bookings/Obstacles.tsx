@@ -40,7 +40,14 @@ const Obstacles = ({ tone, title, message, carId, obstacles, children }: Obstacl
     return (
       <Banner tone={tone} title={title} message={backAt}>
         {isOwner
-          ? <Button small variant={variant} label={t('bookings.stock.setTurnaround')} onPress={() => navigation.navigate('SellingRules')} />
+          ? (
+              <Button
+                small
+                variant={variant}
+                label={t('bookings.stock.setTurnaround')}
+                onPress={() => navigation.navigate('SellingRules')}
+              />
+            )
           : <Text style={ink}>{t('bookings.stock.ownerSetsTurnaround')}</Text>}
         {children}
       </Banner>
@@ -57,21 +64,34 @@ const Obstacles = ({ tone, title, message, carId, obstacles, children }: Obstacl
           keyExtractor={(date) => date}
           contentContainerStyle={styles.days}
           renderItem={({ item: date }) => (
-            <Button small variant={variant} label={format.day(date)} onPress={() => navigation.navigate('Allotment', { carId, date })} />
+            <Button
+              small
+              variant={variant}
+              label={format.day(date)}
+              onPress={() => navigation.navigate('Allotment', { carId, date })}
+            />
           )}
         />
       )}
       {bookings.slice(0, MOST_NAMED).map(({ id, renter_name, plate, start_at, end_at }) => (
-        <Touchable key={id} onPress={() => navigation.dispatch(StackActions.push('BookingDetail', { id }))} style={styles.booking}>
+        <Touchable
+          key={id}
+          onPress={() => navigation.dispatch(StackActions.push('BookingDetail', { id }))}
+          style={styles.booking}
+        >
           <View style={layout.fill}>
-            <Text variant="label" numberOfLines={1} style={ink}>{[renter_name, plate].filter(Boolean).join(' · ')}</Text>
+            <Text variant="label" numberOfLines={1} style={ink}>
+              {[renter_name, plate].filter(Boolean).join(' · ')}
+            </Text>
             <Text variant="caption" style={ink}>{format.span(start_at, end_at)}</Text>
           </View>
           <Icon name="chevron-right" size={20} color={ink.color} />
         </Touchable>
       ))}
       {bookings.length > MOST_NAMED && (
-        <Text variant="caption" style={ink}>{t('bookings.stock.andMore', { count: bookings.length - MOST_NAMED })}</Text>
+        <Text variant="caption" style={ink}>
+          {t('bookings.stock.andMore', { count: bookings.length - MOST_NAMED })}
+        </Text>
       )}
       {children}
     </Banner>

@@ -35,7 +35,11 @@ const OtherBookings = ({ title, icon, tone, bookings }: OtherBookingsProps): Rea
         <Text variant="label" role="heading" style={[layout.fill, { color: text }]}>{title}</Text>
       </View>
       {shown.map(({ id, renter_name, start_at, end_at, aside, warning }) => (
-        <Touchable key={id} onPress={() => navigation.dispatch(StackActions.push('BookingDetail', { id }))} style={styles.row}>
+        <Touchable
+          key={id}
+          onPress={() => navigation.dispatch(StackActions.push('BookingDetail', { id }))}
+          style={styles.row}
+        >
           <View style={layout.fill}>
             <View style={styles.line}>
               <Text variant="label" numberOfLines={1} style={styles.name}>{renter_name}</Text>
@@ -47,14 +51,28 @@ const OtherBookings = ({ title, icon, tone, bookings }: OtherBookingsProps): Rea
           <Icon name="chevron-right" size={20} />
         </Touchable>
       ))}
-      {shown.length < bookings.length && <Button small variant="text" label={t('bookings.stock.showMore', { count: bookings.length - shown.length })} onPress={() => setAll(true)} />}
+      {shown.length < bookings.length && (
+        <Button
+          small
+          variant="text"
+          label={t('bookings.stock.showMore', { count: bookings.length - shown.length })}
+          onPress={() => setAll(true)}
+        />
+      )}
     </Card>
   )
 }
 
 const styles = StyleSheet.create({
   heading: { ...layout.row, gap: 7, paddingHorizontal: space.md, paddingVertical: 7 },
-  row: { ...layout.row, gap: space.xs, minHeight: sizes.touch, paddingLeft: space.md, paddingRight: space.sm, paddingVertical: 6 },
+  row: {
+    ...layout.row,
+    gap: space.xs,
+    minHeight: sizes.touch,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingVertical: 6,
+  },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   name: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
   aside: { flexShrink: 1 },

@@ -12,7 +12,9 @@ const PlanOutcome = ({ booking, plan: { unit, moves } }: { booking: Booking, pla
   const warningsOf = useUnitWarnings(booking)
   return (
     <>
-      {unit.id !== booking.car_unit_id && <Banner icon="vpn-key" message={t('bookings.change.newUnit', { plate: unit.plate })} />}
+      {unit.id !== booking.car_unit_id && (
+        <Banner icon="vpn-key" message={t('bookings.change.newUnit', { plate: unit.plate })} />
+      )}
       <Warnings plate={unit.plate} lines={warningsOf(unit)} />
       <MoveList moves={moves} />
     </>

@@ -16,7 +16,15 @@ const Refusal = ({ write, carId }: { write: Pick<WriteStatus, 'failure' | 'retry
   const { cause, ...obstacles } = failure.details
   const unitCause = UNIT_CAUSES.find((name) => name === cause)
   const message = unitCause && t(`bookings.stock.causes.${unitCause}`)
-  return <Obstacles tone="danger" title={t(`errors.${failure.code}`)} message={message} carId={carId} obstacles={obstacles} />
+  return (
+    <Obstacles
+      tone="danger"
+      title={t(`errors.${failure.code}`)}
+      message={message}
+      carId={carId}
+      obstacles={obstacles}
+    />
+  )
 }
 
 export default Refusal

@@ -44,8 +44,22 @@ const Rescue = ({ booking }: { booking: Booking }): ReactElement => {
       {best && <MoveList moves={best.moves} />}
       {best && <Warnings plate={best.unit.plate} lines={warningsOf(best.unit)} />}
       {best
-        ? <Button {...button} label={t('bookings.unit.move', { plate: best.unit.plate })} busy={change.busy} onPress={() => change.run(best)} />
-        : <Button {...button} label={t(stuck ? 'bookings.unit.otherModel' : 'bookings.unit.changeTitle')} busy={!detail && isFetching} onPress={() => setChoosing(true)} />}
+        ? (
+            <Button
+              {...button}
+              label={t('bookings.unit.move', { plate: best.unit.plate })}
+              busy={change.busy}
+              onPress={() => change.run(best)}
+            />
+          )
+        : (
+            <Button
+              {...button}
+              label={t(stuck ? 'bookings.unit.otherModel' : 'bookings.unit.changeTitle')}
+              busy={!detail && isFetching}
+              onPress={() => setChoosing(true)}
+            />
+          )}
       {choosing && <ChangeUnitDialog bookingId={booking.id} onClose={() => setChoosing(false)} />}
     </View>
   )

@@ -44,15 +44,26 @@ const UnitChoices = ({ booking, placements, value, onPick }: UnitChoicesProps): 
           const { key, unit, moves, substitute } = placement
           const checked = key === value.key
           return (
-            <Touchable key={key} role="radio" aria-checked={checked} onPress={() => onPick(placement)} style={[styles.choice, checked && styles.checked]}>
-              <Icon name={checked ? 'radio-button-checked' : 'radio-button-unchecked'} color={checked ? colors.primary : colors.muted} />
+            <Touchable
+              key={key}
+              role="radio"
+              aria-checked={checked}
+              onPress={() => onPick(placement)}
+              style={[styles.choice, checked && styles.checked]}
+            >
+              <Icon
+                name={checked ? 'radio-button-checked' : 'radio-button-unchecked'}
+                color={checked ? colors.primary : colors.muted}
+              />
               <View style={layout.fill}>
                 <View style={styles.plate}>
                   <Text variant="title">{unit.plate}</Text>
                   {tagOf(placement, index === 0)}
                 </View>
                 {substitute && <Text variant="caption">{carName(substitute)}</Text>}
-                {moves.length > 0 && <Text variant="caption">{t('bookings.unit.afterMoves', { count: moves.length })}</Text>}
+                {moves.length > 0 && (
+                  <Text variant="caption">{t('bookings.unit.afterMoves', { count: moves.length })}</Text>
+                )}
                 <Warnings lines={warningsOf(unit)} />
               </View>
             </Touchable>

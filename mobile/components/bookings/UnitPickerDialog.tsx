@@ -31,7 +31,9 @@ interface UnitPickerDialogProps {
 }
 
 /** Every car that a booking could have now: its own model's, then the other models'. A request gets upgrades only. */
-const UnitPickerDialog = ({ bookingId, state, title, action, write, onChoose, onClose }: UnitPickerDialogProps): ReactElement => {
+const UnitPickerDialog = (
+  { bookingId, state, title, action, write, onChoose, onClose }: UnitPickerDialogProps,
+): ReactElement => {
   const t = useT()
   const format = useFormat()
   const query = useRead(readBooking(bookingId), { staleTime: 0 })
@@ -73,7 +75,12 @@ const UnitPickerDialog = ({ bookingId, state, title, action, write, onChoose, on
       {query.data && !booking && <Banner tone="warning" message={t('bookings.unit.fixed')} />}
       {booking && chosen && (
         <>
-          <UnitChoices booking={booking} placements={placements} value={chosen} onPick={({ key }) => setPickedKey(key)} />
+          <UnitChoices
+            booking={booking}
+            placements={placements}
+            value={chosen}
+            onPick={({ key }) => setPickedKey(key)}
+          />
           <MoveList moves={chosen.moves} />
           {chosen.substitute && <Text color="muted">{t('bookings.unit.samePrice', { total })}</Text>}
         </>

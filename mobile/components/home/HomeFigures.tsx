@@ -21,15 +21,27 @@ const HomeFigures = ({ home }: { home: Home }): ReactElement => {
   return (
     <View style={styles.figures}>
       {month_earnings !== undefined && (
-        <Card testID="month-earnings" style={[styles.figure, styles.wide]} onPress={() => navigation.navigate('Tabs', { screen: 'Statistics' })}>
+        <Card
+          testID="month-earnings"
+          style={[styles.figure, styles.wide]}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Statistics' })}
+        >
           <Text variant="caption" color="muted">{t('bookings.home.earnings')}</Text>
           <Text variant="figure">{format.money(month_earnings)}</Text>
         </Card>
       )}
-      <Card testID="unread-chats" style={styles.figure} onPress={() => navigation.navigate('Tabs', { screen: 'Chats' })}>
+      <Card
+        testID="unread-chats"
+        style={styles.figure}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Chats' })}
+      >
         <Text variant="caption" color="muted">{t('bookings.home.unread')}</Text>
         <View style={layout.row}>
-          <Icon name={unread > 0 ? 'mark-chat-unread' : 'chat-bubble-outline'} size={20} color={unread > 0 ? colors.primary : colors.muted} />
+          <Icon
+            name={unread > 0 ? 'mark-chat-unread' : 'chat-bubble-outline'}
+            size={20}
+            color={unread > 0 ? colors.primary : colors.muted}
+          />
           <Text variant="figure" color={unread > 0 ? 'link' : 'text'}>{format.number(unread)}</Text>
         </View>
       </Card>

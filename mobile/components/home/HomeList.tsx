@@ -82,7 +82,10 @@ const HomeList = ({ home, rest, onRefresh }: HomeListProps): ReactElement => {
         icon: 'directions-car',
         title: t('bookings.home.noCarsTitle'),
         message: t('bookings.home.noCarsMessage'),
-        action: { label: t('bookings.home.openFleet'), onPress: () => navigation.navigate('Tabs', { screen: 'Fleet' }) },
+        action: {
+          label: t('bookings.home.openFleet'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Fleet' }),
+        },
       }
     : { icon: 'task-alt', title: t('bookings.home.quietTitle'), message: t('bookings.home.quietMessage') }
 

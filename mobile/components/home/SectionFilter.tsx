@@ -29,7 +29,12 @@ const SectionFilter = ({ sections, value, onChange }: SectionFilterProps): React
             aria-checked={checked}
             aria-label={`${t(`bookings.home.sections.${key}`)}: ${count}`}
             onPress={() => onChange(checked ? undefined : key)}
-            style={[styles.tile, sections.length === 4 && styles.half, { backgroundColor: checked ? text : background }, (alarming || checked) && styles.flat]}
+            style={[
+              styles.tile,
+              sections.length === 4 && styles.half,
+              { backgroundColor: checked ? text : background },
+              (alarming || checked) && styles.flat,
+            ]}
           >
             <View style={styles.count}>
               <Text variant="heading" style={{ color: ink }}>{count}</Text>
@@ -45,7 +50,16 @@ const SectionFilter = ({ sections, value, onChange }: SectionFilterProps): React
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  tile: { flexGrow: 1, flexBasis: '30%', minHeight: sizes.touch, paddingHorizontal: 8, paddingVertical: space.xs, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    minHeight: sizes.touch,
+    paddingHorizontal: 8,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
   half: { flexBasis: '45%' },
   flat: { borderColor: 'transparent' },
   count: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

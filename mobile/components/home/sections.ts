@@ -50,7 +50,7 @@ const leftOut = (home: Home, now: number, endOfToday: number): Partial<Record<Ho
   }
 }
 
-/** The sections that have something in them. Each booking stands in one, by the clock and not by the age of the answer. */
+/** The sections that are not empty. Each booking stands in one, by the clock and not by the age of the answer. */
 export const homeSections = (home: Home, now: number, endOfToday: number): HomeSection[] => {
   const unique = [...new Map(bookingsOnHome(home).map((booking) => [booking.id, booking])).values()]
   const keys = unique.map((booking) => sectionKeyOf(home, booking, now))

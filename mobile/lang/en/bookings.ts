@@ -6,7 +6,10 @@ export const bookings = {
   ...newDates,
   segments: { requests: 'Requests', upcoming: 'Upcoming', ongoing: 'Ongoing', past: 'Past' },
   empty: {
-    requests: { title: 'No requests waiting', message: 'A new request appears here by itself. You have 60 minutes to answer it.' },
+    requests: {
+      title: 'No requests waiting',
+      message: 'A new request appears here by itself. You have 60 minutes to answer it.',
+    },
     upcoming: { title: 'No upcoming bookings', message: 'Requests that you accept wait here until pickup.' },
     ongoing: { title: 'No cars out', message: 'A booking is here from pickup until the car is back.' },
     past: { title: 'No past bookings', message: 'Returned, rejected, expired and cancelled bookings are kept here.' },
@@ -153,7 +156,10 @@ export const bookings = {
     offerUpgrade: 'Offer an upgrade',
     withUpgrade: 'Accept with upgrade',
     done: 'Accepted on %{plate}',
-    fullDays: { one: 'This day is full. Tap it to open Allotment.', other: '%{count} days are full. Tap one to open Allotment.' },
+    fullDays: {
+      one: 'This day is full. Tap it to open Allotment.',
+      other: '%{count} days are full. Tap one to open Allotment.',
+    },
   },
   reject: {
     action: 'Reject',
@@ -164,7 +170,14 @@ export const bookings = {
     confirm: 'Reject request',
     done: 'Request rejected',
     /** Sent as they stand here, whatever the language: rewording one splits its row in Statistics. */
-    reasons: { noCar: 'No car available', maintenance: 'Car in maintenance', unverified: 'Renter not verified', tooFar: 'Delivery too far', noDriver: 'No driver available', shortNotice: 'Too short notice' },
+    reasons: {
+      noCar: 'No car available',
+      maintenance: 'Car in maintenance',
+      unverified: 'Renter not verified',
+      tooFar: 'Delivery too far',
+      noDriver: 'No driver available',
+      shortNotice: 'Too short notice',
+    },
   },
   cancel: {
     action: 'Cancel',

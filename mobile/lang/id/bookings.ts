@@ -8,10 +8,22 @@ export const bookings: Translation<typeof english> = {
   ...newDates,
   segments: { requests: 'Permintaan', upcoming: 'Mendatang', ongoing: 'Berjalan', past: 'Riwayat' },
   empty: {
-    requests: { title: 'Tidak ada permintaan', message: 'Permintaan baru muncul di sini secara otomatis. Anda punya 60 menit untuk menjawabnya.' },
-    upcoming: { title: 'Belum ada pesanan mendatang', message: 'Permintaan yang Anda terima ada di sini sampai mobil diambil.' },
-    ongoing: { title: 'Tidak ada mobil yang sedang disewa', message: 'Pesanan ada di sini sejak mobil diambil sampai dikembalikan.' },
-    past: { title: 'Belum ada riwayat', message: 'Pesanan yang selesai, ditolak, kedaluwarsa, dan dibatalkan tersimpan di sini.' },
+    requests: {
+      title: 'Tidak ada permintaan',
+      message: 'Permintaan baru muncul di sini secara otomatis. Anda punya 60 menit untuk menjawabnya.',
+    },
+    upcoming: {
+      title: 'Belum ada pesanan mendatang',
+      message: 'Permintaan yang Anda terima ada di sini sampai mobil diambil.',
+    },
+    ongoing: {
+      title: 'Tidak ada mobil yang sedang disewa',
+      message: 'Pesanan ada di sini sejak mobil diambil sampai dikembalikan.',
+    },
+    past: {
+      title: 'Belum ada riwayat',
+      message: 'Pesanan yang selesai, ditolak, kedaluwarsa, dan dibatalkan tersimpan di sini.',
+    },
     filtered: { title: 'Tidak ada pesanan', message: 'Kembali dan pilih periode lain.' },
   },
   net: { earned: 'Hasil', expected: 'Akan didapat', missed: 'Terlewat' },
@@ -165,7 +177,14 @@ export const bookings: Translation<typeof english> = {
     hint: 'Atau tulis sendiri. Penyewa dapat melihatnya.',
     confirm: 'Tolak permintaan',
     done: 'Permintaan ditolak',
-    reasons: { noCar: 'Mobil tidak tersedia', maintenance: 'Mobil sedang diservis', unverified: 'Belum terverifikasi', tooFar: 'Lokasi terlalu jauh', noDriver: 'Sopir tidak tersedia', shortNotice: 'Terlalu mendadak' },
+    reasons: {
+      noCar: 'Mobil tidak tersedia',
+      maintenance: 'Mobil sedang diservis',
+      unverified: 'Belum terverifikasi',
+      tooFar: 'Lokasi terlalu jauh',
+      noDriver: 'Sopir tidak tersedia',
+      shortNotice: 'Terlalu mendadak',
+    },
   },
   cancel: {
     action: 'Batalkan',

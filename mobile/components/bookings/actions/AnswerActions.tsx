@@ -45,17 +45,31 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Pl
     <>
       <InactiveNotice />
       {picked && !chosen && offered && (
-        <Banner tone="warning" message={t('bookings.unit.taken', { plate: picked.unit.plate, instead: offered.unit.plate })} />
+        <Banner
+          tone="warning"
+          message={t('bookings.unit.taken', { plate: picked.unit.plate, instead: offered.unit.plate })}
+        />
       )}
       {obstacles && (
         <NoRoom title={t('bookings.stock.noRoom')} refused={refused} carId={booking.car_model_id} obstacles={obstacles}>
           {substitutes?.some(({ upgrade }) => upgrade) && (
-            <Button small writes variant="secondary" icon="upgrade" label={t('bookings.accept.offerUpgrade')} onPress={() => setDialog('upgrade')} />
+            <Button
+              small
+              writes
+              variant="secondary"
+              icon="upgrade"
+              label={t('bookings.accept.offerUpgrade')}
+              onPress={() => setDialog('upgrade')}
+            />
           )}
         </NoRoom>
       )}
       {refused && moveCount > 0 && (
-        <Banner tone="warning" title={t('errors.no_unit_free')} message={t('bookings.stock.moves', { count: moveCount })} />
+        <Banner
+          tone="warning"
+          title={t('errors.no_unit_free')}
+          message={t('bookings.stock.moves', { count: moveCount })}
+        />
       )}
       {!refused && dialog !== 'upgrade' && <SaveError write={accept} />}
       <ActionPair

@@ -21,7 +21,15 @@ const CancelDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
     }),
   })
   return (
-    <ActionDialog danger booking={booking} title={t('bookings.cancel.title')} confirm={t('bookings.cancel.confirm')} closeLabel={t('bookings.cancel.keep')} save={save} onClose={onClose}>
+    <ActionDialog
+      danger
+      booking={booking}
+      title={t('bookings.cancel.title')}
+      confirm={t('bookings.cancel.confirm')}
+      closeLabel={t('bookings.cancel.keep')}
+      save={save}
+      onClose={onClose}
+    >
       <Text>{t('bookings.cancel.message', { name: booking.renter.display_name, plate: booking.plate ?? '' })}</Text>
       <FormText multiline control={save.control} name="reason" label={t('bookings.cancel.reason')} />
     </ActionDialog>

@@ -20,7 +20,9 @@ import { haptics, toast } from '@/services/feedback'
 
 const schema = endpoints.rejectChange.body
 
-const RejectChangeDialog = ({ booking, change, onClose }: BookingDialogProps & { change: DateChange }): ReactElement => {
+const RejectChangeDialog = (
+  { booking, change, onClose }: BookingDialogProps & { change: DateChange },
+): ReactElement => {
   const t = useT()
   const format = useFormat()
   const save = useSaveForm({
@@ -70,7 +72,12 @@ const ChangeActions = ({ booking, change }: { booking: ShownBooking, change: Dat
     <>
       <InactiveNotice />
       {obstacles && (
-        <NoRoom title={t('bookings.stock.noRoomForDates')} refused={refused} carId={booking.car_model_id} obstacles={obstacles} />
+        <NoRoom
+          title={t('bookings.stock.noRoomForDates')}
+          refused={refused}
+          carId={booking.car_model_id}
+          obstacles={obstacles}
+        />
       )}
       {!refused && <SaveError write={accept} />}
       <ActionPair

@@ -18,7 +18,10 @@ import { toast } from '@/services/feedback'
 import { readingField } from '@/utils/handoverFields'
 import type { Leg } from '@/utils/legs'
 
-const schema = endpoints.correctHandover.body.extend({ odometer_out: readingField, odometer_in: readingField.optional() })
+const schema = endpoints.correctHandover.body.extend({
+  odometer_out: readingField,
+  odometer_in: readingField.optional(),
+})
 type Correction = z.output<typeof schema>
 
 /** Corrects what was entered for one car of a rental. The time of a swap stays as it was. */
@@ -62,7 +65,9 @@ const CorrectionDialog = ({ booking, leg, onClose }: BookingDialogProps & { leg:
       onSettled: onClose,
     }),
   })
-  const field = <Name extends keyof typeof stored>(name: Name): { control: typeof save.control, name: Name, label: string } =>
+  const field = <Name extends keyof typeof stored>(
+    name: Name,
+  ): { control: typeof save.control, name: Name, label: string } =>
     ({ control: save.control, name, label: t(`bookings.events.fields.${name as keyof typeof stored}`) })
 
   return (

@@ -38,12 +38,20 @@ const DatesDialog = ({ booking, onClose }: BookingDialogProps): ReactElement => 
   const isOut = booking.state === 'picked_up'
   const isDirect = booking.source === 'direct'
 
-  const schema = z.object({ start_at: instantField, end_at: instantField, total: typedAmount(totalField.nullable(), business) })
+  const schema = z.object({
+    start_at: instantField,
+    end_at: instantField,
+    total: typedAmount(totalField.nullable(), business),
+  })
   const save = useSaveForm({
     schema,
     defaults: { start_at: booking.start_at, end_at: nextEnd(booking), total: '' },
     ...useBookingAction<z.output<typeof schema>>({
-      send: ({ total }) => changeDates(booking.id, { ...dates, total: total ?? undefined, make_room: Boolean(plan?.moves.length) }),
+      send: ({ total }) => changeDates(booking.id, {
+        ...dates,
+        total: total ?? undefined,
+        make_room: Boolean(plan?.moves.length),
+      }),
       onDone: () => toast.success(t('bookings.dates.done')),
       onSettled: onClose,
     }),
@@ -73,7 +81,14 @@ const DatesDialog = ({ booking, onClose }: BookingDialogProps): ReactElement => 
       {isDirect
         ? <ValueRow strong label={t('bookings.dates.newTotal')} value={plan ? format.money(plan.total) : '–'} />
         : <Text color="muted">{t('bookings.dates.agreed')}</Text>}
-      {isDirect && isOwner && <FormAmount control={control} name="total" label={t('bookings.dates.total')} prefix={currencySymbol(business.currency)} />}
+      {isDirect && isOwner && (
+        <FormAmount
+          control={control}
+          name="total"
+          label={t('bookings.dates.total')}
+          prefix={currencySymbol(business.currency)}
+        />
+      )}
       {plan && <PlanOutcome booking={{ ...booking, start_at }} plan={plan} />}
     </ActionDialog>
   )

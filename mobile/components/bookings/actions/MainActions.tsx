@@ -29,7 +29,9 @@ const MainActions = ({ booking, standing, picked, onOpen }: DetailProps): ReactE
   return (
     <>
       {!pickupOpen && !trouble && (
-        <Text color="muted" align="center">{t('bookings.pickup.opens', { time: format.dateTime(pickupOpensAt(booking)) })}</Text>
+        <Text color="muted" align="center">
+          {t('bookings.pickup.opens', { time: format.dateTime(pickupOpensAt(booking)) })}
+        </Text>
       )}
       <ActionPair decline={{ label: t('bookings.cancel.action'), onPress: () => onOpen('cancel') }} main={main} />
     </>

@@ -37,8 +37,19 @@ const PickupDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const { cause, ...obstacles } = save.failure?.details ?? {}
   const refusal = cause === 'still_out' || cause === 'blocked'
     ? (
-        <Obstacles tone="danger" message={t(`bookings.pickup.${cause}`, { plate })} carId={booking.car_model_id} obstacles={obstacles}>
-          <Button small writes variant="dangerOutline" label={t('bookings.pickup.otherUnit')} onPress={() => setChangingUnit(true)} />
+        <Obstacles
+          tone="danger"
+          message={t(`bookings.pickup.${cause}`, { plate })}
+          carId={booking.car_model_id}
+          obstacles={obstacles}
+        >
+          <Button
+            small
+            writes
+            variant="dangerOutline"
+            label={t('bookings.pickup.otherUnit')}
+            onPress={() => setChangingUnit(true)}
+          />
         </Obstacles>
       )
     : undefined

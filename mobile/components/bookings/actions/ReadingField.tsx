@@ -11,7 +11,9 @@ type ReadingFieldProps<Typed extends FieldValues, Values> = FormTextProps<Typed,
 }
 
 /** An odometer reading. */
-const ReadingField = <Typed extends FieldValues, Values>({ last, ...field }: ReadingFieldProps<Typed, Values>): ReactElement => {
+const ReadingField = <Typed extends FieldValues, Values>(
+  { last, ...field }: ReadingFieldProps<Typed, Values>,
+): ReactElement => {
   const t = useT()
   const km = useKilometres()
   const unknown = last === null ? t('bookings.pickup.firstReading') : undefined

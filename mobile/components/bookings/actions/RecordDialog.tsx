@@ -58,9 +58,20 @@ const RecordDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   const { control } = save
 
   return (
-    <ActionDialog booking={booking} title={t('bookings.record.action')} confirm={t('bookings.record.confirm')} save={save} onClose={onClose}>
+    <ActionDialog
+      booking={booking}
+      title={t('bookings.record.action')}
+      confirm={t('bookings.record.confirm')}
+      save={save}
+      onClose={onClose}
+    >
       <FormTime control={control} name="picked_up_at" label={t('bookings.events.fields.picked_up_at')} max={today} />
-      <ReadingField control={control} name="odometer_out" label={t('bookings.events.fields.odometer_out')} last={booking.last_odometer} />
+      <ReadingField
+        control={control}
+        name="odometer_out"
+        label={t('bookings.events.fields.odometer_out')}
+        last={booking.last_odometer}
+      />
       <Card rows><SwitchRow title={t('bookings.record.isBack')} value={isBack} onChange={setIsBack} /></Card>
       {isBack && (
         <>

@@ -27,17 +27,32 @@ const RejectDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
   })
   const reason = useWatch({ control: save.control, name: 'reason' })
   const quick = quickReasons(t)
+  const toggle = (text: string): void =>
+    save.form.setValue('reason', text === reason ? '' : text, { shouldValidate: text !== reason })
   return (
-    <ActionDialog danger booking={booking} title={t('bookings.reject.title')} confirm={t('bookings.reject.confirm')} save={save} onClose={onClose}>
+    <ActionDialog
+      danger
+      booking={booking}
+      title={t('bookings.reject.title')}
+      confirm={t('bookings.reject.confirm')}
+      save={save}
+      onClose={onClose}
+    >
       <ChoiceChips
         label={t('bookings.reject.quick')}
         options={quick.map((text) => ({ value: text, label: text }))}
         value={reason}
         // A stray tap must not replace the user's own words.
         disabled={reason.trim() !== '' && !quick.includes(reason)}
-        onPick={(text) => save.form.setValue('reason', text === reason ? '' : text, { shouldValidate: text !== reason })}
+        onPick={toggle}
       />
-      <FormText multiline control={save.control} name="reason" label={t('bookings.reject.reason')} helper={t('bookings.reject.hint')} />
+      <FormText
+        multiline
+        control={save.control}
+        name="reason"
+        label={t('bookings.reject.reason')}
+        helper={t('bookings.reject.hint')}
+      />
     </ActionDialog>
   )
 }

@@ -65,7 +65,13 @@ const ReturnDialog = ({ booking, onClose }: BookingDialogProps): ReactElement =>
         nowText={t('bookings.return.now')}
         bookedAt={booking.end_at}
       />
-      <FormText multiline control={save.control} name="notes" label={t('bookings.return.notes')} helper={t('bookings.return.notesHint')} />
+      <FormText
+        multiline
+        control={save.control}
+        name="notes"
+        label={t('bookings.return.notes')}
+        helper={t('bookings.return.notesHint')}
+      />
     </ActionDialog>
   )
 }

@@ -38,7 +38,11 @@ const Readings = ({ booking, placement, onBack, onClose }: ReadingsProps): React
       cancel: t('bookings.swap.keep'),
     })
     if (wanted) {
-      navigation.navigate('BlockUnit', { carId: booking.car_model_id, unitId: booking.car_unit_id ?? undefined, reason: 'repair' })
+      navigation.navigate('BlockUnit', {
+        carId: booking.car_model_id,
+        unitId: booking.car_unit_id ?? undefined,
+        reason: 'repair',
+      })
     }
   }
 

@@ -27,8 +27,14 @@ const UndoDialog = ({ booking, onClose }: BookingDialogProps): ReactElement => {
   const title = t(`bookings.undo.${state}.action`)
   const disabled = state === 'returned' && !preview.isSuccess
   return (
-    <BookingDialog title={title} onClose={onClose} action={{ label: title, writes: true, disabled, busy: undo.busy, onPress: undo.run }}>
-      <Text>{t(`bookings.undo.${state}.message`, { plate: booking.plate ?? '', name: booking.renter.display_name })}</Text>
+    <BookingDialog
+      title={title}
+      onClose={onClose}
+      action={{ label: title, writes: true, disabled, busy: undo.busy, onPress: undo.run }}
+    >
+      <Text>
+        {t(`bookings.undo.${state}.message`, { plate: booking.plate ?? '', name: booking.renter.display_name })}
+      </Text>
       {preview.isSuccess && <MoveList moves={preview.data.moves} />}
       {refused.failure?.code === 'too_late'
         ? <Banner tone="danger" message={t('bookings.undo.tooLate')} />

@@ -13,7 +13,10 @@ const AssignedUnit = ({ booking, standing: { state, trouble }, onOpen }: DetailP
   const t = useT()
   const warningsOf = useUnitWarnings(booking)
   const action = (state === 'picked_up' && { label: t('bookings.swap.action'), onPress: () => onOpen('swap') })
-    || (state === 'accepted' && trouble !== 'noShow' && { label: t('bookings.unit.change'), onPress: () => onOpen('unit') })
+    || (state === 'accepted' && trouble !== 'noShow' && {
+      label: t('bookings.unit.change'),
+      onPress: () => onOpen('unit'),
+    })
     || undefined
   const warnings = action ? warningsOf({ id: booking.car_unit_id ?? '' }) : []
   // A direct booking's notes come with it, long before its handover has a card.

@@ -46,7 +46,11 @@ const ChangeCard = ({ booking, change }: { booking: ShownBooking, change: DateCh
           </View>
         </Countdown>
         <View style={styles.terms}>
-          <OldAndNew label={t('bookings.detail.pickup')} from={dateTime(booking.start_at)} to={dateTime(change.start_at)} />
+          <OldAndNew
+            label={t('bookings.detail.pickup')}
+            from={dateTime(booking.start_at)}
+            to={dateTime(change.start_at)}
+          />
           <OldAndNew label={t('bookings.detail.return')} from={dateTime(booking.end_at)} to={dateTime(change.end_at)} />
           <OldAndNew label={t('bookings.detail.total')} from={money(booking.total)} to={money(change.total)} />
         </View>

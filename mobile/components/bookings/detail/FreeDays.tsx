@@ -23,7 +23,8 @@ const BAR_HEIGHT = 26
 /** Faded, so that the tight days draw the eye. */
 const ROOMY_BAR = `${colors.success}66`
 
-const toneOf = (free: number): { background: string, text: string } => [tones.danger, tones.warning][free] ?? tones.success
+const toneOf = (free: number): { background: string, text: string } =>
+  [tones.danger, tones.warning][free] ?? tones.success
 
 const Cells = ({ days, onOpen }: DaysProps): ReactElement => {
   const t = useT()
@@ -33,9 +34,22 @@ const Cells = ({ days, onOpen }: DaysProps): ReactElement => {
       {days.map(({ date, open, free }) => {
         const { background, text } = toneOf(free)
         return (
-          <Touchable key={date} aria-label={t('bookings.stock.day', { day: format.day(date), count: free })} onPress={() => onOpen(date)} style={[styles.cell, { backgroundColor: background }]}>
-            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color: text }}>{format.day(date, 'ddd D')}</Text>
-            <Text variant={free > 0 ? 'heading' : 'caption'} weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.count, { color: text }]}>
+          <Touchable
+            key={date}
+            aria-label={t('bookings.stock.day', { day: format.day(date), count: free })}
+            onPress={() => onOpen(date)}
+            style={[styles.cell, { backgroundColor: background }]}
+          >
+            <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1} style={{ color: text }}>
+              {format.day(date, 'ddd D')}
+            </Text>
+            <Text
+              variant={free > 0 ? 'heading' : 'caption'}
+              weight="semibold"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={[styles.count, { color: text }]}
+            >
               {free > 0 ? free : t(open > 0 ? 'bookings.stock.full' : 'bookings.stock.closed')}
             </Text>
           </Touchable>
@@ -56,14 +70,24 @@ const Bars = ({ days, onOpen }: DaysProps): ReactElement => {
     if (tightest.free === 0) {
       return t('bookings.stock.fullDays', { count: days.filter(({ free }) => free === 0).length, day })
     }
-    return tightest.free === most ? t('bookings.stock.even', { free: most, count: days.length }) : t('bookings.stock.fewest', { count: tightest.free, day })
+    return tightest.free === most
+      ? t('bookings.stock.even', { free: most, count: days.length })
+      : t('bookings.stock.fewest', { count: tightest.free, day })
   }
   return (
     <Touchable onPress={() => onOpen(tightest.date)} style={styles.chart}>
       <View style={[styles.bars, days.length <= MOST_SPACED_BARS && styles.spaced]}>
         {days.map(({ date, free }) => (
-          <View key={date} style={[styles.slot, { backgroundColor: free === 0 ? tones.danger.background : colors.page }]}>
-            <View style={{ height: Math.max(3, BAR_HEIGHT * free / Math.max(most, 2)), backgroundColor: [colors.error, colors.brand][free] ?? ROOMY_BAR }} />
+          <View
+            key={date}
+            style={[styles.slot, { backgroundColor: free === 0 ? tones.danger.background : colors.page }]}
+          >
+            <View
+              style={{
+                height: Math.max(3, BAR_HEIGHT * free / Math.max(most, 2)),
+                backgroundColor: [colors.error, colors.brand][free] ?? ROOMY_BAR,
+              }}
+            />
           </View>
         ))}
       </View>

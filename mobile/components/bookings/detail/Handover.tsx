@@ -43,7 +43,9 @@ const Handover = ({ booking }: { booking: ShownBooking }): ReactElement => {
     <Section title={t('bookings.handover.title')}>
       <Card rows>
         {legs.map((leg, index) => <LegRows key={index} leg={leg} onCorrect={() => setCorrecting(leg)} />)}
-        {booking.returned_at && <View style={styles.part}><ValueRow strong label={t('bookings.handover.driven')} value={km(driven)} /></View>}
+        {booking.returned_at && (
+          <View style={styles.part}><ValueRow strong label={t('bookings.handover.driven')} value={km(driven)} /></View>
+        )}
         {booking.notes ? <Text selectable style={styles.part}>{booking.notes}</Text> : null}
       </Card>
       {correcting && <CorrectionDialog booking={booking} leg={correcting} onClose={() => setCorrecting(undefined)} />}

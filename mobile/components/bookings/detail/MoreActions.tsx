@@ -27,12 +27,19 @@ const useRareActions = ({ booking, standing: { state, change, pickupOpen, troubl
   const accepted = state === 'accepted'
   const actions: (Action | false)[] = [
     // While a change waits, its answer has the place of these three.
-    change !== null && accepted && pickupOpen && { dialog: 'pickup', icon: 'north-east', title: t('bookings.pickup.action') },
+    change !== null && accepted && pickupOpen && {
+      dialog: 'pickup',
+      icon: 'north-east',
+      title: t('bookings.pickup.action'),
+    },
     change !== null && !accepted && { dialog: 'return', icon: 'south-west', title: t('bookings.return.action') },
     change !== null && accepted && { dialog: 'cancel', icon: 'close', title: t('bookings.cancel.confirm') },
     mayChangeDates(booking, isOwner) && { dialog: 'dates', icon: 'edit-calendar', title: t('bookings.dates.action') },
     trouble === 'late' && {
-      dialog: 'record', icon: 'playlist-add-check', title: t('bookings.record.action'), subtitle: t('bookings.record.hint'),
+      dialog: 'record',
+      icon: 'playlist-add-check',
+      title: t('bookings.record.action'),
+      subtitle: t('bookings.record.hint'),
     },
     undoOpen && (state === 'picked_up' || state === 'returned') && {
       dialog: 'undo',
@@ -63,7 +70,12 @@ const MoreActions = (props: DetailProps): ReactElement | null => {
   return (
     <>
       <Card rows>
-        <Row icon="more-horiz" title={title} subtitle={actions.map((action) => action.title).join(' · ')} onPress={() => setOpen(true)} />
+        <Row
+          icon="more-horiz"
+          title={title}
+          subtitle={actions.map((action) => action.title).join(' · ')}
+          onPress={() => setOpen(true)}
+        />
       </Card>
       {open && <Dialog title={title} onClose={() => setOpen(false)}><Card rows>{rows}</Card></Dialog>}
     </>

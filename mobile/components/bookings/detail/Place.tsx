@@ -7,7 +7,8 @@ import Text from '@/components/base/Text'
 import { useSession } from '@/context/SessionContext'
 import { useT } from '@/hooks/useT'
 
-export const isDelivered = (booking: Booking): boolean => booking.delivery_lat !== null || Boolean(booking.delivery_address)
+export const isDelivered = (booking: Booking): boolean =>
+  booking.delivery_lat !== null || Boolean(booking.delivery_address)
 
 /** Where the car is handed over: at the renter's address or pin, or else at the business. */
 const Place = ({ booking }: { booking: Booking }): ReactElement => {
@@ -15,7 +16,12 @@ const Place = ({ booking }: { booking: Booking }): ReactElement => {
   const { business } = useSession()
   const delivered = isDelivered(booking)
   const { name, address, lat, lng } = delivered
-    ? { name: t('bookings.detail.deliverHere'), address: booking.delivery_address, lat: booking.delivery_lat, lng: booking.delivery_lng }
+    ? {
+        name: t('bookings.detail.deliverHere'),
+        address: booking.delivery_address,
+        lat: booking.delivery_lat,
+        lng: booking.delivery_lng,
+      }
     : business
   return (
     <Section title={t(delivered ? 'bookings.detail.deliveryPlace' : 'bookings.detail.pickupPlace')}>

@@ -16,7 +16,11 @@ const Price = ({ booking }: { booking: Booking }): ReactElement => {
 
   const rows = lines.map(({ from, days, daily_price }) => {
     const dates = dayRange({ from, to: addDays(from, days - 1) })
-    const label = t(lines.length > 1 ? 'bookings.detail.datedLine' : 'bookings.detail.carLine', { dates, days, price: money(daily_price) })
+    const label = t(lines.length > 1 ? 'bookings.detail.datedLine' : 'bookings.detail.carLine', {
+      dates,
+      days,
+      price: money(daily_price),
+    })
     return { label, amount: days * daily_price }
   })
   if (booking.with_driver) {

@@ -39,7 +39,14 @@ const RenterCard = ({ booking }: { booking: ShownBooking }): ReactElement => {
                 <Icon name="chevron-right" size={20} />
               </View>
               {direct && <Text color="muted">{phone ?? t('bookings.renter.own')}</Text>}
-              {known && <Text color="muted">{t('bookings.renter.counts', { completed: format.number(completed), cancelled: format.number(cancelled) })}</Text>}
+              {known && (
+                <Text color="muted">
+                  {t('bookings.renter.counts', {
+                    completed: format.number(completed),
+                    cancelled: format.number(cancelled),
+                  })}
+                </Text>
+              )}
             </View>
           </Touchable>
           {conversation_id && (
@@ -50,7 +57,14 @@ const RenterCard = ({ booking }: { booking: ShownBooking }): ReactElement => {
               onPress={() => navigation.navigate('ChatThread', { id: conversation_id })}
             />
           )}
-          {direct && phone && <IconButton icon="call" color={colors.primary} label={t('bookings.renter.call', { name })} onPress={() => dial(phone)} />}
+          {direct && phone && (
+            <IconButton
+              icon="call"
+              color={colors.primary}
+              label={t('bookings.renter.call', { name })}
+              onPress={() => dial(phone)}
+            />
+          )}
         </View>
         {known && (
           <View style={layout.wrap}>
@@ -66,7 +80,11 @@ const RenterCard = ({ booking }: { booking: ShownBooking }): ReactElement => {
         </View>
       )}
       {state === 'returned' && known && (
-        <Row icon={review ? 'star' : 'star-outline'} title={review ? t('bookings.renter.rated', { rating: review.rating }) : t('bookings.renter.rate')} onPress={openProfile} />
+        <Row
+          icon={review ? 'star' : 'star-outline'}
+          title={review ? t('bookings.renter.rated', { rating: review.rating }) : t('bookings.renter.rate')}
+          onPress={openProfile}
+        />
       )}
     </Card>
   )

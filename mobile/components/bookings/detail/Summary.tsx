@@ -33,7 +33,9 @@ const Net = ({ booking, standing }: SummaryProps): ReactElement => {
   return (
     <View accessible style={styles.net}>
       <Text variant="caption" align="right">{t(`bookings.detail.net.${label}`)}</Text>
-      <Text variant="figure" color={label === 'lost' ? 'muted' : 'success'} align="right">{format.money(netOf(booking))}</Text>
+      <Text variant="figure" color={label === 'lost' ? 'muted' : 'success'} align="right">
+        {format.money(netOf(booking))}
+      </Text>
     </View>
   )
 }
@@ -71,7 +73,9 @@ const Summary = (props: SummaryProps): ReactElement => {
       <View style={styles.deal}>
         <View style={layout.row}>
           <CarPhoto url={booking.car.photo} width={56} height={40} />
-          <Text variant="title" numberOfLines={2} style={layout.fill}>{carName(booking.car)} <Text color="muted">{booking.car.year}</Text></Text>
+          <Text variant="title" numberOfLines={2} style={layout.fill}>
+            {carName(booking.car)} <Text color="muted">{booking.car.year}</Text>
+          </Text>
           {standing.state === 'requested' && <StateChip state="requested" />}
         </View>
         <View style={layout.row}>
@@ -85,7 +89,9 @@ const Summary = (props: SummaryProps): ReactElement => {
         {(direct || requested || booking.with_driver || delivered) && (
           <View style={layout.wrap}>
             {direct && <Tag icon="storefront" label={t('bookings.flags.direct')} />}
-            {requested && <Tag icon="swap-horiz" tone="info" label={t('bookings.flags.insteadOf', { car: carName(requested) })} />}
+            {requested && (
+              <Tag icon="swap-horiz" tone="info" label={t('bookings.flags.insteadOf', { car: carName(requested) })} />
+            )}
             {booking.with_driver && <Tag icon="person" tone="info" label={t('bookings.flags.driver')} />}
             {delivered && <Tag icon="local-shipping" tone="info" label={t('bookings.flags.delivery')} />}
           </View>

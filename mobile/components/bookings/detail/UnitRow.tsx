@@ -28,7 +28,9 @@ const UnitRow = ({ plate, note, warnings, action }: UnitRowProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, minHeight: sizes.control, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs },
+  row: {
+    ...layout.row, minHeight: sizes.control, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs,
+  },
 })
 
 export default UnitRow
