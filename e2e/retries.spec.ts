@@ -178,7 +178,7 @@ const WRITES = {
       await accepted(at(3), at(4))
       await openFrom('Upcoming')
       await app.button('Change dates').click()
-      await app.field('Return').fill(day(6))
+      await app.field('End').fill(day(6))
     },
     send: ({ confirm }) => confirm('Save dates'),
     shows: ({ expectMoved }) => expectMoved('Upcoming', 'Upcoming', '9 Mar'),

@@ -59,6 +59,21 @@ test('one user never sees the cache of another', async () => {
   expect(await cached()).not.toContain('Avanza')
 })
 
+test('a cache in the format of 0.1.0 is dropped, not shown', async () => {
+  const owner = await ownerWithCar()
+  await openFleet(owner)
+  await waitFor(async () => expect(await cached()).toContain('"counts"'))
+  screen.unmount()
+  const stored = JSON.parse((await cached()).replace('"counts"', '"unknown"').replace('"changes"', '"unheard"'))
+  await AsyncStorage.setItem('cache', JSON.stringify({ ...stored, buster: stored.buster.replace(/^\d+:/, '') }))
+
+  device.hasNetwork = false
+  startApp()
+  await screen.findByText(/not saved on the phone yet/)
+  await setNetwork(true)
+  await screen.findByText('Nothing needs you right now')
+})
+
 test('removed staff lose the business and its cache at once', async () => {
   const owner = await ownerWithCar()
   const staff = await createStaff(server, owner)
