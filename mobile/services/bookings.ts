@@ -11,31 +11,31 @@ import { toFailure } from '@/services/failure'
 
 const SHOWS_BOOKINGS: Root[] = ['home', 'bookings', 'allotment', 'stats', 'renters']
 
-/** The fleet shows how many units are free today. */
-export const STALE_AFTER_BOOKING: Root[] = [...SHOWS_BOOKINGS, 'cars']
-
-interface BookingChange {
-  id: string
-  state: BookingState
-}
-
-/** Not if it never had a unit, nor if it is a request for another day that has just got one. */
-const mayTouchToday = (client: QueryClient, { id, state }: BookingChange): boolean => {
-  const known = newestListed(client, id)?.data
-  const wasLaterRequest = known?.state === 'requested' && Date.parse(known.start_at) > serverNow() + 2 * DAY_MS
-  return !['requested', 'rejected', 'expired'].includes(state) && !(state === 'accepted' && wasLaterRequest)
-}
-
-export const onBookingChanged = (client: QueryClient, change: BookingChange): void => {
-  refetchAfterEvent(client, mayTouchToday(client, change) ? STALE_AFTER_BOOKING : SHOWS_BOOKINGS)
-  // A request opens its renter's conversation, or becomes the booking that it links to.
-  if (change.state === 'requested') {
-    refetchAfterEvent(client, ['conversations'])
-  }
-}
-
 export const readBooking = (id: string): Read<BookingDetail> =>
   read('bookings', endpoints.readBooking, { params: { id } })
+
+/** The detail again, for an at-risk card's way out. Home may show several, so only their own models' stock stales them. */
+export const readRescue = (id: string): Read<BookingDetail> => read('rescues', endpoints.readBooking, { params: { id } })
+
+/** What else goes stale when a booking takes a unit or gives one up. `known` is the booking as it was cached. */
+const staleAfterUnitChange = (client: QueryClient, known?: Booking): Root[] => {
+  const rescues = client.getQueriesData<BookingDetail>({ queryKey: ['rescues'] })
+  const touchesRescue = !known || rescues.some(([, detail]) => !detail || detail.car_model_id === known.car_model_id)
+  // The fleet shows only today's free units.
+  const isLaterRequest = known?.state === 'requested' && Date.parse(known.start_at) > serverNow() + 2 * DAY_MS
+  return [...touchesRescue ? ['rescues' as const] : [], ...isLaterRequest ? [] : ['cars' as const]]
+}
+
+export const onBookingChanged = (client: QueryClient, { id, state }: { id: string, state: BookingState }): void => {
+  refetchAfterEvent(client, SHOWS_BOOKINGS)
+  if (state === 'requested') {
+    // It opens its renter's conversation, or becomes the booking that this links to.
+    refetchAfterEvent(client, ['conversations'])
+  } else if (state !== 'rejected' && state !== 'expired') {
+    const known = newestListed(client, id)?.data ?? client.getQueryData(readBooking(id).queryKey)
+    refetchAfterEvent(client, staleAfterUnitChange(client, known))
+  }
+}
 
 /** What is about to be done is never judged by an earlier answer. */
 const NEVER_KEPT = { staleTime: 0, gcTime: 0 }
@@ -50,13 +50,19 @@ export const previewDates = (id: string, query: QueryOf<'previewDates'>): Read<A
   read('bookings', endpoints.previewDates, { params: { id }, query }, NEVER_KEPT)
 
 /** Puts a booking, as the server has just given it, wherever it is cached. */
-export const storeBooking = (client: QueryClient, booking: Booking): void => {
+const storeBooking = (client: QueryClient, booking: Booking): void => {
   amend(client, readBooking(booking.id).queryKey, (detail) => ({ ...detail, ...booking, renter: detail.renter }))
   storeInLists(client, booking)
 }
 
 /** For any write that answers with the booking. */
-export const AFTER_BOOKING_WRITE: Effects<Booking> = { stale: STALE_AFTER_BOOKING, store: storeBooking }
+export const AFTER_BOOKING_WRITE: Effects<Booking> = {
+  stale: [...SHOWS_BOOKINGS, 'cars'],
+  store: (client, booking) => {
+    storeBooking(client, booking)
+    refetchAfterEvent(client, staleAfterUnitChange(client, booking))
+  },
+}
 
 const fetchBooking = async (client: QueryClient, id: string): Promise<BookingDetail> => {
   const booking = await call(endpoints.readBooking, { params: { id } })
@@ -70,6 +76,7 @@ const withFreshRefusals = (id: string, action: Write<Booking>): Write<Booking> =
     return await action(context)
   } catch (error) {
     const { code } = toFailure(error)
+    refetchAfterEvent(context.client, ['rescues'])
     if (code === 'no_unit_free') {
       await fetchBooking(context.client, id)
     } else if (code === 'already_handled') {

@@ -7,7 +7,7 @@ import { refetchAfterEvent } from '@/services/data/refetch'
 import { type Write, write } from '@/services/data/write'
 
 /** Its status and its selling rules decide what can be accepted, and on which unit. */
-const STALE_AFTER_BUSINESS: Root[] = ['business', 'bookings', 'home', 'allotment', 'cars', 'stats']
+const STALE_AFTER_BUSINESS: Root[] = ['business', 'bookings', 'rescues', 'home', 'allotment', 'cars', 'stats']
 
 /** The server also says so when an invitation is answered. */
 export const onBusinessChanged = (client: QueryClient): void =>

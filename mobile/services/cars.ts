@@ -6,7 +6,7 @@ import { refetchAfterEvent } from '@/services/data/refetch'
 import { type Effects, type Write, write } from '@/services/data/write'
 
 /** After a change to a car, its units, its overrides or its blocks. */
-export const STALE_AFTER_STOCK: Root[] = ['home', 'bookings', 'cars', 'allotment', 'blocks', 'stats']
+export const STALE_AFTER_STOCK: Root[] = ['home', 'bookings', 'rescues', 'cars', 'allotment', 'blocks', 'stats']
 
 export const onStockChanged = (client: QueryClient): void => refetchAfterEvent(client, STALE_AFTER_STOCK)
 

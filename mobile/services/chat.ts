@@ -19,9 +19,9 @@ export const readConversation = (id: string): Read<Conversation> =>
 
 export const readUnreadChats = (): Read<{ count: number }> => read('unread', endpoints.countUnreadChats, {})
 
-/** The conversation's row in the cached list, if it is there. */
-export const listedConversation = (client: QueryClient, id: string): Conversation | undefined =>
-  client.getQueryData(listConversations().queryKey)?.pages.flatMap((page) => page.items).find((row) => row.id === id)
+/** The cached rows of the chat list. */
+export const listedConversations = (client: QueryClient): Conversation[] =>
+  client.getQueryData(listConversations().queryKey)?.pages.flatMap((page) => page.items) ?? []
 
 export const listMessages = (conversationId: string): PagedRead<Message> =>
   pagedRead('messages', endpoints.listMessages, { params: { id: conversationId } })

@@ -5,7 +5,7 @@ import { amend, type Read, read, type Root } from '@/services/data/read'
 export const HOME_KEY: [Root, string] = ['home', endpoints.readHome.path]
 
 /** Of each list of handovers. A large fleet has dozens a day, and every event would fetch them all again. */
-const FIRST_HANDOVERS = 5
+const FIRST_HANDOVERS = 4
 
 const LISTS = ['requests', 'changes', 'overdue', 'at_risk', 'pickups', 'returns', 'tomorrow'] as const
 

@@ -13,7 +13,7 @@ import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import { useUnitChange } from '@/hooks/useUnitChange'
 import { useUnitWarnings } from '@/hooks/useUnitWarnings'
-import { readBooking } from '@/services/bookings'
+import { readRescue } from '@/services/bookings'
 import { placementsOf } from '@/utils/placements'
 
 /** Why a booking is at risk, and the one tap that gets its renter a car, with all that the tap would move. */
@@ -21,7 +21,7 @@ const Rescue = ({ booking }: { booking: Booking }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const warningsOf = useUnitWarnings(booking)
-  const { data, isFetching } = useRead(readBooking(booking.id))
+  const { data, isFetching } = useRead(readRescue(booking.id))
   // A copy from before the trouble knows neither its cause nor the moves.
   const detail = data?.at_risk ? data : undefined
   const change = useUnitChange(booking.id)

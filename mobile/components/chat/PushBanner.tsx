@@ -19,7 +19,7 @@ const PushBanner = ({ push, onClose }: { push: PushMessage, onClose: () => void 
   const isRequest = push.kind === 'request'
   const { renter, car } = useBannerSubject(push) ?? {}
 
-  const who = renter && car && `${renter.display_name} · ${carName(car)}`
+  const who = renter && (car ? `${renter.display_name} · ${carName(car)}` : renter.display_name)
   const [title, line] = isRequest
     ? [t(push.newDates ? 'bookings.change.banner' : 'chat.newRequest'), who ?? t('chat.tapToAnswer')]
     : [renter ? t('chat.messageFrom', { name: renter.display_name }) : t('chat.newMessage'), push.preview]

@@ -5,7 +5,7 @@ import type { Failure } from '@/services/failure'
 
 /** The first element of every cache key. A change makes whole roots stale. */
 export const ROOTS = [
-  'me', 'business', 'staff', 'home', 'bookings', 'renters', 'cars', 'allotment', 'blocks', 'stats',
+  'me', 'business', 'staff', 'home', 'bookings', 'rescues', 'renters', 'cars', 'allotment', 'blocks', 'stats',
   'conversations', 'messages', 'unread', 'banners',
 ] as const
 export type Root = (typeof ROOTS)[number]
