@@ -1,4 +1,5 @@
-import type { Day, DayRange, DayRuns, ModelAhead, ModelHistory, Stay } from '@rental/rules'
+import { LIMITS } from '@rental/contract'
+import { addDays, type Day, type DayRange, type DayRuns, type ModelAhead, type ModelHistory, type Stay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
 import { withLapsed } from '../bookings/states'
@@ -15,14 +16,17 @@ export const everHadCar = async (scope: Scope, carId: string): Promise<boolean> 
   return car !== undefined
 }
 
-/** The holds `h` of the unit `u` that have ended, and that touch these days. */
+/**
+ * The holds `h` of the unit `u` that have ended, and that touch these days.
+ * The subquery hides the day from the planner, which would otherwise plan each call anew, for the same plan.
+ */
 const endedOn = ({ from, to }: DayRange): RawBuilder<boolean> =>
-  sql`h.car_unit_id = u.id and h.state = 'ended' and h.last_day >= ${from} and h.first_day <= ${to}`
+  sql`h.car_unit_id = u.id and h.state = 'ended' and h.last_day >= (select ${from}::date) and h.first_day <= ${to}`
 
 /** Of the model `c`. None without a turnaround, which alone needs their times. */
 const endedStays = (range: DayRange): RawBuilder<Stay> => sql`
   select ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end", h.first_day as "from", h.last_day as "to"
-  from car_units u join holds h on ${endedOn(range)}
+  from car_units u cross join lateral (select * from holds h where ${endedOn(range)} offset 0) h
   where u.car_model_id = c.id and (select turnaround_minutes from businesses where id = c.business_id) is not null`
 
 /** Every model that the business ever had, in the order added, with its stock on these days. */
@@ -48,10 +52,15 @@ export const endedRuns = (scope: Scope, slice: Slice): RawBuilder<DayRuns & { id
 
 const turnedAway = ({ clock }: Scope): RawBuilder<unknown> => withLapsed(['rejected', 'expired'], clock)
 
-/** For each model, the days that rejected and expired requests had asked for, where some lie in the slice. */
+/**
+ * For each model, the days that rejected and expired requests had asked for, where some lie in the slice.
+ * The longest rental bounds the scan.
+ */
 export const turnedAwayRuns = (scope: Scope, { from, to, carId }: Slice): RawBuilder<DayRuns & { id: string }> => sql`
   select b.car_model_id as id, ${runsOf('b', from)} from ${turnedAway(scope)} b
-  where ${ofFleet(scope, carId)} and b.last_day >= ${from} and b.first_day <= ${to} group by 1`
+  where ${ofFleet(scope, carId)} and b.first_day <= ${to}
+    and b.last_day between ${from} and ${addDays(to, LIMITS.rangeDays + 1)}
+  group by 1`
 
 /** The models for which a request of the slice was turned away that had asked for today or later, in the order added. */
 export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<ModelAhead> => sql`
