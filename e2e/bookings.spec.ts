@@ -113,7 +113,7 @@ test('a pickup on a unit that is still out says so and offers another', async ({
   expect(await read(owner, booking)).toMatchObject({ state: 'picked_up', plate: 'B 2222 BB', odometer_out: 45_210 })
 })
 
-test('long lists load page by page, and a filtered one adds up only once it is whole', async ({ app, page, server }) => {
+test('long lists load page by page, and a filtered one shows its whole sum from the start', async ({ app, page, server }) => {
   const { owner, car } = await fleetOf(server, 'B 1111 AA')
   for (let index = 0; index < 35; index += 1) {
     const day = addDays('2027-03-10', index)
@@ -126,7 +126,7 @@ test('long lists load page by page, and a filtered one adds up only once it is w
 
   await app.open(owner, `booking-list?${new URLSearchParams({ title: 'Upcoming', filter: JSON.stringify({ state: 'accepted', car_model_id: car.id }) })}`)
   await expect(app.button(/Renter 1\b/)).toContainText(/To earn.*Rp.405,000.*of Rp.450,000/)
-  await expect(app.text('Scroll to the end for the sum')).toBeVisible()
-  await scrollUntil(page, app.text('To earn on 35 bookings'))
+  await expect(app.text('Renter 35')).toBeHidden()
+  await expect(app.text('To earn on 35 bookings')).toBeVisible()
   await expect(app.text(/^Rp.14,175,000$/)).toBeVisible()
 })

@@ -8,7 +8,7 @@ export const pick = async (label, value) => {
   const date = new Date(value.includes(':') ? `2020-01-15T${value}` : `${value}T12:00`)
   await press(label)
   if (Platform.OS === 'android') {
-    act(() => device.androidPicker.onValueChange({}, date))
+    await act(async () => device.androidPicker.onValueChange({}, date))
   } else {
     fireEvent(await screen.findByTestId('picker'), 'valueChange', {}, date)
     await press('Done')

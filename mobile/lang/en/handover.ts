@@ -30,7 +30,7 @@ export const handover = {
     swappedAt: 'Swapped',
     km: '%{distance} km',
     correct: 'Correct',
-    correctTitle: 'Correct the handover of %{plate}',
+    correctTitle: 'Handover of %{plate}',
     corrected: 'Handover corrected',
   },
   doubt: {

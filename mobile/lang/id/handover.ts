@@ -33,7 +33,7 @@ export const handover: Translation<typeof english> = {
     swappedAt: 'Ditukar',
     km: '%{distance} km',
     correct: 'Koreksi',
-    correctTitle: 'Koreksi serah terima %{plate}',
+    correctTitle: 'Serah terima %{plate}',
     corrected: 'Serah terima dikoreksi',
   },
   doubt: {

@@ -38,6 +38,10 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Pl
   const moveCount = offered?.moves.length ?? 0
   // A plain suggestion is left to the server, so that it does no harm if it was taken meanwhile.
   const send = (): void => void accept.run(chosen ?? (moveCount > 0 ? offered : undefined))
+  const offerUpgrade = (): void => {
+    accept.reset()
+    setDialog('upgrade')
+  }
   // The booking has been read again since a refusal, so its obstacles and moves are those of now.
   const refused = accept.failure?.code === 'no_unit_free'
 
@@ -59,7 +63,7 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Pl
               variant="secondary"
               icon="upgrade"
               label={t('bookings.accept.offerUpgrade')}
-              onPress={() => setDialog('upgrade')}
+              onPress={offerUpgrade}
             />
           )}
         </NoRoom>
@@ -88,7 +92,7 @@ const AnswerActions = ({ booking, picked }: { booking: ShownBooking, picked?: Pl
           state="requested"
           title={t('bookings.accept.offerUpgrade')}
           action={t('bookings.accept.withUpgrade')}
-          write={refused ? { ...accept, failure: null } : accept}
+          write={accept}
           onChoose={accept.run}
           onClose={close}
         />
