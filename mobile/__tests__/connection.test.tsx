@@ -35,7 +35,8 @@ test('restarted with the server out of reach, the app shows its cache, disables 
   await createCar(owner, { make: 'Honda', model: 'Brio' })
   device.lose = () => undefined
   await screen.findByText('Honda Brio')
-  expect(screen.queryByText(OFFLINE_BAR)).toBeNull()
+  // A read that was being retried may bring the car before the next health check ends the offline state.
+  await waitFor(() => expect(screen.queryByText(OFFLINE_BAR)).toBeNull())
 })
 
 test('a change made during airplane mode shows after it, and one made online shows at once', async () => {
