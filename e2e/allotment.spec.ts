@@ -208,7 +208,7 @@ test('staff block a unit after seeing what it puts at risk, move the booking on 
   await expect(free(cell(29))).toHaveText('2')
 
   await app.button('Back').click()
-  await page.getByTestId(`booking-${movable.id}`).filter({ visible: true }).getByRole('button', { name: 'Move to a free unit' }).click()
+  await page.getByTestId(`booking-${movable.id}`).filter({ visible: true }).getByRole('button', { name: `Move to ${PLATES[1]}` }).click()
   await expect(app.text(`Moved to ${PLATES[1]}`)).toBeVisible()
 
   await app.open(staff, shop.calendar)
