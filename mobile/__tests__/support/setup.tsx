@@ -71,7 +71,7 @@ jest.mock('expo-file-system', () => ({
   Paths: {},
   File: function File(_folder, name) {
     const uri = { name }
-    return { uri, create: () => {}, write: (text) => Object.assign(uri, { text }) }
+    return { uri, create: () => {}, write: (bytes) => Object.assign(uri, { bytes }) }
   },
 }))
 jest.mock('expo-sharing', () => ({ shareAsync: async (file, { mimeType }) => mockDevice.shared.push({ ...file, mimeType }) }))
