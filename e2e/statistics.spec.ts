@@ -1,6 +1,10 @@
 import fs from 'node:fs'
+import ExcelJS from 'exceljs'
 import { ok } from '../testing/client'
-import { acceptedBooking, completedBooking, createCar, createOwner, createRenter, createStaff, jakarta, requestBooking } from '../testing/world'
+import { directBooking } from '../testing/direct'
+import {
+  acceptedBooking, completedBooking, createCar, createOwner, createRenter, createStaff, jakarta, requestBooking, signInAgain,
+} from '../testing/world'
 import { expect, test } from './fixtures'
 
 const march = (day, time = '10:00') => jakarta(`2027-03-${day} ${time}`)
@@ -18,6 +22,25 @@ const tradingOwner = async (server, clock) => {
   return { owner, avanza, innova }
 }
 
+/** Checks the sum under the list that is open, and goes back. */
+const expectSum = async (app, label, amount) => {
+  await expect(app.text(label).locator('..')).toContainText(amount)
+  await app.button('Back').click()
+}
+
+/** Taps one of a chart's columns, counted from 0. */
+const pickColumn = async (page, title, index, columns) => {
+  const chart = page.getByRole('img', { name: new RegExp(`^${title}\\. `) })
+  await chart.click({ position: { x: (await chart.boundingBox()).width * (index + 0.5) / columns, y: 20 } })
+}
+
+const choosePeriod = async (app, page, from, to) => {
+  await page.getByRole('tab', { name: 'Custom' }).click()
+  await app.field('From').fill(from)
+  await app.field('To').fill(to)
+  await app.button('Show').click()
+}
+
 test('Acceptance check 6: Expiry (the rate falls)', async ({ app, clock, server }) => {
   const owner = await createOwner(server)
   const car = await createCar(owner, { units: 2 })
@@ -28,6 +51,7 @@ test('Acceptance check 6: Expiry (the rate falls)', async ({ app, clock, server 
 
   await clock.advance(60 * 60_000)
   await expect(app.button(/^Acceptance rate: 50%/)).toBeVisible()
+  await app.button(/^Money missed.*Rp.810,000/).click()
   await expect(app.text('09:00 – 10:00')).toBeVisible()
   await app.button(/Rp.810,000.*What 1 expired request would have earned/).click()
   await expect(app.text('Missed on 1 request').locator('..')).toContainText(/Rp.810,000/)
@@ -38,7 +62,7 @@ test('Acceptance check 7: Lifecycle (earnings rise)', async ({ app, page, server
   await acceptedBooking(server, owner, await createCar(owner), march('03', '09:30'), march('05', '09:30'))
   await app.open(owner, 'statistics')
   await expect(app.button(/^Earnings: Rp.0,/)).toBeVisible()
-  await expect(app.text('Upcoming earnings').locator('..')).toContainText(/Rp.810,000/)
+  await expect(app.text(/^Rp.810,000 still to earn/)).toBeVisible()
 
   await app.tab('Home').click()
   await app.button(/Sari Wulandari/).click()
@@ -53,7 +77,7 @@ test('Acceptance check 7: Lifecycle (earnings rise)', async ({ app, page, server
   await app.tab('Statistics').click()
 
   await expect(app.button(/^Earnings: Rp.810,000/)).toBeVisible()
-  await expect(app.text('Upcoming earnings').locator('..')).toContainText(/Rp.0/)
+  await expect(app.text(/^Rp.0 still to earn/)).toBeVisible()
 })
 
 test('an empty business sees dashes and the way to its first car', async ({ app, server }) => {
@@ -105,23 +129,48 @@ test('a tap explains each figure with its own numbers', async ({ app, clock, pag
   }
 })
 
-test('a bar, the earnings and a state count open bookings that add up to them', async ({ app, clock, page, server }) => {
-  await app.open((await tradingOwner(server, clock)).owner, 'statistics')
-  const expectSum = async (label, amount) => {
-    await expect(app.text(label).locator('..')).toContainText(amount)
-    await app.button('Back').click()
-  }
-  const chart = page.getByRole('img', { name: /^Earnings/ })
-  await chart.click({ position: { x: (await chart.boundingBox()).width * 21.5 / 30, y: 20 } })
+test('every chart, count and source opens bookings that add up to it', async ({ app, clock, page, server }) => {
+  const { owner, avanza } = await tradingOwner(server, clock)
+  const { id } = await directBooking(owner, avanza, march('07'), march('08'), { total: 500_000 })
+  const handover = { picked_up_at: march('07'), odometer_out: 0, returned_at: march('08'), odometer_in: 90 }
+  await ok(owner.patch(`/bookings/${id}/handover`, handover))
+  await app.open(owner, 'statistics')
+
+  await pickColumn(page, 'Earnings', 21, 30)
   await app.button(/^Fri 5 Mar.*Rp.810,000/).click()
-  await expectSum('Earned on 1 booking', '810,000')
-  await app.button('See the 3 rentals').click()
-  await expectSum('Earned on 3 bookings', '3,015,000')
-  await app.button('Returned: 3').click()
-  await expectSum('Earned on 3 bookings', '3,015,000')
+  await expectSum(app, 'Earned on 1 booking', '810,000')
+  await pickColumn(page, 'Utilisation over time', 27, 30)
+  await app.button(/^Thu 11 Mar.*33%.*1 of 3 unit-days/).click()
+  await expectSum(app, 'Earned on 1 booking', '1,800,000')
+  await app.button(/^0 to 5 min.*3 requests/).click()
+  await expectSum(app, 'Earned on 3 bookings', '3,015,000')
+  await app.button('Returned: 4').click()
+  await expectSum(app, 'Earned on 4 bookings', '3,515,000')
+
+  await app.button(/^Sources, fees and export/).click()
+  await app.button('See the 4 rentals').click()
+  await expectSum(app, 'Earned on 4 bookings', '3,515,000')
+  await app.button(/^Marketplace.*Rp.3,015,000.*86% · 3 rentals · after Rp.335,000 in fees/).click()
+  await expectSum(app, 'Earned on 3 bookings', '3,015,000')
+  await app.button(/^Direct bookings.*Rp.500,000.*1 rental · no fee/).click()
+  await expectSum(app, 'Earned on 1 booking', '500,000')
 })
 
-test('cars are ranked three ways, and a deleted one opens down to its plates', async ({ app, clock, page, server }) => {
+test('the acceptance rate has a chart, whose bars open their requests', async ({ app, clock, page, server }) => {
+  const { owner, innova } = await tradingOwner(server, clock)
+  await acceptedBooking(server, owner, innova, march('20'), march('21'))
+  const refused = await requestBooking(server, innova, march('25'), march('26'))
+  await ok(owner.post(`/bookings/${refused.id}/reject`, { reason: 'Too far' }))
+  await app.open(owner, 'statistics')
+
+  await expect(page.getByRole('img', { name: /^Acceptance rate\. .*Wed 3 Mar: 100% \(1 of 1 accepted\)/ })).toBeVisible()
+  await pickColumn(page, 'Acceptance rate', 29, 30)
+  await app.button(/^Sat 13 Mar.*50%.*1 of 2 accepted/).click()
+  await expect(app.text('2 bookings in all')).toBeVisible()
+  await expectSum(app, 'Turned down on 1 request', '1,800,000')
+})
+
+test('cars are ranked several ways, and a deleted one opens down to its plates', async ({ app, clock, page, server }) => {
   const { owner, avanza } = await tradingOwner(server, clock)
   await ok(owner.delete(`/cars/${avanza.id}`))
   await app.open(owner, 'statistics')
@@ -134,39 +183,132 @@ test('cars are ranked three ways, and a deleted one opens down to its plates', a
 
   await ranked.first().click()
   await expect(page.getByRole('heading', { name: 'Toyota Avanza 2022' })).toBeVisible()
-  await app.button(/B 1 AV.*2 rentals · 5 days booked · 1,434 km/).click()
-  await expect(app.text('Earned on 2 bookings').locator('..')).toContainText('1,215,000')
+  await app.button(/B 1 AV.*2 rentals.*50%.booked · 1,434.km/).click()
+  await expectSum(app, 'Earned on 2 bookings', '1,215,000')
 })
 
-test('a sold-out day and an idle unit lead to Allotment', async ({ app, clock, page, server }) => {
+test('the weakest car and its plates show how each did the period before', async ({ app, clock, page, server }) => {
+  await app.open((await tradingOwner(server, clock)).owner, 'statistics')
+  await page.getByRole('tab', { name: '7 days' }).click()
+  await app.button('Highest first').click()
+  const weakest = app.button(/^Toyota \w+ .*rental/).first()
+  await expect(weakest).toHaveAccessibleName(/Avanza Rp.405,000 2022 was Rp.810,000 down 50%/)
+
+  await weakest.click()
+  await expect(app.button(/^B 1 AV Rp.405,000 1 rental was Rp.810,000 down 50%/)).toBeVisible()
+  await expect(app.button(/^B 2 AV Rp.0 0 rentals was Rp.0/)).toBeVisible()
+  await page.getByRole('radio', { name: 'Kilometres' }).click()
+  await expect(app.button(/^B 1 AV 200 km .*was 1,234 km down 84%/)).toBeVisible()
+})
+
+test('across the fleet, a plate added this week is judged on its own days', async ({ app, clock, page, server }) => {
+  const { owner } = await tradingOwner(server, clock)
+  const late = await createCar(owner, { model: 'Xenia', daily_price: 1_000_000, plates: ['B 4 XE'] })
+  await completedBooking(server, owner, late, march('13', '12:00'), march('14'))
+  await clock.set(march('14', '12:00'))
+  await app.open(owner, 'statistics')
+  await app.button(/^Compare every plate/).click()
+
+  const plates = app.button(/^B \d \w\w /)
+  await expect(plates).toContainText(['B 3 IN', 'B 1 AV', 'B 4 XE', 'B 2 AV'])
+  await page.getByRole('radio', { name: 'Per unit-day' }).click()
+  await expect(plates).toContainText([/B 4 XERp.450,000.*2 days in the fleet/, /B 3 INRp.150,000/, 'B 1 AV', 'B 2 AV'])
+})
+
+test('1 to 31 March is compared with February, and months step both ways', async ({ app, clock, page, server }) => {
+  await clock.set(jakarta('2027-01-29 09:00'))
+  let owner = await createOwner(server)
+  const car = await createCar(owner)
+  for (const [start, end] of [['01-29', '01-30'], ['02-01', '02-02'], ['02-20', '02-22']]) {
+    await completedBooking(server, owner, car, jakarta(`2027-${start} 10:00`), jakarta(`2027-${end} 10:00`))
+  }
+  await clock.set(march('03', '09:00'))
+  owner = await signInAgain(server, owner)
+  await completedBooking(server, owner, car, march('03'), march('05'))
+  await acceptedBooking(server, owner, car, jakarta('2027-04-10 10:00'), jakarta('2027-04-12 10:00'))
+  await clock.set(march('13'))
+  await app.open(owner, 'statistics')
+
+  await choosePeriod(app, page, '2027-03-01', '2027-03-31')
+  await expect(app.button(/^1 – 31 Mar vs 1 – 28 Feb/)).toBeVisible()
+  await expect(app.button(/^Earnings: Rp.810,000, down 33%/)).toBeVisible()
+  await pickColumn(page, 'Earnings', 29, 31)
+  await expect(app.text('The month compared has no such day')).toBeVisible()
+
+  await page.getByRole('tab', { name: 'Month', exact: true }).click()
+  await expect(app.button(/^Earnings: Rp.810,000, up 100%/)).toBeVisible()
+  await app.button(/^1 – 13 Mar vs 1 – 13 Feb/).click()
+  await app.button(/^The year before/).click()
+  await expect(app.button(/^Earnings: Rp.810,000, nothing to compare with/)).toBeVisible()
+  await app.button('Earlier month').click()
+  await expect(app.button(/^1 – 28 Feb vs 1 – 28 Feb 2026/)).toBeVisible()
+  await expect(app.button(/^Earnings: Rp.1,215,000/)).toBeVisible()
+
+  await app.button('Later month').click()
+  await app.button('Later month').click()
+  await expect(page.getByRole('img', { name: /^How full your fleet is\. .*Fri 9 Apr: 0%.*Sat 10 Apr: 100%/ })).toBeVisible()
+  await app.button(/^On the books.*Rp.810,000/).click()
+  await expectSum(app, 'To earn on 1 booking', '810,000')
+})
+
+test('the expired requests lead on to notifications and staff', async ({ app, clock, page, server }) => {
+  const owner = await createOwner(server)
+  await requestBooking(server, await createCar(owner), march('10'), march('12'))
+  await clock.advance(60 * 60_000)
+  await app.open(owner, 'statistics')
+  await app.button('Expired: 1').click()
+
+  await app.button(/Check your notifications/).click()
+  await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible()
+  await app.button('Back').click()
+  await app.button(/Invite staff to answer/).click()
+  await expect(page).toHaveURL(/settings\/staff/)
+})
+
+test('sold-out days open the editor, and an idle unit its timeline', async ({ app, clock, page, server }) => {
   const { owner, avanza, innova } = await tradingOwner(server, clock)
-  await acceptedBooking(server, owner, innova, march('13', '12:00'), march('14'))
-  const refused = await requestBooking(server, innova, march('13', '14:00'), march('14'))
+  await acceptedBooking(server, owner, innova, march('20'), march('21'))
+  const refused = await requestBooking(server, innova, march('19'), march('22'))
   await ok(owner.post(`/bookings/${refused.id}/reject`, { reason: 'Nothing left' }))
   await app.open(owner, 'statistics')
 
-  await expect(app.text('Nothing left')).toBeVisible()
-  await app.button(/Innova 2022.*1 turned away.*1 day · 13 Mar/).click()
-  await expect(page).toHaveURL(new RegExp(`cars/${innova.id}/allotment\\?date=2027-03-13`))
-  await page.goBack()
+  await app.button(/^Money missed/).click()
+  await app.button(/^Nothing left/).click()
+  await expectSum(app, 'Turned down on 1 request', '5,400,000')
+  await app.button(/Innova 2022.*Rp.5,400,000.*1 turned away · 2 days · 20 – 21 Mar/).click()
+  await expectSum(app, 'Turned down on 1 request', '5,400,000')
+  await app.button('Back').click()
+
+  await app.button(/Ahead.*Rp.1,800,000 still to earn/).click()
+  await app.button(/^On the books.*Rp.4,815,000/).click()
+  await expectSum(app, '4 bookings in all', '4,815,000')
+  await app.button('Edit the 2 coming days').click()
+  await expect(page).toHaveURL(new RegExp(`cars/${innova.id}/allotment/edit\\?dates=2027-03-20%2C2027-03-21`))
+  await app.button('Back').click()
   await app.button(/B 2 AV.*11 days.*3 – 13 Mar/).click()
-  await expect(page).toHaveURL(new RegExp(`cars/${avanza.id}/allotment`))
+  await expect(page).toHaveURL(new RegExp(`cars/${avanza.id}/timeline\\?unitId=${avanza.units[1].id}`))
 })
 
-test('the export downloads a file that a spreadsheet can read', async ({ app, clock, page, server }) => {
-  await app.open((await tradingOwner(server, clock)).owner, 'statistics')
-  const [download] = await Promise.all([page.waitForEvent('download'), app.button('Export CSV').click()])
-  const [header, ...rows] = fs.readFileSync(await download.path(), 'utf8').trimEnd().split('\r\n').map((line) => line.split(','))
+test('the exports download files that a spreadsheet can read', async ({ app, clock, page, server }) => {
+  await app.open((await tradingOwner(server, clock)).owner, 'statistics/money')
+  const download = async (label) => (await Promise.all([page.waitForEvent('download'), app.button(label).click()]))[0]
 
-  expect(download.suggestedFilename()).toBe('earnings-2027-02-12-to-2027-03-13.csv')
+  const workbook = await download(/Export workbook/)
+  const [sheet] = (await new ExcelJS.Workbook().xlsx.readFile(await workbook.path())).worksheets
+  expect(workbook.suggestedFilename()).toBe('earnings-2027-02-12-to-2027-03-13.xlsx')
+  expect(sheet.getColumn('M').values.slice(1)).toEqual(['net', 810_000, 405_000, 1_800_000])
+
+  const csv = await download(/Export CSV/)
+  const [header, ...rows] = fs.readFileSync(await csv.path(), 'utf8').trimEnd().split('\r\n').map((line) => line.split(','))
+  expect(csv.suggestedFilename()).toBe('earnings-2027-02-12-to-2027-03-13.csv')
   expect([header[0], rows[0][4]]).toEqual(['\ufeffbooking_id', "'=Zoë"])
-  expect(rows.map((row) => row.at(-1))).toEqual(['810000', '405000', '1800000'])
+  expect(rows.map((row) => row[header.indexOf('net')])).toEqual(['810000', '405000', '1800000'])
 })
 
 test('staff have no Statistics, by tab or by link', async ({ app, clock, server }) => {
   const { owner, avanza } = await tradingOwner(server, clock)
   const staff = await createStaff(server, owner)
-  for (const path of ['statistics', `cars/${avanza.id}/statistics`]) {
+  for (const path of ['statistics', 'statistics/money', 'statistics/ahead', `cars/${avanza.id}/statistics`]) {
     await app.open(staff, path)
     await expect(app.tab('Home')).toBeVisible()
     await expect(app.tab('Statistics')).toHaveCount(0)

@@ -6,11 +6,13 @@ import CardTitle from '@/components/statistics/CardTitle'
 import IdleCard from '@/components/statistics/IdleCard'
 import SoldOutCard from '@/components/statistics/SoldOutCard'
 import UsageChart from '@/components/statistics/UsageChart'
+import { useToday } from '@/hooks/useNow'
 import { useReport } from '@/hooks/useReport'
 
 /** How a period that is not over yet is filling. */
 const AheadPanel = (): ReactElement => {
   const { t, format, counted, stats, openList } = useReport()
+  const today = useToday()
   const { bookings_on_the_books: due, upcoming_bookings: upcoming, no_shows: noShows } = stats
   const onTheBooks = t('statistics.ahead.onTheBooks')
   const fullness = t('statistics.ahead.fullness')
@@ -28,7 +30,7 @@ const AheadPanel = (): ReactElement => {
         <CardTitle title={fullness} about={booked} />
         <UsageChart title={fullness} by="time" />
       </Card>
-      <SoldOutCard which="inPeriod" />
+      <SoldOutCard which="inPeriod" rows={stats.sold_out.filter(({ dates }) => dates.some((date) => date >= today))} />
       {stats.idle_units.length > 0 && <IdleCard />}
       <AmountCard
         title={upcomingTitle}

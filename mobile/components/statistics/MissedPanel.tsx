@@ -27,9 +27,9 @@ const MissedPanel = (): ReactElement => {
     <>
       {expired > 0 && <ExpiredCard />}
       {expired > 0 && <PreventExpiry />}
-      <SoldOutCard which="ahead" />
+      <SoldOutCard which="ahead" rows={stats.sold_out_ahead} />
       {rejected > 0 && <ReasonsCard />}
-      <SoldOutCard which="inPeriod" />
+      <SoldOutCard which="inPeriod" rows={stats.sold_out} />
     </>
   )
 }

@@ -23,20 +23,18 @@ const Overview = (): ReactElement => {
   const isBlank = stats.top_cars.length === 0 && !Object.values(stats.bookings_by_state).some(Boolean)
   // The earnings fill the first screen, so they are shown before the cards below them are built.
   const showsAll = useDeferredValue(true, false)
+  const addCar = { label: t('statistics.empty.addCar'), onPress: () => navigation.navigate('CarForm') }
 
-  if (isBlank) {
-    const addCar = { label: t('statistics.empty.addCar'), onPress: () => navigation.navigate('CarForm') }
-    return (
-      <EmptyState
-        icon="insights"
-        title={t('statistics.empty.title')}
-        message={t(hasNoCars ? 'statistics.empty.noCars' : 'statistics.empty.noCarsThen')}
-        action={hasNoCars ? addCar : undefined}
-      />
-    )
-  }
   return (
     <>
+      {isBlank && (
+        <EmptyState
+          icon="insights"
+          title={t('statistics.empty.title')}
+          message={t(hasNoCars ? 'statistics.empty.noCars' : 'statistics.empty.noCarsThen')}
+          action={hasNoCars ? addCar : undefined}
+        />
+      )}
       <EarningsCard />
       <Card rows>
         <Row
@@ -55,7 +53,7 @@ const Overview = (): ReactElement => {
           <AcceptanceCard />
           <ResponsesCard />
           <StatesCard />
-          {!carId && <CarsPanel />}
+          {!carId && stats.top_cars.length > 0 && <CarsPanel />}
         </>
       )}
     </>

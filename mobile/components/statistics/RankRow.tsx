@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: space.xs },
   top: { flexDirection: 'row', gap: space.sm },
   comparison: { ...layout.wrap, rowGap: 0 },
-  about: { flexShrink: 1 },
+  about: { flexGrow: 1, flexBasis: 0, minWidth: 40 },
   before: { ...layout.wrap, flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
   track: { height: 6, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.grid },
   bar: { height: 6, borderRadius: radius.round, backgroundColor: colors.brand },

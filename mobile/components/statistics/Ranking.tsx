@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import Button from '@/components/base/Button'
-import ChoiceChips from '@/components/base/ChoiceChips'
 import Section from '@/components/base/Section'
+import Segments from '@/components/base/Segments'
 import RankCard from '@/components/statistics/RankCard'
 import RankRow from '@/components/statistics/RankRow'
 import { useReport } from '@/hooks/useReport'
@@ -63,11 +63,10 @@ const Ranking = <Row extends RankedRow>({ title, rows, measures, lookOf, first, 
   const orderButton = <Button small variant="text" icon="swap-vert" label={t(`statistics.cars.${order}`)} onPress={turnOrder} />
   return (
     <Section title={title} right={rows.length > 1 && orderButton}>
-      <ChoiceChips
-        label={t('statistics.cars.rankBy')}
+      <Segments
         options={measures.map(({ name }) => ({ value: name, label: t(`statistics.cars.${name}`) }))}
         value={by.name}
-        onPick={(name) => setBy(measures.find((measure) => measure.name === name) ?? by)}
+        onChange={(name) => setBy(measures.find((measure) => measure.name === name) ?? by)}
       />
       <RankCard items={rankedBy(rows, by, order)} first={first} renderItem={rowOf} footer={footer} />
     </Section>

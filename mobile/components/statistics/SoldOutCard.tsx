@@ -13,15 +13,17 @@ import { useReport } from '@/hooks/useReport'
 
 type SoldOut = Stats['sold_out'][number] & { net?: number }
 
-/**
- * Sold-out days that turned-away requests had asked for: those in the period, or those `ahead` that the period's
- * requests had asked for. A row opens its requests, and days that can still be sold open the model's editor.
- */
-const SoldOutCard = ({ which }: { which: 'inPeriod' | 'ahead' }): ReactElement | null => {
+interface SoldOutCardProps {
+  /** Days in the period, or days from today on that the period's requests had asked for. */
+  which: 'inPeriod' | 'ahead'
+  rows: SoldOut[]
+}
+
+/** Sold-out days with turned-away requests. A row opens its requests, and its days to come open the model's editor. */
+const SoldOutCard = ({ which, rows }: SoldOutCardProps): ReactElement | null => {
   const { t, format, counted, stats, modelName, isDeleted, openList } = useReport()
   const navigation = useNavigation()
   const today = useToday()
-  const rows: SoldOut[] = which === 'ahead' ? stats.sold_out_ahead : stats.sold_out
 
   const daysText = (dates: Day[]): string => {
     const to = dates.at(-1) ?? today

@@ -152,7 +152,6 @@ export const statistics = {
   cars: {
     title: 'Top cars',
     units: 'By plate',
-    rankBy: 'Rank by',
     earnings: 'Earnings',
     perDay: 'Per unit-day',
     utilisation: 'Utilisation',

@@ -66,10 +66,10 @@ export const statistics: Translation<typeof english> = {
     missed: { title: 'Peluang terlewat', link: 'Peluang terlewat' },
   },
   sums: {
-    earned: 'Diperoleh dari %{n} pesanan',
-    expected: 'Akan diperoleh dari %{n} pesanan',
-    missed: 'Terlewat dari %{n} permintaan',
-    rejected: 'Ditolak dari %{n} permintaan',
+    earned: 'Didapat: %{n} pesanan',
+    expected: 'Akan didapat: %{n} pesanan',
+    missed: 'Terlewat: %{n} permintaan',
+    rejected: 'Ditolak: %{n} permintaan',
     all: 'Total %{n} pesanan',
   },
   money: {
@@ -98,7 +98,7 @@ export const statistics: Translation<typeof english> = {
   },
   ahead: {
     title: 'Ke depan',
-    toEarn: '%{amount} akan diperoleh',
+    toEarn: '%{amount} akan didapat',
     onTheBooks: 'Sudah dipesan',
     dueFrom: 'Dari %{n} pesanan yang berakhir pada periode ini.',
     noneDue: 'Belum ada pesanan yang berakhir pada periode ini.',
@@ -146,7 +146,6 @@ export const statistics: Translation<typeof english> = {
   cars: {
     title: 'Mobil teratas',
     units: 'Per pelat',
-    rankBy: 'Urutkan menurut',
     earnings: 'Pendapatan',
     perDay: 'Per hari-unit',
     utilisation: 'Utilisasi',
@@ -154,7 +153,7 @@ export const statistics: Translation<typeof english> = {
     kilometres: 'Kilometer',
     best: 'Tertinggi',
     weakest: 'Terendah',
-    before: 'dari %{value}',
+    before: 'dulu %{value}',
     new: 'baru di armada',
     deleted: 'Dihapus',
     aDay: '%{amount} per hari',

@@ -33,7 +33,8 @@ export const exportStats: Controller<'exportStats'> = async (call) => {
   const { scope, settings, response } = call
   const slice = await sliceOf(call)
   const { format } = call.query()
-  response.attachment(exportName(slice, format)).type(EXPORT_TYPES[format])
+  response.type(EXPORT_TYPES[format])
+  response.setHeader('Content-Disposition', `attachment; filename="${exportName(slice, format)}"`)
   return WRITERS[format]({
     columns: exportColumns(scope.clock.zone, settings),
     batches: returnedRentals(scope, slice),
