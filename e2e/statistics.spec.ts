@@ -49,7 +49,10 @@ test('Acceptance check 6: Expiry (the rate falls)', async ({ app, clock, server 
   await app.open(owner, 'statistics')
   await expect(app.button(/^Acceptance rate: 100%/)).toBeVisible()
 
+  await app.tab('Home').click()
   await clock.advance(60 * 60_000)
+  await expect(app.button(/Sari Wulandari/)).toHaveCount(0)
+  await app.tab('Statistics').click()
   await expect(app.button(/^Acceptance rate: 50%/)).toBeVisible()
   await app.button(/^Money missed.*Rp.810,000/).click()
   await expect(app.text('09:00 – 10:00')).toBeVisible()
@@ -176,9 +179,9 @@ test('cars are ranked several ways, and a deleted one opens down to its plates',
   await app.open(owner, 'statistics')
   const ranked = app.button(/^Toyota \w+ .*(booked|rental)/)
   await expect(ranked).toContainText([/InnovaRp.1,800,000/, /AvanzaRp.1,215,000Deleted/])
-  await page.getByRole('radio', { name: 'Utilisation' }).click()
+  await page.getByRole('tab', { name: 'Utilisation' }).click()
   await expect(ranked).toContainText(['Avanza25%', 'Innova18%'])
-  await page.getByRole('radio', { name: 'Rentals' }).click()
+  await page.getByRole('tab', { name: 'Rentals' }).click()
   await expect(ranked).toContainText(['Avanza2 rentals', 'Innova1 rental'])
 
   await ranked.first().click()
@@ -197,7 +200,7 @@ test('the weakest car and its plates show how each did the period before', async
   await weakest.click()
   await expect(app.button(/^B 1 AV Rp.405,000 1 rental was Rp.810,000 down 50%/)).toBeVisible()
   await expect(app.button(/^B 2 AV Rp.0 0 rentals was Rp.0/)).toBeVisible()
-  await page.getByRole('radio', { name: 'Kilometres' }).click()
+  await page.getByRole('tab', { name: 'Kilometres' }).click()
   await expect(app.button(/^B 1 AV 200 km .*was 1,234 km down 84%/)).toBeVisible()
 })
 
@@ -211,7 +214,7 @@ test('across the fleet, a plate added this week is judged on its own days', asyn
 
   const plates = app.button(/^B \d \w\w /)
   await expect(plates).toContainText(['B 3 IN', 'B 1 AV', 'B 4 XE', 'B 2 AV'])
-  await page.getByRole('radio', { name: 'Per unit-day' }).click()
+  await page.getByRole('tab', { name: 'Per unit-day' }).click()
   await expect(plates).toContainText([/B 4 XERp.450,000.*2 days in the fleet/, /B 3 INRp.150,000/, 'B 1 AV', 'B 2 AV'])
 })
 
@@ -283,7 +286,7 @@ test('sold-out days open the editor, and an idle unit its timeline', async ({ ap
   await app.button(/^On the books.*Rp.4,815,000/).click()
   await expectSum(app, '4 bookings in all', '4,815,000')
   await app.button('Edit the 2 coming days').click()
-  await expect(page).toHaveURL(new RegExp(`cars/${innova.id}/allotment/edit\\?dates=2027-03-20%2C2027-03-21`))
+  await expect(page).toHaveURL(new RegExp(`cars/${innova.id}/allotment/edit\\?dates=2027-03-20&dates=2027-03-21`))
   await app.button('Back').click()
   await app.button(/B 2 AV.*11 days.*3 – 13 Mar/).click()
   await expect(page).toHaveURL(new RegExp(`cars/${avanza.id}/timeline\\?unitId=${avanza.units[1].id}`))
