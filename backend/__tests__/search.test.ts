@@ -2,10 +2,15 @@ import { foldText } from '@rental/rules'
 import { ok } from '../../testing/client'
 import { at, day } from '../../testing/days'
 import { directBooking } from '../../testing/direct'
-import { acceptedBooking, createCar, createOwner, createRenter, requestBooking } from '../../testing/world'
+import { sitesPerTest } from '../../testing/program'
+import {
+  acceptedBooking, createCar, createOwner, createRenter, requestBooking, signInAgain,
+} from '../../testing/world'
+import { released, releasedBackup } from './support/firstRelease'
 import { faultedFields, serverForFile } from './support/suite'
 
 const server = serverForFile()
+const newSite = sitesPerTest()
 
 const idsOf = (bookings) => bookings.map(({ id }) => id)
 
@@ -110,3 +115,11 @@ it('finds the same whether few or many renters and plates match', async () => {
     expect([q, idsOf(await find(owner, { q, limit: 2 }))]).toEqual([q, idsOf(all.filter(matches))])
   }
 })
+
+it('finds the names that the first release stored', async () => {
+  const { now, bookings } = released()
+  const site = await newSite()
+  expect((await site.run(['restore', releasedBackup()])).code).toBe(0)
+  const owner = await signInAgain(await site.serve({}, now), { email: 'owner@example.com' })
+  expect(idsOf(await find(owner, { q: 'FOR-THE-OVERDUE' }))).toEqual([bookings['Waiting for the overdue car']])
+}, 240_000)
