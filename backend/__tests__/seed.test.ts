@@ -43,9 +43,11 @@ describe('the seed command', () => {
       cursor = page.next_cursor
     }
     expect(bookings).toHaveLength(1000)
-    expect(bookings.filter((booking) => booking.at_risk)).toEqual([])
-    expect((await ok(owner.get('/home'))).overdue).not.toEqual([])
-    const returned = await ok(owner.get(`/bookings/${bookings.find((booking) => booking.state === 'returned').id}`))
+    const lateUnits = (await ok(owner.get('/home'))).overdue.map((booking) => booking.car_unit_id)
+    const atRisk = bookings.filter((booking) => booking.at_risk)
+    expect(atRisk).not.toEqual([])
+    expect(atRisk.filter((booking) => !lateUnits.includes(booking.car_unit_id))).toEqual([])
+    const returned = await ok(owner.get(`/bookings/${bookings.find(({ state, source }) => state === 'returned' && source === 'marketplace').id}`))
     expect(returned.events.map((event) => event.kind)).toEqual(['requested', 'accepted', 'picked_up', 'returned'])
 
     const inDays = (days) => new Date(Date.now() + days * DAY_MS).toISOString()
