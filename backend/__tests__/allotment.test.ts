@@ -69,7 +69,7 @@ describe('GET /cars/:id/allotment', () => {
     [`to=${day(366)}`, { to: PROBLEM_TEXTS.range_too_long }],
     ['from=tomorrow', { from: PROBLEM_TEXTS.date }],
   ])('refuses %s, like the other calendars', async (query, fields) => {
-    for (const path of [`/cars/${car.id}/allotment`, `/cars/${car.id}/timeline`, '/allotment']) {
+    for (const path of [`/cars/${car.id}/allotment`, `/cars/${car.id}/timeline`, '/allotment', '/timeline']) {
       expect((await owner.get(`${path}?${query}`).expect(422)).body.fields).toEqual(fields)
     }
   })

@@ -3,7 +3,7 @@ import { PROBLEM_TEXTS } from '@rental/contract'
 import { ok } from '../../testing/client'
 import { at, day } from '../../testing/days'
 import { START } from '../../testing/server'
-import { acceptedBooking, createCar, createOwner, createStaff, requestBooking } from '../../testing/world'
+import { acceptedBooking, createCar, createOwner, createStaff, requestBooking, signInAgain } from '../../testing/world'
 import { serverForFile } from './support/suite'
 
 const server = serverForFile()
@@ -20,6 +20,7 @@ const period = (from, to, more = {}) => ({ unit_id: first.id, from: day(from), t
 const block = (...given) => owner.post(`/cars/${car.id}/blocks`, period(...given))
 const preview = (...given) => owner.get(`/cars/${car.id}/block-preview`).query(period(...given))
 const lift = ({ id }, user = owner) => user.delete(`/cars/${car.id}/blocks/${id}`)
+const edit = ({ id }, changes) => owner.patch(`/cars/${car.id}/blocks/${id}`, changes)
 const listed = async () => (await ok(owner.get(`/cars/${car.id}/blocks`))).blocks
 const column = async (name, from, to) => (await ok(owner.get(`/cars/${car.id}/allotment?from=${day(from)}&to=${day(to)}`))).days.map((figures) => figures[name])
 const book = (unit, from, to) => acceptedBooking(server, owner, car, at(from), at(to), { unit_id: unit.id })
@@ -158,6 +159,90 @@ describe('DELETE /cars/:id/blocks/:block_id', () => {
     await owner.delete(`/cars/${(await createCar(owner)).id}/blocks/${id}`).expect(404)
     await lift({ id: randomUUID() }).expect(404)
     expect(await listed()).toHaveLength(1)
+  })
+})
+
+describe('PATCH /cars/:id/blocks/:block_id', () => {
+  const everyBlock = async () => (await ok(owner.get(`/cars/${car.id}/allotment?from=${day(0)}`))).blocks
+
+  it('changes only what it names', async () => {
+    const made = await ok(block(1, 2, { note: 'Clutch' }))
+    expect(await ok(edit(made, {}))).toEqual(made)
+    expect(await ok(edit(made, { to: day(3) }))).toEqual({ ...made, to: day(3) })
+    expect(await ok(edit(made, { from: day(2), reason: 'repair' }))).toMatchObject({ to: day(3), note: 'Clutch' })
+    expect(await column('open', 1, 4)).toEqual([2, 1, 1, 2])
+    await ok(edit(made, { to: null, note: ' ' }))
+    expect(await listed()).toEqual([{ ...made, from: day(2), to: null, reason: 'repair', note: null }])
+  })
+
+  it('keeps a block that has begun in one piece while only its end moves', async () => {
+    const made = await ok(block(0, null))
+    await server.setClock(at(400))
+    owner = await signInAgain(server, owner)
+    for (const from of [undefined, day(0), day(400)]) {
+      expect(await ok(edit(made, { from, to: day(401) }))).toEqual({ ...made, to: day(401) })
+    }
+    expect(await everyBlock()).toEqual([{ ...made, to: day(401) }])
+  })
+
+  it.each([
+    [{ reason: 'repair' }, 2, [1, 1, 1, 1, 1, 2]],
+    [{ note: 'Gearbox' }, 2, [1, 1, 1, 1, 1, 2]],
+    [{ from: day(4) }, 4, [1, 1, 2, 2, 1, 2]],
+  ])('leaves the past days as a block of their own after %j, once', async (changes, from, open) => {
+    const made = await ok(block(0, 4, { note: 'Oil' }))
+    await server.setClock(at(2))
+    const changed = await ok(edit(made, changes))
+    expect(changed).toEqual({ ...made, ...changes, from: day(from) })
+    expect(await ok(edit(made, changes))).toEqual(changed)
+    expect(await everyBlock()).toEqual([{ ...made, id: expect.any(String), to: day(1) }, changed])
+    expect(await column('open', 0, 5)).toEqual(open)
+  })
+
+  it('takes up a block that has ended from today, and leaves the days between open', async () => {
+    const made = await ok(block(0, 0))
+    await server.setClock(at(3))
+    expect((await edit(made, { reason: 'repair' }).expect(422)).body.field_codes).toEqual({ to: 'in_the_past' })
+    expect(await ok(edit(made, { to: day(4) }))).toMatchObject({ from: day(3), to: day(4) })
+    expect(await column('open', 0, 5)).toEqual([1, 2, 2, 1, 1, 2])
+  })
+
+  it.each([
+    [{ from: day(0) }, 'from', 'in_the_past'],
+    [{ from: day(2) }, 'from', 'in_the_past'],
+    [{ to: day(2) }, 'to', 'in_the_past'],
+    [{ from: day(6) }, 'to', 'reversed_range'],
+    [{ to: day(369) }, 'to', 'range_too_long'],
+    [{ from: day(734), to: null }, 'from', 'too_far_ahead'],
+    [{ from: null }, 'from', 'date'],
+    [{ reason: 'holiday' }, 'reason', 'wrong_value'],
+  ])('refuses %j under %s, and saves nothing', async (changes, field, problem) => {
+    const made = await ok(block(1, 5))
+    await server.setClock(at(3))
+    expect((await edit(made, { note: 'New', ...changes }).expect(422)).body.field_codes).toEqual({ [field]: problem })
+    expect(await everyBlock()).toEqual([made])
+  })
+
+  it('answers 404 before 422, and refuses a retired unit', async () => {
+    const made = await ok(block(1, 2))
+    await edit({ id: randomUUID() }, { to: 'soon' }).expect(404)
+    await owner.patch(`/cars/${(await createCar(owner)).id}/blocks/${made.id}`, {}).expect(404)
+    await preview(1, 2, { block_id: randomUUID(), to: 'soon' }).expect(404)
+    await retire(first)
+    expect((await edit(made, { to: day(3) }).expect(422)).body.field_codes).toEqual({ unit_id: 'unit_retired' })
+  })
+
+  it('is previewed in place of the old days, and then puts just those bookings at risk', async () => {
+    const [freed, covered] = [await book(first, 1, 2), await book(first, 5, 6), await book(second, 6, 7)]
+    const made = await ok(block(1, 2))
+    const atRisk = async () => (await ok(owner.get('/home'))).at_risk.map(({ id }) => id)
+    expect(await ok(preview(4, 6, { block_id: made.id }))).toMatchObject({
+      at_risk: [{ id: covered.id }],
+      short_days: [{ date: day(6), short: 1 }],
+    })
+    expect(await atRisk()).toEqual([freed.id])
+    await ok(edit(made, { from: day(4), to: day(6) }))
+    expect(await atRisk()).toEqual([covered.id])
   })
 })
 

@@ -1,4 +1,4 @@
-import type { Block, Timeline } from '@rental/contract'
+import type { Block } from '@rental/contract'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import BarDialog from '@/components/allotment/BarDialog'
 import BlockDialog from '@/components/allotment/BlockDialog'
@@ -42,7 +42,7 @@ const UnitTimelineScreen = ({ navigation, route: { params: { carId, date } } }: 
   const [openBooking, setOpenBooking] = useState<string>()
   const [openBlock, setOpenBlock] = useState<Block>()
 
-  const table = ({ units, bookings, blocks }: Timeline): ReactElement => (
+  const table = ({ units, bookings, blocks }: NonNullable<typeof query.data>): ReactElement => (
     <>
       <DayTable
         range={range}

@@ -1,11 +1,11 @@
-import { type Block, endpoints, type Timeline } from '@rental/contract'
+import { type Block, endpoints } from '@rental/contract'
 import type { DayRange } from '@rental/rules'
 import { STALE_AFTER_STOCK } from '@/services/cars'
 import type { AnswerTo, BodyOf, QueryOf } from '@/services/data/api'
 import { amend, type Read, read, withRow } from '@/services/data/read'
 import { type Write, write } from '@/services/data/write'
 
-export const readTimeline = (carId: string, range: DayRange): Read<Timeline> =>
+export const readTimeline = (carId: string, range: DayRange): Read<AnswerTo<'readTimeline'>> =>
   read('allotment', endpoints.readTimeline, { params: { id: carId }, query: range })
 
 export const readBlocks = (carId: string): Read<AnswerTo<'listBlocks'>> =>

@@ -43,6 +43,8 @@ export const samplesFor = (server, owner, invitee = owner) => {
   }
   const withBody = (make, body) => on(make, () => ({ body }))
   const inChannel = (fields) => async () => ({ body: { chat_channel_id: (await conversation()).id, ...fields } })
+  const blockParams = async (own) =>
+    ({ id: own.id, block_id: (await ok(owner.post(`/cars/${own.id}/blocks`, block(own)))).id })
 
   return {
     sendCode: async () => ({ body: { email: newEmail() } }),
@@ -68,11 +70,13 @@ export const samplesFor = (server, owner, invitee = owner) => {
     editFleet: plain({ body: { ...DAYS, price_percent: 30, min_days: 2 } }),
     closeFleet: plain({ body: DAYS }),
     undoEdit: on(async () => ({ id: (await ok(owner.put(`/cars/${(await car()).id}/allotment`, { ...DAYS, open_units: 1 }))).edit_id })),
+    readFleetTimeline: plain(),
     readTimeline: on(car),
     listBlocks: on(car),
     previewBlock: on(car, (own) => ({ query: block(own) })),
     createBlock: on(car, (own) => ({ body: block(own) })),
-    endBlock: on(car, async (own) => ({ params: { id: own.id, block_id: (await ok(owner.post(`/cars/${own.id}/blocks`, block(own)))).id } })),
+    updateBlock: on(car, async (own) => ({ params: await blockParams(own), body: { reason: 'repair' } })),
+    endBlock: on(car, async (own) => ({ params: await blockParams(own) })),
     readHome: plain(),
     listBookings: plain(),
     readBooking: on(requested),

@@ -37,6 +37,7 @@ const EMBEDDED_LANES: Record<WorkKind, LaneSize> = {
 const KINDS: Partial<Record<string, WorkKind>> = {
   listCars: 'reports',
   readFleetCalendar: 'reports',
+  readFleetTimeline: 'reports',
   readTimeline: 'reports',
   readAvailability: 'reports',
   listSubstitutes: 'reports',

@@ -105,7 +105,15 @@ export const blockPeriod = z.object({ unit_id: idField, from: dayField, to: dayF
 
 export const blockBody = blockPeriod.safeExtend({ reason: blockReasonSchema.default('service'), note: optionalText(LIMITS.noteLength) })
 
-const blockSchema = z.object({
+/** A field that is left out stays as it is. A `to` of null means until further notice. */
+const blockChanges = z.object({
+  from: dayField.optional(),
+  to: dayField.nullish(),
+  reason: blockReasonSchema.optional(),
+  note: optionalText(LIMITS.noteLength),
+})
+
+export const blockSchema = z.object({
   id: z.string(),
   unit_id: z.string(),
   plate: z.string(),
@@ -116,7 +124,12 @@ const blockSchema = z.object({
 })
 export type Block = z.infer<typeof blockSchema>
 
-const blockedBooking = z.object({ id: z.string(), renter_name: z.string(), start_at: z.string(), end_at: z.string() })
+export const blockedBooking = z.object({
+  id: z.string(),
+  renter_name: z.string(),
+  start_at: z.string(),
+  end_at: z.string(),
+})
 
 const blockPreviewSchema = z.object({
   /** The accepted bookings that the block would put at risk, each with a unit that could take it, if there is one. */
@@ -176,21 +189,6 @@ const fleetRowSchema = z.object({
 })
 export type FleetRow = z.infer<typeof fleetRowSchema>
 
-const timelineBookingSchema = blockedBooking.extend({
-  unit_id: z.string(),
-  state: z.enum(['accepted', 'picked_up']),
-  overdue: z.boolean(),
-  at_risk: z.boolean(),
-})
-export type TimelineBooking = z.infer<typeof timelineBookingSchema>
-
-const timelineSchema = z.object({
-  units: z.array(z.object({ id: z.string(), plate: z.string() })),
-  bookings: z.array(timelineBookingSchema),
-  blocks: z.array(blockSchema),
-})
-export type Timeline = z.infer<typeof timelineSchema>
-
 /** Names a saved edit, for undoing it. */
 const savedEdit = z.object({ edit_id: z.string() })
 
@@ -214,21 +212,23 @@ export const allotmentEndpoints = defineEndpoints({
   },
   closeFleet: { method: 'post', path: '/allotment/close', access: 'owner', summary: 'Close every model for a range of days', body: fleetCloseBody, response: savedEdit },
   undoEdit: { method: 'post', path: '/allotment/edits/:id/undo', access: 'owner', summary: 'Undo an edit, unless a later one changed any of its days' },
-  readTimeline: {
-    method: 'get', path: '/cars/:id/timeline', access: 'member', summary: 'The units of one model, with their live bookings and blocks',
-    query: calendarQuery, response: timelineSchema,
-  },
   listBlocks: {
     method: 'get', path: '/cars/:id/blocks', access: 'member', summary: 'The blocks that have not ended, soonest first',
     response: z.object({ blocks: z.array(blockSchema) }),
   },
   previewBlock: {
-    method: 'get', path: '/cars/:id/block-preview', access: 'member', summary: 'What a block would do, without saving it',
-    query: blockPeriod, response: blockPreviewSchema,
+    method: 'get', path: '/cars/:id/block-preview', access: 'member',
+    summary: 'What a block would do, without saving it; with `block_id`, in place of that block',
+    query: blockPeriod.safeExtend({ block_id: idField.optional() }), response: blockPreviewSchema,
   },
   createBlock: {
     method: 'post', path: '/cars/:id/blocks', access: 'member', summary: 'Take a unit out for some days, or until further notice', creates: true,
     body: blockBody, response: blockSchema,
+  },
+  updateBlock: {
+    method: 'patch', path: '/cars/:id/blocks/:block_id', access: 'member',
+    summary: 'Change a block from today on; its past days stay as they were, if need be as a block of their own',
+    body: blockChanges, response: blockSchema,
   },
   endBlock: { method: 'delete', path: '/cars/:id/blocks/:block_id', access: 'member', summary: 'End a block; the days that have passed stay blocked' },
 })

@@ -16,6 +16,7 @@ import { newDateEndpoints } from './newDates'
 import { reviewEndpoints } from './reviews'
 import { statsEndpoints } from './stats'
 import { teamEndpoints } from './team'
+import { timelineEndpoints } from './timeline'
 
 export * from './accounts'
 export * from './allotment'
@@ -46,6 +47,7 @@ export * from './socket'
 export * from './stats'
 export * from './statsFilters'
 export * from './team'
+export * from './timeline'
 
 /** Every route of the API, by name. */
 export const endpoints = {
@@ -67,4 +69,5 @@ export const endpoints = {
   ...reviewEndpoints,
   ...statsEndpoints,
   ...teamEndpoints,
+  ...timelineEndpoints,
 }

@@ -26,9 +26,11 @@ const findSpares = (stock: Stock, atRisk: Hold[], clock: Clock): BlockOutcome['a
   })
 }
 
-/** What a new block would do to the bookings and the calendar. */
-export const previewBlock = (stock: Stock, block: StockBlock, clock: Clock): BlockOutcome => {
-  const blocked = { ...stock, blocks: [...stock.blocks, block] }
+/** What a block would do to the bookings and the calendar: a new one, or one in place of `replaced`. */
+export const previewBlock = (stock: Stock, block: StockBlock, clock: Clock, replaced?: StockBlock): BlockOutcome => {
+  const gone = replaced && stock.blocks.find(({ unitId, from, to }) =>
+    unitId === replaced.unitId && from === replaced.from && to === replaced.to)
+  const blocked = { ...stock, blocks: [...stock.blocks.filter((other) => other !== gone), block] }
   const live = stock.holds.filter(isLive)
   const covered = live.filter((hold) => {
     const stay = heldStay(hold, clock)

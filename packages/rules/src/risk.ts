@@ -27,7 +27,7 @@ export const isAtRisk = (stay: Stay, { blocks, dueAt }: UnitRisks, clock: Clock)
 }
 
 /** The ids of a model's bookings that are at risk. */
-export const atRiskIds = (stock: Stock, clock: Clock): Set<string> => {
+export const atRiskIds = (stock: Pick<Stock, 'units' | 'blocks' | 'holds'>, clock: Clock): Set<string> => {
   const risks = new Map(stock.units.map((unit): [string, UnitRisks] => [unit.id, { blocks: [], dueAt: null }]))
   for (const block of stock.blocks) {
     risks.get(block.unitId)?.blocks.push(block)

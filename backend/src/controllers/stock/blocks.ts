@@ -1,7 +1,7 @@
 import { type BlockPreview, blockPeriod, withinReach } from '@rental/contract'
-import { previewBlock as outcomeOf, type Stock, type StockBlock, type StockUnit } from '@rental/rules'
+import { laterDay, previewBlock as outcomeOf, type Stock, type StockBlock, type StockUnit } from '@rental/rules'
 import type { z } from 'zod'
-import { findBlock, insertBlock, liftBlock, loadBlocks } from '../../models/stock/blocks'
+import { findBlock, insertBlock, liftBlock, loadBlocks, rewriteBlock } from '../../models/stock/blocks'
 import { briefBookingsById } from '../../models/bookings/detail'
 import { findCar } from '../../models/stock/cars'
 import { type Scope, withStockLock } from '../../models/scope'
@@ -26,7 +26,10 @@ export const listBlocks: Controller<'listBlocks'> = async ({ scope, params }) =>
 export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, query, request }) => {
   const stock = await loadStockAhead(scope, found(await findCar(scope, params.id)).id)
   const unit = unitOf(stock, namedId(request.query, 'unit_id') ?? query().unit_id)
-  const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, unit, query()), scope.clock)
+  const editedId = namedId(request.query, 'block_id')
+  const edited = editedId ? found(await findBlock(scope, params.id, editedId)) : undefined
+  const replaced = edited && { unitId: edited.car_unit_id, from: edited.first_day, to: edited.last_day }
+  const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, unit, query()), scope.clock, replaced)
   const describe = async (ids: string[]): Promise<BlockPreview['still_out']> =>
     (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({ id, renter_name, start_at, end_at }))
   const spares = new Map(atRisk.map(({ hold, spare }) => [hold.id, spare?.plate]))
@@ -50,6 +53,25 @@ export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast,
   })
   broadcast.stockChanged(scope.businessId, [params.id])
   return created
+}
+
+export const updateBlock: Controller<'updateBlock'> = async ({ scope, broadcast, params, body }) => {
+  const updated = await withStockLock(scope, { carId: params.id }, async (locked, [carId]) => {
+    const stored = found(await findBlock(locked, found(carId), params.block_id))
+    const unit = unitOf(await loadStockAhead(locked, params.id), stored.car_unit_id)
+    const { from = stored.first_day, to = stored.last_day, reason = stored.reason, note = stored.note } = body()
+    const { today } = locked.clock
+    if (to !== null && to < today) {
+      throw invalid('to', 'in_the_past')
+    }
+    // A block that has begun may keep its first day. What is checked and changed is the rest of it.
+    const firstAhead = from === stored.first_day ? laterDay(from, today) : from
+    allowedBlock(locked, unit, { unit_id: unit.id, from: firstAhead, to })
+    const firstDay = await rewriteBlock(locked, stored, { first_day: firstAhead, last_day: to, reason, note })
+    return { id: stored.id, unit_id: unit.id, plate: unit.plate, from: firstDay, to, reason, note }
+  })
+  broadcast.stockChanged(scope.businessId, [params.id])
+  return updated
 }
 
 export const endBlock: Controller<'endBlock'> = async ({ scope, broadcast, params }) => {

@@ -1,7 +1,6 @@
 import type { DayRange } from '@rental/rules'
 import { findCalendar, loadFleetCalendar } from '../../models/stock/calendars'
 import { findCar } from '../../models/stock/cars'
-import { loadTimeline } from '../../models/stock/timeline'
 import type { Controller } from '../controller'
 import { found } from '../../utils/errors'
 import { calendarDaysAsked } from './calendarDays'
@@ -20,6 +19,3 @@ export const readCalendar: Controller<'readCalendar'> = async ({ scope, params, 
 
 export const readFleetCalendar: Controller<'readFleetCalendar'> = async ({ scope, query }) =>
   ({ cars: await loadFleetCalendar(scope, calendarDaysAsked(query(), scope.clock)) })
-
-export const readTimeline: Controller<'readTimeline'> = async ({ scope, params, query }) =>
-  loadTimeline(scope, found(await findCar(scope, params.id)).id, calendarDaysAsked(query(), scope.clock))

@@ -1,5 +1,5 @@
 import type { Block } from '@rental/contract'
-import { addDays, type DayRange } from '@rental/rules'
+import { addDays, type Day, type DayRange, earlierDay } from '@rental/rules'
 import { type Insertable, type RawBuilder, type Selectable, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import type { UnitBlocksTable } from '../../database/tables'
@@ -26,6 +26,28 @@ export const findBlock = ({ db, businessId }: Scope, carId: string, blockId: str
 
 export const insertBlock = ({ db, businessId }: Scope, block: Omit<Insertable<UnitBlocksTable>, 'business_id'>): Promise<BlockRow> =>
   db.insertInto('unit_blocks').values({ ...block, business_id: businessId }).returningAll().executeTakeFirstOrThrow()
+
+export type BlockTerms = Pick<BlockRow, 'first_day' | 'last_day' | 'reason' | 'note'>
+
+/**
+ * Gives a block new terms, which lie from today on, and returns its first day. Its past days never change: they stay
+ * part of it where the new terms carry straight on, and else become a block of their own.
+ */
+export const rewriteBlock = async (scope: Scope, stored: BlockRow, terms: BlockTerms): Promise<Day> => {
+  const { id, ...columns } = stored
+  const yesterday = addDays(scope.clock.today, -1)
+  const past = { ...columns, last_day: earlierDay(stored.last_day ?? yesterday, yesterday) }
+  const hasBegun = past.first_day <= yesterday
+  const carriesOn = hasBegun && addDays(past.last_day, 1) === terms.first_day
+    && past.reason === terms.reason && past.note === terms.note
+  if (hasBegun && !carriesOn) {
+    await insertBlock(scope, past)
+  }
+  const first_day = carriesOn ? past.first_day : terms.first_day
+  await scope.db.updateTable('unit_blocks').set({ ...terms, first_day })
+    .where('business_id', '=', scope.businessId).where('id', '=', id).execute()
+  return first_day
+}
 
 /** Past days never change: a block that began before today ends yesterday, and any other goes. */
 const liftBlocks = async ({ db, businessId, clock }: Scope, which: RawBuilder<boolean>): Promise<void> => {

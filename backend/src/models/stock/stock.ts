@@ -30,33 +30,46 @@ const LIVE_HOLDS = sql`select ${HOLD_COLUMNS} from holds h where h.car_model_id 
 
 const TURNAROUND = sql`(select turnaround_minutes from businesses where id = c.business_id)`
 
+/** The units of the model `c`, as the rules take them. */
+export const stockUnits = jsonRows(sql`
+  select id, plate, added_on as "addedOn", retired_on as "retiredOn"
+  from car_units where car_model_id = c.id order by position`)
+
+/** Its blocks that meet the range, likewise. */
+export const stockBlocks = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
+  select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)
+
 /** The columns of a `Stock`, for the model `c`. */
 const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
-  ${jsonRows(sql`
-    select id, plate, added_on as "addedOn", retired_on as "retiredOn"
-    from car_units where car_model_id = c.id order by position`)} as units,
-  ${jsonRows(sql`
-    select car_unit_id as "unitId", first_day as "from", last_day as "to"
-    from unit_blocks k where ${meetsRange(range)}`)} as blocks,
+  ${stockUnits} as units,
+  ${stockBlocks(range)} as blocks,
   ${jsonRows(sql`
     select date, open_units as "openUnits", note from allotment_overrides
     where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
   ${jsonRows(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
+type Expression = RawBuilder<unknown>
+
 /**
- * A blocked unit counts as in service on the days that it was out, so past days need these. A unit is with one renter
- * at a time, so of the holds that ended after a block only the first can have been out during it, and the scan stops there.
+ * A unit's ended holds on some days, as a subquery. A unit is with one renter at a time, so of the holds that ended
+ * after those days only the first can have been out during them, and the scan stops there.
  */
+export const endedHoldsOf = (unitId: Expression, from: Expression, to: Expression): Expression => {
+  const ended = sql`car_unit_id = ${unitId} and state = 'ended'`
+  return sql`(
+    select * from holds where ${ended} and first_day <= ${to}
+      and last_day between ${from}
+        and coalesce((select min(last_day) from holds where ${ended} and last_day > ${to}), ${to})
+    offset 0)`
+}
+
+/** A blocked unit counts as in service on the days that it was out, so past days need these. */
 const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
-  const blockEnd = sql`least(k.last_day, ${range.to}::date)`
-  const ended = sql`car_unit_id = k.car_unit_id and state = 'ended'`
+  const from = sql`greatest(k.first_day, ${range.from}::date)`
+  const to = sql`least(k.last_day, ${range.to}::date)`
   return sql`
-    select ${HOLD_COLUMNS} from unit_blocks k cross join lateral (
-      select * from holds where ${ended} and first_day <= ${blockEnd}
-        and last_day between greatest(k.first_day, ${range.from}::date)
-          and coalesce((select min(last_day) from holds where ${ended} and last_day > ${blockEnd}), ${blockEnd})
-      offset 0) h
+    select ${HOLD_COLUMNS} from unit_blocks k cross join lateral ${endedHoldsOf(sql`k.car_unit_id`, from, to)} h
     where ${meetsRange(range)}`
 }
 

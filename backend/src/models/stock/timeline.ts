@@ -1,22 +1,93 @@
-import type { Timeline, TimelineBooking } from '@rental/contract'
-import type { DayRange } from '@rental/rules'
-import { sql } from 'kysely'
-import { loadBlocks } from './blocks'
-import { selectBookings, toBooking } from '../bookings/view'
+import type { Block, Timeline, TimelineCar, TimelineHold } from '@rental/contract'
+import {
+  atRiskIds, type Clock, type DayRange, heldStay, type Hold, isLive, isOverdueHold, rangesMeet, type Stock,
+} from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
+import { epochMs, jsonRows } from '../../database/json'
+import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
+import { blockRows } from './blocks'
+import { endedHoldsOf, fromToday, HOLD_COLUMNS, stockBlocks, stockUnits } from './stock'
 
-const liveBookings = async (scope: Scope, carId: string, range: DayRange): Promise<TimelineBooking[]> => {
-  const rows = await selectBookings(scope).where('b.car_model_id', '=', carId).where(sql<boolean>`
-    b.state in ('accepted', 'picked_up') and b.first_day <= ${range.to}
-    and (b.last_day >= ${range.from} or (b.state = 'picked_up' and ${range.from <= scope.clock.today}))`)
-    .orderBy('b.start_at').execute()
-  return rows.map((row) => toBooking(row, scope.clock)).map(({ id, car_unit_id, state, start_at, end_at, overdue, at_risk, renter }) =>
-    ({ id, unit_id: car_unit_id ?? '', state: state as TimelineBooking['state'], start_at, end_at, overdue, at_risk, renter_name: renter.display_name }))
+/** A hold, with what its bar says of the booking. */
+interface NamedHold extends Hold {
+  bookedStart: number
+  bookedEnd: number
+  name: string
+  swappedFrom: string | null
+  swappedTo: string | null
 }
 
-export const loadTimeline = async (scope: Scope, carId: string, range: DayRange): Promise<Timeline> => ({
-  units: await scope.db.selectFrom('car_units').select(['id', 'plate'])
-    .where('business_id', '=', scope.businessId).where('car_model_id', '=', carId).where('retired_on', 'is', null).orderBy('position').execute(),
-  bookings: await liveBookings(scope, carId, range),
-  blocks: await loadBlocks(scope, carId, range),
-})
+interface CarRow extends TimelineCar, Pick<Stock, 'units' | 'blocks'> {
+  holds: NamedHold[]
+  listed: Block[]
+}
+
+/** The plate of the booking's hold that comes this many places after `h`. */
+const plateOfHold = (step: 1 | -1): RawBuilder<string | null> => sql`(
+  select (select plate from car_units where id = other.car_unit_id) from holds other
+  where other.booking_id = h.booking_id and other.position = h.position + ${sql.lit(step)})`
+
+/** The holds of the model `c` that may meet the range. A car that is out always counts: it may be overdue. */
+const namedHolds = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
+  select ${HOLD_COLUMNS}, ${epochMs('b.start_at')} as "bookedStart", ${epochMs('b.end_at')} as "bookedEnd",
+    (select display_name from renters where id = b.renter_id) as name,
+    case when h.position > 0 then ${plateOfHold(-1)} end as "swappedFrom",
+    case when h.state = 'ended' then ${plateOfHold(1)} end as "swappedTo"
+  from (
+    select * from holds where car_model_id = c.id and state <> 'ended'
+      and (state = 'picked_up' or (first_day <= ${range.to} and last_day >= ${range.from}))
+    union all
+    select ended.* from car_units u
+    cross join lateral ${endedHoldsOf(sql`u.id`, sql`${range.from}::date`, sql`${range.to}::date`)} ended
+    where u.car_model_id = c.id and u.retired_on is null
+  ) h cross join lateral (select start_at, end_at, renter_id from bookings where id = h.booking_id offset 0) b`)
+
+const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
+  if (state !== 'ended') {
+    return state
+  }
+  return swappedTo === null ? 'returned' : 'swapped'
+}
+
+const holdsInRange = (car: CarRow, range: DayRange, clock: Clock): TimelineHold[] => {
+  const atRisk = atRiskIds(car, clock)
+  const rows = new Map(car.units.map((unit, index) => [unit.id, index]))
+  const rowOf = (hold: Hold): number => rows.get(hold.unitId) ?? 0
+  return car.holds
+    .filter((hold) => rangesMeet(heldStay(hold, clock), range))
+    .sort((a, b) => a.start - b.start || rowOf(a) - rowOf(b))
+    .map((hold) => ({
+      booking_id: hold.id,
+      unit_id: hold.unitId,
+      state: stateOf(hold),
+      from: iso(hold.start),
+      to: iso(heldStay(hold, clock).end),
+      start_at: iso(hold.bookedStart),
+      end_at: iso(hold.bookedEnd),
+      renter_name: hold.name,
+      source: hold.isDirect ? 'direct' : 'marketplace',
+      overdue: isOverdueHold(hold, clock),
+      at_risk: isLive(hold) && atRisk.has(hold.id),
+      swapped_from: hold.swappedFrom,
+      swapped_to: hold.swappedTo,
+    }))
+}
+
+/** The whole fleet's timeline, or one model's. One statement, so that all of it is of the same instant. */
+export const loadTimeline = async (scope: Scope, range: DayRange, carId?: string): Promise<Timeline> => {
+  // A block outside the range can put a booking inside it at risk, so the rules get all the blocks ahead.
+  const { rows: cars } = await sql<CarRow>`
+    select c.id, c.make, c.model, c.year, ${stockUnits} as units, ${stockBlocks(fromToday(scope))} as blocks,
+      ${namedHolds(range)} as holds, ${blockRows(range)} as listed
+    from car_models c
+    where c.business_id = ${scope.businessId} and c.deleted_at is null ${carId ? sql`and c.id = ${carId}` : sql``}
+    order by c.position`.execute(scope.db)
+  return {
+    cars: cars.map(({ id, make, model, year }) => ({ id, make, model, year })),
+    units: cars.flatMap((car) =>
+      car.units.filter((unit) => !unit.retiredOn).map(({ id, plate }) => ({ id, plate, car_model_id: car.id }))),
+    holds: cars.flatMap((car) => holdsInRange(car, range, scope.clock)),
+    blocks: cars.flatMap((car) => car.listed),
+  }
+}
