@@ -5,7 +5,9 @@ import { clientOf, ok } from '../../testing/client'
 import { describeOnPostgres } from '../../testing/postgres'
 import { startTestServer } from '../../testing/server'
 import { openSocket } from '../../testing/sockets'
-import { BUSINESS, CAR, createCar, createOwner, createStaff, newEmail, requestBooking, signUp } from '../../testing/world'
+import {
+  BUSINESS, CAR, createCar, createOwner, createStaff, newEmail, requestBooking, signUp,
+} from '../../testing/world'
 import { callRoute, quietOwner, samplesFor, watchRows } from './support/everyRoute'
 import { DAY, eventually, march, outcome, serverForFile } from './support/suite'
 
@@ -46,7 +48,8 @@ describe('a write with an Idempotency-Key', () => {
 
   it('sends one invitation and stores one photo for repeats that arrive together', async () => {
     const [owner, email, photo] = [await createOwner(server), newEmail(), await picture().png().toBuffer()]
-    const thrice = async (send) => new Set(await Promise.all([1, 2, 3].map(async () => (await send().expect(201)).text)))
+    const thrice = async (send) =>
+      new Set(await Promise.all([1, 2, 3].map(async () => (await send().expect(201)).text)))
     expect((await thrice(() => keyed(owner.post('/staff/invite', { email }), 'invite'))).size).toBe(1)
     expect(server.mailsTo(email)).toHaveLength(1)
     expect((await thrice(() => keyed(owner.post('/uploads').attach('file', photo, 'a.png'), 'photo'))).size).toBe(1)
@@ -117,7 +120,8 @@ describeOnPostgres('repeats that reach two processes together', () => {
   it('take effect once', async () => {
     const second = await startTestServer({ env: { DATABASE_URL: server.databaseUrl } })
     const owner = await createOwner(server)
-    const both = (send) => Promise.all([owner, clientOf(second.url, owner.token)].map((client) => answerOf(send(client))))
+    const both = (send) =>
+      Promise.all([owner, clientOf(second.url, owner.token)].map((client) => answerOf(send(client))))
     try {
       for (let round = 1; round <= 5; round += 1) {
         const car = newCar()

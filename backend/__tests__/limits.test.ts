@@ -104,7 +104,8 @@ describeOnPostgres('a business whose writes are all stuck', () => {
     const answers = []
     const writes = many(310, async () => answers.push(await stuck.patch(`/cars/${car.id}`, { seats: 5 })))
     await eventually(() => expect(answers).toHaveLength(6))
-    expect(answers.map(({ body, headers }) => [body.code, headers['retry-after']])).toEqual(Array(6).fill(['rate_limited', '2']))
+    expect(answers.map(({ body, headers }) => [body.code, headers['retry-after']]))
+      .toEqual(Array(6).fill(['rate_limited', '2']))
 
     await Promise.all([createCar(other), ok(other.get('/home')), ok(stuck.get('/home'))])
     expect(answers).toHaveLength(6)

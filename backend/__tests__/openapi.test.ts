@@ -33,7 +33,7 @@ describe('GET /openapi.json', () => {
   it('gives the statuses and the fields that the marketplace is written against', () => {
     const { requestBody, responses } = document.paths['/marketplace/bookings'].post
     expect(requestBody.content['application/json'].schema.required).toEqual(['id', 'car_model_id', 'renter_id', 'start_at', 'end_at'])
-    expect(Object.keys(responses)).toEqual(['200', '201', '400', '401', '404', '413', '422', '500', '503'])
+    expect(Object.keys(responses)).toEqual(['200', '201', '400', '401', '404', '413', '422', '429', '500', '503'])
     expect(responses[201].content['application/json'].schema.properties).toMatchObject({ total: { type: 'integer' }, conversation_id: { type: 'string' } })
     expect(Object.keys(document.paths['/bookings/{id}/accept'].post.responses)).toEqual(expect.arrayContaining(['403', '409', '422']))
   })

@@ -7,7 +7,8 @@ import { mails } from '.'
 const LOCALES: Record<Language, string> = { en: 'en-GB', id: 'id' }
 
 const WALL_CLOCK: Intl.DateTimeFormatOptions = {
-  timeZone: 'UTC', weekday: 'short', day: 'numeric', month: 'short', year: 'numeric', hour: '2-digit', minute: '2-digit',
+  timeZone: 'UTC',
+  weekday: 'short', day: 'numeric', month: 'short', year: 'numeric', hour: '2-digit', minute: '2-digit',
 }
 
 interface Occasion {

@@ -18,7 +18,8 @@ const readIds = (request: Request): Record<string, string> =>
   Object.fromEntries(Object.entries(request.params).map(([name, value]) => [name, idOf(value)]))
 
 /** A parameter with no value, as in `?cursor=&limit=`, counts as left out. */
-const givenQuery = (request: Request): object => Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
+const givenQuery = (request: Request): object =>
+  Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ''))
 
 type Step = (call: never) => Promise<unknown>
 

@@ -10,7 +10,7 @@ import { inTransaction } from '../scope'
 
 // Transactions commit out of order, so a number that a write draws cannot be a cursor: a lower one may appear later.
 // A write therefore only adds a draft, and takes no lock. Readers, one at a time, publish all the drafts that have
-// committed as the next batch. Nothing can appear behind a cursor, and no transaction id is stored for a restore to break.
+// committed as the next batch. Nothing can appear behind a cursor, and a restore has no transaction ids to break.
 
 const KEPT_MS = 30 * DAY_MS
 const SWEPT_AT_ONCE = 50_000
@@ -50,14 +50,16 @@ const sweep = (now: number): RawBuilder<unknown> => sql`
       select *, row_number() over (order by batch, position) as rank from feed_items order by batch, position
     ) items where at > ${iso(now - KEPT_MS)} or rank > ${sql.lit(SWEPT_AT_ONCE)} limit 1
   ), swept as (
-    delete from feed_items where (batch, position)
-      < (coalesce((select batch from kept), (select batch + 1 from feed_marks)), coalesce((select position from kept), 0))
+    delete from feed_items where (batch, position) < (
+      coalesce((select batch from kept), (select batch + 1 from feed_marks)),
+      coalesce((select position from kept), 0))
     returning batch, position
   )
   update feed_marks set swept_batch = last.batch, swept_position = last.position
   from (select * from swept order by batch desc, position desc limit 1) last`
 
-const skipTo = (batch: number): RawBuilder<unknown> => sql`update feed_marks set batch = ${batch} where batch < ${batch}`
+const skipTo = (batch: number): RawBuilder<unknown> =>
+  sql`update feed_marks set batch = ${batch} where batch < ${batch}`
 
 /** The lock is a statement of its own, so that the others see what its last holder has published. */
 const withMarksLocked = (db: Db, statements: RawBuilder<unknown>[]): Promise<void> => inTransaction(db, async (trx) => {
