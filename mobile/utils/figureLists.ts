@@ -10,7 +10,8 @@ const LISTS = {
   decided: (range) => ({ ...createdIn(range), outcome: 'accepted,rejected,expired' }),
   answered: (range) => ({ ...createdIn(range), outcome: 'accepted,rejected' }),
   held: ({ from, to }) => ({ held_from: from, held_to: to }),
-  onTheBooks: ({ from, to }) => ({ state: 'accepted,picked_up,returned', no_show: 'false', due_from: from, due_to: to }),
+  onTheBooks: ({ from, to }) =>
+    ({ state: 'accepted,picked_up,returned', no_show: 'false', due_from: from, due_to: to }),
   upcoming: () => ({ state: 'accepted,picked_up', no_show: 'false' }),
   noShows: () => ({ state: 'accepted', no_show: 'true' }),
   turnedAway: () => ({ state: 'rejected,expired' }),

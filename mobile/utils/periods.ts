@@ -30,9 +30,11 @@ export const usualComparison = (choice: PeriodChoice, today: Day): Comparison =>
   return choice.kind !== 'week' && choice.kind !== 'month' && from === monthOf(from).from ? 'months' : 'days'
 }
 
-/** The choice that gives these days. On the 7th they may be a month so far or 7 days, and the comparison tells which. */
+/** The choice that gives these days. On the 7th, the comparison tells a month so far from 7 days. */
 export const choiceOf = (range: DayRange, comparison: Comparison | undefined, today: Day): PeriodChoice => {
-  const named: PeriodChoice[] = [...PRESET_PERIODS.map((kind) => ({ kind })), { kind: 'calendarMonth', day: range.from }]
+  const presets = PRESET_PERIODS.map((kind) => ({ kind }))
+  const named: PeriodChoice[] = [...presets, { kind: 'calendarMonth', day: range.from }]
   const fitting = named.filter((choice) => sameDays(daysOf(choice, today), range))
-  return fitting.find((choice) => usualComparison(choice, today) === comparison) ?? fitting[0] ?? { kind: 'custom', range }
+  const usual = fitting.find((choice) => usualComparison(choice, today) === comparison)
+  return usual ?? fitting[0] ?? { kind: 'custom', range }
 }

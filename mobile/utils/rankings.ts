@@ -46,7 +46,8 @@ export const PLATE_MEASURES: Measure<PlateFigures>[] = [...SHARED, {
 }]
 
 /** It had no day in the fleet in the compared period, so its zeros there say nothing about it. */
-export const isNew = (row: RankedRow): boolean => row.previous_earnings_per_unit_day === null && row.previous_earnings === 0
+export const isNew = (row: RankedRow): boolean =>
+  row.previous_earnings_per_unit_day === null && row.previous_earnings === 0
 
 /** A row with no value comes last either way: it is neither the best nor the weakest. */
 export const rankedBy = <Row>(rows: Row[], { now }: Measure<Row>, order: 'best' | 'weakest'): Row[] => {

@@ -17,7 +17,7 @@ const AheadPanel = (): ReactElement => {
   const onTheBooks = t('statistics.ahead.onTheBooks')
   const fullness = t('statistics.ahead.fullness')
   const upcomingTitle = t('statistics.ahead.upcoming')
-  const booked = stats.utilisation ? t('statistics.ahead.booked', { percent: format.percent(stats.utilisation) }) : undefined
+  const booked = t('statistics.ahead.booked', { percent: format.percent(stats.utilisation) })
   return (
     <>
       <AmountCard
@@ -27,7 +27,7 @@ const AheadPanel = (): ReactElement => {
         onOpen={due > 0 ? () => openList('onTheBooks', onTheBooks) : undefined}
       />
       <Card>
-        <CardTitle title={fullness} about={booked} />
+        <CardTitle title={fullness} about={stats.utilisation ? booked : undefined} />
         <UsageChart title={fullness} by="time" />
       </Card>
       <SoldOutCard which="inPeriod" rows={stats.sold_out.filter(({ dates }) => dates.some((date) => date >= today))} />

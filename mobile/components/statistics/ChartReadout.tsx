@@ -25,7 +25,9 @@ const ChartReadout = ({ name, text, detail, onOpen }: Readout): ReactElement => 
       </View>
       {detail && (
         <View style={styles.line}>
-          {detail.map((part, index) => <Text key={index} variant="caption" color="muted" style={styles.part}>{part}</Text>)}
+          {detail.map((part, index) => (
+            <Text key={index} variant="caption" color="muted" style={styles.part}>{part}</Text>
+          ))}
         </View>
       )}
     </View>

@@ -29,6 +29,7 @@ const ComparisonPicker = ({ period, compares }: ComparisonPickerProps): ReactEle
     return <View style={styles.line}>{ownDates}</View>
   }
 
+  const title = t('statistics.compare.title')
   const datesFor = (each: Comparison): DayRange => comparedPeriod(days, each)
   const against = t('statistics.period.against', { range: format.dayRange(datesFor(comparison)) })
   const optionOf = (each: Comparison): ReactElement => (
@@ -45,13 +46,13 @@ const ComparisonPicker = ({ period, compares }: ComparisonPickerProps): ReactEle
   )
   return (
     <>
-      <Touchable accessibilityHint={t('statistics.compare.title')} onPress={() => setChoosing(true)} style={styles.line}>
+      <Touchable accessibilityHint={title} onPress={() => setChoosing(true)} style={styles.line}>
         {ownDates}
         <Text variant="caption" color="link" weight="semibold">{against}</Text>
         <Icon name="arrow-drop-down" size={20} color={colors.link} />
       </Touchable>
       {choosing && (
-        <Dialog title={t('statistics.compare.title')} onClose={() => setChoosing(false)}>
+        <Dialog title={title} onClose={() => setChoosing(false)}>
           <Card rows>{COMPARISONS.map(optionOf)}</Card>
         </Dialog>
       )}

@@ -9,7 +9,8 @@ const ExpiredCard = (): ReactElement => {
   const title = t('states.expired')
   const columns = stats.expired_by_hour.map((count, hour): Column => {
     const name = `${format.hour(hour)} – ${format.hour(hour + 1)}`
-    const open = (): void => openList('created', `${title} · ${name}`, { filter: { state: 'expired', created_hour: hour } })
+    const filter = { state: 'expired', created_hour: hour }
+    const open = (): void => openList('created', `${title} · ${name}`, { filter })
     return {
       name,
       value: count,

@@ -28,7 +28,9 @@ const PeriodPicker = ({ period: { choice, days, choose } }: { period: StatsPerio
         value={choice.kind}
         onChange={pickKind}
       />
-      {choice.kind === 'calendarMonth' && <MonthStepper day={choice.day} onChange={(day) => choose({ ...choice, day })} />}
+      {choice.kind === 'calendarMonth' && (
+        <MonthStepper day={choice.day} onChange={(day) => choose({ ...choice, day })} />
+      )}
       {choosing && (
         <PeriodDialog
           initial={days}

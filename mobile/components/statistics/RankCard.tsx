@@ -16,13 +16,16 @@ interface RankCardProps<Item> {
 /** The rows lie in a scrolling page, which draws them all, so a long list unfolds in steps. */
 const STEP = 50
 
-const RankCard = <Item extends object>({ top, footer, items, renderItem, first }: RankCardProps<Item>): ReactElement => {
+const RankCard = <Item extends object>(props: RankCardProps<Item>): ReactElement => {
+  const { top, footer, items, renderItem, first } = props
   const { t, counted } = useReport()
   const [wanted, setWanted] = useState(first)
   // A button in place of a single row would save nothing.
   const shown = items.length > wanted + 1 ? items.slice(0, wanted) : items
   const hidden = items.length - shown.length
-  const moreLabel = hidden > STEP + 1 ? counted('statistics.showMore', STEP) : counted('statistics.showAll', items.length)
+  const moreLabel = hidden > STEP + 1
+    ? counted('statistics.showMore', STEP)
+    : counted('statistics.showAll', items.length)
   return (
     <Card rows>
       {top}

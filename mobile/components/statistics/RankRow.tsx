@@ -43,7 +43,9 @@ const RankRow = ({ title, value, detail, share, comparison, left, hint, onPress 
           )}
         </View>
       </View>
-      {share !== undefined && <View style={styles.track}><View style={[styles.bar, { width: `${share * 100}%` }]} /></View>}
+      {share !== undefined && (
+        <View style={styles.track}><View style={[styles.bar, { width: `${share * 100}%` }]} /></View>
+      )}
       {detail ? <Text variant="caption" color="muted">{detail}</Text> : null}
     </View>
   )

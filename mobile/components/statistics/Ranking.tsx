@@ -28,7 +28,8 @@ interface RankingProps<Row> {
 }
 
 /** Models or plates by a figure that the owner picks, each against the compared period. */
-const Ranking = <Row extends RankedRow>({ title, rows, measures, lookOf, first, footer }: RankingProps<Row>): ReactElement => {
+const Ranking = <Row extends RankedRow>(props: RankingProps<Row>): ReactElement => {
+  const { title, rows, measures, lookOf, first, footer } = props
   const report = useReport()
   const { t } = report
   const [by, setBy] = useState(measures[0] as Measure<Row>)
@@ -60,7 +61,9 @@ const Ranking = <Row extends RankedRow>({ title, rows, measures, lookOf, first, 
   }
 
   const turnOrder = (): void => setOrder(order === 'best' ? 'weakest' : 'best')
-  const orderButton = <Button small variant="text" icon="swap-vert" label={t(`statistics.cars.${order}`)} onPress={turnOrder} />
+  const orderButton = (
+    <Button small variant="text" icon="swap-vert" label={t(`statistics.cars.${order}`)} onPress={turnOrder} />
+  )
   return (
     <Section title={title} right={rows.length > 1 && orderButton}>
       <Segments

@@ -26,7 +26,8 @@ const ReasonsCard = (): ReactElement => {
   return (
     <Card rows>
       <CardTitle inset title={t('statistics.missed.reasons')} />
-      {stats.reject_reasons.map(({ reason, count }) => rowOf(rejectReasonText(reason, t), count, { reject_reason: reason }))}
+      {stats.reject_reasons.map(({ reason, count }) =>
+        rowOf(rejectReasonText(reason, t), count, { reject_reason: reason }))}
       {others > 0 && rowOf(t('statistics.missed.otherReasons'), others, { other_reason: 'true' })}
       <Button
         small

@@ -25,11 +25,14 @@ const ReportFrame = ({ title, carId, days, comparison, top, lead, children }: Re
   const query = useRead(readStats({ ...days, compare: comparison, car_model_id: carId }))
   const fleet = useCars().data
   const car = carId && (fleet?.find(({ id }) => id === carId) ?? query.data?.top_cars[0])
+  const header = car ? { title: `${carName(car)} ${car.year}`, subtitle: title } : { title }
   return (
-    <Screen title={car ? `${carName(car)} ${car.year}` : title} subtitle={car && title} top={top} onRefresh={query.refetch}>
+    <Screen {...header} top={top} onRefresh={query.refetch}>
       {lead}
       <QueryState query={query}>
-        {(stats) => <ReportContext key={stats.from + stats.to} value={{ stats, comparison, carId }}>{children}</ReportContext>}
+        {(stats) => (
+          <ReportContext key={stats.from + stats.to} value={{ stats, comparison, carId }}>{children}</ReportContext>
+        )}
       </QueryState>
     </Screen>
   )

@@ -22,6 +22,7 @@ const StatesCard = (): ReactElement => {
     return <Card><CardTitle title={title} /><Note icon="inbox" text={t('statistics.states.none')} /></Card>
   }
   const noun = t('statistics.states.total', { count: total })
+  const openAll = (): void => openList('created', title)
   const centre = (): ReactElement => (
     <>
       <Text variant="figure" align="center" allowFontScaling={false}>{format.number(total)}</Text>
@@ -31,7 +32,7 @@ const StatesCard = (): ReactElement => {
   return (
     <Card>
       <CardTitle title={title} about={t('statistics.states.about')} />
-      <Touchable aria-label={`${format.number(total)} ${noun}`} onPress={() => openList('created', title)} style={styles.ring}>
+      <Touchable aria-label={`${format.number(total)} ${noun}`} onPress={openAll} style={styles.ring}>
         <View style={styles.drawing}>
           <PieChart
             donut

@@ -22,7 +22,7 @@ const TopicRow = ({ topic, value }: { topic: StatisticsTopic, value?: string }):
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, gap: space.xs, minHeight: sizes.touch, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.xs },
+  row: { ...layout.row, gap: space.xs, minHeight: sizes.touch, padding: space.xs, paddingLeft: space.md },
 })
 
 export default TopicRow

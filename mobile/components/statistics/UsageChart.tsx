@@ -9,7 +9,8 @@ import { stretchNames } from '@/utils/charts'
 const UsageChart = ({ title, by }: { title: string, by: 'time' | 'weekday' }): ReactElement => {
   const { t, format, stats, openList } = useReport()
   if (!stats.utilisation) {
-    return <Note icon="event-busy" text={t(`statistics.usage.${stats.utilisation === null ? 'noneOpen' : 'noneBooked'}`)} />
+    const cause = stats.utilisation === null ? 'noneOpen' : 'noneBooked'
+    return <Note icon="event-busy" text={t(`statistics.usage.${cause}`)} />
   }
 
   const columnOf = (usage: UsageFigures, open: () => void): Omit<Column, 'tick' | 'name'> => {

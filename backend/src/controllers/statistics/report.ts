@@ -25,7 +25,10 @@ const readUsage = async (scope: Scope, slice: Slice): Promise<UsedFleet & Pick<S
 }
 
 const readUsageBefore = async (scope: Scope, slice: Slice): Promise<UsedFleet> => {
-  const records = await readTogether(scope.db, { models: modelHistories(scope, slice), endedRuns: endedRuns(scope, slice) })
+  const records = await readTogether(scope.db, {
+    models: modelHistories(scope, slice),
+    endedRuns: endedRuns(scope, slice),
+  })
   return fleetUsage(slice, records, scope.clock)
 }
 

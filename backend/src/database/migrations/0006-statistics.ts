@@ -1,4 +1,4 @@
-/** Indexes from which Statistics sums without reading the tables. None holds a live booking, so Accept writes to none. */
+/** Indexes from which Statistics sums without reading the tables. Accept writes to none of them. */
 export default `
 create index bookings_returned_by_end on bookings (business_id, end_at)
   include (car_model_id, total, platform_fee) where state = 'returned';

@@ -1,5 +1,7 @@
 import { LIMITS } from '@rental/contract'
-import { addDays, type Day, type DayRange, type DayRuns, type ModelAhead, type ModelHistory, type Stay } from '@rental/rules'
+import {
+  addDays, type Day, type DayRange, type DayRuns, type ModelAhead, type ModelHistory, type Stay,
+} from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
 import { withLapsed } from '../bookings/states'
@@ -12,8 +14,8 @@ const modelsOf = ({ businessId }: Scope, carId?: string): RawBuilder<boolean> =>
 
 /** Deleted cars count: they keep their history. */
 export const everHadCar = async (scope: Scope, carId: string): Promise<boolean> => {
-  const car = await scope.db.selectFrom('car_models as c').select('c.id').where(modelsOf(scope, carId)).executeTakeFirst()
-  return car !== undefined
+  const cars = await scope.db.selectFrom('car_models as c').select('c.id').where(modelsOf(scope, carId)).execute()
+  return cars.length > 0
 }
 
 /**
@@ -39,7 +41,7 @@ export const modelHistories = (
     ${withEndedStays ? jsonRows(endedStays(range)) : sql`'[]'::json`} as "endedStays"
   from car_models c where ${modelsOf(scope, carId)} order by c.position`
 
-/** The days of a table's rows as `DayRuns`, counted from `origin`. */
+/** The days of a table's rows as `DayRuns`, counted from `origin`. Packing each into one number saves little. */
 const runsOf = (table: 'b' | 'h', origin: Day): RawBuilder<unknown> => sql`
   array_agg(${sql.ref(`${table}.first_day`)} - ${origin}::date) as firsts,
   array_agg(${sql.ref(`${table}.last_day`)} - ${origin}::date) as lasts`
@@ -62,11 +64,12 @@ export const turnedAwayRuns = (scope: Scope, { from, to, carId }: Slice): RawBui
     and b.last_day between ${from} and ${addDays(to, LIMITS.rangeDays + 1)}
   group by 1`
 
-/** The models for which a request of the slice was turned away that had asked for today or later, in the order added. */
+/** The models with a turned-away request of the slice that had asked for today or later, in the order added. */
 export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<ModelAhead> => sql`
   select car_model_id, firsts, lasts, nets, ${stockColumns({ range: fromToday(scope), onlyOn: sql`asked.days` })}
   from (
     select b.car_model_id, ${runsOf('b', scope.clock.today)}, array_agg(${NET}) as nets,
       range_agg(daterange(b.first_day, b.last_day, '[]')) as days
-    from ${turnedAway(scope)} b where ${createdIn(scope, slice)} and b.last_day >= ${scope.clock.today} group by 1) asked
+    from ${turnedAway(scope)} b
+    where ${createdIn(scope, slice)} and b.last_day >= ${scope.clock.today} group by 1) asked
   join car_models c on c.id = asked.car_model_id order by c.position`

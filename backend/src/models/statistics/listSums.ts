@@ -8,8 +8,10 @@ import { NET, noShow, ofFleet } from './slice'
 const sumWhere = (condition: RawBuilder<boolean>): RawBuilder<unknown> => sql`json_build_object(
   'count', count(*) filter (where ${condition}), 'net', coalesce(sum(${NET}) filter (where ${condition}), 0))`
 
+type Filter = Checked<typeof endpoints.readListSums, 'query'>
+
 /** Of every booking that a list's filter finds, however many pages that is. */
-export const sumList = async (scope: Scope, filter: Checked<typeof endpoints.readListSums, 'query'>): Promise<ListSums> => {
+export const sumList = async (scope: Scope, filter: Filter): Promise<ListSums> => {
   const { db, clock } = scope
   const conditions = [ofFleet(scope), ...await conditionsOf(filter, scope)]
   const { rows } = await sql<ListSums>`

@@ -54,7 +54,10 @@ export const chartedRequests = (scope: Scope, slice: Slice): RawBuilder<ChartedR
     (select array[${sql.join(RESPONSE_BAND_ENDS.map((minutes) => sql`coalesce(sum(${bandName(minutes)}), 0)`))}]
       from days) as "answeredBefore"`
 
-/** The hour on the business's clocks at which `b` was created, on one of these days. The zone's rules are the server's. */
+/**
+ * The hour on the business's clocks at which `b` was created, on one of these days.
+ * The zone's offsets are passed in, since the database's own zone data may differ from the server's.
+ */
 export const createdHour = (range: DayRange, clock: Clock): RawBuilder<number> => {
   const { instants, leadsMs } = clockChangesIn(spanOf(range, clock), clock.zone)
   const leadMs = sql`(${leadsMs}::float8[])[width_bucket(b.created_at, ${instants.map(iso)}::timestamptz[]) + 1]`

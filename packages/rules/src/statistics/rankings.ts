@@ -6,6 +6,8 @@ import {
 import { mostFirst } from './sums'
 import { type IdleRun, type ListedDays, longestIdleRun } from './usage'
 
+// Rows are put together with `assign`: spreading several objects into one is many times slower.
+
 /** What a row was in the compared period. The ratios are null for a car that was not in the fleet then. */
 interface Earlier {
   previous_earnings: number
@@ -20,7 +22,9 @@ interface UnitName {
   plate: string
 }
 
-export type CarRow = Pick<ModelHistory, 'car_model_id' | 'make' | 'model' | 'year' | 'photo'> & Yield & UsageFigures & Earlier
+type CarName = Pick<ModelHistory, 'car_model_id' | 'make' | 'model' | 'year' | 'photo'>
+
+export type CarRow = CarName & Yield & UsageFigures & Earlier
 
 export type UnitRow = UnitName & UnitFigures & Earlier & { previous_kilometres: number }
 
@@ -35,21 +39,22 @@ const nameOf = ({ car_model_id }: CountedModel, { unit }: CountedUnit): UnitName
   ({ car_model_id, car_unit_id: unit.id, plate: unit.plate })
 
 const figuresOf = (model: CountedModel, { dates }: ListedDays): Yield & UsageFigures =>
-  ({ ...yieldOf(model.counted), ...usageBetween([model], [0, dates.length]) })
+  Object.assign(yieldOf(model.counted), usageBetween([model], [0, dates.length]))
 
 /** These models, by earnings. */
 export const carRows = (models: CountedModel[], days: ListedDays, before: CountedFleet): CarRow[] => {
   const earlier = new Map(before.models.map((model) => [model.car_model_id, figuresOf(model, before.days)]))
   return models.map((counted) => {
     const { car_model_id, make, model, year, photo } = counted
-    return { car_model_id, make, model, year, photo, ...figuresOf(counted, days), ...asEarlier(earlier.get(car_model_id)) }
+    const name = { car_model_id, make, model, year, photo }
+    return Object.assign(name, figuresOf(counted, days), asEarlier(earlier.get(car_model_id)))
   }).sort(mostFirst('earnings'))
 }
 
 /** The units that took part in the period, by earnings. */
 export const unitRows = ({ models }: CountedFleet, before: CountedFleet): UnitRow[] => {
-  const earlier = new Map(before.models.flatMap((model) => model.counted).map(({ unit, figures }) => [unit.id, figures]))
-  // Spreading several objects into one is many times slower than `assign`, which shows with hundreds of units.
+  const unitsBefore = before.models.flatMap((model) => model.counted)
+  const earlier = new Map(unitsBefore.map(({ unit, figures }) => [unit.id, figures]))
   const rowOf = (model: CountedModel, counted: CountedUnit): UnitRow => {
     const figures = earlier.get(counted.unit.id)
     const previous_kilometres = figures?.kilometres ?? 0

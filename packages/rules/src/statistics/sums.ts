@@ -7,8 +7,11 @@ export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => numbe
   items.reduce((sum, item) => sum + value(item), 0)
 
 /** The sum of one figure over the rows whose day lies in the range. */
-export const sumWithin = <Row extends { day: Day }>(rows: Row[], range: DayRange, value: (row: Row) => number): number =>
-  sumOf(rows, (row) => (row.day >= range.from && row.day <= range.to ? value(row) : 0))
+export const sumWithin = <Row extends { day: Day }>(
+  rows: Row[],
+  range: DayRange,
+  value: (row: Row) => number,
+): number => sumOf(rows, (row) => (row.day >= range.from && row.day <= range.to ? value(row) : 0))
 
 /** For `sort`: the largest of one figure first. */
 export const mostFirst = <Name extends string>(figure: Name) =>

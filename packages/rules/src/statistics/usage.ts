@@ -89,7 +89,7 @@ export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: L
   return { calendar, held, booked, open, closed, ended }
 }
 
-/** Where the days up to today on which a unit belonged to the fleet lie: the first index, and the one after the last. */
+/** A unit's days in the fleet, up to today: the first index, and the one after the last. */
 export const fleetIndexes = ({ addedOn, retiredOn }: StockUnit, days: ListedDays, today: Day): [number, number] => {
   const lastDay = retiredOn === null ? today : earlierDay(today, addDays(retiredOn, -1))
   const [first, after] = indexesOf(days.dates, { from: addedOn, to: lastDay })
