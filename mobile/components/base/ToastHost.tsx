@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm + 2,
     borderRadius: radius.control,
     backgroundColor: colors.text,
+    // It slides in across the main action, and must not take the tap meant for that.
+    pointerEvents: 'none',
   },
   error: { backgroundColor: tones.danger.text },
   text: { flexShrink: 1 },
