@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises'
+import { setImmediate, setTimeout } from 'node:timers/promises'
 import { createApp } from './app'
 import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
@@ -62,6 +62,8 @@ export const startServer = async (settings: Settings, database: Database, listen
     close: async () => {
       listener.close()
       await atMost(CALLS_WAIT_MS, Promise.all([inFlight.finish(), stopJobs()]))
+      // A booking's event is sent just after its call's answer.
+      await setImmediate()
       await atMost(SOCKETS_WAIT_MS, Promise.resolve(relay?.flush()).then(() => dropSockets(io)))
       cutConnections()
       await Promise.all([io.close(), requestMails.close()])
