@@ -58,13 +58,15 @@ const startProxy = async (serverUrl) => {
     const options = { host, port, method, path, headers: { ...headers, 'accept-encoding': 'identity' }, agent: false }
     const [answer] = await once(http.request(options).end(sent), 'response')
     // Chromium repeats a request by itself when a connection that it reuses breaks.
-    return { status: answer.statusCode, headers: { ...answer.headers, connection: 'close' }, body: await buffer(answer) }
+    const closing = { ...answer.headers, connection: 'close' }
+    return { status: answer.statusCode, headers: closing, body: await buffer(answer) }
   }
 
   const relay = async (request, response) => {
     const [path, query = ''] = request.url.split('?')
     const sent = await buffer(request)
-    const record = { call: `${request.method} ${path}`, query, key: request.headers['idempotency-key'], sent: String(sent) }
+    const key = request.headers['idempotency-key']
+    const record = { call: `${request.method} ${path}`, query, key, sent: String(sent) }
     const fate = isApiCall(path) && proxy.calls.push(record) && await proxy.fate(record.call)
     if (fate === 'unsent') {
       return response.destroy()
@@ -105,7 +107,7 @@ const startProxy = async (serverUrl) => {
   return Object.assign(proxy, { url: `http://127.0.0.1:${listener.address().port}`, stop })
 }
 
-/** Tests whose page reaches the server through the proxy. It is the fixture `network`, since Playwright has its own `proxy`. */
+/** Tests whose page reaches the server through the proxy: the fixture `network`, since `proxy` is Playwright's. */
 export const test = base.extend({
   network: async ({ server }, use) => {
     const proxy = await startProxy(server.url)

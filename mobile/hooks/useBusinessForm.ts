@@ -15,10 +15,12 @@ export const phoneZone = (): string => canonicalZone(getCalendars()[0].timeZone 
 export const useBusinessForm = (business?: Business, onDone?: () => void): BusinessForm => {
   const t = useT()
   const changesIn = useChanges(business, ['lat', 'lng'])
-  const { name = '', city = '', address = '', phone = '', time_zone = phoneZone(), lat = null, lng = null, bank_name, account_no } = business ?? {}
+  const { name = '', city = '', address = '', phone = '', time_zone = phoneZone() } = business ?? {}
+  const pin = { lat: business?.lat ?? null, lng: business?.lng ?? null }
+  const payout = { bank_name: business?.bank_name ?? '', account_no: business?.account_no ?? '' }
   return useSaveForm({
     schema: businessFields,
-    defaults: { name, city, address, phone, time_zone, lat, lng, bank_name: bank_name ?? '', account_no: account_no ?? '' },
+    defaults: { name, city, address, phone, time_zone, ...pin, ...payout },
     send: (body) => (business ? updateBusiness(changesIn(body)) : createBusiness(body)),
     success: business && t('business.saved'),
     onDone,

@@ -14,8 +14,9 @@ const SHOWS_BOOKINGS: Root[] = ['home', 'bookings', 'allotment', 'stats', 'rente
 export const readBooking = (id: string): Read<BookingDetail> =>
   read('bookings', endpoints.readBooking, { params: { id } })
 
-/** The detail again, for an at-risk card's way out. Home may show several, so only their own models' stock stales them. */
-export const readRescue = (id: string): Read<BookingDetail> => read('rescues', endpoints.readBooking, { params: { id } })
+/** The detail again, for an at-risk card's way out. Home may show several, so only its model's stock stales it. */
+export const readRescue = (id: string): Read<BookingDetail> =>
+  read('rescues', endpoints.readBooking, { params: { id } })
 
 /** What else goes stale when a booking takes a unit or gives one up. `known` is the booking as it was cached. */
 const staleAfterUnitChange = (client: QueryClient, known?: Booking): Root[] => {

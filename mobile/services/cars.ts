@@ -32,7 +32,8 @@ const storeCar = (client: QueryClient, car: Car): void => {
 
 const AFTER_CAR_WRITE: Effects<Car> = { stale: STALE_AFTER_STOCK, store: storeCar }
 
-export const createCar = (body: BodyOf<'createCar'>): Write<Car> => write(endpoints.createCar, { body }, AFTER_CAR_WRITE)
+export const createCar = (body: BodyOf<'createCar'>): Write<Car> =>
+  write(endpoints.createCar, { body }, AFTER_CAR_WRITE)
 
 export const updateCar = (id: string, body: BodyOf<'updateCar'>): Write<Car> =>
   write(endpoints.updateCar, { params: { id }, body }, AFTER_CAR_WRITE)

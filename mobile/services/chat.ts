@@ -1,9 +1,11 @@
-import { type Ack, type ClientEvents, type Conversation, endpoints, type Message, type MessageDraft } from '@rental/contract'
+import {
+  type Ack, type ClientEvents, type Conversation, endpoints, type Message, type MessageDraft,
+} from '@rental/contract'
 import type { QueryClient } from '@tanstack/react-query'
 import type { Socket } from 'socket.io-client'
 import { REQUEST_TIMEOUT_MS } from '@/config/settings'
 import type { Translate } from '@/lang/i18n'
-import { type PagedRead, pagedRead, type Read, read } from '@/services/data/read'
+import { type PagedRead, pagedRead, type Read, read, withItems } from '@/services/data/read'
 import { refetchAfterEvent } from '@/services/data/refetch'
 import type { Write } from '@/services/data/write'
 import { Failure } from '@/services/failure'
@@ -48,18 +50,17 @@ const storeMessage = async (client: QueryClient, message: Message): Promise<void
   // An answer on its way may predate the message, and a stale thread may have a gap before it.
   const mustRefetch = state?.isInvalidated || state?.fetchStatus === 'fetching'
   void client.cancelQueries({ queryKey })
-  client.setQueryData(queryKey, (data) => data && {
-    ...data,
-    pages: data.pages.map((page, index) => (index > 0
-      ? page
-      : { ...page, items: [message, ...page.items.filter(({ id }) => id !== message.id)].sort((a, b) => b.position - a.position) })),
-  })
+  const withMessage = (items: Message[]): Message[] =>
+    [message, ...items.filter(({ id }) => id !== message.id)].sort((a, b) => b.position - a.position)
+  client.setQueryData(queryKey, (thread) =>
+    thread && withItems(thread, (items, page) => (page === thread.pages[0] ? withMessage(items) : items)))
   if (mustRefetch) {
     await client.invalidateQueries({ queryKey })
   }
 }
 
-export const onConversationChanged = (client: QueryClient): void => refetchAfterEvent(client, ['unread', 'conversations'])
+export const onConversationChanged = (client: QueryClient): void =>
+  refetchAfterEvent(client, ['unread', 'conversations'])
 
 export const onMessage = (client: QueryClient, message: Message): void => {
   void storeMessage(client, message)
@@ -81,4 +82,5 @@ export const markRead = (socket: Socket, conversationId: string, upToId: string)
   ask(socket, 'conversation:read', { chat_channel_id: conversationId, message_id: upToId })
 
 /** A message in one line. */
-export const previewOf = ({ text, image_url }: Message, t: Translate): string => text?.replace(/\s+/g, ' ') ?? t(image_url ? 'chat.photo' : 'location.pin')
+export const previewOf = ({ text, image_url }: Message, t: Translate): string =>
+  text?.replace(/\s+/g, ' ') ?? t(image_url ? 'chat.photo' : 'location.pin')

@@ -3,7 +3,6 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker'
 import { API_URL } from '@/config/settings'
 import { type AnswerTo, send } from '@/services/data/api'
-import type { Intent } from '@/services/data/intent'
 import type { Write } from '@/services/data/write'
 import { Failure, toFailure } from '@/services/failure'
 import { imagePart } from '@/services/imagePart'
@@ -12,7 +11,8 @@ import { imagePart } from '@/services/imagePart'
 const LONGEST_SIDE = 1600
 
 export const pickImages = async (limit: number): Promise<ImagePickerAsset[]> => {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: limit > 1, selectionLimit: limit })
+  const selection = { allowsMultipleSelection: limit > 1, selectionLimit: limit }
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', ...selection })
   return assets ?? []
 }
 
@@ -31,7 +31,7 @@ const shrink = async ({ uri, width, height, mimeType }: ImagePickerAsset): Promi
 }
 
 /** Answers the image's address on the server. */
-const uploadImage = async (image: ImagePickerAsset, intent: Intent): Promise<string> => {
+const uploadImage = async (image: ImagePickerAsset, idempotencyKey: string): Promise<string> => {
   if ((image.fileSize ?? 0) > LIMITS.imageBytes) {
     throw new Failure('too_large')
   }
@@ -40,7 +40,6 @@ const uploadImage = async (image: ImagePickerAsset, intent: Intent): Promise<str
   })
   const body = new FormData()
   body.append('file', await imagePart(uri))
-  const idempotencyKey = intent.keyFor(image.uri)
   return (await send<AnswerTo<'upload'>>(endpoints.upload, { body, idempotencyKey })).url
 }
 
@@ -50,7 +49,7 @@ export const uploadImages = (waiting: ImagePickerAsset[], onUploaded: (url: stri
     let failure: Failure | undefined
     for (const image of [...waiting]) {
       try {
-        onUploaded(await uploadImage(image, intent))
+        onUploaded(await uploadImage(image, intent.keyFor([image.uri, waiting.length])))
       } catch (error) {
         failure = toFailure(error)
         if (failure.canRetry) {

@@ -1,5 +1,5 @@
 import { type Booking, bookingSchema, endpoints, type Home } from '@rental/contract'
-import { hashKey, type QueryClient } from '@tanstack/react-query'
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query'
 import { listBookings } from '@/services/bookingLists'
 import { readFleet } from '@/services/cars'
 import { listConversations } from '@/services/chat'
@@ -58,7 +58,8 @@ export const feedOfflineLists = (client: QueryClient): (() => void) => client.ge
     const cached = client.getQueryState(queryKey)
     if (cached?.isInvalidated && cached.fetchStatus === 'idle') {
       // A prefix also matches the lists with more filters, which these rows may not pass.
-      amend(client, queryKey, (pages, key) => (hashKey(key) === hashKey(queryKey) ? withFresh(pages, fresh, list) : pages))
+      const isThisList = (key: QueryKey): boolean => hashKey(key) === hashKey(queryKey)
+      amend(client, queryKey, (pages, key) => (isThisList(key) ? withFresh(pages, fresh, list) : pages))
     }
   }
 })

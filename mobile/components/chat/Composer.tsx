@@ -31,19 +31,22 @@ const Composer = ({ conversationId, thread, onSent }: ComposerProps): ReactEleme
 
   const text = typed.trim()
   const attaching = upload.busy || attachment.busy
-  const canAttach = connected && !attaching && !attachment.unconfirmed
-  const canSend = connected && text !== '' && excess <= 0
+  const attach = { writes: true, disabled: !connected || attaching || attachment.unconfirmed !== undefined }
+  const pickPhoto = (): void => void upload.pick(1)
+  const send = { writes: true, disabled: !connected || !text || excess > 0, onPress: () => message.send({ text }) }
   const spinner = <ActivityIndicator color={colors.brand} aria-label={t('chat.sending')} style={styles.spinner} />
   return (
     <>
       <SaveError write={upload} />
       <UnconfirmedMessage outgoing={attachment} />
       <UnconfirmedMessage outgoing={message} />
-      {online && !connected && <Text variant="caption" color="muted" align="center" aria-live="polite">{t('chat.connecting')}</Text>}
+      {online && !connected && (
+        <Text variant="caption" color="muted" align="center" aria-live="polite">{t('chat.connecting')}</Text>
+      )}
       {excess > 0 && <Text variant="caption" color="error" role="alert">{t('chat.tooLong', { count: excess })}</Text>}
       <View style={styles.bar}>
-        {attaching ? spinner : <IconButton writes icon="image" label={t('chat.sendPhoto')} disabled={!canAttach} onPress={() => upload.pick(1)} />}
-        <IconButton writes icon="place" label={t('chat.sharePin')} disabled={!canAttach} onPress={() => setSharingPin(true)} />
+        {attaching ? spinner : <IconButton {...attach} icon="image" label={t('chat.sendPhoto')} onPress={pickPhoto} />}
+        <IconButton {...attach} icon="place" label={t('chat.sharePin')} onPress={() => setSharingPin(true)} />
         <TextInput
           multiline
           aria-label={t('chat.message')}
@@ -55,9 +58,7 @@ const Composer = ({ conversationId, thread, onSent }: ComposerProps): ReactEleme
           onChangeText={setTyped}
           style={styles.input}
         />
-        {message.busy
-          ? spinner
-          : <IconButton writes icon="send" label={t('chat.send')} color={colors.primary} disabled={!canSend} onPress={() => message.send({ text })} />}
+        {message.busy ? spinner : <IconButton {...send} icon="send" label={t('chat.send')} color={colors.primary} />}
       </View>
       {sharingPin && (
         <SharePinDialog

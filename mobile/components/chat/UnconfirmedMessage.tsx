@@ -27,7 +27,8 @@ const UnconfirmedMessage = ({ outgoing }: { outgoing: Outgoing }): ReactElement 
       {kind !== 'text' && <IconButton icon="delete-outline" label={t('common.discard')} onPress={discard} />}
     </>
   )
-  return <Banner tone="danger" message={failure ? failureText(failure) : t(`chat.unconfirmed.${kind}`)} action={actions} />
+  const message = failure ? failureText(failure) : t(`chat.unconfirmed.${kind}`)
+  return <Banner tone="danger" message={message} action={actions} />
 }
 
 export default UnconfirmedMessage

@@ -3,8 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form'
 import type { Bound } from '@/components/form/FormText'
 import TimeField, { type TimeFieldProps } from '@/components/form/TimeField'
 
-type FormTimeProps<Typed extends FieldValues, Values> =
-  Bound<Typed, Values> & Omit<TimeFieldProps, 'value' | 'onChange' | 'error'>
+type FormTimeProps<Typed extends FieldValues, Values>
+  = Bound<Typed, Values> & Omit<TimeFieldProps, 'value' | 'onChange' | 'error'>
 
 /** A day and a time, which the form holds as an ISO instant. */
 const FormTime = <Typed extends FieldValues, Values>(

@@ -69,13 +69,16 @@ const isOurAnswer = ({ response, produces }: Endpoint, { data, headers }: AxiosR
   ? produces.some((type) => String(headers['content-type']).startsWith(type))
   : !response || typeof data === 'object')
 
+type JsonInput<E extends Endpoint> = E extends { body: object } ? { body: Sent<E, 'body'> } : { body?: undefined }
+
 export type CallInput<E extends Endpoint>
   = & (keyof ParamsOf<E> extends never ? { params?: undefined } : { params: ParamsOf<E> })
-    & (E extends { upload: true } ? { body: FormData } : E extends { body: object } ? { body: Sent<E, 'body'> } : { body?: undefined })
+    & (E extends { upload: true } ? { body: FormData } : JsonInput<E>)
     & { query?: Sent<E, 'query'>, signal?: AbortSignal }
 
 /** The input may be left out where the route needs none. */
-export type CallArguments<E extends Endpoint> = Record<never, never> extends CallInput<E> ? [input?: CallInput<E>] : [input: CallInput<E>]
+export type CallArguments<E extends Endpoint>
+  = Record<never, never> extends CallInput<E> ? [input?: CallInput<E>] : [input: CallInput<E>]
 
 export type Answer<E extends Endpoint> = E extends { produces: string[] } ? ArrayBuffer : AnswerOf<E>
 

@@ -13,7 +13,7 @@ const KEEP_MS = 14 * DAY_MS
 /** In characters. Android cannot read back an entry of over 2 MB. */
 const STORED_LENGTH = 1_000_000
 
-/** Raise it when a cached answer changes shape: a cache in another format is dropped, since screens would misread it. */
+/** Raise it when a cached answer changes shape: a cache in another format is dropped, not misread. */
 const FORMAT = 2
 
 /** A write is never queued while offline, and never repeated by itself. */
@@ -63,7 +63,10 @@ export const openCache = (token: string): Pick<PersistQueryClientProviderProps, 
     maxAge: KEEP_MS,
     buster: `${FORMAT}:${Constants.expoConfig?.version}:${token.slice(-10)}`,
     hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
-    dehydrateOptions: { shouldDehydrateQuery: ({ state }) => state.data !== undefined && state.status !== 'pending', shouldDehydrateMutation: () => false },
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state }) => state.data !== undefined && state.status !== 'pending',
+      shouldDehydrateMutation: () => false,
+    },
     persister: createAsyncStoragePersister({
       key: CACHE_KEY,
       serialize,

@@ -43,8 +43,10 @@ export const read = <E extends Endpoint>(
   endpoint: E,
   input: CallInput<E>,
   options?: ReadOptions<Answer<E>>,
-): Read<Answer<E>> =>
-  composedRead([root, endpoint.path, input], (signal) => send(endpoint, { ...input as UncheckedInput, signal }), options)
+): Read<Answer<E>> => {
+  const fetch = (signal: AbortSignal): Promise<Answer<E>> => send(endpoint, { ...input as UncheckedInput, signal })
+  return composedRead([root, endpoint.path, input], fetch, options)
+}
 
 type ItemOf<E extends Endpoint> = Answer<E> extends Page<infer Item> ? Item : never
 
