@@ -225,4 +225,13 @@ describe('a swap', () => {
     expect(await yard.free('2027-03-07', '2027-03-08')).toEqual([1, 2])
     expect(await faults(yard.act(booking, 'return', { odometer_in: 5001, returned_at: march(5) }))).toEqual({ returned_at: 'return_before_pickup' })
   })
+
+  it('while overdue leaves no booked time for an undone return to take back', async () => {
+    const booking = await yard.out(march(4), march(5), 0)
+    await yard.accepted(march(6, '08:00'), march(6, '09:00'), 1)
+    await server.setClock(march(7))
+    await ok(swap(booking, 1))
+    await back(booking, march(7, '12:00'), 5001)
+    expect(await ok(yard.act(booking, 'undo', { state: 'returned' }))).toMatchObject({ state: 'picked_up', overdue: true })
+  })
 })

@@ -35,6 +35,10 @@ const planTakingBack = async (scope: Scope, booking: BookingRecord, stock: Stock
   await requireAlone(scope, booking, use)
   const uses = withLastUse(booking, use)
   const { bookedFrom, end, to } = heldTime(stayOf(booking), uses, uses.length - 1, scope.clock.zone)
+  if (bookedFrom === end) {
+    // It got this unit while overdue, so none of its booked time is left to take back.
+    return { unitId, caution: null, moves: [] }
+  }
   const from = dayOf(bookedFrom, scope.clock.zone)
   const want = { id: booking.id, start: bookedFrom, end, from, to, unitId, limit: 'in_service', ignoresBlocks: true } as const
   return requirePlan(scope, stock, want, { makeRoom: true, refusal: 'unit_unavailable' })
