@@ -1,10 +1,10 @@
 // The embedded database has one connection and cannot show a race, so these need TEST_DATABASE_URL.
 import { randomUUID } from 'node:crypto'
-import pg from 'pg'
 import { clientOf, ok } from '../../testing/client'
 import { POSTGRES_URL } from '../../testing/postgres'
 import { START, startTestServer } from '../../testing/server'
 import { createCar, createOwner, createRenter, requestBooking } from '../../testing/world'
+import { holdLocks, pauseWritesOf, untilWaiting, waitingCalls } from './support/locks'
 import { eventually, HOUR, march, outcome, tally } from './support/suite'
 
 const ROUNDS = 25
@@ -97,27 +97,17 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
     }
   })
 
-  const waitingCalls = async () => (await second.sql("select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'")).length
-
-  /** Holds the locks of a statement until a call waits for them, then commits. */
-  const whileHolding = async (statement, values, start, meanwhile) => {
-    const holder = new pg.Client(first.databaseUrl)
-    await holder.connect()
-    try {
-      await holder.query('begin')
-      await holder.query(statement, values)
-      const answers = start()
-      await eventually(async () => expect(await waitingCalls()).toBe(1))
-      await meanwhile()
-      await holder.query('commit')
-      return await answers
-    } finally {
-      await holder.end()
-    }
+  /** Keeps a holder's locks until a call waits for them and `meanwhile` is done. */
+  const whileHeld = async (holder, start, meanwhile) => {
+    const answers = start()
+    await untilWaiting(second, 1).then(meanwhile).finally(holder.release)
+    return answers
   }
 
-  /** Accept writes its user into the booking, so holding that user's row stops it between its checks and its commit. */
-  const duringAccept = (booking, meanwhile) => whileHolding('select from users where email = $1 for update', [here.email], () => accept(booking), meanwhile)
+  const whileHolding = async (statement, values, ...calls) => whileHeld(await holdLocks(first, statement, values), ...calls)
+
+  const duringAccept = async (booking, meanwhile) =>
+    whileHeld(await pauseWritesOf(first, here), () => accept(booking), meanwhile)
 
   it('a closing override waits for an accept that has passed its checks, and sees it', async () => {
     const car = await createCar(here)
@@ -125,7 +115,7 @@ const times = (count, make) => Promise.all(Array.from({ length: count }, (_, ind
     let answered = false
     const answer = await duringAccept(await request(car), async () => {
       closing = bookedWhenClosed(car).finally(() => (answered = true))
-      await eventually(async () => expect(answered || await waitingCalls() === 2).toBe(true))
+      await eventually(async () => expect(answered || await waitingCalls(second) === 2).toBe(true))
     })
     expect([answer, await closing]).toEqual([200, 1])
   })
