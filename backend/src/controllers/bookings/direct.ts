@@ -11,8 +11,7 @@ import { findBooking, isBookingIdTaken } from '../../models/bookings/view'
 import { type Actor, applyMoves, insertBooking, type MovedBooking } from '../../models/bookings/writes'
 import { type Scope, withStockLock } from '../../models/scope'
 import { findCar } from '../../models/stock/cars'
-import { loadFleetAhead, loadStockAhead } from '../../models/stock/stock'
-import { loadFleetTerms, loadSellingTerms } from '../../models/stock/terms'
+import { loadPricedFleet, loadPricedStock } from '../../models/stock/pricedStock'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { requireRentable } from './dateChecks'
@@ -32,9 +31,6 @@ const directWant = (
   requireRentable({ span, source: 'direct' }, clock)
   return { id, ...span, ...daysTouched(span, clock.zone), limit: 'in_service', clearOfEnded: true }
 }
-
-/** An ended hold matters only to a booking that reaches back to today or before. */
-const endedSince = (want: Want, { today }: Clock): string | null => (want.from <= today ? want.from : null)
 
 const directTariff = (terms: SellingTerms, driverPrice: number): Tariff =>
   listTariff(terms, { driverPrice, feePercent: 0 })
@@ -58,13 +54,9 @@ const roomIn = (stock: Stock, want: Want, clock: Clock): Pick<AvailableCar, 'uni
 export const readAvailability: Controller<'readAvailability'> = async ({ scope, query }) => {
   const { clock } = scope
   const want = directWant(query(), clock)
-  const [stockOf, termsByCar] = await Promise.all([
-    loadFleetAhead(scope, endedSince(want, clock)),
-    loadFleetTerms(scope, want),
-  ])
-  const items = [...termsByCar].flatMap(([carId, terms]) => {
-    const room = roomIn(stockOf(carId), want, clock)
-    return room ? [{ car_model_id: carId, ...room, ...listPrices(terms, want, clock.zone) }] : []
+  const items = (await loadPricedFleet(scope, want)).flatMap((stock) => {
+    const room = roomIn(stock, want, clock)
+    return room ? [{ car_model_id: stock.carId, ...room, ...listPrices(stock.terms, want, clock.zone) }] : []
   })
   return { items }
 }
@@ -72,7 +64,7 @@ export const readAvailability: Controller<'readAvailability'> = async ({ scope, 
 export const planDirectBooking: Controller<'planDirectBooking'> = async ({ scope, params, query }) => {
   found(await findCar(scope, params.id))
   const want = directWant(query(), scope.clock)
-  const stock = await loadStockAhead(scope, params.id, endedSince(want, scope.clock))
+  const stock = await loadPricedStock(scope, params.id, want)
   return showPlan(scope, stock, await requirePlan(scope, stock, want, { makeRoom: true, refusal: 'no_unit_free' }))
 }
 
@@ -82,12 +74,12 @@ const placeBooking = async (scope: Scope, userId: string, sent: NewBooking): Pro
   const { id, car_model_id: carId, with_driver, notes = null } = sent
   const actor: Actor = { userId }
   const want = { ...directWant(sent, clock), unitId: sent.unit_id ?? undefined }
-  const terms = await loadSellingTerms(scope, carId, want)
+  const stock = await loadPricedStock(scope, carId, want)
+  const { terms } = stock
   const driverPrice = with_driver ? terms.driverPrice : 0
   if (driverPrice === null) {
     throw invalid('with_driver', 'no_driver')
   }
-  const stock = await loadStockAhead(scope, carId, endedSince(want, clock))
   const plan = await requirePlan(scope, stock, want, { makeRoom: sent.make_room, refusal: 'no_unit_free' })
 
   const moved = await applyMoves(scope, actor, { carId, stock, plan })

@@ -3,6 +3,7 @@ import {
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
+import { prepared } from '../../database/prepared'
 import type { RunsByCar } from '../../database/tables'
 import { found } from '../../utils/errors'
 import type { Scope } from '../scope'
@@ -29,20 +30,15 @@ export const sellingTerms = (range: DayRange): RawBuilder<SellingTerms> => sql`(
     'noticeMinutes', seller.notice_minutes, 'handoverHours', seller.handover_hours)
   from businesses seller where seller.id = c.business_id)`
 
-const readTerms = async (scope: Scope, which: RawBuilder<boolean>, span: Span): Promise<Map<string, SellingTerms>> => {
-  const { rows } = await sql<{ id: string, terms: SellingTerms }>`
-    select c.id, ${sellingTerms(termDays(span, scope.clock.zone))} as terms
-    from car_models c where c.business_id = ${scope.businessId} and ${which}`.execute(scope.db)
-  return new Map(rows.map(({ id, terms }) => [id, terms]))
-}
+const readTerms = prepared((asked: DayRange & { businessId: string, carId: string }) => sql<{ terms: SellingTerms }>`
+  select ${sellingTerms(asked)} as terms
+  from car_models c where c.business_id = ${asked.businessId} and c.id = ${asked.carId}`)
 
 /** Enough to price a rental of one model over this time, and to test it against the selling rules. */
-export const loadSellingTerms = async (scope: Scope, carId: string, span: Span): Promise<SellingTerms> =>
-  found((await readTerms(scope, sql`c.id = ${carId}`, span)).get(carId))
-
-/** The same for every model that is not deleted, by its id. */
-export const loadFleetTerms = (scope: Scope, span: Span): Promise<Map<string, SellingTerms>> =>
-  readTerms(scope, sql`c.deleted_at is null`, span)
+export const loadSellingTerms = async (scope: Scope, carId: string, span: Span): Promise<SellingTerms> => {
+  const [row] = await readTerms(scope.db, { ...termDays(span, scope.clock.zone), businessId: scope.businessId, carId })
+  return found(row).terms
+}
 
 /** Removes the runs that reach into these cells' days, and gives them by model. */
 const takeRuns = async ({ db, businessId }: Scope, { carIds, dates }: Cells): Promise<RunsByCar> => {
