@@ -29,7 +29,7 @@ describe('GET /renters/:id', () => {
 
     await requestBooking(server, here.car, ...LATER, { renter_id: renter.id })
     const staff = await createStaff(server, here.owner)
-    expect(await ok(staff.get(`/renters/${renter.id}`))).toEqual({ ...renter, rentals: [] })
+    expect(await ok(staff.get(`/renters/${renter.id}`))).toEqual({ ...renter, source: 'marketplace', rentals: [] })
   })
 
   it('lists the returned and cancelled bookings here, latest first', async () => {
