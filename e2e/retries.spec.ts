@@ -331,6 +331,18 @@ const WRITES = {
       await expect(app.text(`${PLATES[0]} · Service`)).not.toHaveCount(0)
     },
   },
+  'edit a block': {
+    call: /^PATCH .*\/blocks\//,
+    reach: async ({ app, owner, car, open }) => {
+      const block = await ok(owner.post(`/cars/${car.id}/blocks`, { unit_id: car.units[0].id, from: day(2), to: day(2) }))
+      await open(`cars/${car.id}/allotment`)
+      await app.text(`${block.plate} · Service`).click()
+      await app.button('Edit block').click()
+      await app.field('To').fill(day(3))
+    },
+    send: ({ app }) => app.button('Save').click(),
+    shows: ({ free }) => expect(free(3)).toHaveText('1'),
+  },
   'remove a block': {
     call: /^DELETE .*\/blocks\//,
     reach: async ({ app, owner, car, open }) => {

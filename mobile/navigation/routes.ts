@@ -42,8 +42,10 @@ export type ScreenParams = {
   Allotment: { carId: string, date?: Day, view?: CalendarView }
   /** `dates` chooses just those days. The view decides what the editor offers first. */
   EditDays: { carId: string, date?: Day, dates?: Day[], view?: CalendarView }
-  BlockUnit: { carId: string, date?: Day, unitId?: string, reason?: BlockReason }
-  UnitTimeline: { carId: string, unitId?: string, date?: Day }
+  /** With `blockId` it edits that block. */
+  BlockUnit: { carId: string, date?: Day, unitId?: string, reason?: BlockReason, blockId?: string }
+  /** Without `carId` it shows the whole fleet. */
+  UnitTimeline: { carId?: string, unitId?: string, date?: Day } | undefined
   FleetOverview: { date?: Day, view?: CalendarView } | undefined
   EditFleet: { date?: Day, view?: CalendarView } | undefined
   CarStatistics: PeriodParams & { carId: string }
@@ -91,7 +93,7 @@ export const memberLinks = linksTo({
   Allotment: 'cars/:carId/allotment',
   EditDays: { path: 'cars/:carId/allotment/edit', parse: { dates: (dates: string) => dates.split(',') } },
   BlockUnit: 'cars/:carId/block',
-  UnitTimeline: 'cars/:carId/timeline',
+  UnitTimeline: { path: 'fleet/timeline', alias: ['cars/:carId/timeline'] },
   FleetOverview: 'fleet/overview',
   EditFleet: 'fleet/edit',
   CarStatistics: 'cars/:carId/statistics',

@@ -1,5 +1,6 @@
 import type { FleetRow } from '@rental/contract'
 import { type ReactElement, useDeferredValue, useState } from 'react'
+import CarSearchField from '@/components/allotment/CarSearchField'
 import DayPager from '@/components/allotment/DayPager'
 import DayTable from '@/components/allotment/DayTable'
 import { CalendarKey } from '@/components/allotment/Key'
@@ -10,7 +11,6 @@ import Dialog from '@/components/base/Dialog'
 import EmptyState from '@/components/base/EmptyState'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
-import TextField from '@/components/form/TextField'
 import { useSession } from '@/context/SessionContext'
 import { useDayAhead, useDayWindow } from '@/hooks/useDayWindow'
 import { useLastEdit } from '@/hooks/useLastEdit'
@@ -79,7 +79,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
         { icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) },
       ]}
       scroll={false}
-      top={<TextField label={t('allotment.overview.search')} value={typed} onChangeText={setTyped} autoCorrect={false} returnKeyType="search" clearButtonMode="while-editing" />}
+      top={<CarSearchField value={typed} onChange={setTyped} />}
       footer={footer}
     >
       <DayPager window={window} />

@@ -20,6 +20,12 @@ const FleetScreen = (): ReactElement => {
   const overview = (
     <Card rows>
       <Row icon="calendar-view-month" title={t('fleet.overview')} subtitle={t('fleet.overviewHint')} onPress={() => navigation.navigate('FleetOverview')} />
+      <Row
+        icon="view-timeline"
+        title={t('fleet.detail.timeline')}
+        subtitle={t('fleet.detail.timelineHint')}
+        onPress={() => navigation.navigate('UnitTimeline')}
+      />
     </Card>
   )
   return (

@@ -1,88 +1,82 @@
-import type { Block } from '@rental/contract'
-import { type ReactElement, type ReactNode, useState } from 'react'
-import BarDialog from '@/components/allotment/BarDialog'
-import BlockDialog from '@/components/allotment/BlockDialog'
-import { CELL_TEXT } from '@/components/allotment/DayMarks'
+import { dayField } from '@rental/contract'
+import { rangesMeet } from '@rental/rules'
+import { type ReactElement, useDeferredValue, useState } from 'react'
+import CarSearchField from '@/components/allotment/CarSearchField'
 import DayPager from '@/components/allotment/DayPager'
-import DayTable from '@/components/allotment/DayTable'
-import { Key } from '@/components/allotment/Key'
-import { BAR_LOOKS } from '@/components/allotment/TimelineBar'
-import { TimelineBackdrop, TimelineRow } from '@/components/allotment/TimelineRow'
-import Button from '@/components/base/Button'
-import EmptyState from '@/components/base/EmptyState'
-import Icon from '@/components/base/Icon'
+import Dialog from '@/components/base/Dialog'
+import type { IconButtonProps } from '@/components/base/IconButton'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
-import Text from '@/components/base/Text'
-import { tones } from '@/config/theme'
-import { carName, useCar } from '@/hooks/useCars'
-import { useDayAhead, useDayWindow } from '@/hooks/useDayWindow'
+import TimelineKey from '@/components/timeline/TimelineKey'
+import TimelineTable from '@/components/timeline/TimelineTable'
+import { carName, liveUnits, useCars } from '@/hooks/useCars'
+import { useDayWindow } from '@/hooks/useDayWindow'
+import { useToday } from '@/hooks/useNow'
 import { useRead } from '@/hooks/useRead'
 import { useT } from '@/hooks/useT'
 import type { ScreenProps } from '@/navigation/routes'
-import { readTimeline } from '@/services/blocks'
+import { readTimeline } from '@/services/timeline'
+import type { TimelineScale } from '@/utils/timeline'
 
-const KEY = [
-  ['accepted', 'states.accepted'],
-  ['picked_up', 'states.picked_up'],
-  ['overdue', 'allotment.timeline.overdue'],
-  ['atRisk', 'allotment.timeline.atRisk'],
-  ['blocked', 'allotment.timeline.blocked'],
-] as const
+/** No more than these fit on a small phone, and need no search. */
+const FEW_UNITS = 6
 
-const markOf = (kind: keyof typeof BAR_LOOKS): ReactNode => <Icon name={BAR_LOOKS[kind].icon} size={13} color={tones[BAR_LOOKS[kind].tone].text} />
-
-const UnitTimelineScreen = ({ navigation, route: { params: { carId, date } } }: ScreenProps<'UnitTimeline'>): ReactElement => {
+/** The whole fleet's plates by the hour, or one model's. */
+const UnitTimelineScreen = ({ navigation, route: { params = {} } }: ScreenProps<'UnitTimeline'>): ReactElement => {
   const t = useT()
-  const focus = useDayAhead(date)
-  const window = useDayWindow(focus)
+  const { carId, unitId } = params
+  const today = useToday()
+  const asked = dayField.safeParse(params.date).data ?? today
+  const window = useDayWindow(asked, { looksBack: true })
   const { range } = window
-  const { data: car } = useCar(carId)
-  const query = useRead(readTimeline(carId, range))
-  const [openBooking, setOpenBooking] = useState<string>()
-  const [openBlock, setOpenBlock] = useState<Block>()
+  const query = useRead(readTimeline(range, carId))
+  const fleet = useCars().data ?? []
+  const car = fleet.find(({ id }) => id === carId)
+  const [scale, setScale] = useState<TimelineScale>('days')
+  const [keyShown, setKeyShown] = useState(false)
+  const [typed, setTyped] = useState('')
+  const search = useDeferredValue(typed)
 
-  const table = ({ units, bookings, blocks }: NonNullable<typeof query.data>): ReactElement => (
-    <>
-      <DayTable
-        range={range}
-        focus={focus}
-        items={units}
-        keyOf={(unit) => unit.id}
-        corner={t('allotment.timeline.units', { count: units.length })}
-        label={(unit) => <Text {...CELL_TEXT} numberOfLines={2} variant="label">{unit.plate}</Text>}
-        backdrop={<TimelineBackdrop range={range} />}
-        row={({ id, plate }, scrolled) => (
-          <TimelineRow
-            range={range}
-            plate={plate}
-            bookings={bookings.filter((booking) => booking.unit_id === id)}
-            blocks={blocks.filter((block) => block.unit_id === id)}
-            scrolled={scrolled}
-            onOpenBooking={setOpenBooking}
-            onOpenBlock={setOpenBlock}
-          />
-        )}
-        onRefresh={query.refetch}
-      />
-      <Key entries={KEY.map(([kind, meaning]) => [markOf(kind), t(meaning)])} />
-    </>
-  )
+  const unitCount = (car ? [car] : fleet).flatMap(liveUnits).length
+  const focus = [asked, today].find((day) => rangesMeet(range, { from: day, to: day })) ?? range.from
+  const zoom = (): void => setScale(scale === 'days' ? 'hours' : 'days')
+  const showFleet: IconButtonProps = {
+    icon: 'filter-list-off',
+    label: t('allotment.timeline.showFleet'),
+    onPress: () => navigation.setParams({ carId: undefined }),
+  }
 
-  const canBlock = query.error?.code !== 'not_found' && query.data?.units.length !== 0
   return (
     <Screen
       title={t('allotment.timeline.title')}
-      subtitle={car && carName(car)}
+      subtitle={carId ? car && carName(car) : t('allotment.timeline.fleet')}
+      actions={[
+        ...carId && fleet.length > 1 ? [showFleet] : [],
+        scale === 'days'
+          ? { icon: 'zoom-in', label: t('allotment.timeline.showHours'), onPress: zoom }
+          : { icon: 'zoom-out', label: t('allotment.timeline.showDays'), onPress: zoom },
+        { icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) },
+      ]}
       scroll={false}
-      footer={canBlock && <Button small writes variant="secondary" icon="build" label={t('allotment.block.title')} onPress={() => navigation.navigate('BlockUnit', { carId, date: range.from })} />}
+      top={(unitCount > FEW_UNITS || typed !== '') && <CarSearchField value={typed} onChange={setTyped} />}
     >
       <DayPager window={window} />
-      <QueryState key={range.from} query={query}>
-        {(timeline) => (timeline.units.length > 0 ? table(timeline) : <EmptyState icon="directions-car" title={t('allotment.timeline.noUnits')} message={t('allotment.timeline.noUnitsHint')} />)}
+      <QueryState key={`${carId}/${range.from}`} query={query}>
+        {(timeline) => (
+          <TimelineTable
+            timeline={timeline}
+            range={range}
+            focus={focus}
+            unitId={unitId}
+            grouped={!carId}
+            search={search}
+            scale={scale}
+            onZoom={zoom}
+            onRefresh={query.refetch}
+          />
+        )}
       </QueryState>
-      {openBooking && <BarDialog bookingId={openBooking} onClose={() => setOpenBooking(undefined)} />}
-      {openBlock && <BlockDialog carId={carId} block={openBlock} onClose={() => setOpenBlock(undefined)} />}
+      {keyShown && <Dialog title={t('allotment.key.title')} onClose={() => setKeyShown(false)}><TimelineKey /></Dialog>}
     </Screen>
   )
 }

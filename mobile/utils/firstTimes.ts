@@ -1,7 +1,10 @@
 import { addDays, type Clock, type Day, dayOf, instantAt, MINUTE_MS, timeOfDay } from '@rental/rules'
+import type { Gap } from '@/utils/timeline'
 
 const STEP_MS = 15 * MINUTE_MS
 const USUAL_PICKUP = '09:00'
+
+const nextStep = (ms: number): number => Math.ceil(ms / STEP_MS) * STEP_MS
 
 /** The same time of day, this many days on. */
 export const daysLater = (instant: string, days: number, zone: string): string => {
@@ -18,5 +21,15 @@ export const firstStart = (
 ): string => {
   const morning = date && date !== today ? instantAt(date, USUAL_PICKUP, zone) : NaN
   const asked = [Date.parse(startAt ?? ''), morning].find(Number.isFinite)
-  return new Date(asked ?? Math.ceil(now / STEP_MS) * STEP_MS).toISOString()
+  return new Date(asked ?? nextStep(now)).toISOString()
+}
+
+/**
+ * Where a booking starts that is asked for by a tap in a gap: at the first of the `wishes` that lies before the gap's
+ * end, but not before the unit is ready.
+ */
+export const startInGap = (gap: Gap, wishes: number[], turnaroundMinutes: number | null): number => {
+  const ready = gap.start + (gap.followsRental ? turnaroundMinutes ?? 0 : 0) * MINUTE_MS
+  const wished = wishes.find((wish) => wish < gap.end) ?? gap.start
+  return Math.max(wished, nextStep(ready))
 }

@@ -1,5 +1,5 @@
 import { CALENDAR_DAYS } from '@rental/contract'
-import { addDays, type Day } from '@rental/rules'
+import { addDays, type Day, laterDay } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import MonthDialog from '@/components/allotment/MonthDialog'
@@ -14,7 +14,7 @@ import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
 
 /** Names the days on show, and turns to others: 30 at a time, or straight to a month. */
-const DayPager = ({ window: { range, horizon, startAt } }: { window: DayWindow }): ReactElement => {
+const DayPager = ({ window: { range, home, earliest, horizon, startAt } }: { window: DayWindow }): ReactElement => {
   const t = useT()
   const format = useFormat()
   const today = useToday()
@@ -30,10 +30,18 @@ const DayPager = ({ window: { range, horizon, startAt } }: { window: DayWindow }
         <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.range}>{format.dayRange(range)}</Text>
         <Icon name="arrow-drop-down" />
       </Touchable>
-      {range.from > today && <IconButton icon="today" label={t('common.today')} color={colors.link} onPress={() => startAt(today)} />}
-      <IconButton icon="chevron-left" label={t('allotment.earlier')} color={colors.text} disabled={range.from <= today} onPress={() => startAt(addDays(range.from, -CALENDAR_DAYS))} />
+      {range.from !== home && (
+        <IconButton icon="today" label={t('common.today')} color={colors.link} onPress={() => startAt(home)} />
+      )}
+      <IconButton
+        icon="chevron-left"
+        label={t('allotment.earlier')}
+        color={colors.text}
+        disabled={range.from <= earliest}
+        onPress={() => startAt(addDays(range.from, -CALENDAR_DAYS))}
+      />
       <IconButton icon="chevron-right" label={t('allotment.later')} color={colors.text} disabled={range.to >= horizon} onPress={() => startAt(addDays(range.to, 1))} />
-      {jumping && <MonthDialog reach={{ from: today, to: horizon }} shown={range.from} onPick={jump} onClose={() => setJumping(false)} />}
+      {jumping && <MonthDialog reach={{ from: today, to: horizon }} shown={laterDay(range.from, today)} onPick={jump} onClose={() => setJumping(false)} />}
     </View>
   )
 }
