@@ -18,7 +18,7 @@ const liveCars = ({ businessId }: Scope): RawBuilder<unknown> =>
   sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
 
 const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuilder<unknown> => sql`
-  ${stockColumns({ range, past: range.from < clock.today })},
+  ${stockColumns({ range, past: range.from < clock.today, notes: true })},
   c.daily_price as base_price,
   ${termRuns(range)} as runs,
   ${jsonRows(sql`

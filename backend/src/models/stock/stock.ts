@@ -40,12 +40,13 @@ export const stockBlocks = (range: DayRange): RawBuilder<unknown> => jsonRows(sq
   select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)
 
 /** The columns of a `Stock`, for the model `c`. */
-const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+const columnsWith = (range: DayRange, holds: RawBuilder<unknown>, notes = false): RawBuilder<unknown> => sql`
   ${stockUnits} as units,
   ${stockBlocks(range)} as blocks,
   ${jsonRows(sql`
-    select date, open_units as "openUnits", note from allotment_overrides
-    where car_model_id = c.id and date between ${range.from} and ${range.to}`)} as overrides,
+    select date, open_units as "openUnits", ${notes ? sql`note` : sql`null as note`} from allotment_overrides
+    where car_model_id = c.id and date between ${range.from} and ${range.to}
+      ${notes ? sql`` : sql`and open_units is not null`}`)} as overrides,
   ${jsonRows(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
@@ -75,6 +76,8 @@ const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
 
 interface StockQuery {
   range: DayRange
+  /** Also reads the days' notes. A year of prices may have one on each day, and only calendars show them. */
+  notes?: boolean
   /** Some of its days may lie before today. */
   past?: boolean
   /** A `datemultirange`, where only these days of the range will be looked at. */
@@ -82,11 +85,11 @@ interface StockQuery {
 }
 
 /** Enough of the model `c` for its figures on the days of a range. */
-export const stockColumns = ({ range, past, onlyOn }: StockQuery): RawBuilder<unknown> => {
+export const stockColumns = ({ range, past, onlyOn, notes }: StockQuery): RawBuilder<unknown> => {
   const isWanted = onlyOn ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')` : sql`h.last_day >= ${range.from}`
   return columnsWith(range, sql`
     ${LIVE_HOLDS} and h.first_day <= ${range.to} and (${isWanted} or h.state = 'picked_up')
-    ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`)
+    ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`, notes)
 }
 
 export interface Horizon {
