@@ -24,6 +24,15 @@ describe('the seed command', () => {
     expect(fs.readdirSync(cwd)).toEqual([])
   })
 
+  it.each([['--fleet', '400'], ['--fleet', '0x5'], ['--fleet', '2x501'], ['--days', '3']])(
+    'refuses %s %s before it makes anything',
+    async (option, value) => {
+      const refusal = { code: 1, output: expect.stringContaining(`${option} must be`) }
+      expect(await run('seed', option, value).ended).toEqual(refusal)
+      expect(fs.readdirSync(cwd)).toEqual([])
+    },
+  )
+
   it('fills an empty database once, with a business that the API reads and that has room left', async () => {
     expect((await run('seed', '--bookings', '1,000').ended).code).toBe(0)
     expect(await run('seed', '--bookings', '10').ended).toEqual({ code: 1, output: expect.stringContaining('already has data') })

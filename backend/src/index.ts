@@ -2,6 +2,7 @@ import { businessStatusSchema } from '@rental/contract'
 import { Option, program } from 'commander'
 import dotenv from 'dotenv'
 import type { AdminTasks } from './setup/admin'
+import type { SeedOptions } from './setup/seed'
 import { ApiError, StartupError } from './utils/errors'
 import { describeFault, traceFault } from './utils/logger'
 
@@ -21,8 +22,10 @@ program.command('demo')
 
 program.command('seed')
   .description('fill an empty database with one large business, for trying things at scale')
-  .option('--bookings <count>', 'how many bookings, over three years', '10000')
-  .action(async (options: { bookings: string }) => (await import('./setup/seed')).seed(options))
+  .option('--bookings <count>', 'how many bookings', '10000')
+  .option('--days <count>', 'how many days of history they are spread over', '1095')
+  .option('--fleet <shape>', 'the models and the units of each, such as 400x5 (default: 200 units in 40 models)')
+  .action(async (options: SeedOptions) => (await import('./setup/seed')).seed(options))
 
 program.command('backup <file>')
   .description('write the database and the uploads to one new .tar.gz file')
