@@ -416,7 +416,8 @@ Object.entries(WRITES).forEach(([name, { call, again, reach, send, shows }], ind
   test(`${name}: the retry of a lost answer (${loss}) takes effect once`, async ({ app, network, yard }) => {
     await reach(yard)
     // Held reads use up the browser's six connections, so those of the app's start must be over.
-    await expect.poll(() => network.calls.length > 1 && network.calls.every(({ status }) => status)).toBe(true)
+    await expect.poll(() => network.callsTo(/^(POST \/devices|GET \/invitations)$/)).not.toEqual([])
+    await expect.poll(() => network.calls.filter(({ status }) => !status)).toEqual([])
     // With the news held back, only the retry can tell the screen what happened.
     network.fate = (made) => call.test(made) && (network.holdNews() ?? loss)
     await send(yard)
