@@ -1,5 +1,6 @@
 import type { Role } from '@rental/contract'
 import { sql } from 'kysely'
+import { prepared } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { iso } from '../../utils/time'
 import type { BusinessRef } from '../scope'
@@ -15,16 +16,16 @@ export interface SignedIn {
   membership: Membership | null
 }
 
-export const findSignedIn = async (db: Db, sessionId: string): Promise<SignedIn | undefined> => {
-  const { rows } = await sql<SignedIn>`
-    select u.id, s.id as "sessionId",
-      (select json_build_object('id', m.id, 'role', m.role, 'businessId', b.id, 'zone', b.time_zone)
-        from members m join businesses b on b.id = m.business_id
-        where m.user_id = u.id and m.status = 'active') as membership
-    from sessions s join users u on u.id = s.user_id
-    where s.id = ${sessionId} and u.closed_at is null`.execute(db)
-  return rows[0]
-}
+const readSignedIn = prepared(({ sessionId }: { sessionId: string }) => sql<SignedIn>`
+  select u.id, s.id as "sessionId",
+    (select json_build_object('id', m.id, 'role', m.role, 'businessId', b.id, 'zone', b.time_zone)
+      from members m join businesses b on b.id = m.business_id
+      where m.user_id = u.id and m.status = 'active') as membership
+  from sessions s join users u on u.id = s.user_id
+  where s.id = ${sessionId} and u.closed_at is null`)
+
+export const findSignedIn = async (db: Db, sessionId: string): Promise<SignedIn | undefined> =>
+  (await readSignedIn(db, { sessionId }))[0]
 
 export const openSession = async (db: Db, userId: string, expiresAt: number): Promise<string> =>
   (await db.insertInto('sessions').values({ user_id: userId, expires_at: iso(expiresAt) }).returning('id').executeTakeFirstOrThrow()).id

@@ -1,5 +1,5 @@
 import type { Conversation, Page } from '@rental/contract'
-import { type SelectQueryBuilder, sql } from 'kysely'
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 import type { Tables } from '../../database/tables'
 import { iso } from '../../utils/time'
 import { type MessageRow, toMessage } from './messages'
@@ -15,11 +15,11 @@ export const conversationForRequest = async ({ db, businessId, clock }: Scope, r
   return id
 }
 
-export const countUnreadConversations = async ({ db, businessId }: Scope): Promise<number> => {
-  const { count } = await db.selectFrom('conversations').select((row) => row.fn.countAll<number>().as('count'))
-    .where('business_id', '=', businessId).where('unread', '>', sql.lit(0)).executeTakeFirstOrThrow()
-  return count
-}
+export const unreadConversations = (businessId: string): RawBuilder<number> =>
+  sql`(select count(*) from conversations where business_id = ${businessId} and unread > 0)`
+
+export const countUnreadConversations = async ({ db, businessId }: Scope): Promise<number> =>
+  (await db.selectNoFrom(unreadConversations(businessId).as('count')).executeTakeFirstOrThrow()).count
 
 type ConversationRow = Omit<Conversation, 'chat_channel_id' | 'last_message'> & { last_message: MessageRow | null }
 

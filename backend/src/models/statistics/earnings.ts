@@ -3,13 +3,8 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Scope } from '../scope'
 import { dueIn, earnedIn, NET, noShow, ofFleet, type Slice } from './slice'
 
-export const sumEarnings = async (scope: Scope, range: DayRange): Promise<number> => {
-  const { earnings } = await scope.db.selectFrom('bookings as b')
-    .select(sql<number>`coalesce(sum(${NET}), 0)`.as('earnings'))
-    .where(earnedIn(scope, range))
-    .executeTakeFirstOrThrow()
-  return earnings
-}
+export const earningsIn = (business: Pick<Scope, 'businessId'>, range: DayRange): RawBuilder<number> =>
+  sql`(select coalesce(sum(${NET}), 0) from bookings b where ${earnedIn(business, range)})`
 
 export const earningsByDay = (scope: Scope, slice: Slice): RawBuilder<DayEarnings> => sql`
   select b.returned_on as day, sum(${NET}) as earnings from bookings b where ${earnedIn(scope, slice)} group by 1`

@@ -16,10 +16,10 @@ export const NET = sql<number>`(b.total - b.platform_fee)`
 export const spanOf = ({ from, to }: DayRange, { zone }: Clock): Span =>
   ({ start: startOfDay(from, zone), end: startOfDay(addDays(to, 1), zone) })
 
-export const ofFleet = ({ businessId }: Scope, carId?: string): RawBuilder<boolean> =>
+export const ofFleet = ({ businessId }: Pick<Scope, 'businessId'>, carId?: string): RawBuilder<boolean> =>
   sql`b.business_id = ${businessId} ${carId ? sql`and b.car_model_id = ${carId}` : sql``}`
 
-export const earnedIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<boolean> =>
+export const earnedIn = (scope: Pick<Scope, 'businessId'>, { from, to, carId }: Slice): RawBuilder<boolean> =>
   sql`${ofFleet(scope, carId)} and b.state = 'returned' and b.returned_on between ${from} and ${to}`
 
 export const createdIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<boolean> =>
