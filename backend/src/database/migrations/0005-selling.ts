@@ -19,6 +19,11 @@ create table terms_by_date (
   primary key (car_model_id, last_day)
 );
 
+-- The same holds for overrides, of which closing a fleet for a year writes one for each model and day.
+alter table allotment_overrides
+  drop constraint allotment_overrides_business_id_fkey,
+  drop constraint allotment_overrides_car_model_id_fkey;
+
 -- "replaced" and "replaced_terms" are null where the edit left that table alone.
 alter table allotment_edits
   alter replaced drop not null,
