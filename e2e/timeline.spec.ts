@@ -112,7 +112,7 @@ test('a gap is booked from when its unit is ready, or blocked', async ({ app, pa
   await app.button(/New booking/).click()
   await expect(app.field('Pickup, time')).toHaveValue('13:00')
   await app.fill({ Name: 'Pak Joko' })
-  await app.button('Save').click()
+  await app.button(/^Save · /).click()
   await expect(page).toHaveURL(/bookings\//)
   await app.button('Back').click()
   await expect(app.button(`${PLATES[1]}: Pak Joko, 4 Mar, 13:00 – 5 Mar, 13:00, Accepted, Direct booking`)).toBeVisible()

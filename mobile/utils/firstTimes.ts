@@ -25,11 +25,12 @@ export const firstStart = (
 }
 
 /**
- * Where a booking starts that is asked for by a tap in a gap: at the first of the `wishes` that lies before the gap's
- * end, but not before the unit is ready.
+ * Where a booking starts that is asked for by a tap in a gap: at the first of the `wishes` that leaves the turnaround
+ * before the next bar, or else at the last; but not before the unit is ready.
  */
 export const startInGap = (gap: Gap, wishes: number[], turnaroundMinutes: number | null): number => {
-  const ready = gap.start + (gap.followsRental ? turnaroundMinutes ?? 0 : 0) * MINUTE_MS
-  const wished = wishes.find((wish) => wish < gap.end) ?? gap.start
+  const turnaround = (turnaroundMinutes ?? 0) * MINUTE_MS
+  const ready = gap.start + (gap.followsRental ? turnaround : 0)
+  const wished = wishes.find((wish) => wish + turnaround < gap.end) ?? wishes.at(-1) ?? ready
   return Math.max(wished, nextStep(ready))
 }

@@ -18,7 +18,7 @@ const ICON_SIZE = 13
 const ICON_ROOM = 15
 const WORD_ROOM = 38
 const TWO_LINE_ROOM = 90
-const LABEL_ROOM = 170
+const PADDING = 4
 
 /** Along a row, in points. */
 export interface Extent {
@@ -32,7 +32,6 @@ interface TimelineBarProps extends Extent {
   marks?: IconName[]
   /** The striped parts. */
   stretches: Extent[]
-  /** Cut to its first word on a short bar. */
   title: string
   /** A second line, where there is room. */
   detail?: string | null
@@ -42,7 +41,7 @@ interface TimelineBarProps extends Extent {
   onPress: () => void
 }
 
-/** Drawn to the minute; a short one is wider to the touch. A long bar's text follows the scroll. */
+/** Drawn to the minute; a short one is wider to the touch. Its icons and text follow the scroll. */
 const TimelineBar = (
   { kind, lane, left, marks = [], stretches, title, detail, label, scrolled, onPress, ...size }: TimelineBarProps,
 ): ReactElement => {
@@ -51,30 +50,30 @@ const TimelineBar = (
   const margin = Math.max(0, NARROWEST_TOUCH - width) / 2
   const icons = [icon, ...marks].slice(0, Math.floor(width / ICON_ROOM))
   const room = width - icons.length * ICON_ROOM
-  const isRoomy = room >= TWO_LINE_ROOM
-  const slack = Math.max(0, width - LABEL_ROOM)
+  const hasWords = room >= WORD_ROOM
+  const slack = hasWords ? room - PADDING : 0
   const translateX = scrolled.interpolate({
-    inputRange: [left, left + slack + 1],
+    inputRange: [left, left + Math.max(1, slack)],
     outputRange: [0, slack],
     extrapolate: 'clamp',
   })
   const area = { left: left - margin, top: LANE_MARGIN + lane * LANE_HEIGHT, paddingHorizontal: margin }
+  const face = { width, backgroundColor: background, borderColor: ink }
+  const text = { ...CELL_TEXT, variant: 'caption', style: { color: ink } } as const
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.area, area, margin > 0 && styles.onTop]}>
-      <View style={[styles.bar, kind === 'blocked' && styles.square, { width, backgroundColor: background, borderColor: ink }]}>
+      <View style={[styles.bar, kind === 'blocked' && styles.square, face]}>
         {stretches.map((stretch) => (
           <View key={stretch.left} style={[styles.stretch, { ...stretch, left: stretch.left - left - 1 }]}>
             <Stripes color={ink} />
           </View>
         ))}
-        <Animated.View style={[styles.words, room < WORD_ROOM && styles.iconsOnly, slack > 0 && { transform: [{ translateX }] }]}>
+        <Animated.View style={[styles.words, hasWords ? { transform: [{ translateX }] } : styles.iconsOnly]}>
           {icons.map((name) => <Icon key={name} name={name} size={ICON_SIZE} color={ink} />)}
-          {room >= WORD_ROOM && (
+          {hasWords && (
             <View style={styles.lines}>
-              <Text {...CELL_TEXT} variant="caption" weight="semibold" style={{ color: ink }}>
-                {isRoomy ? title : title.split(' ')[0]}
-              </Text>
-              {isRoomy && detail ? <Text {...CELL_TEXT} variant="caption" style={{ color: ink }}>{detail}</Text> : null}
+              <Text {...text} weight="semibold">{title}</Text>
+              {room >= TWO_LINE_ROOM && detail ? <Text {...text}>{detail}</Text> : null}
             </View>
           )}
         </Animated.View>
@@ -89,7 +88,7 @@ const styles = StyleSheet.create({
   bar: { flex: 1, justifyContent: 'center', overflow: 'hidden', borderWidth: 1, borderRadius: radius.card },
   square: { borderRadius: 0 },
   stretch: { position: 'absolute', top: 0, bottom: 0 },
-  words: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 4, paddingRight: 1 },
+  words: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: PADDING, paddingRight: 1 },
   iconsOnly: { justifyContent: 'center', paddingLeft: 0, paddingRight: 0 },
   lines: { flexShrink: 1, marginLeft: 1 },
 })

@@ -155,7 +155,7 @@ export const allotment: Translation<typeof english> = {
     showFleet: 'Tampilkan semua mobil',
     showHours: 'Tampilkan per jam',
     showDays: 'Tampilkan per hari',
-    hint: 'Ketuk jadwal untuk membuka, atau waktu kosong untuk memesan atau memblokir.',
+    hint: 'Ketuk waktu kosong untuk memesan atau memblokir.',
     kinds: {
       accepted: 'Diterima',
       picked_up: 'Diambil',

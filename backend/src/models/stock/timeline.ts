@@ -1,13 +1,13 @@
 import type { Block, Timeline, TimelineCar, TimelineHold } from '@rental/contract'
 import {
-  atRiskIds, type Clock, type DayRange, heldStay, type Hold, isLive, isOverdueHold, rangesMeet, type Stock,
+  atRiskIds, type Clock, type Day, type DayRange, heldStay, type Hold, isLive, isOverdueHold, rangesMeet,
+  type Stock,
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { epochMs, jsonRows } from '../../database/json'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
-import { endedHoldsOf, fromToday, HOLD_COLUMNS, stockBlocks, stockUnits } from './stock'
+import { endedHoldsOf, fromToday, stockBlocks, stockUnits } from './stock'
 
 /** A hold, with what its bar says of the booking. */
 interface NamedHold extends Hold {
@@ -18,10 +18,22 @@ interface NamedHold extends Hold {
   swappedTo: string | null
 }
 
+/**
+ * A `NamedHold` as the database sends it. A fleet has over a thousand, and building a JSON object for each takes
+ * longer than finding them. Instants are epoch milliseconds; a booked one is null where it is the hold's own.
+ */
+type PackedHold = [
+  id: string, unitId: string, state: Hold['state'], start: string, end: string, from: Day, to: Day,
+  source: 'direct' | null, bookedStart: string | null, bookedEnd: string | null, name: string,
+  swappedFrom: string | null, swappedTo: string | null,
+]
+
 interface CarRow extends TimelineCar, Pick<Stock, 'units' | 'blocks'> {
-  holds: NamedHold[]
+  holds: PackedHold[] | null
   listed: Block[]
 }
+
+const msText = (instant: string): RawBuilder<string> => sql`(date_part('epoch', ${sql.raw(instant)}) * 1000)::bigint::text`
 
 /** The plate of the booking's hold that comes this many places after `h`. */
 const plateOfHold = (step: 1 | -1): RawBuilder<string | null> => sql`(
@@ -29,11 +41,14 @@ const plateOfHold = (step: 1 | -1): RawBuilder<string | null> => sql`(
   where other.booking_id = h.booking_id and other.position = h.position + ${sql.lit(step)})`
 
 /** The holds of the model `c` that may meet the range. A car that is out always counts: it may be overdue. */
-const namedHolds = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
-  select ${HOLD_COLUMNS}, ${epochMs('b.start_at')} as "bookedStart", ${epochMs('b.end_at')} as "bookedEnd",
-    (select display_name from renters where id = b.renter_id) as name,
-    case when h.position > 0 then ${plateOfHold(-1)} end as "swappedFrom",
-    case when h.state = 'ended' then ${plateOfHold(1)} end as "swappedTo"
+const packedHolds = (range: DayRange): RawBuilder<unknown> => sql`(
+  select to_json(array_agg(array[
+    h.booking_id::text, h.car_unit_id::text, h.state, ${msText('h.from_at')}, ${msText('h.to_at')},
+    h.first_day::text, h.last_day::text, case when h.is_direct then 'direct' end,
+    ${msText('nullif(b.start_at, h.from_at)')}, ${msText('nullif(b.end_at, h.to_at)')},
+    (select display_name from renters where id = b.renter_id),
+    case when h.position > 0 then ${plateOfHold(-1)} end,
+    case when h.state = 'ended' then ${plateOfHold(1)} end]))
   from (
     select * from holds where car_model_id = c.id and state <> 'ended'
       and (state = 'picked_up' or (first_day <= ${range.to} and last_day >= ${range.from}))
@@ -41,7 +56,32 @@ const namedHolds = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
     select ended.* from car_units u
     cross join lateral ${endedHoldsOf(sql`u.id`, sql`${range.from}::date`, sql`${range.to}::date`)} ended
     where u.car_model_id = c.id and u.retired_on is null
-  ) h cross join lateral (select start_at, end_at, renter_id from bookings where id = h.booking_id offset 0) b`)
+  ) h cross join lateral (select start_at, end_at, renter_id from bookings where id = h.booking_id offset 0) b)`
+
+const unpack = (
+  [id, unitId, state, start, end, from, to, source, bookedStart, bookedEnd, name, swappedFrom, swappedTo]: PackedHold,
+): NamedHold => ({
+  id, unitId, state, from, to, name, swappedFrom, swappedTo,
+  start: Number(start),
+  end: Number(end),
+  bookedStart: Number(bookedStart ?? start),
+  bookedEnd: Number(bookedEnd ?? end),
+  isDirect: source !== null,
+  // No rule that the timeline asks looks at this.
+  outAt: null,
+})
+
+type IsoOf = (ms: number) => string
+
+/** `iso`, worked out once for each instant: most holds share theirs with their booking, and with other holds. */
+const rememberingIso = (): IsoOf => {
+  const known = new Map<number, string>()
+  return (ms) => {
+    const text = known.get(ms) ?? iso(ms)
+    known.set(ms, text)
+    return text
+  }
+}
 
 const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
   if (state !== 'ended') {
@@ -50,21 +90,22 @@ const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
   return swappedTo === null ? 'returned' : 'swapped'
 }
 
-const holdsInRange = (car: CarRow, range: DayRange, clock: Clock): TimelineHold[] => {
-  const atRisk = atRiskIds(car, clock)
+const holdsInRange = (car: CarRow, range: DayRange, clock: Clock, isoOf: IsoOf): TimelineHold[] => {
+  const holds = car.holds?.map(unpack) ?? []
+  const atRisk = atRiskIds({ ...car, holds }, clock)
   const rows = new Map(car.units.map((unit, index) => [unit.id, index]))
   const rowOf = (hold: Hold): number => rows.get(hold.unitId) ?? 0
-  return car.holds
+  return holds
     .filter((hold) => rangesMeet(heldStay(hold, clock), range))
     .sort((a, b) => a.start - b.start || rowOf(a) - rowOf(b))
     .map((hold) => ({
       booking_id: hold.id,
       unit_id: hold.unitId,
       state: stateOf(hold),
-      from: iso(hold.start),
-      to: iso(heldStay(hold, clock).end),
-      start_at: iso(hold.bookedStart),
-      end_at: iso(hold.bookedEnd),
+      from: isoOf(hold.start),
+      to: isoOf(heldStay(hold, clock).end),
+      start_at: isoOf(hold.bookedStart),
+      end_at: isoOf(hold.bookedEnd),
       renter_name: hold.name,
       source: hold.isDirect ? 'direct' : 'marketplace',
       overdue: isOverdueHold(hold, clock),
@@ -79,15 +120,16 @@ export const loadTimeline = async (scope: Scope, range: DayRange, carId?: string
   // A block outside the range can put a booking inside it at risk, so the rules get all the blocks ahead.
   const { rows: cars } = await sql<CarRow>`
     select c.id, c.make, c.model, c.year, ${stockUnits} as units, ${stockBlocks(fromToday(scope))} as blocks,
-      ${namedHolds(range)} as holds, ${blockRows(range)} as listed
+      ${packedHolds(range)} as holds, ${blockRows(range)} as listed
     from car_models c
     where c.business_id = ${scope.businessId} and c.deleted_at is null ${carId ? sql`and c.id = ${carId}` : sql``}
     order by c.position`.execute(scope.db)
+  const isoOf = rememberingIso()
   return {
     cars: cars.map(({ id, make, model, year }) => ({ id, make, model, year })),
     units: cars.flatMap((car) =>
       car.units.filter((unit) => !unit.retiredOn).map(({ id, plate }) => ({ id, plate, car_model_id: car.id }))),
-    holds: cars.flatMap((car) => holdsInRange(car, range, scope.clock)),
+    holds: cars.flatMap((car) => holdsInRange(car, range, scope.clock, isoOf)),
     blocks: cars.flatMap((car) => car.listed),
   }
 }
