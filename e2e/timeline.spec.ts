@@ -135,6 +135,8 @@ test('the fleet is grouped by model and searched; a link finds its unit and day'
   await app.open(shop.owner, `cars/${other.id}/timeline?unitId=${id}&date=${day(-40)}`)
   await expect(page.getByTestId(`row-${id}`).getByTestId('marked-unit')).toBeInViewport()
   await expect(app.button('Fri 22 Jan')).toBeInViewport()
+  await app.button('Earlier days').click()
+  await expect(app.button(/^4 – 17 Jan/)).toBeVisible()
   await app.button('Today').click()
   await expect(app.button('Wed 3 Mar')).toBeInViewport()
   await app.button('Show all cars').click()

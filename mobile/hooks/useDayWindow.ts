@@ -9,8 +9,14 @@ export const useDayAhead = (date?: string): Day => {
   return laterDay(dayField.safeParse(date).data ?? today, today)
 }
 
-/** The past days on the first page of a window that looks back. */
-const DAYS_BEHIND = 3
+interface Paging {
+  /** The days on one page. */
+  length: number
+  /** The past days on the page that has today. With none, no past day can be reached. */
+  behind: number
+}
+
+const CALENDAR_PAGING: Paging = { length: CALENDAR_DAYS, behind: 0 }
 
 export interface DayWindow {
   range: DayRange
@@ -23,23 +29,20 @@ export interface DayWindow {
   startAt: (day: Day) => void
 }
 
-/**
- * The 30 days on show, which start before today only if it `looksBack`.
- * It turns to `focus` whenever that changes to a day out of view.
- */
-export const useDayWindow = (focus: Day, { looksBack = false } = {}): DayWindow => {
+/** The page of days on show. It turns to `focus` whenever that changes to a day out of view. */
+export const useDayWindow = (focus: Day, { length, behind } = CALENDAR_PAGING): DayWindow => {
   const today = useToday()
-  const home = addDays(today, looksBack ? -DAYS_BEHIND : 0)
-  const earliest = addDays(today, looksBack ? -LIMITS.statsDays : 0)
+  const home = addDays(today, -behind)
+  const earliest = addDays(today, behind > 0 ? -LIMITS.statsDays : 0)
   const horizon = addDays(today, LIMITS.horizonDays)
   const [shown, setShown] = useState<{ from: Day, focus?: Day }>({ from: home })
   const from = laterDay(shown.from, earliest)
-  const range = useMemo(() => ({ from, to: addDays(from, CALENDAR_DAYS - 1) }), [from])
+  const range = useMemo(() => ({ from, to: addDays(from, length - 1) }), [from, length])
 
   if (focus !== shown.focus) {
     const inView = range.from <= focus && focus <= range.to
-    const page = Math.floor(daysBetween(home, focus) / CALENDAR_DAYS)
-    setShown({ focus, from: inView ? from : addDays(home, page * CALENDAR_DAYS) })
+    const page = Math.floor(daysBetween(home, focus) / length)
+    setShown({ focus, from: inView ? from : addDays(home, page * length) })
   }
   return { range, home, earliest, horizon, startAt: (day) => setShown({ focus, from: earlierDay(day, horizon) }) }
 }

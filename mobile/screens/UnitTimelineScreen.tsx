@@ -21,13 +21,16 @@ import type { TimelineScale } from '@/utils/timeline'
 /** No more than these fit on a small phone, and need no search. */
 const FEW_UNITS = 6
 
+/** A phone shows five days at once, and a month of a large fleet would fill half of the offline cache. */
+const PAGING = { length: 14, behind: 2 }
+
 /** The whole fleet's plates by the hour, or one model's. */
 const UnitTimelineScreen = ({ navigation, route: { params = {} } }: ScreenProps<'UnitTimeline'>): ReactElement => {
   const t = useT()
   const { carId, unitId } = params
   const today = useToday()
   const asked = dayField.safeParse(params.date).data ?? today
-  const window = useDayWindow(asked, { looksBack: true })
+  const window = useDayWindow(asked, PAGING)
   const { range } = window
   const query = useRead(readTimeline(range, carId))
   const fleet = useCars().data ?? []
