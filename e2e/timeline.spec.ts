@@ -41,7 +41,7 @@ const test = base.extend({
   }),
 })
 
-test('draws bars to the hour, by days and by hours; a bar changes its unit or opens', async ({ app, page, shop, hoursOf }) => {
+test('draws bars to the hour at both scales; a bar moves or opens', async ({ app, page, shop, hoursOf }) => {
   const booking = await shop.book('Budi Santoso', 0, at(1), at(2, '18:00'))
   await shop.block(1, 1, 1, { reason: 'own_use' })
   await app.open(shop.owner, `cars/${shop.car.id}/allotment`)
@@ -65,7 +65,7 @@ test('draws bars to the hour, by days and by hours; a bar changes its unit or op
   await expect(page).toHaveURL(new RegExp(`bookings/${booking.id}`))
 })
 
-test('shows an early pickup, a swap, an overdue stretch and whom it puts at risk', async ({ app, page, clock, shop, hoursOf }) => {
+test('shows an early pickup, a swap, lateness and its risk', async ({ app, page, clock, shop, hoursOf }) => {
   const booking = await shop.book('Budi Santoso', 0, at(0, '12:00'), at(2))
   await clock.set(at(0, '11:01'))
   await shop.act(booking, 'pickup', { odometer_out: 1 })
@@ -115,7 +115,8 @@ test('a gap is booked from when its unit is ready, or blocked', async ({ app, pa
   await app.button(/^Save · /).click()
   await expect(page).toHaveURL(/bookings\//)
   await app.button('Back').click()
-  await expect(app.button(`${PLATES[1]}: Pak Joko, 4 Mar, 13:00 – 5 Mar, 13:00, Accepted, Direct booking`)).toBeVisible()
+  await expect(app.button(`${PLATES[1]}: Pak Joko, 4 Mar, 13:00 – 5 Mar, 13:00, Accepted, Direct booking`))
+    .toBeVisible()
 })
 
 test('the fleet is grouped by model and searched; a link finds its unit and day', async ({ app, page, shop }) => {

@@ -46,7 +46,8 @@ it('has every model\'s plates in order, and one model\'s route is the same, filt
     { booking_id: direct.id, source: 'direct', renter_name: 'Pak Joko', from: utc(0, '14:00'), to: utc(1) },
   ])
   expect(await ok(owner.get(`/cars/${other.id}/timeline`))).toMatchObject({
-    cars: [fleet.cars[1]], units: [fleet.units[2]], holds: [fleet.holds[1]], blocks: [block], bookings: [{ id: direct.id }],
+    cars: [fleet.cars[1]], units: [fleet.units[2]], holds: [fleet.holds[1]], blocks: [block],
+    bookings: [{ id: direct.id }],
   })
 })
 
@@ -67,7 +68,7 @@ it('starts at an early pickup, runs to the end of today while overdue, and ends 
   })
 })
 
-it.each([[2, false], [4, true]])('shows a swap on day %i as two holds, and as one booking', async (swapDay, overdue) => {
+it.each([[2, false], [4, true]])('shows a swap on day %i as two holds of one booking', async (swapDay, overdue) => {
   const booking = await book(first, at(1), at(3))
   await actAt(at(1), booking, 'pickup', { odometer_out: 1 })
   await actAt(at(swapDay, '15:00'), booking, 'swap', { unit_id: second.id, odometer_in: 2, odometer_out: 1 })
@@ -94,7 +95,8 @@ it('marks what Home has at risk, also where the cause lies outside the days aske
 })
 
 it('finds the ended holds of each past day, and no others', async () => {
-  const rent = async (from, to) => (await completedBooking(server, owner, car, at(from), at(to), { unit_id: first.id })).id
+  const rent = async (from, to) =>
+    (await completedBooking(server, owner, car, at(from), at(to), { unit_id: first.id })).id
   const [short, long, last] = [await rent(0, 1), await rent(2, 6), await rent(8, 9)]
   expect([await idsOn(0), await idsOn(4), await idsOn(7), await idsOn(9), await idsOn(10)])
     .toEqual([[short], [long], [], [last], []])

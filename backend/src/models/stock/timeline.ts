@@ -33,7 +33,8 @@ interface CarRow extends TimelineCar, Pick<Stock, 'units' | 'blocks'> {
   listed: Block[]
 }
 
-const msText = (instant: string): RawBuilder<string> => sql`(date_part('epoch', ${sql.raw(instant)}) * 1000)::bigint::text`
+const msText = (instant: string): RawBuilder<string> =>
+  sql`(date_part('epoch', ${sql.raw(instant)}) * 1000)::bigint::text`
 
 /** The plate of the booking's hold that comes this many places after `h`. */
 const plateOfHold = (step: 1 | -1): RawBuilder<string | null> => sql`(
