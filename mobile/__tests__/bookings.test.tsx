@@ -34,6 +34,19 @@ describe('accepting', () => {
     expect(device.haptics).toEqual(['success'])
   })
 
+  test('among many units, shows the best few, and finds any other by its plate', async () => {
+    const { owner, request } = await pendingRequest(Array.from({ length: 45 }, (_, index) => `B ${1001 + index} AA`))
+    await openRequest(owner, request)
+    await press('Change')
+    await press('Show 20 more')
+    expect(screen.getAllByRole('radio')).toHaveLength(40)
+    await fill({ 'Search by name or plate': 'b1045' })
+    expect(screen.getAllByRole('radio')).toHaveLength(2)
+    await press(/B 1045 AA/, 'radio')
+    await press('Accept')
+    await screen.findByText('Accepted on B 1045 AA')
+  })
+
   test('"No unit free" names the full days, and goes once there is room', async () => {
     const { owner, car, request } = await pendingRequest(['B 1111 AA'])
     const rival = await acceptedBooking(server, owner, car, jakarta('2027-03-05 08:00'), jakarta('2027-03-06 08:00'))

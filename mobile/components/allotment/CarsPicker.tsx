@@ -6,9 +6,11 @@ import Card from '@/components/base/Card'
 import ChoiceChips from '@/components/base/ChoiceChips'
 import Dialog from '@/components/base/Dialog'
 import Row from '@/components/base/Row'
+import ShortList from '@/components/form/ShortList'
 import { layout } from '@/config/theme'
 import { useT } from '@/hooks/useT'
 import { carName } from '@/utils/cars'
+import { carMatches } from '@/utils/carSearch'
 
 const NAMED = 3
 
@@ -46,12 +48,16 @@ const CarsPicker = ({ fleet, chosen, onChange }: CarsPickerProps): ReactElement 
           />
           <Button small variant="secondary" label={t('allotment.edit.cars.tickNone')} onPress={() => setDraft([])} />
         </View>
-        <ChoiceChips
-          label={t('allotment.edit.cars.title')}
-          options={fleet.map((car) => ({ value: car.id, label: `${carName(car)} ${car.year}` }))}
-          value={ids}
-          onPick={(id) => setDraft(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])}
-        />
+        <ShortList items={fleet} matches={carMatches}>
+          {(shown) => (
+            <ChoiceChips
+              label={t('allotment.edit.cars.title')}
+              options={shown.map((car) => ({ value: car.id, label: `${carName(car)} ${car.year}` }))}
+              value={ids}
+              onPick={(id) => setDraft(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])}
+            />
+          )}
+        </ShortList>
       </Dialog>
     )
   }

@@ -7,10 +7,12 @@ import Tag from '@/components/base/Tag'
 import Text from '@/components/base/Text'
 import Touchable from '@/components/base/Touchable'
 import Warnings from '@/components/bookings/Warnings'
+import ShortList from '@/components/form/ShortList'
 import { colors, layout, sizes, space } from '@/config/theme'
 import { carName } from '@/hooks/useCars'
 import { useT } from '@/hooks/useT'
 import { useUnitWarnings } from '@/hooks/useUnitWarnings'
+import { nameMatches, plateMatches } from '@/utils/carSearch'
 import type { Placement } from '@/utils/placements'
 
 interface UnitChoicesProps {
@@ -20,6 +22,9 @@ interface UnitChoicesProps {
   value: Placement
   onPick: (placement: Placement) => void
 }
+
+const placementMatches = ({ unit, substitute }: Placement, search: string): boolean =>
+  plateMatches(unit.plate, search) || (substitute !== undefined && nameMatches(substitute, search))
 
 const UnitChoices = ({ booking, placements, value, onPick }: UnitChoicesProps): ReactElement => {
   const t = useT()
@@ -37,40 +42,44 @@ const UnitChoices = ({ booking, placements, value, onPick }: UnitChoicesProps): 
       : <Tag tone="warning" label={t('bookings.unit.lesser')} />
   }
 
+  const choiceOf = (placement: Placement): ReactElement => {
+    const { key, unit, moves, substitute } = placement
+    const checked = key === value.key
+    return (
+      <Touchable
+        key={key}
+        role="radio"
+        aria-checked={checked}
+        onPress={() => onPick(placement)}
+        style={[styles.choice, checked && styles.checked]}
+      >
+        <Icon
+          name={checked ? 'radio-button-checked' : 'radio-button-unchecked'}
+          color={checked ? colors.primary : colors.muted}
+        />
+        <View style={layout.fill}>
+          <View style={styles.plate}>
+            <Text variant="title">{unit.plate}</Text>
+            {tagOf(placement, placement === placements[0])}
+          </View>
+          {substitute && <Text variant="caption">{carName(substitute)}</Text>}
+          {moves.length > 0 && (
+            <Text variant="caption">{t('bookings.unit.afterMoves', { count: moves.length })}</Text>
+          )}
+          <Warnings lines={warningsOf(unit)} />
+        </View>
+      </Touchable>
+    )
+  }
+
   return (
-    <View role="radiogroup" aria-label={t('bookings.unit.chooseTitle')}>
-      <Card rows>
-        {placements.map((placement, index) => {
-          const { key, unit, moves, substitute } = placement
-          const checked = key === value.key
-          return (
-            <Touchable
-              key={key}
-              role="radio"
-              aria-checked={checked}
-              onPress={() => onPick(placement)}
-              style={[styles.choice, checked && styles.checked]}
-            >
-              <Icon
-                name={checked ? 'radio-button-checked' : 'radio-button-unchecked'}
-                color={checked ? colors.primary : colors.muted}
-              />
-              <View style={layout.fill}>
-                <View style={styles.plate}>
-                  <Text variant="title">{unit.plate}</Text>
-                  {tagOf(placement, index === 0)}
-                </View>
-                {substitute && <Text variant="caption">{carName(substitute)}</Text>}
-                {moves.length > 0 && (
-                  <Text variant="caption">{t('bookings.unit.afterMoves', { count: moves.length })}</Text>
-                )}
-                <Warnings lines={warningsOf(unit)} />
-              </View>
-            </Touchable>
-          )
-        })}
-      </Card>
-    </View>
+    <ShortList items={placements} matches={placementMatches} isKept={({ key }) => key === value.key}>
+      {(shown) => (
+        <View role="radiogroup" aria-label={t('bookings.unit.chooseTitle')}>
+          <Card rows>{shown.map(choiceOf)}</Card>
+        </View>
+      )}
+    </ShortList>
   )
 }
 

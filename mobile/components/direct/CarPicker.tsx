@@ -5,8 +5,10 @@ import Banner from '@/components/base/Banner'
 import Button from '@/components/base/Button'
 import Card from '@/components/base/Card'
 import CarOption from '@/components/direct/CarOption'
+import ShortList from '@/components/form/ShortList'
 import { useT } from '@/hooks/useT'
 import { distinctCarName } from '@/utils/cars'
+import { carMatches } from '@/utils/carSearch'
 
 interface CarPickerProps {
   cars: Car[]
@@ -20,30 +22,35 @@ interface CarPickerProps {
 const CarPicker = ({ cars, offers, value, onPick }: CarPickerProps): ReactElement => {
   const t = useT()
   const [showsFull, setShowsFull] = useState(false)
-  const offerOf = (car: Car): AvailableCar | undefined => offers.find((offer) => offer.car_model_id === car.id)
+  const offersByCar = new Map(offers.map((offer) => [offer.car_model_id, offer]))
+  const offerOf = (car: Car): AvailableCar | undefined => offersByCar.get(car.id)
   const chosen = cars.find((car) => car.id === value)
   const free = cars.filter((car) => offerOf(car))
   const full = cars.filter((car) => !offerOf(car))
   const hidesFull = !showsFull && free.length > 0 && full.length > 0
-  const shown = chosen ? [chosen] : [...free, ...hidesFull ? [] : full]
+  const listed = chosen ? [chosen] : [...free, ...hidesFull ? [] : full]
 
   return (
     <>
       {!chosen && free.length === 0 && <Banner tone="warning" message={t('direct.car.noneFree')} />}
-      <View role="radiogroup" aria-label={t('direct.car.title')}>
-        <Card rows>
-          {shown.map((car) => (
-            <CarOption
-              key={car.id}
-              car={car}
-              name={distinctCarName(car, cars)}
-              offer={offerOf(car)}
-              checked={car === chosen}
-              onPick={() => onPick(car.id)}
-            />
-          ))}
-        </Card>
-      </View>
+      <ShortList items={listed} matches={carMatches}>
+        {(shown) => (
+          <View role="radiogroup" aria-label={t('direct.car.title')}>
+            <Card rows>
+              {shown.map((car) => (
+                <CarOption
+                  key={car.id}
+                  car={car}
+                  name={distinctCarName(car, cars)}
+                  offer={offerOf(car)}
+                  checked={car === chosen}
+                  onPick={() => onPick(car.id)}
+                />
+              ))}
+            </Card>
+          </View>
+        )}
+      </ShortList>
       {!chosen && hidesFull && (
         <Button
           small

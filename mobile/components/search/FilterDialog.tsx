@@ -1,18 +1,20 @@
-import { bookingSourceSchema } from '@rental/contract'
+import { bookingSourceSchema, type Car } from '@rental/contract'
 import { type DayRange, earlierDay, laterDay, monthOf } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import Card from '@/components/base/Card'
-import ChoiceChips from '@/components/base/ChoiceChips'
+import ChoiceChips, { type Choice } from '@/components/base/ChoiceChips'
 import Dialog from '@/components/base/Dialog'
 import SwitchRow from '@/components/base/SwitchRow'
 import Text from '@/components/base/Text'
 import DayField from '@/components/form/DayField'
+import ShortList from '@/components/form/ShortList'
 import { useCars } from '@/hooks/useCars'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
 import type { SearchFilters } from '@/services/bookingLists'
 import { distinctCarName } from '@/utils/cars'
+import { carMatches } from '@/utils/carSearch'
 
 const ANY = 'any'
 
@@ -31,7 +33,7 @@ const FilterDialog = ({ filters, onApply, onClose }: FilterDialogProps): ReactEl
   const setDates = (range?: DayRange): void => setDraft({ ...draft, dates: range })
 
   const sources = [ANY, ...bookingSourceSchema.options] as const
-  const models = cars.map((car) => ({ value: car.id, label: distinctCarName(car, cars) }))
+  const choiceOf = (car: Car): Choice<string> => ({ value: car.id, label: distinctCarName(car, cars) })
   const apply = { label: t('search.apply'), onPress: () => onApply(draft) }
 
   return (
@@ -68,12 +70,16 @@ const FilterDialog = ({ filters, onApply, onClose }: FilterDialogProps): ReactEl
       </View>
       <View>
         <Text color="muted">{t('search.model')}</Text>
-        <ChoiceChips
-          label={t('search.model')}
-          options={[{ value: ANY, label: t('search.anyModel') }, ...models]}
-          value={draft.carId ?? ANY}
-          onPick={(carId) => setDraft({ ...draft, carId: carId === ANY ? undefined : carId })}
-        />
+        <ShortList items={cars} matches={carMatches} isKept={({ id }) => id === draft.carId}>
+          {(shown) => (
+            <ChoiceChips
+              label={t('search.model')}
+              options={[{ value: ANY, label: t('search.anyModel') }, ...shown.map(choiceOf)]}
+              value={draft.carId ?? ANY}
+              onPick={(carId) => setDraft({ ...draft, carId: carId === ANY ? undefined : carId })}
+            />
+          )}
+        </ShortList>
       </View>
     </Dialog>
   )

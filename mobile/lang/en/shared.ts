@@ -6,6 +6,7 @@ export const shared = {
     save: 'Save',
     cancel: 'Cancel',
     close: 'Close',
+    noCarMatches: 'No car matches. Try a make, a model or part of a plate.',
     done: 'Done',
     retry: 'Retry',
     loading: 'Loading',

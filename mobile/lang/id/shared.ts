@@ -9,6 +9,7 @@ export const shared: Translation<typeof english> = {
     save: 'Simpan',
     cancel: 'Batal',
     close: 'Tutup',
+    noCarMatches: 'Tidak ada mobil yang cocok. Coba merek, model, atau sebagian pelat nomor.',
     done: 'Selesai',
     retry: 'Coba lagi',
     loading: 'Memuat',

@@ -12,6 +12,7 @@ const KEEP_MS = 14 * DAY_MS
 
 /** In characters. Android cannot read back an entry of over 2 MB. */
 const STORED_LENGTH = 1_000_000
+const LARGE_LENGTH = STORED_LENGTH / 4
 
 /** Raise it when a cached answer changes shape: a cache in another format is dropped, not misread. */
 const FORMAT = 2
@@ -24,23 +25,38 @@ export const signedOutClient = new QueryClient({ defaultOptions: { mutations: WR
 
 type StoredQuery = PersistedClient['clientState']['queries'][number]
 
-/** Without the session the app cannot open offline. Statistics are large, and must not push out the daily lists. */
+const dataLengths = new WeakMap<object, number>()
+
+/** Each answer is measured once: a large fleet's timeline has megabytes, and the cache is written after every fetch. */
+const dataLengthOf = ({ state: { data } }: StoredQuery): number => {
+  if (typeof data !== 'object' || data === null) {
+    return JSON.stringify(data).length
+  }
+  const length = dataLengths.get(data) ?? JSON.stringify(data).length
+  dataLengths.set(data, length)
+  return length
+}
+
+/** Without the session the app cannot open offline. Statistics and large answers must not push out the daily lists. */
 const RANKS: Partial<Record<string, number>> = { me: 1, business: 1, stats: -1 }
 
-const rankOf = ({ queryKey }: StoredQuery): number => RANKS[String(queryKey[0])] ?? 0
+const rankOf = (query: StoredQuery): number =>
+  RANKS[String(query.queryKey[0])] ?? (dataLengthOf(query) > LARGE_LENGTH ? -1 : 0)
+
+const AS_STORED = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true } as const
 
 /** Keeps the newest answers that fit. A list whose last refetch failed is still a good list. */
-const serialize = (stored: PersistedClient): string => {
+export const serialize = (stored: PersistedClient): string => {
   let room = STORED_LENGTH
   const queries = [...stored.clientState.queries]
     .sort((a, b) => rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map((query) => ({
       ...query,
       cached_at: new Date(query.state.dataUpdatedAt).toISOString(),
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+      state: { ...query.state, ...AS_STORED },
     }))
     .filter((query) => {
-      const { length } = JSON.stringify(query)
+      const length = JSON.stringify({ ...query, state: { ...query.state, data: null } }).length + dataLengthOf(query)
       const fits = length <= room
       room -= fits ? length : 0
       return fits
