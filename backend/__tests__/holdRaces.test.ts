@@ -108,7 +108,8 @@ describeOnPostgres('two server processes on one PostgreSQL', () => {
     const leaving = await yard.accepted(START, march(4), 1)
     await yard.block(0, '2027-03-05')
     const [accept] = await accepting(yard.car, march(4, '08:00'), march(5), { make_room: true })
-    expect(await racePaused(yard, [post(leaving, 'pickup', { odometer_out: 0 }), accept])).toEqual([200, 'no_unit_free'])
+    const pickup = post(leaving, 'pickup', { odometer_out: 0 })
+    expect(await racePaused(yard, [pickup, accept])).toEqual([200, 'no_unit_free'])
     expect(await yard.read(leaving)).toMatchObject({ state: 'picked_up', holds: [{ car_unit_id: yard.unit(1) }] })
   })
 
@@ -152,13 +153,14 @@ describeOnPostgres('two server processes on one PostgreSQL', () => {
     const { change } = await ok(yard.askChange(before, { end_at: march(10, '08:00') }))
     const hour = (from) => [march(10, `${from}:00`), march(10, `${from}:30`)]
     const accept = async (from) => (await accepting(yard.car, ...hour(from)))[0]
+    const accepts = await Promise.all([10, 12, 14].map(accept))
     const calls = [
       post(before, `changes/${change.id}/accept`),
       post(after, 'dates', { start_at: march(10, '20:00') }),
-      ...(await Promise.all([10, 12, 14].map(accept))).flatMap((call, index) => [call, enter(yard.car, ...hour(15 + index))]),
+      ...accepts.flatMap((call, index) => [call, enter(yard.car, ...hour(15 + index))]),
     ]
     const [winner, ...others] = await racePaused(yard, [...calls.slice(turn), ...calls.slice(0, turn)])
-    expect([[200, 200, 200, 201][turn], { no_unit_free: 7 }]).toEqual([winner, tally(others)])
+    expect([winner, tally(others)]).toEqual([[200, 200, 200, 201][turn], { no_unit_free: 7 }])
     expect((await ok(yard.owner.get(`/cars/${yard.car.id}/allotment?from=2027-03-10&to=2027-03-10`))).days)
       .toMatchObject([{ booked: 1, short: 0 }])
   })

@@ -14,7 +14,7 @@ export const holdLocks = async (server, statement, values) => {
   }
 }
 
-/** Every write of a booking names its user in the history, so this stops a member's between its checks and its commit. */
+/** A booking's history names who wrote, so this stops a member's writes between their checks and their commit. */
 export const pauseWritesOf = (server, member) =>
   holdLocks(server, 'select from users where email = $1 for update', [member.email])
 
