@@ -109,7 +109,9 @@ const startProxy = async (serverUrl) => {
 
 /** Tests whose page reaches the server through the proxy: the fixture `network`, since `proxy` is Playwright's. */
 export const test = base.extend({
-  network: async ({ server }, use) => {
+  network: async ({ context, server }, use) => {
+    // Any route turns off Chromium's cache, which makes a write wait 20 s behind a held read of the same address.
+    await context.route('**/unused', (route) => route.abort())
     const proxy = await startProxy(server.url)
     await use(proxy)
     proxy.stop()
