@@ -21,12 +21,20 @@ import { restoreSession, tokenStore } from '@/services/session'
 
 void SplashScreen.preventAutoHideAsync()
 
-const paperTheme = { ...MD3LightTheme, colors: { ...MD3LightTheme.colors, primary: colors.primary, backdrop: colors.scrim } }
+const paperTheme = {
+  ...MD3LightTheme,
+  colors: { ...MD3LightTheme.colors, primary: colors.primary, backdrop: colors.scrim },
+}
 
 const App = (): ReactElement | null => {
   const t = useT()
   const token = useStore(tokenStore)
-  const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...MaterialIcons.font })
+  const [fontsLoaded, fontError] = useFonts({
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+    ...MaterialIcons.font,
+  })
   const ready = token !== undefined && (fontsLoaded || fontError !== null)
 
   useEffect(() => void restoreSession(), [])
@@ -40,7 +48,13 @@ const App = (): ReactElement | null => {
     return null
   }
   if (!API_URL_IS_SAFE) {
-    return <EmptyState icon="lock-open" title={t('common.unsafeTitle')} message={t('common.unsafeMessage', { url: API_URL })} />
+    return (
+      <EmptyState
+        icon="lock-open"
+        title={t('common.unsafeTitle')}
+        message={t('common.unsafeMessage', { url: API_URL })}
+      />
+    )
   }
   return (
     <GestureHandlerRootView style={layout.fill}>

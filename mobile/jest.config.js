@@ -9,9 +9,13 @@ const onPhone = (platform) => {
     modulePathIgnorePatterns: ['<rootDir>/dist/'],
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', { ...preset.transform['\\.[jt]sx?$'][1], configFile: require.resolve('./babel.config.js') }],
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { ...preset.transform['\\.[jt]sx?$'][1], configFile: require.resolve('./babel.config.js') },
+      ],
     },
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(nanoid|gifted-charts-core|')),
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(nanoid|gifted-charts-core|')),
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.tsx'],
   }

@@ -20,7 +20,9 @@ export const bundleServer = async (entryPoints: Record<string, string>, outdir: 
     format: 'esm',
     target: 'node20',
     external: EXTERNAL,
-    banner: { js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);" },
+    banner: {
+      js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+    },
     logLevel: 'warning',
     // A package below exceljs has a harmless slip in its package.json.
     logOverride: { 'package.json': 'silent' },

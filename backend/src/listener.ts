@@ -12,18 +12,28 @@ import { describeFault } from './utils/logger'
 /** Longer than a proxy's 60 s, so that the proxy never sends a call down a connection that is just being closed. */
 const KEEP_ALIVE_MS = 65_000
 
-const readPem = <Parsed>(name: string, file: string, holds: string, parse: (pem: Buffer) => Parsed): [Buffer, Parsed] => {
+const readPem = <Parsed>(
+  name: string,
+  file: string,
+  holds: string,
+  parse: (pem: Buffer) => Parsed,
+): [Buffer, Parsed] => {
   try {
     const pem = fs.readFileSync(file)
     return [pem, parse(pem)]
   } catch (error) {
     // The value stays out of the message: it may be the key itself, given in place of a path.
     const { syscall, code } = error as NodeJS.ErrnoException
-    throw new StartupError(syscall ? `The file that ${name} names cannot be read: ${code}.` : `The file that ${name} names does not hold ${holds}.`)
+    throw new StartupError(
+      syscall
+        ? `The file that ${name} names cannot be read: ${code}.`
+        : `The file that ${name} names does not hold ${holds}.`,
+    )
   }
 }
 
-export const readCertificate = (file: string): [Buffer, X509Certificate] => readPem('TLS_CERT', file, 'a PEM certificate', (pem) => new X509Certificate(pem))
+export const readCertificate = (file: string): [Buffer, X509Certificate] =>
+  readPem('TLS_CERT', file, 'a PEM certificate', (pem) => new X509Certificate(pem))
 
 const createTlsServer = ({ TLS_CERT, TLS_KEY }: GivenSettings): https.Server => {
   if (!TLS_CERT || !TLS_KEY) {
@@ -41,18 +51,24 @@ const createTlsServer = ({ TLS_CERT, TLS_KEY }: GivenSettings): https.Server => 
   }
 }
 
-/** Not yet listening. It refuses to carry plain HTTP beyond this machine, but to a declared proxy, or for the demo's `--lan`. */
+/**
+ * Not yet listening.
+ * It refuses to carry plain HTTP beyond this machine, but to a declared proxy, or for the demo's `--lan`.
+ */
 export const createListener = (settings: GivenSettings, { plainOnLan = false } = {}): http.Server => {
   if (settings.TLS_CERT || settings.TLS_KEY) {
     return createTlsServer(settings)
   }
   if (!isLoopback(settings.HOST) && !settings.TLS_PROXY && !plainOnLan) {
-    throw new StartupError(`HOST=${settings.HOST} would carry passwords unencrypted. Set TLS_CERT and TLS_KEY, or name your TLS proxy's address in TLS_PROXY.`)
+    throw new StartupError(
+      `HOST=${settings.HOST} would carry passwords unencrypted. Set TLS_CERT and TLS_KEY, or name your TLS proxy's address in TLS_PROXY.`,
+    )
   }
   return http.createServer()
 }
 
-export const originOf = ({ TLS_CERT, HOST, PORT }: GivenSettings): string => `${TLS_CERT ? 'https' : 'http'}://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`
+export const originOf = ({ TLS_CERT, HOST, PORT }: GivenSettings): string =>
+  `${TLS_CERT ? 'https' : 'http'}://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${PORT}`
 
 /** Gives the address that it listens on. */
 export const listen = async (listener: http.Server, settings: GivenSettings): Promise<string> => {
@@ -65,7 +81,10 @@ export const listen = async (listener: http.Server, settings: GivenSettings): Pr
   return originOf({ ...settings, PORT: (listener.address() as AddressInfo).port })
 }
 
-/** Hands calls to the app. Gives the function that cuts every connection, also those that are silent or still shaking hands. */
+/**
+ * Hands calls to the app.
+ * Gives the function that cuts every connection, also those that are silent or still shaking hands.
+ */
 export const answerCalls = (listener: http.Server, app: http.RequestListener, inFlight: InFlight): (() => void) => {
   const connections = new Set<Socket>()
   listener.on('connection', (socket) => connections.add(socket.once('close', () => connections.delete(socket))))

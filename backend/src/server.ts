@@ -6,8 +6,8 @@ import { startJobs } from './jobs'
 import { startRequestMails } from './jobs/requestMails'
 import { answerCalls, createListener, listen } from './listener'
 import { createAdmission } from './middlewares/admission'
-import { createRateLimits } from './models/accounts/rateLimits'
 import { keepCurrency } from './models/accounts/currency'
+import { createRateLimits } from './models/accounts/rateLimits'
 import { openFeed } from './models/marketplace/feed'
 import { createBroadcast } from './realtime/broadcast'
 import { startRelay } from './realtime/relay'
@@ -27,9 +27,14 @@ export interface RunningServer {
   close: () => Promise<void>
 }
 
-const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> => Promise.race([work, setTimeout(ms, undefined, { ref: false })])
+const atMost = (ms: number, work: Promise<unknown>): Promise<unknown> =>
+  Promise.race([work, setTimeout(ms, undefined, { ref: false })])
 
-export const startServer = async (settings: Settings, database: Database, listener = createListener(settings)): Promise<RunningServer> => {
+export const startServer = async (
+  settings: Settings,
+  database: Database,
+  listener = createListener(settings),
+): Promise<RunningServer> => {
   const { db, scrub } = database
   await keepCurrency(db, settings)
   await openFeed(db, Date.now())

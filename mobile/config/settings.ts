@@ -6,7 +6,9 @@ const extra: { apiUrl?: string, hasAndroidMapsKey?: boolean } = Constants.expoCo
 /** In development the server is taken to run beside Metro, on its default port. */
 const besideMetro = (): string => `http://${Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost'}:4000`
 
-export const API_URL = Platform.OS === 'web' ? window.location.origin : (extra.apiUrl ?? besideMetro()).replace(/\/+$/, '')
+export const API_URL = Platform.OS === 'web'
+  ? window.location.origin
+  : (extra.apiUrl ?? besideMetro()).replace(/\/+$/, '')
 
 /** A release build for phones never sends a token in the clear. */
 export const API_URL_IS_SAFE = __DEV__ || Platform.OS === 'web' || /^https:\/\//i.test(API_URL)

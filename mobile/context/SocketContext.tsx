@@ -1,6 +1,8 @@
 import type { ServerEvents } from '@rental/contract'
 import { useQueryClient } from '@tanstack/react-query'
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useRef, useState } from 'react'
+import {
+  createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo, useRef, useState,
+} from 'react'
 import type { Socket } from 'socket.io-client'
 import { useOnline } from '@/hooks/useOnline'
 import { checkSession } from '@/services/account'
@@ -34,7 +36,8 @@ export const SocketProvider = ({ children }: { children: ReactNode }): ReactElem
       if (socket.active) {
         void probeServer()
       } else {
-        // The server cut or refused it, and Socket.IO gives up. /me tells whether the token or the membership has ended.
+        // The server cut or refused it, and Socket.IO gives up.
+        // /me tells whether the token or the membership has ended.
         void checkSession(client)
         retry = setTimeout(() => socket.connect(), REFUSED_RETRY_MS)
       }

@@ -9,5 +9,8 @@ export const useBookingList = (filter: BookingFilter): PagedRows<Booking> => {
   const { query, items } = usePagedRead(listBookings(filter))
   const pendingOnly = filter.state === 'requested'
   const now = useLatestPassed(pendingOnly ? items.map((booking) => Date.parse(booking.expires_at)) : [])
-  return { query, items: pendingOnly ? items.filter((booking) => standingOf(booking, now).state === 'requested') : items }
+  return {
+    query,
+    items: pendingOnly ? items.filter((booking) => standingOf(booking, now).state === 'requested') : items,
+  }
 }

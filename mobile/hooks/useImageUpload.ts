@@ -9,7 +9,9 @@ interface ImageUpload extends WriteStatus {
   pick: (limit: number) => Promise<void>
 }
 
-/** Picks, shrinks and uploads images. A refused one does not stop the others, and Retry sends only those still waiting. */
+/**
+ * Picks, shrinks and uploads images. A refused one does not stop the others, and Retry sends only those still waiting.
+ */
 export const useImageUpload = (onUploaded: (url: string) => void): ImageUpload => {
   const t = useT()
   const write = useWrite({ send: (waiting: ImagePickerAsset[]) => uploadImages(waiting, onUploaded) })

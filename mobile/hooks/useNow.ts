@@ -22,7 +22,10 @@ export const useToday = (): Day => {
   return useSyncExternalStore(useTicks(MINUTE_MS / 6), () => dayOf(serverNow(), zone))
 }
 
-/** The latest of these instants that has passed, or 0. It stands for "now" in comparisons with them, and renders only when one passes. */
+/**
+ * The latest of these instants that has passed, or 0.
+ * It stands for "now" in comparisons with them, and renders only when one passes.
+ */
 export const useLatestPassed = (instants: readonly number[]): number => useSyncExternalStore(useTicks(500), () => {
   const now = serverNow()
   return instants.reduce((latest, instant) => (instant <= now && instant > latest ? instant : latest), 0)

@@ -12,5 +12,7 @@ export const usePullToRefresh = (onRefresh?: () => unknown): ReactElement<Refres
     await onRefresh?.()
     setPulled(false)
   }
-  return onRefresh && <RefreshControl refreshing={pulled && online} onRefresh={pull} colors={[colors.brand]} tintColor={colors.brand} />
+  return onRefresh && (
+    <RefreshControl refreshing={pulled && online} onRefresh={pull} colors={[colors.brand]} tintColor={colors.brand} />
+  )
 }

@@ -7,7 +7,10 @@ import { joinChannel, markRead } from '@/services/chat'
 
 const appIsInFront = (): boolean => focusManager.isFocused()
 
-/** Joins the channel, and marks the thread read while it can be seen: only up to the newest message on show, so a later one stays unread. */
+/**
+ * Joins the channel, and marks the thread read while it can be seen:
+ * only up to the newest message on show, so a later one stays unread.
+ */
 export const useReadMark = (conversationId: string, newestFirst: Message[]): void => {
   const { socket, connected } = useSocket()
   const isFocused = useIsFocused()

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import debounce from 'lodash.debounce'
 import { useEffect, useRef, useState } from 'react'
-import { type Control, type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn } from 'react-hook-form'
+import {
+  type Control, type DefaultValues, type FieldValues, type Path, useForm, type UseFormReturn,
+} from 'react-hook-form'
 import type { z } from 'zod'
 import { useWrite, type WriteOptions, type WriteStatus } from '@/hooks/useWrite'
 import { confirm, type Question } from '@/services/confirm'
@@ -26,7 +28,10 @@ export interface SaveForm<Typed extends FieldValues, Values> extends WriteStatus
   submit: () => void
 }
 
-/** A form that saves with one write. The server's field errors land under their fields, and Retry sends what is typed now. */
+/**
+ * A form that saves with one write.
+ * The server's field errors land under their fields, and Retry sends what is typed now.
+ */
 export const useSaveForm = <Typed extends FieldValues, Values, Result>(
   { schema, defaults, askFirst, refusals, ...options }: SaveFormOptions<Typed, Values, Result>,
 ): SaveForm<Typed, Values> => {
@@ -63,7 +68,8 @@ export const useSaveForm = <Typed extends FieldValues, Values, Result>(
       }
       const own = refusals?.[failure.code]?.(failure)
       const known = own ? [own] : Object.entries(failure.fields).filter(([name]) => name in defaults)
-      known.forEach(([name, message], index) => form.setError(name as Path<Typed>, { message }, { shouldFocus: index === 0 }))
+      known.forEach(([name, message], index) =>
+        form.setError(name as Path<Typed>, { message }, { shouldFocus: index === 0 }))
       return known.length > 0
     },
   })
@@ -86,5 +92,13 @@ export const useSaveForm = <Typed extends FieldValues, Values, Result>(
     }
   }
 
-  return { form, control: form.control, submit, busy: write.busy, failure: write.failure, retry: submit, reset: write.reset }
+  return {
+    form,
+    control: form.control,
+    submit,
+    busy: write.busy,
+    failure: write.failure,
+    retry: submit,
+    reset: write.reset,
+  }
 }

@@ -18,4 +18,6 @@ const translatorFor = (locale: Language): Translate => (key, values) => i18n.t(k
 export const translators: Record<Language, Translate> = { en: translatorFor('en'), id: translatorFor('id') }
 
 /** The phone's language until the account's is known. Older Android calls Indonesian `in`. */
-export const languageStore = createStore<Language>(['id', 'in'].includes(getLocales()[0].languageCode ?? '') ? 'id' : 'en')
+export const languageStore = createStore<Language>(
+  ['id', 'in'].includes(getLocales()[0].languageCode ?? '') ? 'id' : 'en',
+)

@@ -11,7 +11,14 @@ export const Stack = createNativeStackNavigator<ScreenParams>()
 
 const theme: Theme = {
   ...DefaultTheme,
-  colors: { primary: colors.link, background: colors.page, card: colors.card, text: colors.text, border: colors.border, notification: colors.error },
+  colors: {
+    primary: colors.link,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.error,
+  },
 }
 
 interface NavigatorProps {
@@ -26,7 +33,12 @@ interface NavigatorProps {
 const Navigator = ({ links, children, overlay }: NavigatorProps): ReactElement => {
   const t = useT()
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={links} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={links}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <Portal.Host>
         <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
         <ConfirmHost />

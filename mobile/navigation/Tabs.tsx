@@ -17,7 +17,13 @@ import { readUnreadChats } from '@/services/chat'
 
 const Tab = createBottomTabNavigator<TabParams>()
 
-const ICONS: Record<keyof TabParams, IconName> = { Home: 'home', Fleet: 'directions-car', Bookings: 'event-note', Chats: 'chat', Statistics: 'bar-chart' }
+const ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home',
+  Fleet: 'directions-car',
+  Bookings: 'event-note',
+  Chats: 'chat',
+  Statistics: 'bar-chart',
+}
 
 const Tabs = (): ReactElement => {
   const t = useT()
@@ -46,7 +52,12 @@ const Tabs = (): ReactElement => {
       <Tab.Screen
         name="Chats"
         component={ChatsScreen}
-        options={unread > 0 ? { tabBarBadge: unread > 99 ? '99+' : unread, tabBarAccessibilityLabel: t('tabs.unread', { tab: t('tabs.Chats'), count: unread }) } : {}}
+        options={unread > 0
+          ? {
+              tabBarBadge: unread > 99 ? '99+' : unread,
+              tabBarAccessibilityLabel: t('tabs.unread', { tab: t('tabs.Chats'), count: unread }),
+            }
+          : {}}
       />
       {isOwner && <Tab.Screen name="Statistics" component={StatisticsScreen} />}
     </Tab.Navigator>

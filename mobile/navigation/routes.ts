@@ -85,7 +85,11 @@ export const setupLinks = linksTo({ BusinessSetup: 'setup' })
 export const memberLinks = linksTo({
   Tabs: { screens: { Home: '', Fleet: 'fleet', Bookings: 'bookings', Chats: 'chats', Statistics: 'statistics' } },
   BookingDetail: 'bookings/:id',
-  BookingList: { path: 'booking-list', parse: { filter: JSON.parse }, stringify: { filter: (filter) => JSON.stringify(filter) } },
+  BookingList: {
+    path: 'booking-list',
+    parse: { filter: JSON.parse },
+    stringify: { filter: (filter) => JSON.stringify(filter) },
+  },
   DirectBooking: { path: 'new-booking', parse: { days: Number } },
   RenterProfile: 'renters/:id',
   CarDetail: 'cars/:id',

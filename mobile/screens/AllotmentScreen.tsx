@@ -31,7 +31,9 @@ import { readCalendar } from '@/services/allotment'
 import { readBlocks } from '@/services/blocks'
 import { CALENDAR_VIEWS } from '@/utils/calendar'
 
-const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: asked } } }: ScreenProps<'Allotment'>): ReactElement => {
+const AllotmentScreen = ({
+  navigation, route: { params: { carId, date, view: asked } },
+}: ScreenProps<'Allotment'>): ReactElement => {
   const t = useT()
   const { isOwner } = useSession()
   const view = asked === 'prices' ? 'prices' : 'stock'
@@ -49,14 +51,29 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
 
   const day = calendar.data?.days.find((other) => other.date === chosen) ?? calendar.data?.days[0]
   const target = { carId, date: day?.date }
-  const dayBlocks = calendar.data?.blocks.filter((block) => day && blockMeets(block, { from: day.date, to: day.date })) ?? []
+  const dayBlocks = calendar.data?.blocks.filter((block) => day && blockMeets(block, { from: day.date, to: day.date }))
+    ?? []
   const otherBlocks = blocks.data?.blocks.filter((block) => !dayBlocks.some(({ id }) => id === block.id)) ?? []
   const footer = (
     <>
       {lastEdit && <UndoBar key={lastEdit.id} edit={lastEdit} />}
       <View style={layout.row}>
-        <Button writes variant={isOwner ? 'secondary' : 'primary'} label={t('allotment.block.short')} disabled={car && liveUnits(car).length === 0} onPress={() => navigation.navigate('BlockUnit', target)} style={layout.fill} />
-        {isOwner && <Button writes label={t('allotment.edit.title')} onPress={() => navigation.navigate('EditDays', { ...target, view })} style={layout.fill} />}
+        <Button
+          writes
+          variant={isOwner ? 'secondary' : 'primary'}
+          label={t('allotment.block.short')}
+          disabled={car && liveUnits(car).length === 0}
+          onPress={() => navigation.navigate('BlockUnit', target)}
+          style={layout.fill}
+        />
+        {isOwner && (
+          <Button
+            writes
+            label={t('allotment.edit.title')}
+            onPress={() => navigation.navigate('EditDays', { ...target, view })}
+            style={layout.fill}
+          />
+        )}
       </View>
     </>
   )
@@ -65,7 +82,13 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
     <Screen
       title={t('allotment.title')}
       subtitle={car && carName(car)}
-      actions={[{ icon: 'view-timeline', label: t('allotment.timeline.title'), onPress: () => navigation.navigate('UnitTimeline', target) }]}
+      actions={[
+        {
+          icon: 'view-timeline',
+          label: t('allotment.timeline.title'),
+          onPress: () => navigation.navigate('UnitTimeline', target),
+        },
+      ]}
       onRefresh={() => Promise.all([calendar.refetch(), blocks.refetch()])}
       footer={footer}
     >
@@ -89,8 +112,15 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
       </CalendarCard>
       {calendar.data && day && (
         <>
-          <DayFigures day={day} basePrice={calendar.data.base_price} view={view} blocks={dayBlocks} onOpenBlock={setOpenBlock} />
-          {(['requests', 'booked'] as const).map((kind) => day[kind] > 0 && <DayBookings key={kind} carId={carId} date={day.date} kind={kind} count={day[kind]} />)}
+          <DayFigures
+            day={day}
+            basePrice={calendar.data.base_price}
+            view={view}
+            blocks={dayBlocks}
+            onOpenBlock={setOpenBlock}
+          />
+          {(['requests', 'booked'] as const).map((kind) =>
+            day[kind] > 0 && <DayBookings key={kind} carId={carId} date={day.date} kind={kind} count={day[kind]} />)}
           {day.requests + day.booked === 0 && <Text color="muted">{t('allotment.day.noBookings')}</Text>}
           <Button
             small
@@ -104,7 +134,9 @@ const AllotmentScreen = ({ navigation, route: { params: { carId, date, view: ask
       )}
       {otherBlocks.length > 0 && (
         <Section title={t('allotment.block.list')}>
-          <Card rows>{otherBlocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpenBlock(block)} />)}</Card>
+          <Card rows>
+            {otherBlocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpenBlock(block)} />)}
+          </Card>
         </Section>
       )}
       <Card rows><SellingRulesRow /></Card>

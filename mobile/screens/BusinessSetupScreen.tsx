@@ -19,7 +19,15 @@ const BusinessSetupScreen = ({ email }: { email: string }): ReactElement => {
       <BusinessFields save={save} />
       <Text variant="caption" color="muted" align="center">{t('business.invitedHint', { email })}</Text>
       <Button small variant="text" icon="logout" label={t('business.signOut')} onPress={signOut} />
-      <Button small writes variant="text" icon="delete-outline" label={t('settings.deletion.title')} busy={deletion.busy} onPress={deletion.ask} />
+      <Button
+        small
+        writes
+        variant="text"
+        icon="delete-outline"
+        label={t('settings.deletion.title')}
+        busy={deletion.busy}
+        onPress={deletion.ask}
+      />
     </Screen>
   )
 }

@@ -28,9 +28,16 @@ const CarDetailScreen = ({ navigation, route: { params: { id } } }: ScreenProps<
   return (
     <Screen
       title={found ? carName(found) : t('fleet.car')}
-      actions={found && [{ icon: 'edit', label: t('fleet.edit'), onPress: () => navigation.navigate('CarForm', { id }) }]}
+      actions={found
+        && [{ icon: 'edit', label: t('fleet.edit'), onPress: () => navigation.navigate('CarForm', { id }) }]}
       onRefresh={query.refetch}
-      footer={found && <Button icon="calendar-month" label={t('fleet.detail.allotment')} onPress={() => navigation.navigate('Allotment', { carId: id })} />}
+      footer={found && (
+        <Button
+          icon="calendar-month"
+          label={t('fleet.detail.allotment')}
+          onPress={() => navigation.navigate('Allotment', { carId: id })}
+        />
+      )}
     >
       <QueryState query={query}>
         {(car) => (
@@ -39,17 +46,30 @@ const CarDetailScreen = ({ navigation, route: { params: { id } } }: ScreenProps<
               <PhotoStrip photos={car.photos} />
               <CarTags car={car} />
               <CarOffer car={car} />
-              {car.driver_price !== null && <Text color="muted" align="right">{t('fleet.withDriver', { price: format.money(car.driver_price) })}</Text>}
+              {car.driver_price !== null && (
+                <Text color="muted" align="right">
+                  {t('fleet.withDriver', { price: format.money(car.driver_price) })}
+                </Text>
+              )}
             </Card>
             <UnitList car={car} />
             <Card rows>
-              <Row icon="view-timeline" title={t('fleet.detail.timeline')} subtitle={t('fleet.detail.timelineHint')} onPress={() => navigation.navigate('UnitTimeline', { carId: id })} />
+              <Row
+                icon="view-timeline"
+                title={t('fleet.detail.timeline')}
+                subtitle={t('fleet.detail.timelineHint')}
+                onPress={() => navigation.navigate('UnitTimeline', { carId: id })}
+              />
               {isOwner && (
                 <Row
                   icon="bar-chart"
                   title={t('fleet.detail.statistics')}
                   subtitle={t('fleet.detail.statisticsHint')}
-                  onPress={() => navigation.navigate('CarStatistics', { carId: id, from: addDays(today, -29), to: today })}
+                  onPress={() => navigation.navigate('CarStatistics', {
+                    carId: id,
+                    from: addDays(today, -29),
+                    to: today,
+                  })}
                 />
               )}
             </Card>

@@ -11,7 +11,9 @@ import type { ScreenProps } from '@/navigation/routes'
 const SavedCarEditor = ({ id }: { id: string }): ReactElement => {
   const t = useT()
   const query = useCar(id)
-  return query.data ? <CarEditor car={query.data} /> : <Screen title={t('fleet.edit')}><QueryState query={query}>{() => null}</QueryState></Screen>
+  return query.data
+    ? <CarEditor car={query.data} />
+    : <Screen title={t('fleet.edit')}><QueryState query={query}>{() => null}</QueryState></Screen>
 }
 
 const CarFormScreen = ({ route: { params } }: ScreenProps<'CarForm'>): ReactElement => {
@@ -20,7 +22,13 @@ const CarFormScreen = ({ route: { params } }: ScreenProps<'CarForm'>): ReactElem
   if (params?.id) {
     return <SavedCarEditor id={params.id} />
   }
-  return isOwner ? <CarEditor /> : <Screen title={t('fleet.add')}><EmptyState icon="block" title={t('errors.not_allowed')} message={t('fleet.emptyForStaff')} /></Screen>
+  return isOwner
+    ? <CarEditor />
+    : (
+        <Screen title={t('fleet.add')}>
+          <EmptyState icon="block" title={t('errors.not_allowed')} message={t('fleet.emptyForStaff')} />
+        </Screen>
+      )
 }
 
 export default CarFormScreen

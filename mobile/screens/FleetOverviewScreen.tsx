@@ -32,13 +32,21 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
   const [keyShown, setKeyShown] = useState(false)
   const search = useDeferredValue(typed)
 
-  const plateFound = (car: FleetRow): string | undefined => (nameMatches(car, search) ? undefined : car.plates.find((plate) => plateMatches(plate, search)))
+  const plateFound = (car: FleetRow): string | undefined => (nameMatches(car, search)
+    ? undefined
+    : car.plates.find((plate) => plateMatches(plate, search)))
 
   const table = (cars: FleetRow[]): ReactElement => {
     const found = cars.filter((car) => nameMatches(car, search) || plateFound(car))
     if (found.length === 0) {
       const why = cars.length > 0 ? 'noMatch' : 'empty'
-      return <EmptyState icon={cars.length > 0 ? 'search-off' : 'directions-car'} title={t(`allotment.overview.${why}`)} message={t(`allotment.overview.${why}Hint`)} />
+      return (
+        <EmptyState
+          icon={cars.length > 0 ? 'search-off' : 'directions-car'}
+          title={t(`allotment.overview.${why}`)}
+          message={t(`allotment.overview.${why}Hint`)}
+        />
+      )
     }
     return (
       <DayTable
@@ -74,8 +82,16 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
       subtitle={t(`allotment.overview.subtitle.${view}`)}
       actions={[
         view === 'stock'
-          ? { icon: 'sell', label: t('allotment.overview.showPrices'), onPress: () => navigation.setParams({ view: 'prices' }) }
-          : { icon: 'directions-car', label: t('allotment.overview.showStock'), onPress: () => navigation.setParams({ view: 'stock' }) },
+          ? {
+              icon: 'sell',
+              label: t('allotment.overview.showPrices'),
+              onPress: () => navigation.setParams({ view: 'prices' }),
+            }
+          : {
+              icon: 'directions-car',
+              label: t('allotment.overview.showStock'),
+              onPress: () => navigation.setParams({ view: 'stock' }),
+            },
         { icon: 'info-outline', label: t('allotment.key.title'), onPress: () => setKeyShown(true) },
       ]}
       scroll={false}

@@ -19,7 +19,12 @@ const FleetScreen = (): ReactElement => {
 
   const overview = (
     <Card rows>
-      <Row icon="calendar-view-month" title={t('fleet.overview')} subtitle={t('fleet.overviewHint')} onPress={() => navigation.navigate('FleetOverview')} />
+      <Row
+        icon="calendar-view-month"
+        title={t('fleet.overview')}
+        subtitle={t('fleet.overviewHint')}
+        onPress={() => navigation.navigate('FleetOverview')}
+      />
       <Row
         icon="view-timeline"
         title={t('fleet.detail.timeline')}
@@ -29,7 +34,13 @@ const FleetScreen = (): ReactElement => {
     </Card>
   )
   return (
-    <Screen title={t('tabs.Fleet')} scroll={false} footer={isOwner && <Button writes icon="add" label={t('fleet.add')} onPress={() => navigation.navigate('CarForm')} />}>
+    <Screen
+      title={t('tabs.Fleet')}
+      scroll={false}
+      footer={isOwner && (
+        <Button writes icon="add" label={t('fleet.add')} onPress={() => navigation.navigate('CarForm')} />
+      )}
+    >
       <QueryState query={cars}>
         {(items) => (
           <List
@@ -37,7 +48,11 @@ const FleetScreen = (): ReactElement => {
             renderItem={(car) => <CarCard car={car} />}
             onRefresh={cars.refetch}
             ListHeaderComponent={items.length > 0 ? overview : null}
-            empty={{ icon: 'directions-car', title: t('fleet.emptyTitle'), message: t(isOwner ? 'fleet.emptyMessage' : 'fleet.emptyForStaff') }}
+            empty={{
+              icon: 'directions-car',
+              title: t('fleet.emptyTitle'),
+              message: t(isOwner ? 'fleet.emptyMessage' : 'fleet.emptyForStaff'),
+            }}
           />
         )}
       </QueryState>

@@ -25,14 +25,29 @@ const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement =
         {isOwner
           ? (
               <Card rows>
-                <Row icon="storefront" title={t('business.profileTitle')} subtitle={t('settings.profileHint')} onPress={() => navigation.navigate('BusinessProfile')} />
+                <Row
+                  icon="storefront"
+                  title={t('business.profileTitle')}
+                  subtitle={t('settings.profileHint')}
+                  onPress={() => navigation.navigate('BusinessProfile')}
+                />
                 <SellingRulesRow />
-                <Row icon="group" title={t('settings.staff.title')} subtitle={t('settings.staff.hint')} onPress={() => navigation.navigate('Staff')} />
+                <Row
+                  icon="group"
+                  title={t('settings.staff.title')}
+                  subtitle={t('settings.staff.hint')}
+                  onPress={() => navigation.navigate('Staff')}
+                />
               </Card>
             )
           : (
               <Card rows>
-                <Row icon="call" title={t('renter.call', { phone: business.phone })} right={null} onPress={() => dial(business.phone)} />
+                <Row
+                  icon="call"
+                  title={t('renter.call', { phone: business.phone })}
+                  right={null}
+                  onPress={() => dial(business.phone)}
+                />
                 <SellingRulesRow />
                 {me.member_id && <LeaveRow memberId={me.member_id} />}
               </Card>
@@ -42,7 +57,15 @@ const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>): ReactElement =
       <Section title={t('settings.account')}>
         <Card rows>
           <Row icon="logout" title={t('business.signOut')} subtitle={me.email} right={null} onPress={signOut} />
-          <Row writes danger icon="delete-outline" title={t('settings.deletion.title')} right={null} disabled={deletion.busy} onPress={deletion.ask} />
+          <Row
+            writes
+            danger
+            icon="delete-outline"
+            title={t('settings.deletion.title')}
+            right={null}
+            disabled={deletion.busy}
+            onPress={deletion.ask}
+          />
         </Card>
       </Section>
     </Screen>

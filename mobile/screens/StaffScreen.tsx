@@ -15,7 +15,11 @@ const StaffScreen = (): ReactElement => {
   const [inviting, setInviting] = useState(false)
 
   return (
-    <Screen title={t('settings.staff.title')} scroll={false} footer={<Button writes icon="person-add" label={t('settings.staff.invite')} onPress={() => setInviting(true)} />}>
+    <Screen
+      title={t('settings.staff.title')}
+      scroll={false}
+      footer={<Button writes icon="person-add" label={t('settings.staff.invite')} onPress={() => setInviting(true)} />}
+    >
       <PagedList
         list={team}
         renderItem={(member) => <MemberCard member={member} />}

@@ -12,7 +12,9 @@ const StartingScreen = ({ query }: { query: UseQueryResult<object> }): ReactElem
   return (
     <Screen title={t('common.appName')}>
       <QueryState query={query}>{() => null}</QueryState>
-      {(query.isError || query.isPaused) && <Button small variant="text" label={t('business.signOut')} onPress={signOut} />}
+      {(query.isError || query.isPaused) && (
+        <Button small variant="text" label={t('business.signOut')} onPress={signOut} />
+      )}
     </Screen>
   )
 }

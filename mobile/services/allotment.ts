@@ -14,7 +14,11 @@ export const readCalendar = (carId: string, range: DayRange): Read<AnswerTo<'rea
 export const readFleetCalendar = (range: DayRange): Read<AnswerTo<'readFleetCalendar'>> =>
   read('allotment', endpoints.readFleetCalendar, { query: range })
 
-const fetchCalendars = async (carId: string | undefined, query: DayRange, signal: AbortSignal): Promise<NamedCalendar[]> => {
+const fetchCalendars = async (
+  carId: string | undefined,
+  query: DayRange,
+  signal: AbortSignal,
+): Promise<NamedCalendar[]> => {
   if (carId) {
     return [{ id: carId, ...await call(endpoints.readCalendar, { params: { id: carId }, query, signal }) }]
   }
@@ -22,9 +26,15 @@ const fetchCalendars = async (carId: string | undefined, query: DayRange, signal
   return cars.map((car) => ({ ...car, id: car.car_model_id, name: carName(car) }))
 }
 
-/** What an edit works on: one car's days, or every car's. They go with the editor, so each edit starts from fresh ones. */
+/**
+ * What an edit works on: one car's days, or every car's. They go with the editor, so each edit starts from fresh ones.
+ */
 export const readDaysToEdit = (carId: string | undefined, { from, to }: DayRange): Read<NamedCalendar[]> =>
-  composedRead(['allotment', 'edit', carId, from, to], (signal) => fetchCalendars(carId, { from, to }, signal), { gcTime: 0 })
+  composedRead(
+    ['allotment', 'edit', carId, from, to],
+    (signal) => fetchCalendars(carId, { from, to }, signal),
+    { gcTime: 0 },
+  )
 
 const storeDays = (client: QueryClient, carId: string, days: CalendarDay[]): void => {
   const saved = new Map(days.map((day) => [day.date, day]))

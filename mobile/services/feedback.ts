@@ -7,7 +7,8 @@ export const toast = {
 }
 
 /** A phone that cannot vibrate is no fault. */
-const vibrate = (type: Haptics.NotificationFeedbackType): void => void Haptics.notificationAsync(type).catch(() => undefined)
+const vibrate = (type: Haptics.NotificationFeedbackType): void =>
+  void Haptics.notificationAsync(type).catch(() => undefined)
 
 export const haptics = {
   success: (): void => vibrate(Haptics.NotificationFeedbackType.Success),

@@ -13,7 +13,10 @@ const readPosition = async (): Promise<Located> => {
   return { pin: { lat: coords.latitude, lng: coords.longitude } }
 }
 
-/** Asks for permission, so call it only when the user sets or shares a pin. `t('location.' + problem)` explains a failure. */
+/**
+ * Asks for permission, so call it only when the user sets or shares a pin.
+ * `t('location.' + problem)` explains a failure.
+ */
 export const locate = async (): Promise<Located> => {
   let timer: ReturnType<typeof setTimeout> | undefined
   try {

@@ -9,7 +9,11 @@ const TYPE_IDENTIFIERS: Record<ExportFormat, string> = {
 }
 
 /** Hands a file to the share sheet. It stays in the cache, since the receiving app may read it later. */
-export const shareExport = async (name: string, format: ExportFormat, bytes: Uint8Array<ArrayBuffer>): Promise<void> => {
+export const shareExport = async (
+  name: string,
+  format: ExportFormat,
+  bytes: Uint8Array<ArrayBuffer>,
+): Promise<void> => {
   const file = new File(Paths.cache, name)
   file.create({ overwrite: true })
   file.write(bytes)

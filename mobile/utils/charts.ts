@@ -5,7 +5,8 @@ import type { Format } from '@/utils/format'
 export const axisValues = (most: number): number[] => {
   const rough = Math.max(1, most / 4)
   const power = 10 ** Math.floor(Math.log10(rough))
-  const step = [1, 2, 2.5, 5].map((multiple) => multiple * power).find((each) => each >= rough && Number.isInteger(each)) ?? 10 * power
+  const step = [1, 2, 2.5, 5].map((multiple) => multiple * power).find((each) =>
+    each >= rough && Number.isInteger(each)) ?? 10 * power
   return Array.from({ length: Math.max(1, Math.ceil(most / step)) + 1 }, (_, index) => index * step)
 }
 
@@ -16,5 +17,8 @@ export const stretchNames = (stretch: DayRange, period: DayRange, format: Format
     return { tick: format.day(stretch.from, days <= 7 ? 'ddd' : 'D MMM'), name: format.day(stretch.from) }
   }
   const isWhole = dayCount(stretch) === dayCount(monthOf(stretch.from))
-  return { tick: format.day(stretch.from, days <= 366 ? 'MMM' : 'MMM YY'), name: isWhole ? format.day(stretch.from, 'MMMM YYYY') : format.dayRange(stretch) }
+  return {
+    tick: format.day(stretch.from, days <= 366 ? 'MMM' : 'MMM YY'),
+    name: isWhole ? format.day(stretch.from, 'MMMM YYYY') : format.dayRange(stretch),
+  }
 }

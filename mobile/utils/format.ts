@@ -1,4 +1,7 @@
-import { type Currency, type Day, type DayRange, dayOf, formatAmount, formatMoney, HOUR_MS, type Language, MINUTE_MS, wallClock } from '@rental/rules'
+import {
+  type Currency, type Day, type DayRange, dayOf, formatAmount, formatMoney, HOUR_MS, type Language, MINUTE_MS,
+  wallClock,
+} from '@rental/rules'
 import moment from 'moment'
 import 'moment/locale/id'
 import { translators } from '@/lang/i18n'
@@ -55,9 +58,14 @@ export const createFormat = (business: Currency & { time_zone: string }, languag
   const localDay = (instant: Instant): Day => dayOf(msOf(instant), business.time_zone)
   const yearOf = (day: Day): string => (day.slice(0, 4) === localDay(serverNow()).slice(0, 4) ? '' : ' YYYY')
   const number: Format['number'] = (value, decimals = 0) => formatAmount(value * 10 ** decimals, decimals, language)
-  const day: Format['day'] = (date, pattern = `ddd D MMM${yearOf(date)}`) => moment.utc(date).locale(language).format(pattern)
+  const day: Format['day'] = (date, pattern = `ddd D MMM${yearOf(date)}`) =>
+    moment.utc(date).locale(language).format(pattern)
   const shortDay = (date: Day): string => day(date, `D MMM${yearOf(date)}`)
-  const time: Format['time'] = (instant) => moment.utc(wallClock(msOf(instant), business.time_zone)).locale(language).format(language === 'id' ? 'HH.mm' : 'HH:mm')
+  const time: Format['time'] = (instant) =>
+    moment
+      .utc(wallClock(msOf(instant), business.time_zone))
+      .locale(language)
+      .format(language === 'id' ? 'HH.mm' : 'HH:mm')
   const timeOfDay: Format['timeOfDay'] = (text) => (language === 'id' ? text.replace(':', '.') : text)
   const shortDateTime = (instant: Instant): string => `${shortDay(localDay(instant))}, ${time(instant)}`
 
@@ -94,7 +102,8 @@ export const createFormat = (business: Currency & { time_zone: string }, languag
     },
     dateTime: (instant) => `${day(localDay(instant))}, ${time(instant)}`,
     recent: (instant) => (localDay(instant) === localDay(serverNow()) ? time(instant) : shortDateTime(instant)),
-    span: (start, end) => `${shortDateTime(start)} – ${localDay(start) === localDay(end) ? time(end) : shortDateTime(end)}`,
+    span: (start, end) =>
+      `${shortDateTime(start)} – ${localDay(start) === localDay(end) ? time(end) : shortDateTime(end)}`,
     duration: (ms) => {
       if (ms < MINUTE_MS) {
         return t('units.seconds', { count: Math.max(0, Math.floor(ms / 1000)) })

@@ -70,7 +70,8 @@ export const unitLines = ({ units, holds, blocks }: Timeline, range: DayRange, z
 export const linesFound = (cars: TimelineCar[], lines: UnitLine[], search: string): TimelineLine[] =>
   cars.flatMap((car) => {
     const isNamed = nameMatches(car, search)
-    const found = lines.filter(({ unit }) => unit.car_model_id === car.id && (isNamed || plateMatches(unit.plate, search)))
+    const found = lines.filter(({ unit }) =>
+      unit.car_model_id === car.id && (isNamed || plateMatches(unit.plate, search)))
     return found.length > 0 ? [{ car, unitCount: found.length }, ...found] : []
   })
 

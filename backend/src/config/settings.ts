@@ -9,14 +9,29 @@ export const DEMO_FOLDER = 'demo-data'
 const secret = z.string().optional()
 
 /** A bare `/`, `?` or `#` in a password would turn part of it into a host or a path, which errors then quote. */
-const serviceUrl = (start: RegExp, problem: string): z.ZodOptional<z.ZodString> => z.string().regex(start, { error: problem, abort: true })
-  .refine((url) => URL.canParse(url.replace('@/', '@socket/')) && !/\/\/[^/?#@]*:[^@]*[/?#].*@/.test(url), 'is not a valid URL. In a password, write / as %2F, ? as %3F and # as %23')
+const serviceUrl = (
+  start: RegExp,
+  problem: string,
+): z.ZodOptional<z.ZodString> => z.string().regex(start, { error: problem, abort: true })
+  .refine(
+    (url) => URL.canParse(url.replace('@/', '@socket/')) && !/\/\/[^/?#@]*:[^@]*[/?#].*@/.test(url),
+    'is not a valid URL. In a password, write / as %2F, ? as %3F and # as %23',
+  )
   .optional()
 
-const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((address) => !address.endsWith('/0'))
+const proxyAddress = z.union([
+  z.literal('loopback'),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]).refine((address) => !address.endsWith('/0'))
 
 const proxyAddresses = z.string().transform((list) => list.toLowerCase().split(/[\s,]+/).filter(Boolean))
-  .refine((list) => z.array(proxyAddress).min(1).safeParse(list).success, 'must list the proxy\'s addresses, such as "loopback" or "10.0.0.5, 10.1.0.0/16"')
+  .refine(
+    (list) => z.array(proxyAddress).min(1).safeParse(list).success,
+    'must list the proxy\'s addresses, such as "loopback" or "10.0.0.5, 10.1.0.0/16"',
+  )
 
 /** Every setting, with its default. None is mandatory. `.env.example` describes them. */
 const environment = z.object({
@@ -27,7 +42,9 @@ const environment = z.object({
   TLS_PROXY: proxyAddresses.optional(),
   DATA_DIR: z.string().default('./data').transform((dir) => path.resolve(dir)),
   DATABASE_URL: serviceUrl(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  WEB_DIR: z.string().default(fileURLToPath(new URL('../../mobile/dist/web', import.meta.url))).transform((dir) => path.resolve(dir)),
+  WEB_DIR: z.string()
+    .default(fileURLToPath(new URL('../../mobile/dist/web', import.meta.url)))
+    .transform((dir) => path.resolve(dir)),
   MARKETPLACE_KEY: secret,
   ADMIN_KEY: secret,
   TOKEN_SECRET: secret,
@@ -58,4 +75,5 @@ export const loadSettings = (variables: NodeJS.ProcessEnv): Settings => {
   return { ...given, ...loadSecrets(given.DATA_DIR, given) }
 }
 
-export const isLoopback = (host: string): boolean => host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host)
+export const isLoopback = (host: string): boolean =>
+  host === 'localhost' || host === '::1' || /^127(\.\d+){3}$/.test(host)

@@ -19,7 +19,11 @@ export interface Order<Row> {
 const timePlace = z.tuple([instantField.endsWith('Z'), idField])
 const positionPlace = z.tuple([z.string().regex(/^\d{1,15}$/)])
 
-export const byTime = <Column extends string>(table: string, column: Column, direction: 'asc' | 'desc'): Order<Record<Column | 'id', string>> => ({
+export const byTime = <Column extends string>(
+  table: string,
+  column: Column,
+  direction: 'asc' | 'desc',
+): Order<Record<Column | 'id', string>> => ({
   direction,
   columns: [sql.ref(`${table}.${column}`), sql.ref(`${table}.id`)],
   place: (row) => [row[column], row.id],
@@ -33,7 +37,8 @@ export const byPosition = (table: string, direction: 'asc' | 'desc'): Order<{ po
   placeSchema: positionPlace,
 })
 
-export const cursorAfter = <Row>(order: Order<Row>, row: Row): string => Buffer.from(order.place(row).join(' ')).toString('base64url')
+export const cursorAfter = <Row>(order: Order<Row>, row: Row): string =>
+  Buffer.from(order.place(row).join(' ')).toString('base64url')
 
 /** One page, found by its place in the order and not by an offset, so the last page costs what the first does. */
 export const readPage = async <DB, Table extends keyof DB, Row>(
@@ -43,17 +48,26 @@ export const readPage = async <DB, Table extends keyof DB, Row>(
 ): Promise<Page<Row>> => {
   // The database plans a statement anew at each call while its limit is a parameter, so the usual one is a literal.
   const rowsWanted = limit === LIMITS.page.default ? sql.lit(limit + 1) : limit + 1
-  let page = order.columns.reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query).limit(rowsWanted)
+  let page = order.columns
+    .reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query)
+    .limit(rowsWanted)
   if (cursor) {
     const place = order.placeSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' ')).data
     if (!place) {
       throw invalid('cursor', 'wrong_value')
     }
-    page = page.where(sql`(${sql.join(order.columns)})`, order.direction === 'asc' ? '>' : '<', sql`(${sql.join(place)})`)
+    page = page.where(
+      sql`(${sql.join(order.columns)})`,
+      order.direction === 'asc' ? '>' : '<',
+      sql`(${sql.join(place)})`,
+    )
   }
   const rows: Row[] = await page.execute()
   const last = rows.length > limit ? rows[limit - 1] : undefined
   return { items: rows.slice(0, limit), next_cursor: last ? cursorAfter(order, last) : null }
 }
 
-export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({ ...page, items: page.items.map(toItem) })
+export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
+  ...page,
+  items: page.items.map(toItem),
+})

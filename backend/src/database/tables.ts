@@ -1,4 +1,6 @@
-import type { BlockReason, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission } from '@rental/contract'
+import type {
+  BlockReason, BusinessStatus, DeletionRequest, Fuel, Member, Message, Notifications, Role, Transmission,
+} from '@rental/contract'
 import type { Day, HandoverHours, Language, TermsRun } from '@rental/rules'
 import type { Generated, JSONColumnType, Kysely } from 'kysely'
 import type { BookingEventsTable, BookingsTable, HoldsTable } from './bookingTables'
@@ -194,7 +196,13 @@ export interface Tables extends DeliveryTables {
   deletion_requests: { id: Generated<string>, user_id: string, status: DeletionRequest['status'], created_at: Instant }
   businesses: BusinessesTable
   members: MembersTable
-  uploads: { url: string, business_id: string, user_id: string | null, created_at: Instant, unused_since: Instant | null }
+  uploads: {
+    url: string
+    business_id: string
+    user_id: string | null
+    created_at: Instant
+    unused_since: Instant | null
+  }
   car_models: CarModelsTable
   car_units: CarUnitsTable
   unit_blocks: UnitBlocksTable

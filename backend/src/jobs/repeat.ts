@@ -1,6 +1,8 @@
 import { describeFault, logger } from '../utils/logger'
 
-/** Runs a task after each pause, never twice at once. Gives the function that stops it and waits for the run in flight. */
+/**
+ * Runs a task after each pause, never twice at once. Gives the function that stops it and waits for the run in flight.
+ */
 export const repeat = (name: string, pauseMs: number, task: () => Promise<void>): (() => Promise<void>) => {
   let running: Promise<void> | undefined
   let failing = false

@@ -1,7 +1,7 @@
 import type { Access } from '@rental/contract'
 import type { Settings } from '../config/settings'
-import { scopeOf, type Scope } from '../models/scope'
 import { findSignedIn, type Membership, type SignedIn } from '../models/accounts/sessions'
+import { scopeOf, type Scope } from '../models/scope'
 import type { Services } from '../services'
 import { ApiError } from '../utils/errors'
 import { sameSecret, type Tokens } from '../utils/tokens'

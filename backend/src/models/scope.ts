@@ -14,9 +14,16 @@ export interface BusinessRef {
   zone: string
 }
 
-export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({ db, businessId, clock: clockAt(Date.now(), zone) })
+export const scopeOf = (db: Db, { businessId, zone }: BusinessRef): Scope => ({
+  db,
+  businessId,
+  clock: clockAt(Date.now(), zone),
+})
 
-/** Joins the transaction that is already open, if any, so that locks can be nested: the user's, the business's, then the stock's. */
+/**
+ * Joins the transaction that is already open, if any, so that locks can be nested:
+ * the user's, the business's, then the stock's.
+ */
 export const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> =>
   (db.isTransaction ? work(db) : db.transaction().execute(work))
 
@@ -41,6 +48,10 @@ export const withStockLock = <Result>(
 /** Runs a write that depends on the business's zone or adds to its fleet, one at a time for each business. */
 export const withBusinessLock = <Result>(scope: Scope, work: (locked: Scope) => Promise<Result>): Promise<Result> =>
   inTransaction(scope.db, async (db) => {
-    const { time_zone } = await db.selectFrom('businesses').select('time_zone').where('id', '=', scope.businessId).forNoKeyUpdate().executeTakeFirstOrThrow()
+    const { time_zone } = await db.selectFrom('businesses')
+      .select('time_zone')
+      .where('id', '=', scope.businessId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow()
     return work(scopeOf(db, { businessId: scope.businessId, zone: time_zone }))
   })

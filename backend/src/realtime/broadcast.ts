@@ -33,11 +33,17 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
     // After the caller's own answer, which should not wait for the other processes to be told.
     setImmediate(() => audience.emit('booking:changed', { id, state, change_asked }))
   },
-  stockChanged: (businessId, carIds) => io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
+  stockChanged: (businessId, carIds) =>
+    io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
   messageStored: (businessId, message) =>
-    io.to([rooms.channel(message.chat_channel_id), rooms.business(businessId), rooms.marketplace]).emit('message:new', message),
-  conversationRead: (businessId, conversationId) => io.to(rooms.business(businessId)).emit('conversation:changed', { chat_channel_id: conversationId }),
+    io.to([
+      rooms.channel(message.chat_channel_id),
+      rooms.business(businessId),
+      rooms.marketplace,
+    ]).emit('message:new', message),
+  conversationRead: (businessId, conversationId) =>
+    io.to(rooms.business(businessId)).emit('conversation:changed', { chat_channel_id: conversationId }),
   endSessions: (sessionIds) => sessionIds.forEach((id) => io.in(rooms.session(id)).disconnectSockets(true)),
   disconnectUser: (userId) => io.in(rooms.user(userId)).disconnectSockets(true),
 })

@@ -22,7 +22,12 @@ export const chatEvents: Record<keyof ClientEvents, (call: EventCall) => Promise
   },
 
   'message:send': async (call) => ({
-    message: await postMessage(call.broadcast, await threadOf(call), { sender: 'business', user_id: call.user.id }, checked(businessMessageBody, call.payload)),
+    message: await postMessage(
+      call.broadcast,
+      await threadOf(call),
+      { sender: 'business', user_id: call.user.id },
+      checked(businessMessageBody, call.payload),
+    ),
   }),
 
   'conversation:read': async (call) => {

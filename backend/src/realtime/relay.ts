@@ -22,11 +22,13 @@ export interface Relay {
 
 /**
  * Carries socket events between the server processes on one PostgreSQL, and resolves once this one hears them.
- * Wherever an event may have been lost, sockets are dropped afterwards: so clients refetch, and a removed member stays out.
+ * Wherever an event may have been lost, sockets are dropped afterwards:
+ * so clients refetch, and a removed member stays out.
  */
 export const startRelay = async (io: Server, connectionString: string): Promise<Relay> => {
   // One connection each way keeps events in order.
-  const [sending, hearing] = [0, 1].map(() => createPool({ ...SERVING_DEADLINES, connectionString, max: 1, keepAlive: true })) as [pg.Pool, pg.Pool]
+  const [sending, hearing] = [0, 1].map(() =>
+    createPool({ ...SERVING_DEADLINES, connectionString, max: 1, keepAlive: true })) as [pg.Pool, pg.Pool]
   let failed = false
   let listening: pg.PoolClient | undefined
 
@@ -64,14 +66,19 @@ export const startRelay = async (io: Server, connectionString: string): Promise<
     const onEnd = new Set<() => void>()
     client.once('end', () => onEnd.forEach((call) => call()))
     return {
-      on: (event: 'end' | 'notification', call: () => void) => (event === 'end' ? onEnd.add(call) : client.on(event, call)),
+      on: (event: 'end' | 'notification', call: () => void) => (event === 'end'
+        ? onEnd.add(call)
+        : client.on(event, call)),
       removeAllListeners: () => onEnd.clear(),
       query: async () => undefined,
       release: () => void client.end(),
     }
   }
 
-  io.adapter(createAdapter({ query, connect } as unknown as pg.Pool, { payloadThreshold: LONGEST_NOTIFY, errorHandler: () => undefined }))
+  io.adapter(createAdapter({ query, connect } as unknown as pg.Pool, {
+    payloadThreshold: LONGEST_NOTIFY,
+    errorHandler: () => undefined,
+  }))
   io.on(EVENTS_LOST, () => void dropSockets(io))
 
   // A connection that only listens would never notice that its peer has vanished.

@@ -7,9 +7,13 @@ import { sameSecret } from '../utils/tokens'
 import { rooms, type SocketServer } from './broadcast'
 import { answerEvents } from './events'
 
-export const createSocketServer = (): SocketServer => new Server({ serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes, cors: { origin: '*' } })
+export const createSocketServer = (): SocketServer =>
+  new Server({ serveClient: false, maxHttpBufferSize: LIMITS.jsonBytes, cors: { origin: '*' } })
 
-/** Closes this process's sockets once their last packets have left. Clients come back by themselves, are checked again, and refetch. */
+/**
+ * Closes this process's sockets once their last packets have left.
+ * Clients come back by themselves, are checked again, and refetch.
+ */
 export const dropSockets = (io: SocketServer): Promise<unknown> =>
   Promise.all([...io.sockets.sockets.values()].map((socket) => new Promise((resolve) => {
     socket.once('disconnect', resolve).conn.close()

@@ -1,4 +1,6 @@
-import { OpenApiGeneratorV31, OpenAPIRegistry, type ResponseConfig, type RouteConfig } from '@asteasolutions/zod-to-openapi'
+import {
+  OpenApiGeneratorV31, OpenAPIRegistry, type ResponseConfig, type RouteConfig,
+} from '@asteasolutions/zod-to-openapi'
 import {
   type Access, type Endpoint, endpoints, type ErrorCode, ERRORS, errorSchema, IDEMPOTENCY_HEADER, idempotencyKeyField,
   idField, takesIdempotencyKey,
@@ -28,7 +30,10 @@ const json = (schema: z.ZodType): Pick<ResponseConfig, 'content'> => ({ content:
 const errorBody = errorSchema.meta({ id: 'Error' })
 
 const errorResponse = (status: number): ResponseConfig => ({
-  description: (Object.keys(ERRORS) as ErrorCode[]).filter((code) => ERRORS[code].status === status).map((code) => `\`${code}\`: ${ERRORS[code].message}.`).join(' '),
+  description: (Object.keys(ERRORS) as ErrorCode[])
+    .filter((code) => ERRORS[code].status === status)
+    .map((code) => `\`${code}\`: ${ERRORS[code].message}.`)
+    .join(' '),
   content: { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } },
   ...[429, 503].includes(status) && {
     headers: { 'Retry-After': { description: 'Seconds to wait', schema: { type: 'integer' } } },
@@ -58,12 +63,22 @@ const successes = ({ response, produces, creates, repeatable }: Endpoint): Route
     ? { content: Object.fromEntries(produces.map((type) => [type, { schema: response }])) }
     : json(response)
   return creates
-    ? { ...repeatable && { 200: { description: 'What an earlier call made', ...answer } }, 201: { description: 'Created', ...answer } }
+    ? {
+        ...repeatable && { 200: { description: 'What an earlier call made', ...answer } },
+        201: { description: 'Created', ...answer },
+      }
     : { 200: { description: 'OK', ...answer } }
 }
 
 const requestBody = ({ body, upload }: Endpoint): NonNullable<RouteConfig['request']>['body'] => (upload
-  ? { required: true, content: { 'multipart/form-data': { schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } } } } }
+  ? {
+      required: true,
+      content: {
+        'multipart/form-data': {
+          schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } },
+        },
+      },
+    }
   : body && { required: !body.safeParse({}).success, content: { 'application/json': { schema: body } } })
 
 const keyHeader = z.object({
@@ -76,7 +91,8 @@ const keyHeader = z.object({
 const operation = (name: string, endpoint: Endpoint): RouteConfig => {
   const { tag, who, scheme } = CALLERS[endpoint.access]
   const ids = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, id = '']) => [id, idField] as const)
-  const errors = ERROR_STATUSES.filter((status) => canFail(endpoint, status)).map((status) => [status, { $ref: `#/components/responses/${status}` }] as const)
+  const errors = ERROR_STATUSES.filter((status) => canFail(endpoint, status)).map((status) =>
+    [status, { $ref: `#/components/responses/${status}` }] as const)
   return {
     operationId: name,
     method: endpoint.method,
@@ -107,7 +123,10 @@ for (const [name, endpoint] of Object.entries(endpoints)) {
 }
 
 /** Built when this module is first loaded, which is when it is first asked for. */
-export const openApiDocument = new OpenApiGeneratorV31([...registry.definitions, { type: 'schema', schema: errorBody }]).generateDocument({
+export const openApiDocument = new OpenApiGeneratorV31([
+  ...registry.definitions,
+  { type: 'schema', schema: errorBody },
+]).generateDocument({
   openapi: '3.1.0',
   info: {
     title: 'Car Rental Owner',

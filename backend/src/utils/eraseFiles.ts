@@ -11,7 +11,10 @@ export const eraseImages = async (settings: Settings, urls: string[]): Promise<v
   }
 }
 
-/** Whole words, so that `ana@` does not match `diana@`. Quoted-printable may break a word, and a header may quote part of an address. */
+/**
+ * Whole words, so that `ana@` does not match `diana@`.
+ * Quoted-printable may break a word, and a header may quote part of an address.
+ */
 const wordsOf = (mail: string): string[] => mail.replace(/=\r?\n|"/g, '').toLowerCase().split(/\.?[\s<>(),;:]+/)
 
 /** Deletes the outbox's mails that hold one of these addresses or ids, in a header or in the text. */

@@ -46,7 +46,10 @@ export const found = <Thing>(thing: Thing | null | undefined): Thing => {
 /** A malformed id names nothing, so it is a 404. */
 export const idOf = (text: unknown): string => found(idField.safeParse(text).data)
 
-/** The id that a body or a query gives in this field, if any. Read it before the other fields, so that 404 comes before 422. */
+/**
+ * The id that a body or a query gives in this field, if any.
+ * Read it before the other fields, so that 404 comes before 422.
+ */
 export const namedId = (input: Record<string, unknown> | undefined, field: string): string | undefined =>
   (typeof input?.[field] === 'string' && input[field] !== '' ? idOf(input[field]) : undefined)
 

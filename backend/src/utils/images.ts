@@ -15,7 +15,10 @@ export const incomingDir = (settings: Pick<Settings, 'DATA_DIR'>): string => pat
 
 let loadedSharp: Promise<(typeof import('sharp'))['default']> | undefined
 
-/** At the first upload, to keep start-up short. Only once, since blocking again would fail the images being read on other threads. */
+/**
+ * At the first upload, to keep start-up short.
+ * Only once, since blocking again would fail the images being read on other threads.
+ */
 const loadSharp = (): NonNullable<typeof loadedSharp> => loadedSharp ??= import('sharp').then(({ default: sharp }) => {
   sharp.cache(false)
   sharp.block({ operation: ['VipsForeignLoad'] })

@@ -29,7 +29,9 @@ export const describeFault = (error: unknown): string => {
   if (severity && QUOTES_DATA.test(code)) {
     return `database error ${code}${constraint ? ` on ${constraint}` : ''}`
   }
-  return 'response' in error ? `the mail server refused: ${code} ${responseCode ?? ''}` : message.replace(/\s+/g, ' ') || code
+  return 'response' in error
+    ? `the mail server refused: ${code} ${responseCode ?? ''}`
+    : message.replace(/\s+/g, ' ') || code
 }
 
 /** With the stack's frames, for a fault in the program itself. */

@@ -24,7 +24,11 @@ export const createMailer = (settings: Settings): SendMail => async (to, { id, .
   const messageId = id && `<${id}@${/@([\w.-]+)/.exec(settings.MAIL_FROM)?.[1] ?? 'localhost'}>`
   const message = { ...mail, messageId, from: settings.MAIL_FROM, to: { name: '', address: to } }
   if (settings.SMTP_URL) {
-    const timeouts = { connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS }
+    const timeouts = {
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    }
     await createTransport({ url: settings.SMTP_URL, ...timeouts }).sendMail(message)
   } else {
     const written = await createTransport({ streamTransport: true, buffer: true }).sendMail(message)

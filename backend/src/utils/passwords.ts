@@ -7,4 +7,5 @@ const DECOY_HASH = `$2b$${HASH_COST}$${'.'.repeat(53)}`
 
 export const toPasswordHash = (password: string): Promise<string> => bcrypt.hash(password, HASH_COST)
 
-export const matchesHash = (password: string, hash?: string | null): Promise<boolean> => bcrypt.compare(password, hash ?? DECOY_HASH)
+export const matchesHash = (password: string, hash?: string | null): Promise<boolean> =>
+  bcrypt.compare(password, hash ?? DECOY_HASH)

@@ -12,7 +12,13 @@ export interface Tokens {
 }
 
 export const createTokens = async (secret: string): Promise<Tokens> => {
-  const key = await subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify'])
+  const key = await subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  )
   // Checking a signature is a tenth of a short call. Only that is remembered: the session is still read at every call.
   const genuine = new Map<string, JWTPayload>()
   const check = async (token: string): Promise<JWTPayload | undefined> => {
@@ -32,7 +38,11 @@ export const createTokens = async (secret: string): Promise<Tokens> => {
   }
   return {
     sign: (sessionId, expiresAt) =>
-      new SignJWT().setProtectedHeader({ alg: 'HS256' }).setJti(sessionId).setExpirationTime(Math.ceil(expiresAt / 1000)).sign(key),
+      new SignJWT()
+        .setProtectedHeader({ alg: 'HS256' })
+        .setJti(sessionId)
+        .setExpirationTime(Math.ceil(expiresAt / 1000))
+        .sign(key),
     verify: async (token) => {
       const claims = genuine.get(token) ?? await check(token)
       return claims && Date.now() < (claims.exp ?? 0) * 1000 ? claims.jti : undefined

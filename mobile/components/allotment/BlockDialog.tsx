@@ -46,7 +46,15 @@ const BlockDialog = ({ carId, block, onClose }: BlockDialogProps): ReactElement 
     >
       <Card rows><BlockRow block={block} /></Card>
       {!isPast && (
-        <Button small writes variant="secondary" icon="edit" label={t('allotment.block.edit')} disabled={end.busy} onPress={edit} />
+        <Button
+          small
+          writes
+          variant="secondary"
+          icon="edit"
+          label={t('allotment.block.edit')}
+          disabled={end.busy}
+          onPress={edit}
+        />
       )}
       <Text color="muted">{t(isPast ? 'allotment.block.pastHint' : `allotment.block.${verb}Hint`)}</Text>
       <SaveError write={end} />

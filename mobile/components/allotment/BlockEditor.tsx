@@ -52,7 +52,13 @@ const BlockEditor = ({ car, day, block }: BlockEditorProps): ReactElement => {
 
   const save = useSaveForm({
     schema,
-    defaults: { unit_id: opened.unit_id, from: opened.from, to: opened.to, reason: opened.reason, note: opened.note ?? '' },
+    defaults: {
+      unit_id: opened.unit_id,
+      from: opened.from,
+      to: opened.to,
+      reason: opened.reason,
+      note: opened.note ?? '',
+    },
     send: (body) => (block ? updateBlock(car.id, block.id, changesIn(body)) : createBlock(car.id, body)),
     onDone: () => {
       const outcome = block ? 'changed' : 'saved'
@@ -82,7 +88,8 @@ const BlockEditor = ({ car, day, block }: BlockEditorProps): ReactElement => {
   })
 
   // A block that is stored as rented outside may stay so; no other becomes one.
-  const reasons = blockReasonSchema.options.filter((reason) => reason !== 'rented_outside' || !block || block.reason === reason)
+  const reasons = blockReasonSchema.options.filter((reason) =>
+    reason !== 'rented_outside' || !block || block.reason === reason)
 
   return (
     <Screen
@@ -113,9 +120,18 @@ const BlockEditor = ({ car, day, block }: BlockEditorProps): ReactElement => {
         options={reasons.map((value) => ({ value, label: t(`allotment.block.reasons.${value}`) }))}
         instead={block ? undefined : { rented_outside: enterAsBooking }}
       />
-      <PeriodFields value={{ from, to: lastDay }} openEnded={to === null} errors={errors} onChange={(range) => setPeriod(range, to === null)} />
+      <PeriodFields
+        value={{ from, to: lastDay }}
+        openEnded={to === null}
+        errors={errors}
+        onChange={(range) => setPeriod(range, to === null)}
+      />
       <Card rows>
-        <SwitchRow title={t('allotment.block.openEnded')} value={to === null} onChange={(openEnded) => setPeriod({ from, to: lastDay }, openEnded)} />
+        <SwitchRow
+          title={t('allotment.block.openEnded')}
+          value={to === null}
+          onChange={(openEnded) => setPeriod({ from, to: lastDay }, openEnded)}
+        />
       </Card>
       <FormText control={control} name="note" label={t('allotment.edit.note')} />
       {sound && <QueryState query={preview}>{(data) => <BlockOutcome preview={data} />}</QueryState>}

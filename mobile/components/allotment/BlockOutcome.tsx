@@ -17,8 +17,15 @@ const BlockOutcome = ({ preview: { at_risk, still_out, short_days } }: { preview
   const format = useFormat()
   return (
     <>
-      {at_risk.length + still_out.length + short_days.length === 0 && <Banner tone="success" message={t('allotment.block.safe')} />}
-      {still_out.map(({ id, renter_name, end_at }) => <Banner key={id} message={t('allotment.block.stillOut', { name: renter_name, time: format.dateTime(end_at) })} />)}
+      {at_risk.length + still_out.length + short_days.length === 0 && (
+        <Banner tone="success" message={t('allotment.block.safe')} />
+      )}
+      {still_out.map(({ id, renter_name, end_at }) => (
+        <Banner
+          key={id}
+          message={t('allotment.block.stillOut', { name: renter_name, time: format.dateTime(end_at) })}
+        />
+      ))}
       {at_risk.length > 0 && (
         <Section title={t('allotment.block.atRisk', { count: at_risk.length })}>
           <Card rows>

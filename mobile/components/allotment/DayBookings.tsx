@@ -38,7 +38,14 @@ const DayBookings = ({ carId, date, kind, count }: DayBookingsProps): ReactEleme
         {({ items, next_cursor }) => (
           <>
             {items.map((booking) => <BookingCard key={booking.id} booking={booking} />)}
-            {next_cursor && <Button small variant="text" label={t('allotment.day.showAll', { count })} onPress={() => navigation.navigate('BookingList', { title: format.day(date), filter })} />}
+            {next_cursor && (
+              <Button
+                small
+                variant="text"
+                label={t('allotment.day.showAll', { count })}
+                onPress={() => navigation.navigate('BookingList', { title: format.day(date), filter })}
+              />
+            )}
           </>
         )}
       </QueryState>

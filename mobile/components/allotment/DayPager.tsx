@@ -26,7 +26,11 @@ const DayPager = ({ window: { range, home, earliest, horizon, startAt } }: { win
 
   return (
     <View style={styles.bar}>
-      <Touchable aria-label={`${format.dayRange(range)}. ${t('allotment.jump')}`} onPress={() => setJumping(true)} style={styles.title}>
+      <Touchable
+        aria-label={`${format.dayRange(range)}. ${t('allotment.jump')}`}
+        onPress={() => setJumping(true)}
+        style={styles.title}
+      >
         <Text variant="title" maxFontSizeMultiplier={1.3} style={styles.range}>{format.dayRange(range)}</Text>
         <Icon name="arrow-drop-down" />
       </Touchable>
@@ -40,8 +44,21 @@ const DayPager = ({ window: { range, home, earliest, horizon, startAt } }: { win
         disabled={range.from <= earliest}
         onPress={() => startAt(addDays(range.from, -CALENDAR_DAYS))}
       />
-      <IconButton icon="chevron-right" label={t('allotment.later')} color={colors.text} disabled={range.to >= horizon} onPress={() => startAt(addDays(range.to, 1))} />
-      {jumping && <MonthDialog reach={{ from: today, to: horizon }} shown={laterDay(range.from, today)} onPick={jump} onClose={() => setJumping(false)} />}
+      <IconButton
+        icon="chevron-right"
+        label={t('allotment.later')}
+        color={colors.text}
+        disabled={range.to >= horizon}
+        onPress={() => startAt(addDays(range.to, 1))}
+      />
+      {jumping && (
+        <MonthDialog
+          reach={{ from: today, to: horizon }}
+          shown={laterDay(range.from, today)}
+          onPick={jump}
+          onClose={() => setJumping(false)}
+        />
+      )}
     </View>
   )
 }

@@ -19,7 +19,9 @@ export const Key = ({ entries, listed }: KeyProps): ReactElement => (
     {entries.map(([mark, meaning]) => (
       <View key={meaning} style={styles.entry}>
         <View style={listed && styles.column}>{mark}</View>
-        <Text variant={listed ? 'body' : 'caption'} color={listed ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>{meaning}</Text>
+        <Text variant={listed ? 'body' : 'caption'} color={listed ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
+          {meaning}
+        </Text>
       </View>
     ))}
   </View>
@@ -62,7 +64,14 @@ export const CalendarKey = ({ days = [], view, listed }: CalendarKeyProps): Reac
 }
 
 const styles = StyleSheet.create({
-  key: { ...layout.wrap, justifyContent: 'center', columnGap: 9, rowGap: 2, paddingVertical: 8, paddingHorizontal: space.xs },
+  key: {
+    ...layout.wrap,
+    justifyContent: 'center',
+    columnGap: 9,
+    rowGap: 2,
+    paddingVertical: 8,
+    paddingHorizontal: space.xs,
+  },
   list: { gap: space.sm },
   column: { width: 36, alignItems: 'center' },
   entry: { ...layout.row, gap: 3 },

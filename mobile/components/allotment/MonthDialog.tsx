@@ -22,15 +22,27 @@ const MonthDialog = ({ reach, shown, onPick, onClose }: MonthDialogProps): React
   const t = useT()
   const format = useFormat()
   const firstYear = Number(reach.from.slice(0, 4))
-  const years = Array.from({ length: Number(reach.to.slice(0, 4)) - firstYear + 1 }, (_, index) => String(firstYear + index))
+  const years = Array.from(
+    { length: Number(reach.to.slice(0, 4)) - firstYear + 1 },
+    (_, index) => String(firstYear + index),
+  )
 
-  const monthsOf = (year: string): ReactElement[] => Array.from({ length: 12 }, (_, index) => monthOf(`${year}-01-01`, index))
+  const monthsOf = (year: string): ReactElement[] => Array.from({ length: 12 }, (_, index) =>
+    monthOf(`${year}-01-01`, index))
     .filter((month) => rangesMeet(month, reach))
     .map(({ from }) => {
       const checked = from === monthOf(shown).from
       return (
-        <Touchable key={from} role="radio" aria-checked={checked} onPress={() => onPick(from)} style={[styles.month, checked && styles.checked]}>
-          <Text variant={checked ? 'title' : 'large'} color={checked ? 'white' : 'text'} maxFontSizeMultiplier={1.5}>{format.day(from, 'MMM')}</Text>
+        <Touchable
+          key={from}
+          role="radio"
+          aria-checked={checked}
+          onPress={() => onPick(from)}
+          style={[styles.month, checked && styles.checked]}
+        >
+          <Text variant={checked ? 'title' : 'large'} color={checked ? 'white' : 'text'} maxFontSizeMultiplier={1.5}>
+            {format.day(from, 'MMM')}
+          </Text>
         </Touchable>
       )
     })
@@ -50,7 +62,13 @@ const MonthDialog = ({ reach, shown, onPick, onClose }: MonthDialogProps): React
 const styles = StyleSheet.create({
   year: { marginBottom: space.xs, paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.disabled },
   months: { flexDirection: 'row', flexWrap: 'wrap' },
-  month: { width: `${100 / MONTHS_IN_ROW}%`, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  month: {
+    width: `${100 / MONTHS_IN_ROW}%`,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
   checked: { backgroundColor: colors.primary },
 })
 

@@ -23,8 +23,24 @@ const PeriodFields = ({ value: { from, to }, onChange, errors, openEnded }: Peri
   const shared = { max: addDays(today, LIMITS.horizonDays), style: layout.fill }
   return (
     <View style={styles.pair}>
-      <DayField {...shared} label={t('allotment.edit.from')} value={from} min={today} error={errors.from?.message} onChange={(day) => onChange({ from: day, to: laterDay(day, to) })} />
-      {!openEnded && <DayField {...shared} label={t('allotment.edit.to')} value={to} min={from} error={errors.to?.message} onChange={(day) => onChange({ from, to: day })} />}
+      <DayField
+        {...shared}
+        label={t('allotment.edit.from')}
+        value={from}
+        min={today}
+        error={errors.from?.message}
+        onChange={(day) => onChange({ from: day, to: laterDay(day, to) })}
+      />
+      {!openEnded && (
+        <DayField
+          {...shared}
+          label={t('allotment.edit.to')}
+          value={to}
+          min={from}
+          error={errors.to?.message}
+          onChange={(day) => onChange({ from, to: day })}
+        />
+      )}
     </View>
   )
 }

@@ -11,7 +11,8 @@ interface ShortDaysProps {
   cars: { name?: string, days: { date: Day, short: number }[] }[]
 }
 
-export const countShortDays = (cars: ShortDaysProps['cars']): number => new Set(cars.flatMap(({ days }) => days.map(({ date }) => date))).size
+export const countShortDays = (cars: ShortDaysProps['cars']): number =>
+  new Set(cars.flatMap(({ days }) => days.map(({ date }) => date))).size
 
 /** Warns of the days that a change would leave with more bookings than open units. */
 const ShortDays = ({ cars }: ShortDaysProps): ReactElement | null => {
@@ -19,10 +20,17 @@ const ShortDays = ({ cars }: ShortDaysProps): ReactElement | null => {
   const format = useFormat()
   const runs = cars.flatMap(({ name, days }) => runsOf(days, (day) => day.short).map((run) => ({ name, ...run })))
   const lines = runs.slice(0, SHOWN)
-    .map((run) => t('allotment.edit.shortBy', { days: [run.name, format.dayRange(run)].filter(Boolean).join(', '), count: run.first.short }))
+    .map(
+      (run) => t('allotment.edit.shortBy', {
+        days: [run.name, format.dayRange(run)].filter(Boolean).join(', '),
+        count: run.first.short,
+      }),
+    )
     .concat(runs.length > SHOWN ? t('allotment.more', { count: runs.length - SHOWN }) : [])
   const count = countShortDays(cars)
-  return count > 0 ? <Banner tone="danger" icon="warning" title={t('allotment.edit.goShort', { count })} message={lines.join('\n')} /> : null
+  return count > 0
+    ? <Banner tone="danger" icon="warning" title={t('allotment.edit.goShort', { count })} message={lines.join('\n')} />
+    : null
 }
 
 export default ShortDays

@@ -29,10 +29,29 @@ const UnitPicker = ({ units, value, onPick, error }: UnitPickerProps): ReactElem
   return (
     <View>
       {units.length > SHOWN
-        ? <TextField label={t('allotment.block.findUnit')} value={search} onChangeText={setSearch} autoCapitalize="characters" autoCorrect={false} style={styles.search} />
+        ? (
+            <TextField
+              label={t('allotment.block.findUnit')}
+              value={search}
+              onChangeText={setSearch}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              style={styles.search}
+            />
+          )
         : <Text color="muted">{t('allotment.block.unit')}</Text>}
-      <ChoiceChips label={t('allotment.block.unit')} options={shown.map(({ id, plate }) => ({ value: id, label: plate }))} value={value} onPick={onPick} />
-      <FieldNote error={error} helper={matches.length === 0 ? t('allotment.block.noMatch') : unlisted > 0 ? t('allotment.more', { count: unlisted }) : undefined} />
+      <ChoiceChips
+        label={t('allotment.block.unit')}
+        options={shown.map(({ id, plate }) => ({ value: id, label: plate }))}
+        value={value}
+        onPick={onPick}
+      />
+      <FieldNote
+        error={error}
+        helper={matches.length === 0
+          ? t('allotment.block.noMatch')
+          : unlisted > 0 ? t('allotment.more', { count: unlisted }) : undefined}
+      />
     </View>
   )
 }

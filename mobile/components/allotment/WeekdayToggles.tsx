@@ -33,7 +33,13 @@ const WeekdayToggles = ({ value, onChange, error }: WeekdayTogglesProps): ReactE
               onPress={() => onChange(on ? value.filter((other) => other !== weekday) : [...value, weekday])}
               style={[styles.toggle, on && styles.on]}
             >
-              <Text {...CELL_TEXT} variant="caption" weight={on ? 'semibold' : 'regular'} color={on ? 'link' : 'muted'} style={!on && styles.struck}>
+              <Text
+                {...CELL_TEXT}
+                variant="caption"
+                weight={on ? 'semibold' : 'regular'}
+                color={on ? 'link' : 'muted'}
+                style={!on && styles.struck}
+              >
                 {format.day(dayOnWeekday(weekday), 'ddd')}
               </Text>
             </Touchable>
@@ -47,7 +53,16 @@ const WeekdayToggles = ({ value, onChange, error }: WeekdayTogglesProps): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 3, marginTop: space.xs },
-  toggle: { flex: 1, height: sizes.touch, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.border, borderRadius: radius.control, backgroundColor: colors.card },
+  toggle: {
+    flex: 1,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   on: { borderColor: colors.primary, backgroundColor: colors.tint },
   struck: { textDecorationLine: 'line-through' },
 })

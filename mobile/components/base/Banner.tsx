@@ -4,7 +4,13 @@ import Icon, { type IconName } from '@/components/base/Icon'
 import Text from '@/components/base/Text'
 import { layout, radius, space, type Tone, tones } from '@/config/theme'
 
-const ICONS: Record<Tone, IconName> = { warning: 'warning-amber', info: 'info-outline', success: 'check-circle-outline', danger: 'error-outline', neutral: 'info-outline' }
+const ICONS: Record<Tone, IconName> = {
+  warning: 'warning-amber',
+  info: 'info-outline',
+  success: 'check-circle-outline',
+  danger: 'error-outline',
+  neutral: 'info-outline',
+}
 
 interface BannerProps {
   tone?: Tone
@@ -20,7 +26,11 @@ interface BannerProps {
 const Banner = ({ tone = 'info', icon = ICONS[tone], title, message, children, action }: BannerProps): ReactElement => {
   const { background, text } = tones[tone]
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={[styles.banner, { backgroundColor: background }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: background }]}
+    >
       <View style={styles.main}>
         <Icon name={icon} size={20} color={text} />
         <View style={styles.texts}>

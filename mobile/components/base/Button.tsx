@@ -27,15 +27,25 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>
 }
 
-const Button = ({ label, onPress, variant = 'primary', icon, small, disabled, busy, writes, style }: ButtonProps): ReactElement => {
+const Button = ({
+  label, onPress, variant = 'primary', icon, small, disabled, busy, writes, style,
+}: ButtonProps): ReactElement => {
   const online = useOnline()
   const off = disabled || (writes && !online)
   const grey = variant === 'text' ? 'transparent' : colors.disabled
   const { fill, edge, ink } = off ? { fill: grey, edge: grey, ink: colors.muted } : LOOKS[variant]
   return (
-    <Touchable aria-label={label} aria-busy={busy} disabled={off || busy} onPress={() => onPress()} style={[styles.area, style]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={off || busy}
+      onPress={() => onPress()}
+      style={[styles.area, style]}
+    >
       <View style={[styles.face, small && styles.small, { backgroundColor: fill, borderColor: edge }]}>
-        {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
+        {busy
+          ? <ActivityIndicator color={ink} aria-hidden />
+          : icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
         <Text variant={small ? 'label' : 'title'} align="center" style={[styles.label, { color: ink }]}>{label}</Text>
       </View>
     </Touchable>

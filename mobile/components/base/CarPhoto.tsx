@@ -14,12 +14,27 @@ interface CarPhotoProps {
 const CarPhoto = ({ url, width, height }: CarPhotoProps): ReactElement => (
   <View aria-hidden style={[styles.frame, { width, height }]}>
     <Icon name="directions-car" size={Math.min(height * 0.55, 72)} color={colors.brand} />
-    {url ? <Image testID="car-photo" source={{ uri: imageUri(url) }} resizeMethod="resize" style={StyleSheet.absoluteFill} /> : null}
+    {url
+      ? (
+          <Image
+            testID="car-photo"
+            source={{ uri: imageUri(url) }}
+            resizeMethod="resize"
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      : null}
   </View>
 )
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.tint },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.tint,
+  },
 })
 
 export default CarPhoto

@@ -22,12 +22,22 @@ const withLines = (children: ReactNode): ReactNode => Children.toArray(children)
 ))
 
 const Card = ({ children, onPress, label, rows, style, testID }: CardProps): ReactElement => {
-  const shared = { testID, style: [styles.card, !rows && styles.padded, style], children: rows ? withLines(children) : children }
+  const shared = {
+    testID,
+    style: [styles.card, !rows && styles.padded, style],
+    children: rows ? withLines(children) : children,
+  }
   return onPress ? <Touchable aria-label={label} onPress={() => onPress()} {...shared} /> : <View {...shared} />
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border, borderRadius: radius.card, overflow: 'hidden' },
+  card: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   padded: { padding: space.md, gap: space.sm },
   line: { height: 1, backgroundColor: colors.disabled },
 })

@@ -20,17 +20,28 @@ interface ChoiceChipsProps<Value> {
   disabled?: boolean
 }
 
-const ChoiceChips = <Value extends string | number>({ label, options, value, onPick, disabled }: ChoiceChipsProps<Value>): ReactElement => {
+const ChoiceChips = <Value extends string | number>({
+  label, options, value, onPick, disabled,
+}: ChoiceChipsProps<Value>): ReactElement => {
   const many = Array.isArray(value)
   return (
     <View role={many ? 'group' : 'radiogroup'} aria-label={label} style={[styles.group, disabled && styles.off]}>
       {options.map((option) => {
         const checked = many ? value.includes(option.value) : option.value === value
         return (
-          <Touchable key={option.value} role={many ? 'checkbox' : 'radio'} aria-checked={checked} disabled={disabled} onPress={() => onPick(option.value)} style={styles.area}>
+          <Touchable
+            key={option.value}
+            role={many ? 'checkbox' : 'radio'}
+            aria-checked={checked}
+            disabled={disabled}
+            onPress={() => onPick(option.value)}
+            style={styles.area}
+          >
             <View style={[styles.chip, checked && styles.checked]}>
               {checked && <Icon name="check" size={16} color={colors.link} />}
-              <Text variant={checked ? 'label' : 'body'} color={checked ? 'link' : 'text'} style={styles.label}>{option.label}</Text>
+              <Text variant={checked ? 'label' : 'body'} color={checked ? 'link' : 'text'} style={styles.label}>
+                {option.label}
+              </Text>
             </View>
           </Touchable>
         )

@@ -13,7 +13,12 @@ const ConfirmHost = (): ReactElement | null => {
   }
   const { title, message, action, cancel, danger, answer } = question
   return (
-    <Dialog title={title} closeLabel={cancel} onClose={() => answer(false)} action={{ label: action, variant: danger ? 'danger' : 'primary', onPress: () => answer(true) }}>
+    <Dialog
+      title={title}
+      closeLabel={cancel}
+      onClose={() => answer(false)}
+      action={{ label: action, variant: danger ? 'danger' : 'primary', onPress: () => answer(true) }}
+    >
       <Text variant="large">{message}</Text>
     </Dialog>
   )

@@ -23,7 +23,14 @@ const EmptyState = ({ icon, title, message, action }: EmptyStateProps): ReactEle
 )
 
 const styles = StyleSheet.create({
-  box: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 2 * space.lg },
+  box: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: 2 * space.lg,
+  },
   circle: { padding: space.lg, marginBottom: space.xs, borderRadius: radius.round, backgroundColor: colors.tint },
 })
 

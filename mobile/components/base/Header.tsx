@@ -21,13 +21,31 @@ const Header = ({ title, subtitle, actions = [], isTab }: HeaderProps & { isTab:
   return (
     <View style={[styles.ground, { paddingTop: top }]}>
       <View style={styles.bar}>
-        {hasBack && <IconButton icon="arrow-back" label={t('common.back')} color={colors.white} onPress={() => navigation.goBack()} />}
+        {hasBack && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            color={colors.white}
+            onPress={() => navigation.goBack()}
+          />
+        )}
         <View style={[layout.fill, { paddingLeft: hasBack ? space.xs : space.sm }]}>
-          <Text variant="heading" role="heading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>{title}</Text>
-          {subtitle ? <Text variant="caption" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>{subtitle}</Text> : null}
+          <Text variant="heading" role="heading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {subtitle
+            ? <Text variant="caption" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>{subtitle}</Text>
+            : null}
         </View>
         {actions.map((action) => <IconButton key={action.label} color={colors.white} {...action} />)}
-        {isTab && <IconButton icon="settings" label={t('common.settings')} color={colors.white} onPress={() => navigation.navigate('Settings')} />}
+        {isTab && (
+          <IconButton
+            icon="settings"
+            label={t('common.settings')}
+            color={colors.white}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
       </View>
     </View>
   )
@@ -35,7 +53,13 @@ const Header = ({ title, subtitle, actions = [], isTab }: HeaderProps & { isTab:
 
 const styles = StyleSheet.create({
   ground: { backgroundColor: colors.primary },
-  bar: { ...layout.column, minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  bar: {
+    ...layout.column,
+    minHeight: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
 })
 
 export default Header

@@ -9,7 +9,10 @@ export interface ListProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderCo
   renderItem: (item: Item) => ReactElement
   empty: EmptyStateProps
   onRefresh: () => unknown
-  /** The first item stands at the bottom, as in a chat. Items then keep their own distance, and there is no pull to refresh. */
+  /**
+   * The first item stands at the bottom, as in a chat.
+   * Items then keep their own distance, and there is no pull to refresh.
+   */
   fromBottom?: boolean
   ref?: Ref<FlatList<Item>>
 }
@@ -21,7 +24,9 @@ const FOLLOW_NEWEST = { minIndexForVisible: 0, autoscrollToTopThreshold: 100 }
 const NEAR_THE_SCREEN = { initialNumToRender: 6, windowSize: 5 }
 
 /** A virtualised list of cards, for a `<Screen scroll={false}>`. */
-const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh, fromBottom, ...list }: ListProps<Item>): ReactElement => (
+const List = <Item extends { id: string }>({
+  items, renderItem, empty, onRefresh, fromBottom, ...list
+}: ListProps<Item>): ReactElement => (
   <FlatList
     data={items}
     keyExtractor={(item) => item.id}
@@ -39,7 +44,8 @@ const List = <Item extends { id: string }>({ items, renderItem, empty, onRefresh
 
 const styles = StyleSheet.create({
   content: { ...layout.column, flexGrow: 1, gap: space.sm, padding: space.md },
-  // The list measures its items but not the gaps, and on the web an inverted one scrolls no further than it has measured.
+  // The list measures its items but not the gaps,
+  // and on the web an inverted one scrolls no further than it has measured.
   gapless: { gap: 0 },
 })
 

@@ -23,7 +23,9 @@ const OfflineBar = ({ updatedAt }: { updatedAt?: number }): ReactElement => {
   return (
     <View aria-live="polite" style={styles.bar}>
       <Icon name="cloud-off" size={16} color={colors.white} />
-      <Text variant="caption" weight="semibold" color="white">{time ? t('common.offlineSince', { time }) : t('common.offline')}</Text>
+      <Text variant="caption" weight="semibold" color="white">
+        {time ? t('common.offlineSince', { time }) : t('common.offline')}
+      </Text>
     </View>
   )
 }

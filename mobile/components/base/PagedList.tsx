@@ -10,7 +10,9 @@ interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'emp
 }
 
 /** A `usePagedRead` with its loading, empty and error states. The next page loads as the end comes near. */
-const PagedList = <Item extends { id: string }>({ list: { query, items }, ...list }: PagedListProps<Item>): ReactElement => {
+const PagedList = <Item extends { id: string }>({
+  list: { query, items }, ...list
+}: PagedListProps<Item>): ReactElement => {
   // A refetch cancels a page on its way, and the list asks only once, so the wish is kept until the page is there.
   const [wanted, setWanted] = useState(1)
   const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = query

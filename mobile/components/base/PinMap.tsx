@@ -34,7 +34,13 @@ const PinMap = ({ pin, label, onMove, height = 180 }: PinMapProps): ReactElement
         toolbarEnabled={false}
         onPress={move}
       >
-        <Marker coordinate={{ latitude, longitude }} title={label} pinColor={colors.brand} draggable={movable} onDragEnd={move} />
+        <Marker
+          coordinate={{ latitude, longitude }}
+          title={label}
+          pinColor={colors.brand}
+          draggable={movable}
+          onDragEnd={move}
+        />
       </MapView>
     </View>
   )

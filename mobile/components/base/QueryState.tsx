@@ -11,11 +11,16 @@ import { useOnline } from '@/hooks/useOnline'
 import { useT } from '@/hooks/useT'
 
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'error' | 'dataUpdatedAt' | 'isFetching'> & { data: Data | undefined, refetch: () => unknown }
+  query: Pick<UseQueryResult<Data>, 'error' | 'dataUpdatedAt' | 'isFetching'> & {
+    data: Data | undefined
+    refetch: () => unknown
+  }
   children: (data: Data) => ReactNode
 }
 
-/** Shows a query's data once there is any, cached or fresh; until then, why not. It also gives the offline bar its time. */
+/**
+ * Shows a query's data once there is any, cached or fresh; until then, why not. It also gives the offline bar its time.
+ */
 const QueryState = <Data extends object>({ query, children }: QueryStateProps<Data>): ReactElement => {
   const t = useT()
   const online = useOnline()
@@ -31,7 +36,13 @@ const QueryState = <Data extends object>({ query, children }: QueryStateProps<Da
   if (data !== undefined) {
     return (
       <>
-        {error && online && <Banner tone="warning" message={t('common.refreshFailed')} action={<Button small variant="secondary" {...retry} />} />}
+        {error && online && (
+          <Banner
+            tone="warning"
+            message={t('common.refreshFailed')}
+            action={<Button small variant="secondary" {...retry} />}
+          />
+        )}
         {children(data)}
       </>
     )

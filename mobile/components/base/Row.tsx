@@ -41,7 +41,13 @@ const Row = ({ title, subtitle, icon, left, right, onPress, danger, disabled, wr
 }
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, gap: space.md, minHeight: sizes.control, paddingHorizontal: space.md, paddingVertical: space.sm },
+  row: {
+    ...layout.row,
+    gap: space.md,
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   off: { opacity: 0.5 },
 })
 

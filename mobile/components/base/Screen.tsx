@@ -59,8 +59,13 @@ const Screen = (
       </UpdatedAtContext>
       {footer
         ? (
-            <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottom }} style={[styles.footerGround, { paddingBottom: bottom }]}>
-              <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+            <KeyboardStickyView
+              offset={{ opened: tabBarHeight ?? bottom }}
+              style={[styles.footerGround, { paddingBottom: bottom }]}
+            >
+              <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+                {footer}
+              </View>
             </KeyboardStickyView>
           )
         : null}

@@ -17,8 +17,22 @@ const Segments = <Value extends string | number>({ options, value, onChange }: S
     {options.map((option) => {
       const selected = option.value === value
       return (
-        <Touchable key={option.value} role="tab" aria-selected={selected} onPress={() => onChange(option.value)} style={[styles.segment, selected && styles.selected]}>
-          <Text variant="label" color={selected ? 'white' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>{option.label}</Text>
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={selected}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, selected && styles.selected]}
+        >
+          <Text
+            variant="label"
+            color={selected ? 'white' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {option.label}
+          </Text>
         </Touchable>
       )
     })}
@@ -26,8 +40,22 @@ const Segments = <Value extends string | number>({ options, value, onChange }: S
 )
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', overflow: 'hidden', borderWidth: 1, borderColor: colors.border, borderRadius: radius.control, backgroundColor: colors.card },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+  track: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+  },
   selected: { backgroundColor: colors.primary },
   label: { fontSize: 13 },
 })

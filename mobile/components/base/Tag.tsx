@@ -16,7 +16,9 @@ const Tag = ({ label, icon, tone }: TagProps): ReactElement => {
   return (
     <View style={[styles.tag, fill && { backgroundColor: fill.background, borderColor: fill.background }]}>
       {icon && <Icon name={icon} size={14} color={fill?.text} />}
-      <Text variant="caption" weight={fill && 'semibold'} style={[styles.label, fill && { color: fill.text }]}>{label}</Text>
+      <Text variant="caption" weight={fill && 'semibold'} style={[styles.label, fill && { color: fill.text }]}>
+        {label}
+      </Text>
     </View>
   )
 }

@@ -13,7 +13,12 @@ interface TextProps extends NativeTextProps {
 const Text = ({ variant = 'body', color = 'text', weight, align, style, ...props }: TextProps): ReactElement => (
   <NativeText
     maxFontSizeMultiplier={2}
-    style={[typography[variant], { color: colors[color], textAlign: align }, weight && { fontFamily: fonts[weight] }, style]}
+    style={[
+      typography[variant],
+      { color: colors[color], textAlign: align },
+      weight && { fontFamily: fonts[weight] },
+      style,
+    ]}
     {...props}
   />
 )

@@ -10,7 +10,9 @@ const BusinessStatusBanner = (): ReactElement | null => {
   if (status === 'active') {
     return null
   }
-  const look = status === 'suspended' ? { tone: 'danger', icon: 'block' } as const : { tone: 'warning', icon: 'hourglass-top' } as const
+  const look = status === 'suspended'
+    ? { tone: 'danger', icon: 'block' } as const
+    : { tone: 'warning', icon: 'hourglass-top' } as const
   return <Banner {...look} title={t(`business.${status}.title`)} message={t(`business.${status}.message`)} />
 }
 

@@ -31,7 +31,14 @@ const PinField = ({ form }: Pick<BusinessForm, 'form'>): ReactElement => {
       {problem ? <Banner tone="warning" icon="location-off" message={problem} /> : null}
       <View>
         <View style={layout.wrap}>
-          <Button small variant="secondary" icon="my-location" label={t('business.useLocation')} busy={busy} onPress={find} />
+          <Button
+            small
+            variant="secondary"
+            icon="my-location"
+            label={t('business.useLocation')}
+            busy={busy}
+            onPress={find}
+          />
           {pin && <Button small variant="text" label={t('business.removePin')} onPress={() => setPin(null)} />}
         </View>
         <FieldNote helper={hint || undefined} />

@@ -21,7 +21,11 @@ const BookingLink = ({ id }: { id: string }): ReactElement => {
   const car = booking && carName(booking.car)
   const period = booking && format.span(booking.start_at, booking.end_at)
   return (
-    <Card label={booking && [open, car, period, t(`states.${booking.state}`)].join(', ')} onPress={() => navigation.navigate('BookingDetail', { id })} style={styles.card}>
+    <Card
+      label={booking && [open, car, period, t(`states.${booking.state}`)].join(', ')}
+      onPress={() => navigation.navigate('BookingDetail', { id })}
+      style={styles.card}
+    >
       <View style={layout.fill}>
         <Text variant="label" numberOfLines={1}>{car ?? open}</Text>
         {period ? <Text variant="caption" color="muted">{period}</Text> : null}

@@ -29,7 +29,14 @@ const MessagePhoto = ({ url }: { url: string }): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: 180, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: radius.card, backgroundColor: colors.disabled },
+  frame: {
+    height: 180,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.disabled,
+  },
 })
 
 export default MessagePhoto

@@ -13,7 +13,8 @@ const SHOWN_MS = 8000
 /** A banner is pointless over the screen that it would open. */
 const isOnShow = ({ kind, id }: PushMessage): boolean => {
   const route = navigationRef.getCurrentRoute()
-  return route?.name === (kind === 'request' ? 'BookingDetail' : 'ChatThread') && (route.params as { id: string }).id === id
+  return route?.name === (kind === 'request' ? 'BookingDetail' : 'ChatThread')
+    && (route.params as { id: string }).id === id
 }
 
 /** The latest request and the latest message, so that a renter's greeting never hides their request. */
@@ -30,7 +31,10 @@ const PushBanners = (): ReactElement => {
       setTimeout(() => dismiss(push), SHOWN_MS)
     }
   }), [requests, messages])
-  useEffect(() => navigationRef.addListener('state', () => setShown((all) => all.filter((push) => !isOnShow(push)))), [])
+  useEffect(
+    () => navigationRef.addListener('state', () => setShown((all) => all.filter((push) => !isOnShow(push)))),
+    [],
+  )
 
   return (
     <View style={[styles.layer, { top: top + space.xs }]}>
@@ -40,7 +44,13 @@ const PushBanners = (): ReactElement => {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...layout.column, position: 'absolute', gap: space.xs, paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  layer: {
+    ...layout.column,
+    position: 'absolute',
+    gap: space.xs,
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
 })
 
 export default PushBanners

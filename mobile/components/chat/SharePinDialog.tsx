@@ -22,11 +22,25 @@ const SharePinDialog = ({ onShare, onClose }: { onShare: (pin: Pin) => void, onC
     <Dialog
       title={t('chat.sharePin')}
       onClose={onClose}
-      action={{ label: t('chat.share'), writes: true, disabled: !pin || !connected || locator.busy, onPress: () => pin && onShare(pin) }}
+      action={{
+        label: t('chat.share'),
+        writes: true,
+        disabled: !pin || !connected || locator.busy,
+        onPress: () => pin && onShare(pin),
+      }}
     >
-      {pin ? <PinMap pin={pin} label={chosen ? undefined : address} onMove={setChosen} /> : <Text color="muted">{t('chat.noPin')}</Text>}
+      {pin
+        ? <PinMap pin={pin} label={chosen ? undefined : address} onMove={setChosen} />
+        : <Text color="muted">{t('chat.noPin')}</Text>}
       {locator.problem ? <Banner tone="warning" icon="location-off" message={locator.problem} /> : null}
-      <Button small variant="secondary" icon="my-location" label={t('business.useLocation')} busy={locator.busy} onPress={locator.find} />
+      <Button
+        small
+        variant="secondary"
+        icon="my-location"
+        label={t('business.useLocation')}
+        busy={locator.busy}
+        onPress={locator.find}
+      />
     </Dialog>
   )
 }

@@ -31,7 +31,9 @@ export const CarOffer = ({ car }: { car: Car }): ReactElement => {
     <View style={layout.row}>
       <View style={styles.stock}>
         <Icon name={anyFree ? 'check-circle' : 'do-not-disturb-on'} size={18} color={colors[color]} />
-        <Text variant="label" color={color} style={layout.fill}>{anyFree ? t('fleet.availableToday', { count: car.free_today }) : t('fleet.noneToday')}</Text>
+        <Text variant="label" color={color} style={layout.fill}>
+          {anyFree ? t('fleet.availableToday', { count: car.free_today }) : t('fleet.noneToday')}
+        </Text>
       </View>
       <View>
         <Text variant="heading" weight="bold" align="right">{format.money(car.daily_price)}</Text>

@@ -27,15 +27,36 @@ const CarOwnerActions = ({ car }: { car: Car }): ReactElement => {
   })
 
   const askToDelete = async (): Promise<void> => {
-    if (await confirm({ title: t('fleet.detail.deleteTitle', { name: carName(car) }), message: t('fleet.detail.deleteMessage'), action: t('fleet.detail.deleteAction'), danger: true })) {
+    if (await confirm({
+      title: t('fleet.detail.deleteTitle', { name: carName(car) }),
+      message: t('fleet.detail.deleteMessage'),
+      action: t('fleet.detail.deleteAction'),
+      danger: true,
+    })) {
       await remove.run()
     }
   }
 
   return (
     <Card rows>
-      <SwitchRow writes icon="visibility" title={t('fleet.detail.shown')} subtitle={t('fleet.detail.shownHint')} value={car.active} disabled={show.busy} onChange={show.run} />
-      <Row writes danger icon="delete-outline" title={t('fleet.detail.delete')} right={null} disabled={remove.busy} onPress={askToDelete} />
+      <SwitchRow
+        writes
+        icon="visibility"
+        title={t('fleet.detail.shown')}
+        subtitle={t('fleet.detail.shownHint')}
+        value={car.active}
+        disabled={show.busy}
+        onChange={show.run}
+      />
+      <Row
+        writes
+        danger
+        icon="delete-outline"
+        title={t('fleet.detail.delete')}
+        right={null}
+        disabled={remove.busy}
+        onPress={askToDelete}
+      />
     </Card>
   )
 }

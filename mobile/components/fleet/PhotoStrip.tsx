@@ -11,7 +11,13 @@ const PhotoStrip = ({ photos }: { photos: string[] }): ReactElement => {
     return <CarPhoto url={photos[0]} width="100%" height={photos[0] ? HEIGHT : HEIGHT / 2} />
   }
   return (
-    <ScrollView horizontal snapToInterval={WIDTH + space.sm} decelerationRate="fast" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+    <ScrollView
+      horizontal
+      snapToInterval={WIDTH + space.sm}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
       {photos.map((url) => <CarPhoto key={url} url={url} width={WIDTH} height={HEIGHT} />)}
     </ScrollView>
   )

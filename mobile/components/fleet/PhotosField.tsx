@@ -27,18 +27,29 @@ const PhotosField = ({ control, upload }: PhotosFieldProps): ReactElement => {
   const room = LIMITS.photosPerCar - photos.length
 
   return (
-    <Section title={t('fleet.form.photos')} right={<Text color="muted">{`${photos.length} / ${LIMITS.photosPerCar}`}</Text>}>
+    <Section
+      title={t('fleet.form.photos')}
+      right={<Text color="muted">{`${photos.length} / ${LIMITS.photosPerCar}`}</Text>}
+    >
       {photos.length > 0 && (
         <View style={styles.grid}>
           {photos.map((url, index) => (
             <View key={url} style={styles.tile}>
-              <Touchable aria-label={t('fleet.form.makeCover', { number: index + 1 })} onPress={() => onChange([url, ...without(url)])}>
+              <Touchable
+                aria-label={t('fleet.form.makeCover', { number: index + 1 })}
+                onPress={() => onChange([url, ...without(url)])}
+              >
                 <CarPhoto url={url} width="100%" height={110} />
                 {index === 0 && <View style={styles.cover}><Tag tone="warning" label={t('fleet.form.cover')} /></View>}
               </Touchable>
               <View style={styles.remove}>
                 <View style={styles.disc} />
-                <IconButton icon="close" color={colors.white} label={t('fleet.form.removePhoto', { number: index + 1 })} onPress={() => onChange(without(url))} />
+                <IconButton
+                  icon="close"
+                  color={colors.white}
+                  label={t('fleet.form.removePhoto', { number: index + 1 })}
+                  onPress={() => onChange(without(url))}
+                />
               </View>
             </View>
           ))}
@@ -46,7 +57,16 @@ const PhotosField = ({ control, upload }: PhotosFieldProps): ReactElement => {
       )}
       <FieldNote error={fieldState.error?.message} helper={photos.length > 1 ? t('fleet.form.coverHint') : undefined} />
       <SaveError write={upload} />
-      <Button small writes variant="secondary" icon="add-photo-alternate" label={t('fleet.form.addPhoto')} busy={upload.busy} disabled={room <= 0} onPress={() => upload.pick(room)} />
+      <Button
+        small
+        writes
+        variant="secondary"
+        icon="add-photo-alternate"
+        label={t('fleet.form.addPhoto')}
+        busy={upload.busy}
+        disabled={room <= 0}
+        onPress={() => upload.pick(room)}
+      />
     </Section>
   )
 }

@@ -30,10 +30,18 @@ const UnitDialog = ({ carId, unit, onClose }: UnitDialogProps): ReactElement => 
     send: (body) => (unit ? updateUnit(carId, unit.id, body) : addUnit(carId, body)),
     ...after,
   })
-  const setStatus = useWrite({ send: ([target, status]: [Unit, UnitStatus]) => updateUnit(carId, target.id, { status }), ...after })
+  const setStatus = useWrite({
+    send: ([target, status]: [Unit, UnitStatus]) => updateUnit(carId, target.id, { status }),
+    ...after,
+  })
 
   const retire = async (target: Unit): Promise<void> => {
-    if (await confirm({ title: t('fleet.units.retireTitle', { plate: target.plate }), message: t('fleet.units.retireMessage'), action: t('fleet.units.retireAction'), danger: true })) {
+    if (await confirm({
+      title: t('fleet.units.retireTitle', { plate: target.plate }),
+      message: t('fleet.units.retireMessage'),
+      action: t('fleet.units.retireAction'),
+      danger: true,
+    })) {
       await setStatus.run([target, 'retired'])
     }
   }
@@ -43,8 +51,21 @@ const UnitDialog = ({ carId, unit, onClose }: UnitDialogProps): ReactElement => 
   const statusOff = isDirty || setStatus.busy
   const maintenance = unit?.status === 'maintenance' ? 'endMaintenance' : 'startMaintenance'
   return (
-    <Dialog title={unit?.plate ?? t('fleet.units.add')} dirty={isDirty} onClose={onClose} action={{ label: t('common.save'), writes: true, busy: save.busy, onPress: save.submit }}>
-      <FormText control={save.control} name="plate" label={t('fleet.units.plate')} autoCapitalize="characters" autoCorrect={false} autoFocus={!unit} onSubmitEditing={save.submit} />
+    <Dialog
+      title={unit?.plate ?? t('fleet.units.add')}
+      dirty={isDirty}
+      onClose={onClose}
+      action={{ label: t('common.save'), writes: true, busy: save.busy, onPress: save.submit }}
+    >
+      <FormText
+        control={save.control}
+        name="plate"
+        label={t('fleet.units.plate')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus={!unit}
+        onSubmitEditing={save.submit}
+      />
       <SaveError write={save} />
       {unit && (
         <Card rows>
@@ -57,7 +78,18 @@ const UnitDialog = ({ carId, unit, onClose }: UnitDialogProps): ReactElement => 
             disabled={statusOff}
             onPress={() => setStatus.run([unit, unit.status === 'maintenance' ? 'available' : 'maintenance'])}
           />
-          {isOwner && <Row writes danger icon="archive" title={t('fleet.units.retire')} subtitle={t('fleet.units.retireHint')} right={null} disabled={statusOff} onPress={() => retire(unit)} />}
+          {isOwner && (
+            <Row
+              writes
+              danger
+              icon="archive"
+              title={t('fleet.units.retire')}
+              subtitle={t('fleet.units.retireHint')}
+              right={null}
+              disabled={statusOff}
+              onPress={() => retire(unit)}
+            />
+          )}
         </Card>
       )}
       <SaveError write={setStatus} />

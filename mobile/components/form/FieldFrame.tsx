@@ -17,8 +17,12 @@ interface FieldFrameProps extends FieldProps {
   children: ReactNode
 }
 
-/** The outline, floating label and note that all fields share. The control inside carries the label for screen readers. */
-const FieldFrame = ({ label, floating, focused, readOnly, error, helper, style, children }: FieldFrameProps): ReactElement => {
+/**
+ * The outline, floating label and note that all fields share. The control inside carries the label for screen readers.
+ */
+const FieldFrame = ({
+  label, floating, focused, readOnly, error, helper, style, children,
+}: FieldFrameProps): ReactElement => {
   const accent = error ? 'error' : focused ? 'link' : undefined
   return (
     <View style={style}>
@@ -44,7 +48,15 @@ const FieldFrame = ({ label, floating, focused, readOnly, error, helper, style, 
 export const valueInset = { paddingTop: 24, paddingBottom: 7, paddingHorizontal: space.md } as const
 
 const styles = StyleSheet.create({
-  box: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderColor: colors.outline, borderRadius: radius.control, backgroundColor: colors.card },
+  box: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
   readOnly: { borderColor: colors.border, backgroundColor: colors.page },
   label: { position: 'absolute', top: 16, left: space.md, right: space.md, pointerEvents: 'none' },
   floating: { top: 7 },

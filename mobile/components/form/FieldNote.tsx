@@ -13,7 +13,11 @@ export interface FieldNoteProps {
 const FieldNote = ({ error, helper }: FieldNoteProps): ReactElement | null => {
   const { problemText } = useMessages()
   if (error) {
-    return <Text variant="caption" color="error" role="alert" aria-live="polite" style={styles.note}>{problemText(error)}</Text>
+    return (
+      <Text variant="caption" color="error" role="alert" aria-live="polite" style={styles.note}>
+        {problemText(error)}
+      </Text>
+    )
   }
   return helper ? <Text variant="caption" color="muted" style={styles.note}>{helper}</Text> : null
 }

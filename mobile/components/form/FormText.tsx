@@ -12,11 +12,22 @@ export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Valu
   patient?: boolean
 }
 
-const FormText = <Typed extends FieldValues, Values>({ control, name, patient, ...props }: FormTextProps<Typed, Values>): ReactElement => {
+const FormText = <Typed extends FieldValues, Values>({
+  control, name, patient, ...props
+}: FormTextProps<Typed, Values>): ReactElement => {
   const { field, fieldState, formState } = useController({ control, name })
   // Half an e-mail address is not yet a mistake.
   const error = patient && !fieldState.isTouched && formState.submitCount === 0 ? undefined : fieldState.error?.message
-  return <TextField {...props} ref={field.ref} value={field.value ?? ''} onChangeText={field.onChange} onBlur={field.onBlur} error={error} />
+  return (
+    <TextField
+      {...props}
+      ref={field.ref}
+      value={field.value ?? ''}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={error}
+    />
+  )
 }
 
 export default FormText

@@ -35,13 +35,28 @@ const RatingDialog = ({ bookingId, summary, onClose }: RatingDialogProps): React
   const { field, fieldState } = useController({ control: save.control, name: 'rating' })
 
   return (
-    <Dialog title={t('renter.rate')} dirty={save.form.formState.isDirty} onClose={onClose} action={{ label: t('common.save'), writes: true, busy: save.busy, onPress: save.submit }}>
+    <Dialog
+      title={t('renter.rate')}
+      dirty={save.form.formState.isDirty}
+      onClose={onClose}
+      action={{ label: t('common.save'), writes: true, busy: save.busy, onPress: save.submit }}
+    >
       <Text color="muted">{summary}</Text>
       <View>
         <View role="radiogroup" aria-label={t('renter.rating')} style={styles.stars}>
           {STARS.map((count) => (
-            <Touchable key={count} role="radio" aria-label={t('renter.stars', { count })} aria-checked={count === field.value} onPress={() => field.onChange(count)}>
-              <Icon name={count <= field.value ? 'star' : 'star-outline'} size={sizes.touch} color={count <= field.value ? colors.brand : colors.outline} />
+            <Touchable
+              key={count}
+              role="radio"
+              aria-label={t('renter.stars', { count })}
+              aria-checked={count === field.value}
+              onPress={() => field.onChange(count)}
+            >
+              <Icon
+                name={count <= field.value ? 'star' : 'star-outline'}
+                size={sizes.touch}
+                color={count <= field.value ? colors.brand : colors.outline}
+              />
             </Touchable>
           ))}
         </View>

@@ -14,7 +14,11 @@ const RenterBadges = ({ renter, brief }: { renter: Partial<Renter>, brief?: bool
     const inFull = t(renter[key] ? 'bookings.renter.verified' : 'bookings.renter.unverified', { badge })
     return (
       <View key={key} accessible role="img" aria-label={inFull}>
-        <Tag icon={renter[key] ? 'verified' : 'close'} tone={renter[key] ? 'success' : 'danger'} label={brief ? badge : inFull} />
+        <Tag
+          icon={renter[key] ? 'verified' : 'close'}
+          tone={renter[key] ? 'success' : 'danger'}
+          label={brief ? badge : inFull}
+        />
       </View>
     )
   })

@@ -16,12 +16,27 @@ const LeaveRow = ({ memberId }: { memberId: string }): ReactElement => {
   })
 
   const ask = async (): Promise<void> => {
-    if (await confirm({ title: t('settings.leave.question', { name }), message: t('settings.leave.message'), action: t('settings.leave.action'), danger: true })) {
+    if (await confirm({
+      title: t('settings.leave.question', { name }),
+      message: t('settings.leave.message'),
+      action: t('settings.leave.action'),
+      danger: true,
+    })) {
       await leave.run()
     }
   }
 
-  return <Row writes danger icon="exit-to-app" title={t('settings.leave.title')} right={null} disabled={leave.busy} onPress={ask} />
+  return (
+    <Row
+      writes
+      danger
+      icon="exit-to-app"
+      title={t('settings.leave.title')}
+      right={null}
+      disabled={leave.busy}
+      onPress={ask}
+    />
+  )
 }
 
 export default LeaveRow

@@ -16,7 +16,12 @@ const MemberCard = ({ member: { id, role, status, invited_email: email } }: { me
 
   const ask = async (): Promise<void> => {
     const kind = joined ? 'active' : 'pending'
-    if (await confirm({ title: t(`settings.staff.${kind}.question`), message: t(`settings.staff.${kind}.message`, { email }), action: t('settings.staff.removeAction'), danger: true })) {
+    if (await confirm({
+      title: t(`settings.staff.${kind}.question`),
+      message: t(`settings.staff.${kind}.message`, { email }),
+      action: t('settings.staff.removeAction'),
+      danger: true,
+    })) {
       await remove.run()
     }
   }
@@ -26,7 +31,16 @@ const MemberCard = ({ member: { id, role, status, invited_email: email } }: { me
       <Row
         title={email}
         subtitle={t(joined ? `settings.roles.${role}` : 'settings.staff.invited')}
-        right={role === 'staff' && <IconButton writes icon="delete-outline" color={colors.error} label={t('settings.staff.remove', { email })} disabled={remove.busy} onPress={ask} />}
+        right={role === 'staff' && (
+          <IconButton
+            writes
+            icon="delete-outline"
+            color={colors.error}
+            label={t('settings.staff.remove', { email })}
+            disabled={remove.busy}
+            onPress={ask}
+          />
+        )}
       />
     </Card>
   )

@@ -12,7 +12,8 @@ const LETTER_WIDTH = 7
 const TICK_STEPS = [2, 3, 6, 7, 12, 14, 21, 28]
 
 /** The room that the longest of these labels needs. */
-export const labelsWidth = (labels: string[]): number => Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH + space.xs
+export const labelsWidth = (labels: string[]): number =>
+  Math.max(...labels.map((label) => label.length)) * LETTER_WIDTH + space.xs
 
 interface ChartAxesProps {
   /** One for each line, from the bottom up. */
@@ -28,16 +29,39 @@ interface ChartAxesProps {
 const ChartAxes = ({ levels, ticks, anchor, width, height }: ChartAxesProps): ReactElement => {
   const column = width / ticks.length
   const tickWidth = labelsWidth(ticks)
-  const every = tickWidth <= column ? 1 : TICK_STEPS.find((step) => step * column >= tickWidth + space.md) ?? ticks.length
+  const every = tickWidth <= column
+    ? 1
+    : TICK_STEPS.find((step) => step * column >= tickWidth + space.md) ?? ticks.length
   return (
     <>
       {levels.map((level, index) => (
-        <View key={index} style={[styles.line, index === 0 && styles.base, { top: height * (1 - index / (levels.length - 1)) }]}>
-          <Text variant="caption" color="muted" align="right" numberOfLines={1} allowFontScaling={false} style={styles.level}>{level}</Text>
+        <View
+          key={index}
+          style={[styles.line, index === 0 && styles.base, { top: height * (1 - index / (levels.length - 1)) }]}
+        >
+          <Text
+            variant="caption"
+            color="muted"
+            align="right"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.level}
+          >
+            {level}
+          </Text>
         </View>
       ))}
       {ticks.map((tick, index) => (anchor === 'first' ? index : ticks.length - 1 - index) % every === 0 && (
-        <View key={index} style={[styles.tick, { top: height + space.xs, left: Math.min((index + 0.5) * column, width + space.xs - tickWidth / 2) - styles.tick.width / 2 }]}>
+        <View
+          key={index}
+          style={[
+            styles.tick,
+            {
+              top: height + space.xs,
+              left: Math.min((index + 0.5) * column, width + space.xs - tickWidth / 2) - styles.tick.width / 2,
+            },
+          ]}
+        >
           <Text variant="caption" color="muted" allowFontScaling={false} style={styles.small}>{tick}</Text>
         </View>
       ))}

@@ -26,7 +26,10 @@ const ColumnPlot = ({ values, most, width, height, fill, color }: ColumnPlotProp
     <View style={[styles.layer, { left: (column - barWidth) / 2 }]}>
       <BarChart
         // A small amount must not look like none.
-        data={values.map((value) => ({ value: value > 0 ? Math.max(value, 2 * most / height) : 0, frontColor: value > 0 ? color : 'transparent' }))}
+        data={values.map((value) => ({
+          value: value > 0 ? Math.max(value, 2 * most / height) : 0,
+          frontColor: value > 0 ? color : 'transparent',
+        }))}
         maxValue={most}
         width={width}
         height={height}

@@ -44,9 +44,17 @@ const GapDialog = ({ unit, gap, at, scale, onClose }: GapDialogProps): ReactElem
   }
   return (
     <Dialog title={unit.plate} onClose={onClose}>
-      {gap.endsAtBar && <Text color="muted">{t('allotment.timeline.freeUntil', { time: format.dateTime(gap.end) })}</Text>}
+      {gap.endsAtBar && (
+        <Text color="muted">{t('allotment.timeline.freeUntil', { time: format.dateTime(gap.end) })}</Text>
+      )}
       <Card rows>
-        <Row writes icon="add" title={t('allotment.timeline.book')} subtitle={format.dateTime(startAt)} onPress={book} />
+        <Row
+          writes
+          icon="add"
+          title={t('allotment.timeline.book')}
+          subtitle={format.dateTime(startAt)}
+          onPress={book}
+        />
         {date >= clock.today && (
           <Row writes icon="build" title={t('allotment.block.short')} subtitle={format.day(date)} onPress={block} />
         )}

@@ -68,7 +68,9 @@ const TimelineRow = ({ line: { unit, bars }, range, dayWidth, scrolled, onTap }:
         marks={marksOf(hold)}
         stretches={[early, late].filter(({ start, end }) => start < end).map(extentOf)}
         title={hold.renter_name}
-        detail={hold.overdue ? t('allotment.timeline.kinds.overdue') : `${format.time(hold.from)} – ${format.time(hold.to)}`}
+        detail={hold.overdue
+          ? t('allotment.timeline.kinds.overdue')
+          : `${format.time(hold.from)} – ${format.time(hold.to)}`}
         label={said.join(', ')}
         scrolled={scrolled}
         onPress={() => onTap({ unit, hold })}
@@ -100,7 +102,11 @@ const TimelineRow = ({ line: { unit, bars }, range, dayWidth, scrolled, onTap }:
       key={gap.start}
       role="button"
       aria-label={t('allotment.timeline.gap', { plate: unit.plate, time: format.dateTime(gap.start) })}
-      onPress={(event) => onTap({ unit, gap, at: Math.min(gap.start + pressedAt(event) / dayWidth * DAY_MS, gap.end - 1) })}
+      onPress={(event) => onTap({
+        unit,
+        gap,
+        at: Math.min(gap.start + pressedAt(event) / dayWidth * DAY_MS, gap.end - 1),
+      })}
       style={({ pressed }) => [styles.gap, extentOf(gap), pressed && styles.pressed]}
     />
   )

@@ -75,7 +75,13 @@ const TimelineTable = (
     return <EmptyState icon="directions-car" title={t('allotment.timeline.noUnits')} message={hint} />
   }
   if (lines.length === 0) {
-    return <EmptyState icon="search-off" title={t('allotment.overview.noMatch')} message={t('allotment.overview.noMatchHint')} />
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('allotment.overview.noMatch')}
+        message={t('allotment.overview.noMatchHint')}
+      />
+    )
   }
 
   const dayWidth = scale === 'hours' ? HOURS_WIDTH : COLUMN_WIDTH
@@ -104,7 +110,9 @@ const TimelineTable = (
         {t('allotment.timeline.hint')}
       </Text>
       {tapped && 'hold' in tapped && <BarDialog hold={tapped.hold} onClose={close} />}
-      {tapped && 'block' in tapped && <BlockDialog carId={tapped.unit.car_model_id} block={tapped.block} onClose={close} />}
+      {tapped && 'block' in tapped && (
+        <BlockDialog carId={tapped.unit.car_model_id} block={tapped.block} onClose={close} />
+      )}
       {tapped && 'gap' in tapped && <GapDialog {...tapped} scale={scale} onClose={close} />}
     </>
   )
@@ -113,7 +121,13 @@ const TimelineTable = (
 const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   facts: { flexShrink: 0 },
-  mark: { position: 'absolute', inset: 0, borderLeftWidth: 4, borderLeftColor: colors.brand, backgroundColor: colors.tint },
+  mark: {
+    position: 'absolute',
+    inset: 0,
+    borderLeftWidth: 4,
+    borderLeftColor: colors.brand,
+    backgroundColor: colors.tint,
+  },
   hint: { padding: space.sm },
 })
 

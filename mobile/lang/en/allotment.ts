@@ -130,7 +130,10 @@ export const allotment = {
     noSpare: 'No other unit is free',
     stillOut: '%{name} has this unit, due back %{time}.',
     saved: 'Unit blocked',
-    savedAtRisk: { one: 'Unit blocked. 1 booking to move on Home', other: 'Unit blocked. %{count} bookings to move on Home' },
+    savedAtRisk: {
+      one: 'Unit blocked. 1 booking to move on Home',
+      other: 'Unit blocked. %{count} bookings to move on Home',
+    },
     edit: 'Edit block',
     begun: 'Blocked since %{day}. Changes count from today; past days stay as they were.',
     changed: 'Block changed',

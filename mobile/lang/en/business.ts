@@ -19,6 +19,12 @@ export const business = {
   saved: 'Business saved',
   signOut: 'Sign out',
   invitedHint: 'Signed in as %{email}. An invitation to this address will appear here.',
-  pending_review: { title: 'Pending Review', message: 'You can add cars now. Renters see them, and you can accept bookings, once the marketplace approves your business.' },
-  suspended: { title: 'Suspended', message: 'Your cars are hidden and you cannot accept bookings. You can still hand over and take back cars. Contact the marketplace.' },
+  pending_review: {
+    title: 'Pending Review',
+    message: 'You can add cars now. Renters see them, and you can accept bookings, once the marketplace approves your business.',
+  },
+  suspended: {
+    title: 'Suspended',
+    message: 'Your cars are hidden and you cannot accept bookings. You can still hand over and take back cars. Contact the marketplace.',
+  },
 }

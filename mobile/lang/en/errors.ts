@@ -1,7 +1,9 @@
 import { type ErrorCode, ERRORS, type Problem, PROBLEM_TEXTS } from '@rental/contract'
 import type { FailureCode } from '@/services/failure'
 
-const serverMessages = Object.fromEntries(Object.entries(ERRORS).map(([code, { message }]) => [code, message])) as Record<ErrorCode, string>
+const serverMessages = Object.fromEntries(
+  Object.entries(ERRORS).map(([code, { message }]) => [code, message]),
+) as Record<ErrorCode, string>
 
 export const errors: Record<FailureCode, string> = {
   ...serverMessages,

@@ -12,4 +12,20 @@ import { settings } from './settings'
 import { shared } from './shared'
 import { statistics } from './statistics'
 
-export const en = { ...shared, errors, problems, allotment, auth, bookings, business, chat, direct, search, fleet, renter, selling, settings, statistics }
+export const en = {
+  ...shared,
+  errors,
+  problems,
+  allotment,
+  auth,
+  bookings,
+  business,
+  chat,
+  direct,
+  search,
+  fleet,
+  renter,
+  selling,
+  settings,
+  statistics,
+}

@@ -23,7 +23,12 @@ export const statistics = {
     months: 'The same days, by month',
     year: 'The year before',
   },
-  figures: { earnings: 'Earnings', utilisation: 'Utilisation', acceptance: 'Acceptance rate', response: 'Average response' },
+  figures: {
+    earnings: 'Earnings',
+    utilisation: 'Utilisation',
+    acceptance: 'Acceptance rate',
+    response: 'Average response',
+  },
   change: {
     up: 'up %{amount}',
     down: 'down %{amount}',

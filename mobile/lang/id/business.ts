@@ -22,6 +22,12 @@ export const business: Translation<typeof english> = {
   saved: 'Usaha disimpan',
   signOut: 'Keluar',
   invitedHint: 'Masuk sebagai %{email}. Undangan ke alamat ini akan tampil di sini.',
-  pending_review: { title: 'Menunggu Peninjauan', message: 'Anda sudah bisa menambah mobil. Setelah usaha disetujui marketplace, mobil tampil bagi penyewa dan Anda bisa menerima pesanan.' },
-  suspended: { title: 'Ditangguhkan', message: 'Mobil Anda disembunyikan dan Anda tidak bisa menerima pesanan. Serah terima dan pengembalian tetap bisa dilakukan. Hubungi marketplace.' },
+  pending_review: {
+    title: 'Menunggu Peninjauan',
+    message: 'Anda sudah bisa menambah mobil. Setelah usaha disetujui marketplace, mobil tampil bagi penyewa dan Anda bisa menerima pesanan.',
+  },
+  suspended: {
+    title: 'Ditangguhkan',
+    message: 'Mobil Anda disembunyikan dan Anda tidak bisa menerima pesanan. Serah terima dan pengembalian tetap bisa dilakukan. Hubungi marketplace.',
+  },
 }

@@ -40,7 +40,10 @@ export const settings: Translation<typeof english> = {
     invited: 'Diundang, belum bergabung',
     remove: 'Hapus %{email}',
     removeAction: 'Hapus',
-    active: { question: 'Hapus staf ini?', message: '%{email} langsung kehilangan akses. Anda bisa mengundangnya lagi.' },
+    active: {
+      question: 'Hapus staf ini?',
+      message: '%{email} langsung kehilangan akses. Anda bisa mengundangnya lagi.',
+    },
     pending: { question: 'Tarik undangan ini?', message: '%{email} tidak bisa lagi bergabung dengan undangan ini.' },
   },
 }

@@ -26,7 +26,12 @@ export const statistics: Translation<typeof english> = {
     months: 'Tanggal yang sama, per bulan',
     year: 'Tahun sebelumnya',
   },
-  figures: { earnings: 'Pendapatan', utilisation: 'Utilisasi', acceptance: 'Tingkat penerimaan', response: 'Rata-rata respons' },
+  figures: {
+    earnings: 'Pendapatan',
+    utilisation: 'Utilisasi',
+    acceptance: 'Tingkat penerimaan',
+    response: 'Rata-rata respons',
+  },
   change: {
     up: 'naik %{amount}',
     down: 'turun %{amount}',

@@ -28,7 +28,9 @@ export const calendarRange = z.object({ from: dayField, to: dayField }).check(..
 
 export const calendarQuery = z.object({ from: dayField.optional(), to: dayField.optional() })
 
-/** The days on which an override or a block may lie. The server and the forms both add these checks to a body's schema. */
+/**
+ * The days on which an override or a block may lie. The server and the forms both add these checks to a body's schema.
+ */
 export const withinReach = (today: Day): z.core.$ZodCheck<Period>[] => {
   const horizon = addDays(today, LIMITS.horizonDays)
   return [
@@ -88,7 +90,9 @@ export const atMostUnits = (unitCount: number): z.core.$ZodCheck<Pick<DayEdit, '
   rule(({ open_units }) => typeof open_units !== 'number' || open_units <= unitCount, under('open_units', 'open_units'))
 
 /** A percentage must leave the price of each of the models within the limits of any daily price. */
-export const keepsPricesInLimits = (cars: { daily_price: number }[]): z.core.$ZodCheck<Pick<DayEdit, 'price_percent'>> => {
+export const keepsPricesInLimits = (
+  cars: { daily_price: number }[],
+): z.core.$ZodCheck<Pick<DayEdit, 'price_percent'>> => {
   const isAllowed = (price: number): boolean => price >= LIMITS.dailyPrice.min && price <= LIMITS.dailyPrice.max
   return rule(
     ({ price_percent: percent }) =>
@@ -103,7 +107,10 @@ export type BlockReason = z.infer<typeof blockReasonSchema>
 /** With no `to`, a block lasts until further notice. */
 export const blockPeriod = z.object({ unit_id: idField, from: dayField, to: dayField.nullish() }).check(...PERIOD_RULES)
 
-export const blockBody = blockPeriod.safeExtend({ reason: blockReasonSchema.default('service'), note: optionalText(LIMITS.noteLength) })
+export const blockBody = blockPeriod.safeExtend({
+  reason: blockReasonSchema.default('service'),
+  note: optionalText(LIMITS.noteLength),
+})
 
 /** A field that is left out stays as it is. A `to` of null means until further notice. */
 const blockChanges = z.object({
@@ -210,8 +217,20 @@ export const allotmentEndpoints = defineEndpoints({
     method: 'put', path: '/allotment', access: 'owner', summary: 'One edit of a range of days, for every model or some',
     body: fleetEditBody, response: savedEdit,
   },
-  closeFleet: { method: 'post', path: '/allotment/close', access: 'owner', summary: 'Close every model for a range of days', body: fleetCloseBody, response: savedEdit },
-  undoEdit: { method: 'post', path: '/allotment/edits/:id/undo', access: 'owner', summary: 'Undo an edit, unless a later one changed any of its days' },
+  closeFleet: {
+    method: 'post',
+    path: '/allotment/close',
+    access: 'owner',
+    summary: 'Close every model for a range of days',
+    body: fleetCloseBody,
+    response: savedEdit,
+  },
+  undoEdit: {
+    method: 'post',
+    path: '/allotment/edits/:id/undo',
+    access: 'owner',
+    summary: 'Undo an edit, unless a later one changed any of its days',
+  },
   listBlocks: {
     method: 'get', path: '/cars/:id/blocks', access: 'member', summary: 'The blocks that have not ended, soonest first',
     response: z.object({ blocks: z.array(blockSchema) }),
@@ -230,5 +249,10 @@ export const allotmentEndpoints = defineEndpoints({
     summary: 'Change a block from today on; its past days stay as they were, if need be as a block of their own',
     body: blockChanges, response: blockSchema,
   },
-  endBlock: { method: 'delete', path: '/cars/:id/blocks/:block_id', access: 'member', summary: 'End a block; the days that have passed stay blocked' },
+  endBlock: {
+    method: 'delete',
+    path: '/cars/:id/blocks/:block_id',
+    access: 'member',
+    summary: 'End a block; the days that have passed stay blocked',
+  },
 })

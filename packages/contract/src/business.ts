@@ -16,7 +16,10 @@ export const businessFields = z.object({
   city: requiredText(LIMITS.nameLength),
   address: requiredText(300),
   phone: phoneField,
-  time_zone: pastedText(60).overwrite((zone) => canonicalZone(zone) ?? zone).refine(canonicalZone, PROBLEMS.time_zone).optional(),
+  time_zone: pastedText(60)
+    .overwrite((zone) => canonicalZone(zone) ?? zone)
+    .refine(canonicalZone, PROBLEMS.time_zone)
+    .optional(),
   lat: latField.nullish(),
   lng: lngField.nullish(),
   bank_name: optionalText(LIMITS.nameLength),
@@ -62,7 +65,13 @@ export const businessSchema = z.object({
 export type Business = z.infer<typeof businessSchema>
 
 export const businessEndpoints = defineEndpoints({
-  readBusiness: { method: 'get', path: '/business', access: 'user', summary: 'The user\'s business; 404 before set-up', response: businessSchema },
+  readBusiness: {
+    method: 'get',
+    path: '/business',
+    access: 'user',
+    summary: 'The user\'s business; 404 before set-up',
+    response: businessSchema,
+  },
   createBusiness: {
     method: 'post', path: '/business', access: 'user', summary: 'Set up a business, which starts in review', creates: true,
     body: businessFields.refine(hasWholePin, under('lat', 'pin_incomplete')), response: businessSchema,

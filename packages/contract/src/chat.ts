@@ -45,7 +45,10 @@ const messageBody = (imageField: z.ZodType<string, string>): z.ZodType<MessageDr
   text: requiredText(LIMITS.messageLength).nullish(),
   image_url: imageField.nullish(),
   location: z.object({ lat: latField, lng: lngField }).nullish(),
-}).refine((body) => [body.text, body.image_url, body.location].filter(Boolean).length === 1, under('text', 'one_kind_of_message'))
+}).refine(
+  (body) => [body.text, body.image_url, body.location].filter(Boolean).length === 1,
+  under('text', 'one_kind_of_message'),
+)
 
 /** A message as its sender gives it, with one of text, image and location. */
 export type MessageDraft = Pick<Message, 'client_id'> & Partial<Pick<Message, 'text' | 'image_url' | 'location'>>
@@ -64,7 +67,13 @@ export const chatEndpoints = defineEndpoints({
     method: 'get', path: '/unread-chats', access: 'member', summary: 'How many conversations have unread messages',
     response: z.object({ count: z.int() }),
   },
-  readConversation: { method: 'get', path: '/conversations/:id', access: 'member', summary: 'One conversation', response: conversationSchema },
+  readConversation: {
+    method: 'get',
+    path: '/conversations/:id',
+    access: 'member',
+    summary: 'One conversation',
+    response: conversationSchema,
+  },
   listMessages: {
     method: 'get', path: '/conversations/:id/messages', access: 'member', summary: 'Messages, newest first',
     query: pageQuery, response: pageOf(messageSchema),

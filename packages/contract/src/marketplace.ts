@@ -41,10 +41,17 @@ const requestBody = z.object({
   delivery_address: optionalText(300),
   renter_note: optionalText(LIMITS.noteLength),
   expected_total: expectedTotalField,
-}).refine((body) => (body.delivery_lat == null) === (body.delivery_lng == null), under('delivery_lat', 'pin_incomplete'))
+}).refine(
+  (body) => (body.delivery_lat == null) === (body.delivery_lng == null),
+  under('delivery_lat', 'pin_incomplete'),
+)
 
 const searchQuery = pageQuery
-  .extend({ city: anyText(LIMITS.nameLength).optional(), start_at: instantField.optional(), end_at: instantField.optional() })
+  .extend({
+    city: anyText(LIMITS.nameLength).optional(),
+    start_at: instantField.optional(),
+    end_at: instantField.optional(),
+  })
   .refine((query) => !query.end_at || query.start_at, under('start_at', 'required'))
   .refine((query) => !query.start_at || query.end_at, under('end_at', 'required'))
 
@@ -55,7 +62,15 @@ export const offeredCarSchema = carModelSchema.pick({
   id: true, business_id: true, make: true, model: true, year: true, transmission: true, seats: true, fuel: true,
   daily_price: true, driver_price: true, photos: true, active: true,
 }).extend({
-  business: businessSchema.pick({ id: true, name: true, city: true, address: true, lat: true, lng: true, time_zone: true }),
+  business: businessSchema.pick({
+    id: true,
+    name: true,
+    city: true,
+    address: true,
+    lat: true,
+    lng: true,
+    time_zone: true,
+  }),
 })
 export type OfferedCar = z.infer<typeof offeredCarSchema>
 
@@ -112,7 +127,13 @@ export const marketplaceEndpoints = defineEndpoints({
     method: 'post', path: '/marketplace/bookings', access: 'marketplace', summary: 'Create a request; a repeated id answers 200 with the first', creates: true, repeatable: true,
     body: requestBody, response: marketplaceBookingSchema,
   },
-  readMarketplaceBooking: { method: 'get', path: '/marketplace/bookings/:id', access: 'marketplace', summary: 'One booking', response: marketplaceBookingSchema },
+  readMarketplaceBooking: {
+    method: 'get',
+    path: '/marketplace/bookings/:id',
+    access: 'marketplace',
+    summary: 'One booking',
+    response: marketplaceBookingSchema,
+  },
   cancelAsRenter: {
     method: 'post', path: '/marketplace/bookings/:id/cancel', access: 'marketplace', summary: 'Cancel an accepted booking for the renter',
     response: marketplaceBookingSchema,

@@ -12,7 +12,9 @@ const EARLIEST_START = {
 export interface RentalTimes {
   span: Span
   source: BookingSource
-  /** For new dates: the booking's times as they are. A start that stays is not tested again, and the end must be ahead. */
+  /**
+   * For new dates: the booking's times as they are. A start that stays is not tested again, and the end must be ahead.
+   */
   present?: Span
 }
 

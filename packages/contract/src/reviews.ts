@@ -34,7 +34,11 @@ export const reviewEndpoints = defineEndpoints({
   },
   createReview: {
     method: 'post', path: '/reviews', access: 'member', summary: 'Rate the renter of a returned booking, once', creates: true,
-    body: z.object({ booking_id: idField, rating: integerIn({ min: 1, max: 5 }, 'rating'), note: optionalText(LIMITS.noteLength) }),
+    body: z.object({
+      booking_id: idField,
+      rating: integerIn({ min: 1, max: 5 }, 'rating'),
+      note: optionalText(LIMITS.noteLength),
+    }),
     response: reviewSchema,
   },
 })

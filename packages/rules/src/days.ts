@@ -13,7 +13,10 @@ export const DAY_MS = 24 * HOUR_MS
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
 
-/** The day that a UTC clock shows at this instant. Calendars call it for every cell, and `toISOString` is several times slower. */
+/**
+ * The day that a UTC clock shows at this instant.
+ * Calendars call it for every cell, and `toISOString` is several times slower.
+ */
 export const utcDay = (ms: number): Day => {
   const date = new Date(ms)
   if (Number.isNaN(date.getTime())) {

@@ -1,7 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from './days'
 import type { Span } from './zones'
 
-export const BOOKING_STATES = ['requested', 'accepted', 'rejected', 'expired', 'picked_up', 'returned', 'cancelled'] as const
+export const BOOKING_STATES = [
+  'requested', 'accepted', 'rejected', 'expired', 'picked_up', 'returned', 'cancelled',
+] as const
 export type BookingState = (typeof BOOKING_STATES)[number]
 
 export const ACTIVE_STATES = ['requested', 'accepted', 'picked_up'] as const

@@ -1,4 +1,6 @@
-/** The index of the first item that passes, or the length if none does. Every item after one that passes must pass too. */
+/**
+ * The index of the first item that passes, or the length if none does. Every item after one that passes must pass too.
+ */
 export const firstPassing = <Item>(items: Item[], passes: (item: Item) => boolean): number => {
   let low = 0
   let high = items.length

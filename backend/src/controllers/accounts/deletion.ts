@@ -1,16 +1,20 @@
-import { activeBookingIds } from '../../models/bookings/lists'
 import { saveBusiness } from '../../models/accounts/businesses'
-import { findDeletionRequest, markDeletionDone, pageOfDeletionRequests, recordDeletionRequest } from '../../models/accounts/deletionRequests'
-import { BUSINESS_TABLES, eraseBusiness, erasePerson, findOwnedBusinessId, PERSON_TABLES, uploadUrlsOf } from '../../models/accounts/erasure'
+import {
+  findDeletionRequest, markDeletionDone, pageOfDeletionRequests, recordDeletionRequest,
+} from '../../models/accounts/deletionRequests'
+import {
+  BUSINESS_TABLES, eraseBusiness, erasePerson, findOwnedBusinessId, PERSON_TABLES, uploadUrlsOf,
+} from '../../models/accounts/erasure'
 import { removeAllMembers, removeMember } from '../../models/accounts/members'
-import { inTransaction, type Scope, scopeOf, withBusinessLock, withStockLock } from '../../models/scope'
 import { endSessionsOf, findSignedIn, type Membership } from '../../models/accounts/sessions'
 import { lockUser } from '../../models/accounts/users'
-import { requireNoneActive } from '../bookings/planning'
-import type { Controller } from '../controller'
+import { activeBookingIds } from '../../models/bookings/lists'
+import { inTransaction, type Scope, scopeOf, withBusinessLock, withStockLock } from '../../models/scope'
 import { eraseImages, eraseMailsNaming } from '../../utils/eraseFiles'
 import { ApiError, found } from '../../utils/errors'
 import { iso } from '../../utils/time'
+import { requireNoneActive } from '../bookings/planning'
+import type { Controller } from '../controller'
 
 /**
  * Staff leave; an owner closes the business, for all its members. Gives the users who have lost it.
@@ -43,9 +47,13 @@ export const requestDeletion: Controller<'requestDeletion'> = async ({ db, user,
   return request
 }
 
-export const adminListDeletionRequests: Controller<'adminListDeletionRequests'> = ({ db, query }) => pageOfDeletionRequests(db, query())
+export const adminListDeletionRequests: Controller<'adminListDeletionRequests'> = ({ db, query }) =>
+  pageOfDeletionRequests(db, query())
 
-/** Files go before the rows that name them, and `done` is written last, so after a crash at any point a repeat finishes the work. */
+/**
+ * Files go before the rows that name them, and `done` is written last,
+ * so after a crash at any point a repeat finishes the work.
+ */
 export const adminCompleteDeletion: Controller<'adminCompleteDeletion'> = async ({ db, settings, scrub, params }) => {
   const request = found(await findDeletionRequest(db, params.id))
   if (request.status === 'done') {

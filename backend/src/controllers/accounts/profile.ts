@@ -9,4 +9,5 @@ export const updateMe: Controller<'updateMe'> = async ({ db, user, body }) => {
   return readProfile(db, user.id)
 }
 
-export const addDevice: Controller<'addDevice'> = ({ db, user, body }) => saveDevice(db, user.sessionId, body().token, Date.now())
+export const addDevice: Controller<'addDevice'> = ({ db, user, body }) =>
+  saveDevice(db, user.sessionId, body().token, Date.now())

@@ -8,9 +8,9 @@ import { endSession, endSessionsOf, openSession } from '../../models/accounts/se
 import { issueCode, redeemCode } from '../../models/accounts/signInCodes'
 import { findUserByEmail, lockUser, readProfile, saveVerifiedUser, type UserRow } from '../../models/accounts/users'
 import { inTransaction } from '../../models/scope'
-import type { Controller } from '../controller'
 import { ApiError } from '../../utils/errors'
 import { matchesHash, toPasswordHash } from '../../utils/passwords'
+import type { Controller } from '../controller'
 import { identifyClient, networkOf } from './clients'
 
 const TOKEN_LIFE_MS = 30 * DAY_MS

@@ -3,8 +3,8 @@ import { requireOwner } from '../../middlewares/access'
 import { findBusiness } from '../../models/accounts/businesses'
 import { addInvitation, hasSeat, pageOfMembers, removeMember } from '../../models/accounts/members'
 import { readProfile } from '../../models/accounts/users'
-import type { Controller, PreparedController } from '../controller'
 import { ApiError, found, invalid } from '../../utils/errors'
+import type { Controller, PreparedController } from '../controller'
 
 export const listStaff: Controller<'listStaff'> = ({ scope, query }) => pageOfMembers(scope, query())
 

@@ -26,7 +26,12 @@ export const acceptBooking: Controller<'acceptBooking'> = (call) =>
 export const rejectBooking: Controller<'rejectBooking'> = (call) =>
   actOnBooking(call, 'reject', ({ scope, save }) => save({
     kind: 'rejected',
-    set: { state: 'rejected', reject_reason: call.body().reason, responded_at: iso(scope.clock.now), handled_by: call.user.id },
+    set: {
+      state: 'rejected',
+      reject_reason: call.body().reason,
+      responded_at: iso(scope.clock.now),
+      handled_by: call.user.id,
+    },
   }))
 
 export const changeBookingUnit: Controller<'changeBookingUnit'> = (call) =>

@@ -41,7 +41,11 @@ export const datesWant = (booking: BookingRecord, span: Span, { zone }: Clock): 
 }
 
 /** What accepting the renter's pending change would do, or what is in its way. */
-export const changeOutlook = async (scope: Scope, booking: BookingRecord, stock: Stock): Promise<BookingDetail['change_outlook']> => {
+export const changeOutlook = async (
+  scope: Scope,
+  booking: BookingRecord,
+  stock: Stock,
+): Promise<BookingDetail['change_outlook']> => {
   const { clock } = scope
   const terms = found(booking.change_terms)
   if (acceptRefusal(booking, terms.end_at, clock.now)) {

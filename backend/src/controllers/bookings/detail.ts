@@ -32,7 +32,10 @@ const historyOf = (row: DetailRow, clock: Clock): BookingEvent[] => {
   const events = row.events.map((event) => ({ ...event, at: iso(event.at) }))
   return stateOf(row, clock.now) === row.state
     ? events
-    : [...events, { kind: 'expired', at: row.expires_at, by: 'system', user_id: null, user_email: null, plate: null, changes: [] }]
+    : [
+        ...events,
+        { kind: 'expired', at: row.expires_at, by: 'system', user_id: null, user_email: null, plate: null, changes: [] },
+      ]
 }
 
 export const readBooking: Controller<'readBooking'> = async ({ scope, params }) => {
@@ -65,7 +68,10 @@ export const listSubstitutes: Controller<'listSubstitutes'> = async ({ scope, pa
   if (!isActive(stateOf(booking, clock.now))) {
     return { items: [] }
   }
-  const [models, stockOf] = await Promise.all([otherModels(scope, booking), loadFleetAhead(scope, endedSinceFor(booking))])
+  const [models, stockOf] = await Promise.all([
+    otherModels(scope, booking),
+    loadFleetAhead(scope, endedSinceFor(booking)),
+  ])
   const items = models.flatMap(({ id, ...model }): Substitute[] => {
     const [best] = unitOptions(stockOf(id), unitWant(booking, id, clock), clock)
     return best ? [{ ...showOption(best), ...model, car_model_id: id }] : []

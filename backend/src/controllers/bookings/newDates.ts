@@ -59,13 +59,23 @@ const placeDates = async (scope: Scope, booking: BookingRecord, span: Span, make
   return { carId, stock, plan: await requirePlan(scope, stock, want, { makeRoom, refusal: 'no_unit_free' }) }
 }
 
-const applyDates = async (desk: Desk<'new_dates'>, span: Span, set: BookingChanges, makeRoom?: boolean): Promise<Booking> => {
+const applyDates = async (
+  desk: Desk<'new_dates'>,
+  span: Span,
+  set: BookingChanges,
+  makeRoom?: boolean,
+): Promise<Booking> => {
   const { scope, booking } = desk
   const placement = await placeDates(scope, booking, span, makeRoom)
   const { unitId } = placement.plan
   const moves = unitId !== booking.car_unit_id
   const entry: Entry = moves
-    ? { kind: 'dates_changed', set, uses: booking.uses.map((use) => ({ ...use, unitId })), event: { car_unit_id: unitId } }
+    ? {
+        kind: 'dates_changed',
+        set,
+        uses: booking.uses.map((use) => ({ ...use, unitId })),
+        event: { car_unit_id: unitId },
+      }
     : { kind: 'dates_changed', set }
   await desk.makeRoom(placement)
   return desk.save(entry)
@@ -115,5 +125,8 @@ export const acceptChange: Controller<'acceptChange'> = (call) => actOnBooking(c
 
 export const rejectChange: Controller<'rejectChange'> = (call) => actOnBooking(call, 'new_dates', (desk) => {
   requirePending(desk, call.params.change_id)
-  return desk.save({ kind: 'change_rejected', set: { change_state: 'rejected', change_reject_reason: call.body().reason } })
+  return desk.save({
+    kind: 'change_rejected',
+    set: { change_state: 'rejected', change_reject_reason: call.body().reason },
+  })
 })

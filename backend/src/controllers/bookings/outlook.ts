@@ -14,7 +14,9 @@ type Outlook = Partial<BookingDetail>
 
 /** A plan is worth making only where no unit fits plainly, or the best one has a caution. */
 const bestPlan = (stock: Stock, want: Want, [best]: UnitOption[], clock: Clock): Plan | null =>
-  (best && !best.caution ? { unitId: best.unit.id, caution: null, moves: [] } : planFor(stock, want, clock, { makeRoom: true }))
+  (best && !best.caution
+    ? { unitId: best.unit.id, caution: null, moves: [] }
+    : planFor(stock, want, clock, { makeRoom: true }))
 
 const showMoves = async (scope: Scope, stock: Stock, plan: Plan | null): Promise<Outlook> => {
   const shown = plan?.moves.length ? await showPlan(scope, stock, plan) : null
@@ -51,7 +53,12 @@ const requestOutlook = async (scope: Scope, row: DetailRow, stock: Stock, want: 
 }
 
 /** For a booking in the state given, which is its state now. */
-export const outlookOf = async (scope: Scope, row: DetailRow, stock: Stock, { state, at_risk }: BookingDetail): Promise<Outlook> => {
+export const outlookOf = async (
+  scope: Scope,
+  row: DetailRow,
+  stock: Stock,
+  { state, at_risk }: BookingDetail,
+): Promise<Outlook> => {
   const { clock } = scope
   const want = unitWant(row, row.car_model_id, clock)
   if (state === 'requested') {

@@ -41,7 +41,10 @@ export const showPlan = async (scope: Scope, stock: Stock, { unitId, caution, mo
 }
 
 /** Some of the bookings that are in the way, by id and in words. */
-export const showBookings = async (scope: Scope, ids: string[]): Promise<Pick<ShownObstacles, 'booking_ids' | 'bookings'>> => {
+export const showBookings = async (
+  scope: Scope,
+  ids: string[],
+): Promise<Pick<ShownObstacles, 'booking_ids' | 'bookings'>> => {
   const booking_ids = [...new Set(ids)].slice(0, MOST_NAMED)
   return { booking_ids, bookings: await briefBookingsById(scope, booking_ids) }
 }
@@ -105,7 +108,11 @@ export const endedSinceFor = (booking: BookingRecord): string | null =>
   (booking.source === 'direct' ? booking.first_day : null)
 
 /** Why neither a request nor a renter's change can be accepted, whatever the stock. */
-export const acceptRefusal = (booking: BookingRecord, endAt: string, now: number): 'business_not_active' | 'too_late' | null => {
+export const acceptRefusal = (
+  booking: BookingRecord,
+  endAt: string,
+  now: number,
+): 'business_not_active' | 'too_late' | null => {
   if (booking.business_status !== 'active') {
     return 'business_not_active'
   }

@@ -1,6 +1,6 @@
 import { addReview, findProfile, findReviewTarget } from '../../models/bookings/reviews'
-import type { Controller } from '../controller'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
+import type { Controller } from '../controller'
 
 export const readRenter: Controller<'readRenter'> = async ({ scope, params }) =>
   found(await findProfile(scope, params.id))

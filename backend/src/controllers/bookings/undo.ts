@@ -40,7 +40,16 @@ const planTakingBack = async (scope: Scope, booking: BookingRecord, stock: Stock
     return { unitId, caution: null, moves: [] }
   }
   const from = dayOf(bookedFrom, scope.clock.zone)
-  const want = { id: booking.id, start: bookedFrom, end, from, to, unitId, limit: 'in_service', ignoresBlocks: true } as const
+  const want = {
+    id: booking.id,
+    start: bookedFrom,
+    end,
+    from,
+    to,
+    unitId,
+    limit: 'in_service',
+    ignoresBlocks: true,
+  } as const
   return requirePlan(scope, stock, want, { makeRoom: true, refusal: 'unit_unavailable' })
 }
 

@@ -1,13 +1,13 @@
 import { type BlockPreview, blockPeriod, withinReach } from '@rental/contract'
 import { laterDay, previewBlock as outcomeOf, type Stock, type StockBlock, type StockUnit } from '@rental/rules'
 import type { z } from 'zod'
-import { findBlock, insertBlock, liftBlock, loadBlocks, rewriteBlock } from '../../models/stock/blocks'
 import { briefBookingsById } from '../../models/bookings/detail'
-import { findCar } from '../../models/stock/cars'
 import { type Scope, withStockLock } from '../../models/scope'
+import { findBlock, insertBlock, liftBlock, loadBlocks, rewriteBlock } from '../../models/stock/blocks'
+import { findCar } from '../../models/stock/cars'
 import { fromToday, loadStockAhead } from '../../models/stock/stock'
-import type { Controller } from '../controller'
 import { checked, found, invalid, namedId } from '../../utils/errors'
+import type { Controller } from '../controller'
 
 const unitOf = (stock: Stock, unitId: string): StockUnit => found(stock.units.find(({ id }) => id === unitId))
 
@@ -31,10 +31,18 @@ export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, 
   const replaced = edited && { unitId: edited.car_unit_id, from: edited.first_day, to: edited.last_day }
   const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, unit, query()), scope.clock, replaced)
   const describe = async (ids: string[]): Promise<BlockPreview['still_out']> =>
-    (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({ id, renter_name, start_at, end_at }))
+    (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({
+      id,
+      renter_name,
+      start_at,
+      end_at,
+    }))
   const spares = new Map(atRisk.map(({ hold, spare }) => [hold.id, spare?.plate]))
   return {
-    at_risk: (await describe([...spares.keys()])).map((booking) => ({ ...booking, spare_plate: spares.get(booking.id) ?? null })),
+    at_risk: (await describe([...spares.keys()])).map((booking) => ({
+      ...booking,
+      spare_plate: spares.get(booking.id) ?? null,
+    })),
     still_out: await describe(stillOut.map((hold) => hold.id)),
     short_days: shortDays.map(({ date, short }) => ({ date, short })),
   }
@@ -47,8 +55,22 @@ export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast,
     const { from, to } = allowedBlock(locked, unit, period)
     // A retry after a lost answer must not leave a twin that keeps the unit out once the first is ended.
     const twin = (await loadBlocks(locked, params.id, { from, to: from }))
-      .find((other) => other.unit_id === unit.id && other.from === from && other.to === to && other.reason === reason && other.note === note)
-    const { id } = twin ?? await insertBlock(locked, { car_model_id: params.id, car_unit_id: unit.id, first_day: from, last_day: to, reason, note })
+      .find(
+        (other) => other.unit_id === unit.id
+          && other.from === from
+          && other.to === to
+          && other.reason === reason
+          && other.note === note,
+      )
+    const { id } = twin
+      ?? await insertBlock(locked, {
+        car_model_id: params.id,
+        car_unit_id: unit.id,
+        first_day: from,
+        last_day: to,
+        reason,
+        note,
+      })
     return { id, unit_id: unit.id, plate: unit.plate, from, to, reason, note }
   })
   broadcast.stockChanged(scope.businessId, [params.id])

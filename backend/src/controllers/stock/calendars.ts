@@ -1,8 +1,8 @@
 import type { DayRange } from '@rental/rules'
 import { findCalendar, loadFleetCalendar } from '../../models/stock/calendars'
 import { findCar } from '../../models/stock/cars'
-import type { Controller } from '../controller'
 import { found } from '../../utils/errors'
+import type { Controller } from '../controller'
 import { calendarDaysAsked } from './calendarDays'
 
 /** The calendar's own statement finds the car, so only a bad range costs the look-up that puts 404 before 422. */

@@ -1,16 +1,16 @@
 import { endpoints, newCarBody, yearFieldOn } from '@rental/contract'
+import { mapPage } from '../../database/paging'
 import { requireOwner } from '../../middlewares/access'
 import { activeBookingIds } from '../../models/bookings/lists'
+import { type Scope, withBusinessLock, withStockLock } from '../../models/scope'
 import { findCar, insertCar, pageOfCars, saveCar } from '../../models/stock/cars'
 import { loadFleetView, viewCar } from '../../models/stock/fleetView'
-import { mapPage } from '../../database/paging'
-import { type Scope, withBusinessLock, withStockLock } from '../../models/scope'
 import { insertUnits, retireUnitsOf } from '../../models/stock/units'
 import { ownsUploads } from '../../models/stock/uploads'
-import { requireNoneActive } from '../bookings/planning'
-import type { Controller } from '../controller'
 import { checked, found, invalid } from '../../utils/errors'
 import { iso } from '../../utils/time'
+import { requireNoneActive } from '../bookings/planning'
+import type { Controller } from '../controller'
 
 /** Staff may repeat these in a PATCH, but not change them. */
 const OWNERS_FIELDS = ['daily_price', 'driver_price', 'active'] as const
@@ -26,7 +26,8 @@ export const listCars: Controller<'listCars'> = async ({ scope, query }) => {
   return mapPage(page, await loadFleetView(scope, page.items))
 }
 
-export const readCar: Controller<'readCar'> = async ({ scope, params }) => viewCar(scope, found(await findCar(scope, params.id)))
+export const readCar: Controller<'readCar'> = async ({ scope, params }) =>
+  viewCar(scope, found(await findCar(scope, params.id)))
 
 export const createCar: Controller<'createCar'> = async ({ scope, broadcast, request }) => {
   const { plates, ...fields } = checked(newCarBody.extend({ year: yearFieldOn(scope.clock.today) }), request.body ?? {})

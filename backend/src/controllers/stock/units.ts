@@ -1,14 +1,14 @@
 import { endpoints, LIMITS, type Unit, type UnitStatus } from '@rental/contract'
 import type { Stock } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
+import { type Scope, withStockLock } from '../../models/scope'
 import { insertBlock, liftTodaysBlocks } from '../../models/stock/blocks'
 import { loadFleetFacts } from '../../models/stock/fleetView'
-import { type Scope, withStockLock } from '../../models/scope'
 import { loadStockAhead } from '../../models/stock/stock'
 import { insertUnits, renameUnit, retireUnit } from '../../models/stock/units'
+import { checked, found, invalid } from '../../utils/errors'
 import { requireNoneActive } from '../bookings/planning'
 import type { Controller } from '../controller'
-import { checked, found, invalid } from '../../utils/errors'
 
 const readUnit = async (scope: Scope, carId: string, unitId: string | undefined): Promise<Unit> => {
   const { units } = await loadFleetFacts(scope, carId)

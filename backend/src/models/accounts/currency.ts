@@ -2,8 +2,14 @@ import type { Settings } from '../../config/settings'
 import type { Db } from '../../database/tables'
 import { StartupError } from '../../utils/errors'
 
-/** Amounts are stored as bare minor units, so the currency is fixed by the first price. Until then it follows the settings. */
-export const keepCurrency = async (db: Db, { CURRENCY: code, CURRENCY_DECIMALS: decimals }: Settings): Promise<void> => {
+/**
+ * Amounts are stored as bare minor units, so the currency is fixed by the first price.
+ * Until then it follows the settings.
+ */
+export const keepCurrency = async (
+  db: Db,
+  { CURRENCY: code, CURRENCY_DECIMALS: decimals }: Settings,
+): Promise<void> => {
   await db.insertInto('currency').values({ code, decimals })
     .onConflict((conflict) => conflict.column('one_row').doUpdateSet({ code, decimals })
       .where(({ not, exists }) => not(exists(db.selectFrom('car_models').select('id')))))

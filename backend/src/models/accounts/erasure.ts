@@ -2,8 +2,8 @@ import { type RawBuilder, sql } from 'kysely'
 import type { Db, Tables } from '../../database/tables'
 import { forgetMails } from '../bookings/waitingMails'
 import { saveBusiness } from './businesses'
-import { eraseAnswersNaming, eraseAnswersOf } from './storedAnswers'
 import { forgetClientsOf } from './knownClients'
+import { eraseAnswersNaming, eraseAnswersOf } from './storedAnswers'
 import { lockUser } from './users'
 
 // Every statement here can run twice. A column that these erase also takes no statistics: see the schema.
@@ -40,12 +40,18 @@ export const findOwnedBusinessId = async (db: Db, userId: string): Promise<strin
   (await db.selectFrom('members').select('business_id').where('user_id', '=', userId).where('role', '=', 'owner').executeTakeFirst())?.business_id
 
 export const uploadUrlsOf = async (db: Db, businessId: string): Promise<string[]> =>
-  (await db.selectFrom('uploads').select('url').where('business_id', '=', businessId).execute()).map((upload) => upload.url)
+  (await db.selectFrom('uploads').select('url').where('business_id', '=', businessId).execute()).map((upload) =>
+    upload.url)
 
-/** The user's row stays, naming nobody, because bookings record who handled them. The address is free for a new account. */
+/**
+ * The user's row stays, naming nobody, because bookings record who handled them. The address is free for a new account.
+ */
 export const erasePerson = async (db: Db, userId: string): Promise<void> => {
   const { email } = await lockUser(db, userId)
-  await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('invited_email', '=', email).execute()
+  await db.updateTable('members')
+    .set({ invited_email: '', status: 'removed' })
+    .where('invited_email', '=', email)
+    .execute()
   await eraseAnswersNaming(db, userId, email)
   await forgetMails(db, 'user_id', userId)
   await forgetClientsOf(db, userId)
@@ -65,10 +71,25 @@ const eraseCorrections = (db: Db, businessId: string): Promise<void> => untilNon
     select e.booking_id from booking_events e join bookings b on b.id = e.booking_id
     where b.business_id = ${businessId} and e.kind = 'corrected' and e.changes is not null limit ${BATCH}))`)
 
-/** Bookings, cars and ratings stay, as the marketplace's and the renters' records, without any text that could name the owner. */
+/**
+ * Bookings, cars and ratings stay, as the marketplace's and the renters' records,
+ * without any text that could name the owner.
+ */
 export const eraseBusiness = async (db: Db, businessId: string): Promise<void> => {
-  await saveBusiness({ db, businessId }, { name: '', city: '', address: '', phone: '', lat: null, lng: null, bank_name: null, account_no: null })
-  await db.updateTable('members').set({ invited_email: '', status: 'removed' }).where('business_id', '=', businessId).execute()
+  await saveBusiness({ db, businessId }, {
+    name: '',
+    city: '',
+    address: '',
+    phone: '',
+    lat: null,
+    lng: null,
+    bank_name: null,
+    account_no: null,
+  })
+  await db.updateTable('members')
+    .set({ invited_email: '', status: 'removed' })
+    .where('business_id', '=', businessId)
+    .execute()
   await db.updateTable('car_models').set({ photos: [] }).where('business_id', '=', businessId).execute()
   await eraseAnswersOf(db, businessId)
   await forgetMails(db, 'business_id', businessId)

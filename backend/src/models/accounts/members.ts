@@ -1,8 +1,8 @@
 import type { Member, Page } from '@rental/contract'
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely'
+import { byTime, type PageRequest, readPage } from '../../database/paging'
 import type { MembersTable, Tables } from '../../database/tables'
 import { iso } from '../../utils/time'
-import { byTime, type PageRequest, readPage } from '../../database/paging'
 import type { Scope } from '../scope'
 import type { UserRow } from './users'
 

@@ -1,7 +1,7 @@
 import { type Custody, dayOf, heldTime, type Span } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { epochMs, jsonRows } from '../../database/json'
 import type { HoldsTable } from '../../database/bookingTables'
+import { epochMs, jsonRows } from '../../database/json'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 
@@ -75,7 +75,10 @@ export const lastOdometer = (unitId: RawBuilder<unknown>): RawBuilder<number | n
   select odometer_in from holds where car_unit_id = ${unitId} and state = 'ended'
   order by last_day desc, to_at desc, odometer_in desc limit 1)`
 
-export const lastOdometers = async ({ db, businessId }: Scope, unitIds: string[]): Promise<Map<string, number | null>> => {
+export const lastOdometers = async (
+  { db, businessId }: Scope,
+  unitIds: string[],
+): Promise<Map<string, number | null>> => {
   const { rows } = await sql<{ id: string, odometer: number | null }>`
     select u.id, ${lastOdometer(sql`u.id`)} as odometer
     from car_units u where u.business_id = ${businessId} and u.id = any(${unitIds})`.execute(db)

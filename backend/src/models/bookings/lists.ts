@@ -2,13 +2,13 @@ import { type Booking, type bookingsFilter, type bookingsQuery, LIMITS, type Pag
 import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startOfDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
+import { byTime, mapPage, type Order, readPage } from '../../database/paging'
 import { iso } from '../../utils/time'
+import type { Scope } from '../scope'
+import { figureConditions } from '../statistics/figureFilters'
 import { matchingText } from './search'
 import { inStates } from './states'
 import { type BookingView, selectBookings, toBooking } from './view'
-import { byTime, mapPage, type Order, readPage } from '../../database/paging'
-import type { Scope } from '../scope'
-import { figureConditions } from '../statistics/figureFilters'
 
 type Filter = z.output<typeof bookingsQuery>
 
@@ -43,7 +43,9 @@ const longestLateEntry = ({ businessId }: Scope): RawBuilder<unknown> => sql`mak
 /** The bookings whose booked time touches a day, or whose car has been out on it and is not back yet. */
 const onDay = (day: Day, clock: Clock): RawBuilder<boolean> => {
   const booked = sql<boolean>`b.first_day <= ${day} and b.last_day >= ${day}`
-  return day > clock.today ? booked : sql`(${booked} or (b.state = 'picked_up' and b.picked_up_at < ${endOf(day, clock)}))`
+  return day > clock.today
+    ? booked
+    : sql`(${booked} or (b.state = 'picked_up' and b.picked_up_at < ${endOf(day, clock)}))`
 }
 
 /** Conditions on `bookings as b`, one for each field of the filter that is set. */

@@ -2,10 +2,10 @@ import type { BookingSource, RenterProfile, Review } from '@rental/contract'
 import { BOOKING_STATES } from '@rental/rules'
 import { sql } from 'kysely'
 import { iso } from '../../utils/time'
+import { inTransaction, type Scope } from '../scope'
+import { addRating, RENTER_COLUMNS } from './renters'
 import { inStates } from './states'
 import { selectBookings, toBooking } from './view'
-import { addRating, RENTER_COLUMNS } from './renters'
-import { inTransaction, type Scope } from '../scope'
 
 type Rental = RenterProfile['rentals'][number]
 

@@ -12,7 +12,11 @@ export interface OtherModel {
 }
 
 /** The models that could stand in for a booking's present one, cheapest first; with `unitId`, only that unit's. */
-export const otherModels = async ({ db, businessId }: Scope, booking: BookingRow, unitId?: string): Promise<OtherModel[]> => {
+export const otherModels = async (
+  { db, businessId }: Scope,
+  booking: BookingRow,
+  unitId?: string,
+): Promise<OtherModel[]> => {
   const requestedId = requestedCarOf(booking)
   const offered = sql<boolean>`deleted_at is null and id <> ${booking.car_model_id}
     ${unitId ? sql`and id = (select car_model_id from car_units where id = ${unitId})` : sql``}`
@@ -22,5 +26,10 @@ export const otherModels = async ({ db, businessId }: Scope, booking: BookingRow
     .orderBy('daily_price').orderBy('position').execute()
   const requested = models.find(({ id }) => id === requestedId)
   return models.filter((car) => car.offered)
-    .map((car) => ({ id: car.id, make: car.make, model: car.model, upgrade: requested !== undefined && isUpgrade(car, requested) }))
+    .map((car) => ({
+      id: car.id,
+      make: car.make,
+      model: car.model,
+      upgrade: requested !== undefined && isUpgrade(car, requested),
+    }))
 }

@@ -24,13 +24,18 @@ export const pricedDates = (span: Span, tariff: Tariff, zone: string): PricedDat
   }
 }
 
-/** A direct booking's new dates at their list price: a date that it is billed for keeps its price, as does the driver. */
+/**
+ * A direct booking's new dates at their list price: a date that it is billed for keeps its price, as does the driver.
+ */
 export const repriced = (booking: BookingRow, span: Span, selling: SellingTerms, zone: string): PricedDates => {
   const today = listTariff(selling, { driverPrice: booking.driver_price, feePercent: 0 })
   return pricedDates(span, keepingPrices(today, priceLinesOf(booking)), zone)
 }
 
-/** A booking's new dates at its present price. The lines are written out, since they no longer follow from its first day. */
+/**
+ * A booking's new dates at its present price.
+ * The lines are written out, since they no longer follow from its first day.
+ */
 export const bookedDates = (booking: BookingRow, span: Span, zone: string): Partial<PricedDates> =>
   ({ ...dateColumns(span, zone), price_lines: priceLinesOf(booking) })
 

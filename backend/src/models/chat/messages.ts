@@ -1,8 +1,8 @@
 import type { Message, MessageDraft, Page } from '@rental/contract'
 import { type Selectable, sql } from 'kysely'
+import { byPosition, mapPage, type PageRequest, readPage } from '../../database/paging'
 import type { Db, MessagesTable } from '../../database/tables'
 import { iso } from '../../utils/time'
-import { byPosition, mapPage, type PageRequest, readPage } from '../../database/paging'
 import { draftMessageItem } from '../marketplace/feed'
 import { inTransaction, type Scope } from '../scope'
 
@@ -28,15 +28,33 @@ export const toMessage = (row: MessageRow): Message => ({
 })
 
 export const findThread = async (scope: Scope, conversationId: string): Promise<Thread | undefined> => {
-  const own = await scope.db.selectFrom('conversations').select('id').where('id', '=', conversationId).where('business_id', '=', scope.businessId).executeTakeFirst()
+  const own = await scope.db
+    .selectFrom('conversations')
+    .select('id')
+    .where('id', '=', conversationId)
+    .where('business_id', '=', scope.businessId)
+    .executeTakeFirst()
   return own && { ...scope, conversationId }
 }
 
 export const pageOfMessages = async ({ db, conversationId }: Thread, page: PageRequest): Promise<Page<Message>> =>
-  mapPage(await readPage(db.selectFrom('messages').selectAll().where('conversation_id', '=', conversationId), byPosition('messages', 'desc'), page), toMessage)
+  mapPage(
+    await readPage(
+      db.selectFrom('messages').selectAll().where('conversation_id', '=', conversationId),
+      byPosition('messages', 'desc'),
+      page,
+    ),
+    toMessage,
+  )
 
-/** One write at a time for each conversation, so that messages commit in the order of their positions and no unread count is lost. */
-const withThreadLock = <Result>({ db, conversationId }: Thread, work: (trx: Db, lastMessageAt: number) => Promise<Result>): Promise<Result> =>
+/**
+ * One write at a time for each conversation,
+ * so that messages commit in the order of their positions and no unread count is lost.
+ */
+const withThreadLock = <Result>(
+  { db, conversationId }: Thread,
+  work: (trx: Db, lastMessageAt: number) => Promise<Result>,
+): Promise<Result> =>
   inTransaction(db, async (trx) => {
     const { last_message_at } = await trx.selectFrom('conversations').select('last_message_at')
       .where('id', '=', conversationId).forNoKeyUpdate().executeTakeFirstOrThrow()
@@ -44,7 +62,11 @@ const withThreadLock = <Result>({ db, conversationId }: Thread, work: (trx: Db, 
   })
 
 /** A repeated `client_id` gives the first message, and changes nothing. */
-export const storeMessage = (thread: Thread, author: Author, { location, ...draft }: MessageDraft): Promise<{ message: Message, isNew: boolean }> =>
+export const storeMessage = (
+  thread: Thread,
+  author: Author,
+  { location, ...draft }: MessageDraft,
+): Promise<{ message: Message, isNew: boolean }> =>
   withThreadLock(thread, async (db, lastMessageAt) => {
     const createdAt = iso(Math.max(thread.clock.now, lastMessageAt))
     const stored = await db.insertInto('messages')
@@ -53,7 +75,9 @@ export const storeMessage = (thread: Thread, author: Author, { location, ...draf
       .returningAll().executeTakeFirst()
     if (!stored) {
       const first = await db.selectFrom('messages').selectAll()
-        .where('conversation_id', '=', thread.conversationId).where('sender', '=', author.sender).where('client_id', '=', draft.client_id)
+        .where('conversation_id', '=', thread.conversationId)
+        .where('sender', '=', author.sender)
+        .where('client_id', '=', draft.client_id)
         .executeTakeFirstOrThrow()
       return { message: toMessage(first), isNew: false }
     }

@@ -1,10 +1,10 @@
 import type { OfferedCar, Page } from '@rental/contract'
 import { foldText } from '@rental/rules'
 import { type SelectQueryBuilder, sql } from 'kysely'
-import type { Db, Tables } from '../../database/tables'
-import type { CarRow } from '../stock/cars'
 import { byPosition, type PageRequest, readPage } from '../../database/paging'
+import type { Db, Tables } from '../../database/tables'
 import { type Scope, scopeOf } from '../scope'
+import type { CarRow } from '../stock/cars'
 
 // What the marketplace sees. These are the only reads that span businesses.
 

@@ -22,9 +22,17 @@ export const loadBlocks = async ({ db, businessId }: Scope, carId: string, range
 }
 
 export const findBlock = ({ db, businessId }: Scope, carId: string, blockId: string): Promise<BlockRow | undefined> =>
-  db.selectFrom('unit_blocks').selectAll().where('business_id', '=', businessId).where('car_model_id', '=', carId).where('id', '=', blockId).executeTakeFirst()
+  db.selectFrom('unit_blocks')
+    .selectAll()
+    .where('business_id', '=', businessId)
+    .where('car_model_id', '=', carId)
+    .where('id', '=', blockId)
+    .executeTakeFirst()
 
-export const insertBlock = ({ db, businessId }: Scope, block: Omit<Insertable<UnitBlocksTable>, 'business_id'>): Promise<BlockRow> =>
+export const insertBlock = (
+  { db, businessId }: Scope,
+  block: Omit<Insertable<UnitBlocksTable>, 'business_id'>,
+): Promise<BlockRow> =>
   db.insertInto('unit_blocks').values({ ...block, business_id: businessId }).returningAll().executeTakeFirstOrThrow()
 
 export type BlockTerms = Pick<BlockRow, 'first_day' | 'last_day' | 'reason' | 'note'>
@@ -51,7 +59,11 @@ export const rewriteBlock = async (scope: Scope, stored: BlockRow, terms: BlockT
 
 /** Past days never change: a block that began before today ends yesterday, and any other goes. */
 const liftBlocks = async ({ db, businessId, clock }: Scope, which: RawBuilder<boolean>): Promise<void> => {
-  await db.deleteFrom('unit_blocks').where('business_id', '=', businessId).where(which).where('first_day', '>=', clock.today).execute()
+  await db.deleteFrom('unit_blocks')
+    .where('business_id', '=', businessId)
+    .where(which)
+    .where('first_day', '>=', clock.today)
+    .execute()
   await db.updateTable('unit_blocks as k').set({ last_day: addDays(clock.today, -1) })
     .where('business_id', '=', businessId).where(which).where(notEndedBefore(clock.today)).execute()
 }

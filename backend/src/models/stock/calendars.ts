@@ -4,9 +4,9 @@ import {
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
-import { blockRows } from './blocks'
 import { inStates } from '../bookings/states'
 import type { Scope } from '../scope'
+import { blockRows } from './blocks'
 import { stockColumns } from './stock'
 import { termRuns } from './terms'
 

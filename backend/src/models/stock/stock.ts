@@ -86,7 +86,9 @@ interface StockQuery {
 
 /** Enough of the model `c` for its figures on the days of a range. */
 export const stockColumns = ({ range, past, onlyOn, notes }: StockQuery): RawBuilder<unknown> => {
-  const isWanted = onlyOn ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')` : sql`h.last_day >= ${range.from}`
+  const isWanted = onlyOn
+    ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')`
+    : sql`h.last_day >= ${range.from}`
   return columnsWith(range, sql`
     ${LIVE_HOLDS} and h.first_day <= ${range.to} and (${isWanted} or h.state = 'picked_up')
     ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`, notes)
@@ -134,7 +136,11 @@ const byModel = (rows: StockRow[]): StockOf => {
 }
 
 /** The figures of some models on some days. One statement, so one consistent picture even without the lock. */
-export const loadStocks = async ({ db, businessId, clock }: Scope, carIds: string[], range: DayRange): Promise<StockOf> => {
+export const loadStocks = async (
+  { db, businessId, clock }: Scope,
+  carIds: string[],
+  range: DayRange,
+): Promise<StockOf> => {
   const which = carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`
   const { rows } = await sql<StockRow>`
     select c.id, ${stockColumns({ range, past: range.from < clock.today })}
@@ -154,11 +160,18 @@ const readOfferedAhead = prepared((values: Required<Horizon> & { carIds: string[
   select c.id, ${plannerColumns(values)} from car_models c where c.id = any(${values.carIds})`)
 
 /** One model's stock, for the planner. */
-export const loadStockAhead = async ({ db, businessId, clock }: Scope, carId: string, endedSince: Day | null = null): Promise<Stock> =>
+export const loadStockAhead = async (
+  { db, businessId, clock }: Scope,
+  carId: string,
+  endedSince: Day | null = null,
+): Promise<Stock> =>
   (await readOneAhead(db, { businessId, carId, today: clock.today, endedSince }))[0] ?? NO_STOCK
 
 /** The same for every model of the business. */
-export const loadFleetAhead = async ({ db, businessId, clock }: Scope, endedSince: Day | null = null): Promise<StockOf> =>
+export const loadFleetAhead = async (
+  { db, businessId, clock }: Scope,
+  endedSince: Day | null = null,
+): Promise<StockOf> =>
   byModel(await readFleetAhead(db, { businessId, today: clock.today, endedSince }))
 
 /** The same for the marketplace's search, which spans businesses. `today` is the earliest of their todays. */

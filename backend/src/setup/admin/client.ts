@@ -19,7 +19,11 @@ export interface AdminOptions {
   url?: string
 }
 
-export type AdminCall = <E extends Endpoint>(endpoint: E, sent?: { id?: string, query?: Record<string, string>, body?: object }) => Promise<AnswerOf<E>>
+export type AdminCall = <E extends Endpoint>(endpoint: E, sent?: {
+  id?: string
+  query?: Record<string, string>
+  body?: object
+}) => Promise<AnswerOf<E>>
 
 const serverAddress = (settings: GivenSettings, given?: string): URL => {
   if (!given) {
@@ -27,18 +31,24 @@ const serverAddress = (settings: GivenSettings, given?: string): URL => {
   }
   const url = URL.parse(given)
   if (url?.protocol !== 'https:' && !(url?.protocol === 'http:' && isLoopback(url.hostname.replace(/^\[|]$/g, '')))) {
-    throw new StartupError('--url must start with https://, or with http:// for this machine, since the admin key is sent to it.')
+    throw new StartupError(
+      '--url must start with https://, or with http:// for this machine, since the admin key is sent to it.',
+    )
   }
   return url
 }
 
-/** The server's own certificate is trusted under any name, since it is made out to the public one and not to loopback. */
+/**
+ * The server's own certificate is trusted under any name, since it is made out to the public one and not to loopback.
+ */
 const trusting = (file: string): https.RequestOptions => {
   const [pem, { fingerprint256 }] = readCertificate(file)
   return {
     ca: [...tls.rootCertificates, pem],
     allowPartialTrustChain: true,
-    checkServerIdentity: (host, peer) => (peer.fingerprint256 === fingerprint256 ? undefined : tls.checkServerIdentity(host, peer)),
+    checkServerIdentity: (host, peer) => (peer.fingerprint256 === fingerprint256
+      ? undefined
+      : tls.checkServerIdentity(host, peer)),
   }
 }
 
@@ -50,16 +60,22 @@ export const adminClient = (options: AdminOptions): AdminCall => {
   const demoHint = !options.demo && keptSecrets(DEMO_FOLDER) ? ' For the demo, add --demo.' : ''
   const key = settings.ADMIN_KEY ?? keptSecrets(settings.DATA_DIR)?.ADMIN_KEY
   if (!key) {
-    throw new StartupError(`No server has started in ${settings.DATA_DIR}, so there is no admin key. Start it, or set its DATA_DIR or ADMIN_KEY.${demoHint}`)
+    throw new StartupError(
+      `No server has started in ${settings.DATA_DIR}, so there is no admin key. Start it, or set its DATA_DIR or ADMIN_KEY.${demoHint}`,
+    )
   }
 
   return async (endpoint, { id = '', query, body } = {}) => {
     const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
       (protocol === 'https:' ? https : http).request(`${origin}${pathTo(endpoint, { id: id.trim() })}?${new URLSearchParams(query)}`, {
-        ...trust, method: endpoint.method, headers: { Authorization: `Bearer ${key}` }, signal: AbortSignal.timeout(PATIENCE_MS),
+        ...trust, method: endpoint.method, headers: {
+          Authorization: `Bearer ${key}`,
+        }, signal: AbortSignal.timeout(PATIENCE_MS),
       }, resolve).on('error', reject).end(body && JSON.stringify(body))
     }).catch((error: unknown) => {
-      throw new StartupError(`No server answers at ${origin} (${describeFault(error)}). Start it, or give its address with --url.`)
+      throw new StartupError(
+        `No server answers at ${origin} (${describeFault(error)}). Start it, or give its address with --url.`,
+      )
     })
     const answer = parseJson(await text(response))
     const expected = endpoint.response?.safeParse(answer)
@@ -71,6 +87,9 @@ export const adminClient = (options: AdminOptions): AdminCall => {
       not_found: id ? 'Nothing has that id. Copy it from the list.' : `${origin} is not a Car Rental Owner server.`,
     }
     const { code = '' } = errorSchema.safeParse(answer).data ?? {}
-    throw new StartupError(refusals[code] ?? `The server at ${origin} answered ${response.statusCode} ${code || 'with something unexpected'}.`)
+    throw new StartupError(
+      refusals[code]
+      ?? `The server at ${origin} answered ${response.statusCode} ${code || 'with something unexpected'}.`,
+    )
   }
 }

@@ -1,4 +1,6 @@
-import { type Business, type BusinessStatus, type DeletionRequest, endpoints, LIMITS, type Page } from '@rental/contract'
+import {
+  type Business, type BusinessStatus, type DeletionRequest, endpoints, LIMITS, type Page,
+} from '@rental/contract'
 import { adminClient, type AdminOptions } from './client'
 
 export interface AdminTasks {
@@ -10,13 +12,21 @@ export interface AdminTasks {
 
 type Row = Record<string, string>
 
-/** Users typed these: control characters could drive the terminal or forge a row, and direction marks could reorder one. */
+/**
+ * Users typed these: control characters could drive the terminal or forge a row, and direction marks could reorder one.
+ */
 const printable = (text: string): string => text.replace(/[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}]/gu, '\ufffd')
 
 const printTable = (rows: Row[], whenEmpty = ''): void => {
   const lines = [Object.keys(rows[0] ?? {}), ...rows.map((row) => Object.values(row).map(printable))]
-  const widths = lines.reduce<number[]>((widest, cells) => cells.map((cell, column) => Math.max(cell.length, widest[column] ?? 0)), [])
-  console.log(lines.map((cells) => cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ').trimEnd()).join('\n') || whenEmpty)
+  const widths = lines.reduce<number[]>(
+    (widest, cells) => cells.map((cell, column) => Math.max(cell.length, widest[column] ?? 0)),
+    [],
+  )
+  console.log(
+    lines.map((cells) => cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ').trimEnd()).join('\n')
+    || whenEmpty,
+  )
 }
 
 const businessRow = ({ id, status, created_at, phone, city, name }: Business): Row =>
@@ -42,7 +52,8 @@ export const adminTasks = (options: AdminOptions): AdminTasks => {
       const businesses = await allPages((page) => call(endpoints.adminListBusinesses, { query: { ...page, status } }))
       printTable(businesses.map(businessRow), 'No businesses.')
     },
-    setStatus: async (id, status) => printTable([businessRow(await call(endpoints.adminSetBusinessStatus, { id, body: { status } }))]),
+    setStatus: async (id, status) =>
+      printTable([businessRow(await call(endpoints.adminSetBusinessStatus, { id, body: { status } }))]),
     listDeletions: async () => {
       const requests = await allPages((query) => call(endpoints.adminListDeletionRequests, { query }))
       printTable(requests.map(deletionRow), 'No deletion requests.')

@@ -35,7 +35,8 @@ export interface Entry {
 
 export const jsonEntry = (path: string, value: unknown): Entry => ({ path, bytes: Buffer.from(JSON.stringify(value)) })
 
-export const damaged = (why: string): StartupError => new StartupError(`This file is damaged, or is not a backup: ${why}. Nothing was restored.`)
+export const damaged = (why: string): StartupError =>
+  new StartupError(`This file is damaged, or is not a backup: ${why}. Nothing was restored.`)
 
 const addEntries = async (tar: Pack, entries: AsyncIterable<Entry>): Promise<void> => {
   const add = ({ path, bytes }: Entry): Promise<void> => new Promise((resolve, reject) => {

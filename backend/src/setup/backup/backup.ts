@@ -28,10 +28,14 @@ const tableEntries = async function* (db: Db, table: string): AsyncGenerator<Ent
   await sql`close dump`.execute(db)
 }
 
-/** A file is written before the row that names it, so listing them after the snapshot misses none but those being erased. */
+/**
+ * A file is written before the row that names it,
+ * so listing them after the snapshot misses none but those being erased.
+ */
 const uploadEntries = async function* (folder: string): AsyncGenerator<Entry> {
   for await (const { name } of await fs.opendir(folder).catch(unlessMissing) ?? []) {
-    const bytes = uploadUrlField.safeParse(`/uploads/${name}`).success && await fs.readFile(path.join(folder, name)).catch(unlessMissing)
+    const bytes = uploadUrlField.safeParse(`/uploads/${name}`).success
+      && await fs.readFile(path.join(folder, name)).catch(unlessMissing)
     if (bytes) {
       yield { path: `uploads/${name}`, bytes }
     }
@@ -46,7 +50,8 @@ const allEntries = async function* (db: Db, manifest: Manifest, uploads: string)
   yield* uploadEntries(uploads)
 }
 
-const nothingAt = (place: string): StartupError => new StartupError(`There is nothing to back up: no server has used ${place}.`)
+const nothingAt = (place: string): StartupError =>
+  new StartupError(`There is nothing to back up: no server has used ${place}.`)
 
 /** It changes nothing, and runs no migration, so a new version can back up an old one's data before the upgrade. */
 export const backup = async (name: string): Promise<void> => {
@@ -59,16 +64,22 @@ export const backup = async (name: string): Promise<void> => {
     throw nothingAt(settings.DATA_DIR)
   }
   const database = await openUnmigrated(settings)
-  await database.db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(async (db) => {
-    const format = await storedFormat(db)
-    if (!format) {
-      throw nothingAt('this database')
-    }
-    if (!existsSync(uploadsDir(settings)) && await db.selectFrom('uploads').select('url').limit(1).executeTakeFirst()) {
-      throw new StartupError(`This database has photos, but ${uploadsDir(settings)} does not exist. Use the server's DATA_DIR.`)
-    }
-    const manifest = { layout: LAYOUT, format, made_at: new Date().toISOString(), tables: await listTables(db) }
-    await writeArchive(file, allEntries(db, manifest, uploadsDir(settings)))
-  }).finally(database.close)
+  await database.db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (db) => {
+      const format = await storedFormat(db)
+      if (!format) {
+        throw nothingAt('this database')
+      }
+      if (!existsSync(uploadsDir(settings)) && await db.selectFrom('uploads').select('url').limit(1).executeTakeFirst()) {
+        throw new StartupError(
+          `This database has photos, but ${uploadsDir(settings)} does not exist. Use the server's DATA_DIR.`,
+        )
+      }
+      const manifest = { layout: LAYOUT, format, made_at: new Date().toISOString(), tables: await listTables(db) }
+      await writeArchive(file, allEntries(db, manifest, uploadsDir(settings)))
+    }).finally(database.close)
   console.log(`Wrote ${file}. It holds personal data, but not the settings or secrets.json.`)
 }

@@ -23,7 +23,10 @@ const BOOKKEEPING = ['currency', 'feed_marks', 'rate_limits', 'sign_in_codes', '
 const readManifest = async (entries: AsyncGenerator<Entry>): Promise<Manifest> => {
   const first = await entries.next()
   const json = !first.done && first.value.path === MANIFEST ? parseJson(first.value.bytes.toString()) : undefined
-  const { layout = LAYOUT, format } = manifestSchema.pick({ layout: true, format: true }).partial().safeParse(json).data ?? {}
+  const { layout = LAYOUT, format } = manifestSchema.pick({
+    layout: true,
+    format: true,
+  }).partial().safeParse(json).data ?? {}
   if (layout > LAYOUT || (format && !FORMATS.includes(format))) {
     throw new StartupError('This backup was made by a newer version of Car Rental Owner. Restore it with that version.')
   }
@@ -37,7 +40,9 @@ const readManifest = async (entries: AsyncGenerator<Entry>): Promise<Manifest> =
 const requireEmpty = async (db: Db): Promise<void> => {
   for (const table of Object.keys(await listTables(db)).filter((name) => !BOOKKEEPING.includes(name))) {
     if ((await sql`select from ${sql.id(table)} limit 1`.execute(db)).rows.length > 0) {
-      throw new StartupError('This database already has data, so nothing was restored. Choose an empty DATA_DIR or DATABASE_URL.')
+      throw new StartupError(
+        'This database already has data, so nothing was restored. Choose an empty DATA_DIR or DATABASE_URL.',
+      )
     }
   }
 }
@@ -49,7 +54,10 @@ const dropEmptyTables = async (db: Db, names: string[]): Promise<void> => {
   await sql`drop table ${tables}`.execute(db)
 }
 
-/** No name from the archive reaches SQL or the disk unless it is a table that we have, or has the exact form of an upload's. */
+/**
+ * No name from the archive reaches SQL or the disk unless it is a table that we have,
+ * or has the exact form of an upload's.
+ */
 const loadEntry = async (db: Db, tables: Manifest['tables'], staging: string, entry: Entry): Promise<void> => {
   const table = /^tables\/(\w+)\/\d+\.json$/.exec(entry.path)?.[1] ?? ''
   if (Object.hasOwn(tables, table)) {
@@ -83,7 +91,9 @@ const load = async (db: Db, manifest: Manifest, entries: AsyncIterable<Entry>, s
   await advanceSequences(db)
   await applyFormats(db, FORMATS.slice(known))
   if (!isDeepStrictEqual(await listTables(db), found)) {
-    throw new StartupError('This database holds another program\'s tables, so nothing was restored. Give the server a database of its own.')
+    throw new StartupError(
+      'This database holds another program\'s tables, so nothing was restored. Give the server a database of its own.',
+    )
   }
 }
 

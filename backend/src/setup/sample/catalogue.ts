@@ -11,8 +11,23 @@ export interface CatalogueCar {
   driver_price: number | null
 }
 
-const car = (make: string, model: string, seats: number, dailyPrice: number, rest: Partial<CatalogueCar> = {}): CatalogueCar =>
-  ({ make, model, transmission: 'automatic', seats, fuel: 'petrol', daily_price: dailyPrice, driver_price: 200_000, ...rest })
+const car = (
+  make: string,
+  model: string,
+  seats: number,
+  dailyPrice: number,
+  rest: Partial<CatalogueCar> = {},
+): CatalogueCar =>
+  ({
+    make,
+    model,
+    transmission: 'automatic',
+    seats,
+    fuel: 'petrol',
+    daily_price: dailyPrice,
+    driver_price: 200_000,
+    ...rest,
+  })
 
 /** The demo has the first six, and a picture of each. */
 export const CATALOGUE = [

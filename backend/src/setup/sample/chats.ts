@@ -19,11 +19,22 @@ const RECENT_MS = 14 * DAY_MS
 
 const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: WithChat): MessageRow[] => {
   const message = (text: string, at: number, userId: string | null): MessageRow =>
-    ({ conversation_id: renter.conversationId, client_id: randomUUID(), sender: userId ? 'business' : 'renter', user_id: userId, text, created_at: iso(at) })
-  const lines = story.answer !== 'none' && random.chance(clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1) ? random.pick(EXCHANGES) : []
+    ({
+      conversation_id: renter.conversationId,
+      client_id: randomUUID(),
+      sender: userId ? 'business' : 'renter',
+      user_id: userId,
+      text,
+      created_at: iso(at),
+    })
+  const lines = story.answer !== 'none' && random.chance(clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1)
+    ? random.pick(EXCHANGES)
+    : []
   let at = story.createdAt
   return [
-    ...lines.map((text, turn) => message(text, at += random.int(MINUTE_MS, 6 * MINUTE_MS), turn % 2 ? random.pick(userIds) : null)),
+    ...lines
+      .map((text, turn) =>
+        message(text, at += random.int(MINUTE_MS, 6 * MINUTE_MS), turn % 2 ? random.pick(userIds) : null)),
     ...story.unread ? [message(story.unread.text, story.unread.at, null)] : [],
   ].filter(({ created_at }) => created_at <= iso(clock.now))
 }
@@ -38,11 +49,21 @@ export const createChats = (
 ): { conversations: ConversationRow[], messages: MessageRow[] } => {
   const bookings = all.filter(hasChat)
   const conversations = new Map<string, ConversationRow>()
-  for (const { row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id } } of bookings) {
-    const first = conversations.get(conversation_id) ?? { id: conversation_id, business_id, renter_id, last_message_at: created_at, unread: 0 }
+  for (const {
+    row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id },
+  } of bookings) {
+    const first = conversations.get(conversation_id) ?? {
+      id: conversation_id,
+      business_id,
+      renter_id,
+      last_message_at: created_at,
+      unread: 0,
+    }
     conversations.set(conversation_id, { ...first, booking_id: id })
   }
-  const messages = bookings.flatMap((booking) => messagesAbout(world, booking)).sort((a, b) => (a.created_at < b.created_at ? -1 : 1))
+  const messages = bookings
+    .flatMap((booking) => messagesAbout(world, booking))
+    .sort((a, b) => (a.created_at < b.created_at ? -1 : 1))
   const lastLookedAt = iso(world.clock.now - 30 * MINUTE_MS)
   for (const { conversation_id, sender, created_at } of messages) {
     const conversation = conversations.get(conversation_id) as ConversationRow

@@ -28,7 +28,8 @@ const BLOCKS = [
 
 const OVERRIDE_NOTES = ['Kept for a hotel partner', 'Kept for walk-in customers']
 
-export const takeDays = (unit: SampleUnit, days: Day[], until = Infinity): void => days.forEach((day) => unit.takenUntil.set(day, until))
+export const takeDays = (unit: SampleUnit, days: Day[], until = Infinity): void =>
+  days.forEach((day) => unit.takenUntil.set(day, until))
 
 /** Whether the unit is in the fleet on all these days, and spoken for on none. */
 export const isFreeOn = (unit: SampleUnit, days: Day[]): boolean =>
@@ -49,40 +50,84 @@ const lasting = (from: Day, days: number): DayRange => ({ from, to: addDays(from
 const createUnit = ({ random, businessId }: World, carId: string, number: number, addedOn: Day): SampleUnit => {
   const plate = `AB ${1001 + number * 7 + random.int(0, 6)} ${random.pick([...'ABEFHJKNQ'])}${random.pick([...'ADEHNSUXY'])}`
   return {
-    row: { id: randomUUID(), business_id: businessId, car_model_id: carId, plate, plate_key: plateKey(plate), added_on: addedOn },
+    row: {
+      id: randomUUID(),
+      business_id: businessId,
+      car_model_id: carId,
+      plate,
+      plate_key: plateKey(plate),
+      added_on: addedOn,
+    },
     takenUntil: new Map(),
   }
 }
 
-const blocksOf = (world: World, unit: SampleUnit): SampleCar['blocks'] => nowAndThen(world, unit.row.added_on, 80).map((from) => {
+const blocksOf = (
+  world: World,
+  unit: SampleUnit,
+): SampleCar['blocks'] => nowAndThen(world, unit.row.added_on, 80).map((from) => {
   const { days, ...block } = world.random.pick(BLOCKS)
   const range = lasting(from, days)
   takeDays(unit, eachDay(range))
-  return { ...block, business_id: world.businessId, car_model_id: unit.row.car_model_id, car_unit_id: unit.row.id, first_day: from, last_day: range.to }
+  return {
+    ...block,
+    business_id: world.businessId,
+    car_model_id: unit.row.car_model_id,
+    car_unit_id: unit.row.id,
+    first_day: from,
+    last_day: range.to,
+  }
 })
 
 /** Each override opens one unit fewer than the model has, and `closed` is the one that stays at home. */
-const overridesOf = (world: World, closed: SampleUnit, openUnits: number): SampleCar['overrides'] => nowAndThen(world, world.openedOn, 40).flatMap((from) => {
+const overridesOf = (
+  world: World,
+  closed: SampleUnit,
+  openUnits: number,
+): SampleCar['overrides'] => nowAndThen(world, world.openedOn, 40).flatMap((from) => {
   const days = eachDay(lasting(from, world.random.int(2, 4)))
   const note = world.random.pick(OVERRIDE_NOTES)
   takeDays(closed, days)
-  return days.map((date) => ({ business_id: world.businessId, car_model_id: closed.row.car_model_id, date, open_units: openUnits, note }))
+  return days.map((date) => ({
+    business_id: world.businessId,
+    car_model_id: closed.row.car_model_id,
+    date,
+    open_units: openUnits,
+    note,
+  }))
 })
 
-/** A model's first unit is there from the start and never blocked, so no day is closed to requests. Its last may be bought later. */
+/**
+ * A model's first unit is there from the start and never blocked, so no day is closed to requests.
+ * Its last may be bought later.
+ */
 export const createFleet = (world: World): SampleCar[] => {
   const { random, clock, openedOn } = world
   let unitNumber = 0
   return world.units.map((count, index) => {
     const id = randomUUID()
-    const year = Math.min(Number(openedOn.slice(0, 4)), Number(clock.today.slice(0, 4)) - 1) - 2 * Math.floor(index / CATALOGUE.length) - index % 2
+    const year = Math.min(
+      Number(openedOn.slice(0, 4)),
+      Number(clock.today.slice(0, 4)) - 1,
+    ) - 2 * Math.floor(index / CATALOGUE.length) - index % 2
     const units = Array.from({ length: count }, (_, place) => {
       const boughtLater = place > 1 && place === count - 1 && random.chance(0.5)
-      return createUnit(world, id, unitNumber++, addDays(openedOn, boughtLater ? random.int(1, world.historyDays / 2) : 0))
+      return createUnit(
+        world,
+        id,
+        unitNumber++,
+        addDays(openedOn, boughtLater ? random.int(1, world.historyDays / 2) : 0),
+      )
     })
     const last = units.slice(1).at(-1)
     return {
-      row: { ...CATALOGUE[index % CATALOGUE.length] as CatalogueCar, id, business_id: world.businessId, year, photos: world.photos?.slice(index, index + 1) ?? [] },
+      row: {
+        ...CATALOGUE[index % CATALOGUE.length] as CatalogueCar,
+        id,
+        business_id: world.businessId,
+        year,
+        photos: world.photos?.slice(index, index + 1) ?? [],
+      },
       units,
       blocks: units.slice(1).flatMap((unit) => blocksOf(world, unit)),
       overrides: last ? overridesOf(world, last, count - 1) : [],

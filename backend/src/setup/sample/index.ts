@@ -33,12 +33,24 @@ const BUSINESS = {
 const createBusiness = (world: World): Pick<Sample, 'users' | 'businesses' | 'members' | 'uploads'> => {
   const { ownerEmail, staffEmail, passwordHash, photos = [], userIds, businessId, openedOn, clock } = world
   const created_at = iso(startOfDay(openedOn, clock.zone))
-  const users = [ownerEmail, staffEmail].map((email, index) => ({ id: userIds[index], email, password_hash: passwordHash, created_at }))
+  const users = [ownerEmail, staffEmail].map((email, index) => ({
+    id: userIds[index],
+    email,
+    password_hash: passwordHash,
+    created_at,
+  }))
   return {
     users,
     businesses: [{ ...BUSINESS, id: businessId, time_zone: clock.zone, created_at }],
     members: users.map(({ id, email }) =>
-      ({ business_id: businessId, user_id: id, role: email === ownerEmail ? 'owner' : 'staff', invited_email: email, status: 'active', created_at })),
+      ({
+        business_id: businessId,
+        user_id: id,
+        role: email === ownerEmail ? 'owner' : 'staff',
+        invited_email: email,
+        status: 'active',
+        created_at,
+      })),
     uploads: photos.map((url) => ({ url, business_id: businessId, user_id: userIds[0], created_at })),
   }
 }
@@ -47,11 +59,16 @@ const createBusiness = (world: World): Pick<Sample, 'users' | 'businesses' | 'me
 export const generateSample = (plan: SamplePlan): Sample => {
   const clock = clockAt(plan.now, DEFAULT_TIME_ZONE)
   const world: World = {
-    ...plan, clock, random: createRandom(plan.seed), businessId: randomUUID(), userIds: [randomUUID(), randomUUID()], openedOn: addDays(clock.today, -plan.historyDays),
+    ...plan, clock, random: createRandom(plan.seed), businessId: randomUUID(), userIds: [
+      randomUUID(),
+      randomUUID(),
+    ], openedOn: addDays(clock.today, -plan.historyDays),
   }
   const fleet = createFleet(world)
   // The very first unit is kept free, so that a request that starts at once can always be accepted and handed over.
-  fleet[0]?.units.slice(0, 1).forEach((unit) => takeDays(unit, eachDay({ from: clock.today, to: addDays(clock.today, 3) })))
+  fleet[0]?.units
+    .slice(0, 1)
+    .forEach((unit) => takeDays(unit, eachDay({ from: clock.today, to: addDays(clock.today, 3) })))
 
   const today = todaysStories(world, fleet).slice(0, plan.bookings)
   const nextRenter = renterSupply(world)

@@ -101,5 +101,7 @@ export const settleWithRenter = (
   renter.avg_rating = ((renter.avg_rating ?? 0) * renter.rating_count + rating) / (renter.rating_count + 1)
   renter.rating_count += 1
   const note = random.chance(0.4) ? REVIEW_NOTES[rating - 1] : null
-  return [{ booking_id: row.id, business_id: row.business_id, renter_id: renter.id, rating, note, created_at: iso(ratedAt) }]
+  return [
+    { booking_id: row.id, business_id: row.business_id, renter_id: renter.id, rating, note, created_at: iso(ratedAt) },
+  ]
 }

@@ -44,7 +44,9 @@ export const storeSample = async ({ db }: Database, generate: () => Sample): Pro
     await sql`lock table users, businesses, renters in exclusive mode`.execute(trx)
     const used = await sql`select from users union all select from businesses union all select from renters limit 1`.execute(trx)
     if (used.rows.length > 0) {
-      throw new StartupError('This database already has data, so nothing was added. Choose an empty DATA_DIR or DATABASE_URL.')
+      throw new StartupError(
+        'This database already has data, so nothing was added. Choose an empty DATA_DIR or DATABASE_URL.',
+      )
     }
     await checkingKeysOnce(trx, () => insertSample(trx, generate()))
   })

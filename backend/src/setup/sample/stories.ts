@@ -35,7 +35,9 @@ const DIRECT_SHARE = 0.15
 const demandOn = (day: Day, age: number): number => {
   const lunarYears = daysBetween(A_LEBARAN, day) / LUNAR_YEAR_DAYS
   const atLebaran = Math.abs(lunarYears - Math.round(lunarYears)) * LUNAR_YEAR_DAYS < 5
-  return (atLebaran ? 1 : (BY_WEEKDAY[weekdayOf(day) - 1] ?? 0) * (BY_MONTH[Number(day.slice(5, 7)) - 1] ?? 0)) * (0.75 + 0.25 * age)
+  return (atLebaran
+    ? 1
+    : (BY_WEEKDAY[weekdayOf(day) - 1] ?? 0) * (BY_MONTH[Number(day.slice(5, 7)) - 1] ?? 0)) * (0.75 + 0.25 * age)
 }
 
 const minutes = (random: Random, min: number, max: number): number => random.int(min * MINUTE_MS, max * MINUTE_MS)
@@ -128,7 +130,12 @@ export const todaysStories = ({ random, clock }: World, fleet: SampleCar[]): Sto
     { span: startingAt(laterToday(3), 3), isDirect: true },
   ]
   const stories = scenes.map(({ span, text, isDirect }, index): Story => ({
-    ...tell(random, fleet[(index + 1) % fleet.length] as SampleCar, span, span.start - minutes(random, 2 * 24 * 60, 6 * 24 * 60)),
+    ...tell(
+      random,
+      fleet[(index + 1) % fleet.length] as SampleCar,
+      span,
+      span.start - minutes(random, 2 * 24 * 60, 6 * 24 * 60),
+    ),
     isDirect,
     answer: 'accept',
     cancelledAt: undefined,

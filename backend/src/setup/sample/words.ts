@@ -14,18 +14,40 @@ export const REJECT_REASONS = ['Renter not verified', 'Delivery too far', 'No dr
 
 export const CANCEL_REASONS = ['The renter asked by phone', 'The car needs a repair']
 
-export const RETURN_NOTES = ['Clean, with a full tank', 'Half a tank; fuel paid in cash', 'Small scratch on the rear bumper', 'Needs a wash: sand in the back']
+export const RETURN_NOTES = [
+  'Clean, with a full tank',
+  'Half a tank; fuel paid in cash',
+  'Small scratch on the rear bumper',
+  'Needs a wash: sand in the back',
+]
 
 /** By rating, from 1 to 5. */
-export const REVIEW_NOTES = ['Smoked in the car', 'Hard to reach', 'Brought the car back dirty', 'No trouble', 'Careful driver, welcome again']
+export const REVIEW_NOTES = [
+  'Smoked in the car', 'Hard to reach', 'Brought the car back dirty', 'No trouble', 'Careful driver, welcome again',
+]
 
 /** The renter speaks first, and the two take turns. */
 export const EXCHANGES = [
   ['Halo, mobilnya bisa diantar ke Stasiun Tugu?', 'Bisa, Kak. Kami tunggu di pintu timur ya.', 'Siap, terima kasih!'],
   ['Selamat siang, syaratnya apa saja ya?', 'Cukup KTP dan SIM A yang masih berlaku, Kak.'],
-  ['Boleh dibawa ke Dieng?', 'Boleh, Kak. Hati-hati, jalannya menanjak dan sering berkabut.', 'Baik, terima kasih infonya.'],
+  [
+    'Boleh dibawa ke Dieng?',
+    'Boleh, Kak. Hati-hati, jalannya menanjak dan sering berkabut.',
+    'Baik, terima kasih infonya.',
+  ],
   ['Apakah harganya sudah termasuk bensin?', 'Belum, Kak. Tangki penuh saat diambil, mohon dikembalikan penuh juga.'],
-  ['Hi! Do you have a child seat? Our daughter is three.', 'Yes, we will fit one before you arrive. No extra charge.', 'Perfect, thank you!'],
-  ['Hello, can we take the car to Borobudur for the sunrise?', 'Of course. Leave by 4 in the morning and you will be in good time.'],
-  ['Is there room for three large suitcases?', 'It will be tight, but they fit with a seat folded down.', 'Great, see you then.'],
+  [
+    'Hi! Do you have a child seat? Our daughter is three.',
+    'Yes, we will fit one before you arrive. No extra charge.',
+    'Perfect, thank you!',
+  ],
+  [
+    'Hello, can we take the car to Borobudur for the sunrise?',
+    'Of course. Leave by 4 in the morning and you will be in good time.',
+  ],
+  [
+    'Is there room for three large suitcases?',
+    'It will be tight, but they fit with a seat folded down.',
+    'Great, see you then.',
+  ],
 ]
