@@ -34,7 +34,8 @@ const reencode = async (image: Buffer | string): Promise<Buffer> => {
     return await sharp(image, { limitInputPixels: LIMITS.imagePixels, autoOrient: true, failOn: 'error' })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: '#fff' })
-      .jpeg({ quality: 82 })
+      // Optimised coding holds the whole picture, and each thread that has done so keeps that memory.
+      .jpeg({ quality: 82, optimiseCoding: false })
       .toBuffer()
   } catch (error) {
     throw invalid('file', String(error).includes('pixel limit') ? 'too_many_pixels' : 'not_an_image')
