@@ -100,6 +100,9 @@ export const marketplaceBookingSchema = bookingSchema.pick({
   state: true, overdue: true, created_at: true, expires_at: true, responded_at: true, reject_reason: true,
   picked_up_at: true, odometer_out: true, returned_at: true, odometer_in: true,
   cancelled_at: true, cancelled_by: true, cancel_reason: true,
+}).extend({
+  // Only a direct booking has none, and the marketplace never sees one.
+  conversation_id: z.string(),
 })
 export type MarketplaceBooking = z.infer<typeof marketplaceBookingSchema>
 
