@@ -147,3 +147,11 @@ it('lists tomorrow\'s handovers on Home, and cuts only the handovers to the limi
     pickups: [{ id: first.id }], tomorrow: [{ id: early.id }], requests: [{}, {}], counts: { pickups: 2, returns: 0, tomorrow: 3 },
   })
 })
+
+it('naming a booking\'s own unit changes nothing, and is refused once that unit is blocked', async () => {
+  const booking = await yard.accepted(march(10), march(12), 0)
+  const stay = () => outcome(yard.act(booking, 'unit', { unit_id: yard.unit(0) }))
+  expect(await stay()).toBe(200)
+  await yard.block(0, '2027-03-11')
+  expect(await stay()).toBe('unit_unavailable')
+})

@@ -4,7 +4,7 @@ import { ApiError } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import type { Controller } from '../controller'
 import { actOnBooking } from './actOnBooking'
-import { acceptRefusal, chooseUnit } from './planning'
+import { acceptRefusal, chooseUnit, requireOwnUnitFree } from './planning'
 
 export const acceptBooking: Controller<'acceptBooking'> = (call) =>
   actOnBooking(call, 'accept', async ({ scope, booking, makeRoom, save }) => {
@@ -38,6 +38,7 @@ export const changeBookingUnit: Controller<'changeBookingUnit'> = (call) =>
   actOnBooking(call, 'change_unit', async ({ scope, booking, makeRoom, save, unchanged }) => {
     const choice = call.body()
     if (choice.unit_id === booking.car_unit_id) {
+      await requireOwnUnitFree(scope, booking)
       return unchanged()
     }
     const placement = await chooseUnit(scope, booking, choice)

@@ -9,7 +9,7 @@ import { stayOf } from '../../models/bookings/view'
 import type { Placement } from '../../models/bookings/writes'
 import type { Scope } from '../../models/scope'
 import { loadStockAhead } from '../../models/stock/stock'
-import { ApiError, invalid } from '../../utils/errors'
+import { ApiError, found, invalid } from '../../utils/errors'
 import { iso } from '../../utils/time'
 
 // Between the planner and the API: what a booking asks of it, and its answers in words.
@@ -117,6 +117,17 @@ export const acceptRefusal = (
     return 'business_not_active'
   }
   return Date.parse(endAt) <= now ? 'too_late' : null
+}
+
+/**
+ * Refuses a booking its own unit where that is blocked or has another renter, so that naming it cannot pass for a
+ * rescue. Staying makes no pair tight, so the turnaround is left out.
+ */
+export const requireOwnUnitFree = async (scope: Scope, booking: BookingRecord & { stock: Stock }): Promise<void> => {
+  const { id, stock, car_unit_id } = booking
+  const others = { ...stock, holds: stock.holds.filter((hold) => hold.id !== id), turnaroundMinutes: null }
+  const want: Want = { id, ...stayOf(booking), limit: 'none', unitId: found(car_unit_id) }
+  await requirePlan(scope, others, want, { refusal: 'unit_unavailable' })
 }
 
 interface Choice {
