@@ -18,6 +18,7 @@ import Screen from '@/components/base/Screen'
 import Section from '@/components/base/Section'
 import Segments from '@/components/base/Segments'
 import Text from '@/components/base/Text'
+import ShortList from '@/components/form/ShortList'
 import SellingRulesRow from '@/components/selling/SellingRulesRow'
 import { layout } from '@/config/theme'
 import { useSession } from '@/context/SessionContext'
@@ -30,6 +31,7 @@ import type { ScreenProps } from '@/navigation/routes'
 import { readCalendar } from '@/services/allotment'
 import { readBlocks } from '@/services/blocks'
 import { CALENDAR_VIEWS } from '@/utils/calendar'
+import { plateMatches } from '@/utils/carSearch'
 
 const AllotmentScreen = ({
   navigation, route: { params: { carId, date, view: asked } },
@@ -134,9 +136,13 @@ const AllotmentScreen = ({
       )}
       {otherBlocks.length > 0 && (
         <Section title={t('allotment.block.list')}>
-          <Card rows>
-            {otherBlocks.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpenBlock(block)} />)}
-          </Card>
+          <ShortList items={otherBlocks} matches={({ plate }, search) => plateMatches(plate, search)}>
+            {(shown) => (
+              <Card rows>
+                {shown.map((block) => <BlockRow key={block.id} block={block} onPress={() => setOpenBlock(block)} />)}
+              </Card>
+            )}
+          </ShortList>
         </Section>
       )}
       <Card rows><SellingRulesRow /></Card>
