@@ -166,6 +166,15 @@ test.describe('chat', () => {
     await expect(app.text(/^No answer from the server/)).toBeVisible()
   }
 
+  /** The thread's messages do not load, so the app cannot tell whether the one that waits has arrived. */
+  const restartWithoutThread = async (page, network) => {
+    const thread = page.url()
+    await page.goto('about:blank')
+    network.mend()
+    network.fate = (call) => call.endsWith('/messages') && { status: 429, headers: { 'retry-after': '60' } }
+    await page.goto(thread)
+  }
+
   test('a draft survives leaving and a restart, and signing out erases it', async ({ app, page, server }) => {
     const { owner, id } = await createChat(server)
     await app.open(owner, 'chats')
@@ -193,9 +202,7 @@ test.describe('chat', () => {
     await app.fill({ Message: 'Only once' })
     await loseAcknowledgement(app, network, chat, 'Send')
 
-    network.mend()
-    network.fate = (call) => call.endsWith('/messages') && { status: 429, headers: { 'retry-after': '60' } }
-    await page.reload()
+    await restartWithoutThread(page, network)
     await expect(app.text('This message may not have been sent.')).toBeVisible()
     await expect(app.field('Message')).toHaveValue('Only once')
     await page.getByRole('alert').getByRole('button', { name: 'Retry' }).click()
@@ -209,9 +216,10 @@ test.describe('chat', () => {
     await app.button('Share pickup location').click()
     await loseAcknowledgement(app, network, chat, 'Share')
 
-    await page.reload()
+    await restartWithoutThread(page, network)
     await expect(app.text('Your map pin may not have been sent.')).toBeVisible()
     network.mend()
+    await page.reload()
     await expect(bubbles(page)).toHaveCount(1)
     await expect(app.button('Retry')).toHaveCount(0)
     await expect(app.button('Share pickup location')).toBeEnabled()

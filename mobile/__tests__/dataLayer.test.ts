@@ -11,7 +11,7 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 /** A list on show whose answer takes `answerMs`, and tells which version of the server's data it had when asked. */
-const showList = async (answerMs = 50) => {
+const showList = async (answerMs = 50, root = 'bookings') => {
   const client = new QueryClient()
   const server = { version: 0, reads: 0 }
   const queryFn = async () => {
@@ -20,13 +20,13 @@ const showList = async (answerMs = 50) => {
     await sleep(answerMs)
     return version
   }
-  const observer = new QueryObserver(client, { queryKey: ['bookings'], queryFn })
+  const observer = new QueryObserver(client, { queryKey: [root], queryFn })
   observer.subscribe(() => {})
   await jest.advanceTimersByTimeAsync(answerMs + 1)
   server.reads = 0
   const change = () => {
     server.version += 1
-    refetchAfterEvent(client, ['bookings'])
+    refetchAfterEvent(client, [root])
   }
   return { client, server, change, shown: () => observer.getCurrentResult().data }
 }
@@ -39,6 +39,17 @@ test.each([[1, 50], [5, 250], [10, 999]])('20 events in a second, %d at a time, 
   }
   await jest.advanceTimersByTimeAsync(5000)
   expect([server.reads, shown()]).toEqual([2, 20])
+})
+
+test('a report on show follows the first event soon, and then at most every 10 s', async () => {
+  const { server, change, shown } = await showList(50, 'stats')
+  for (let second = 0; second < 9; second += 1) {
+    change()
+    await jest.advanceTimersByTimeAsync(1000)
+  }
+  expect([server.reads, shown()]).toEqual([1, 1])
+  await jest.advanceTimersByTimeAsync(2000)
+  expect([server.reads, shown()]).toEqual([2, 9])
 })
 
 test('a steady stream of events does not starve a slow link', async () => {

@@ -5,16 +5,16 @@ import { atMost, sleep } from '@/utils/wait'
 /** Changes that arrive this close together share one refetch, as a write's answer and its socket event do. */
 const GATHER_MS = 150
 
-/** The least time between two refetches that events cause. */
-const EVENT_GAP_MS = 1200
+/** The least time between two refetches that events cause. A report is many times the size of any list. */
+const GAP_MS = { lists: 1200, reports: 10_000 }
+type Pace = keyof typeof GAP_MS
+
+const REPORTS: Root[] = ['stats']
 
 /** How long an event waits for the answer to this phone's own write, whose echo it may be. */
 const ECHO_WAIT_MS = 1500
 
 const CATCH_UP_WAIT_MS = 3000
-
-/** A report is many times the size of any list, so events leave it as it stands until it is opened or pulled again. */
-const NOT_LIVE: Root[] = ['stats']
 
 interface Backlog {
   stale: Set<Root>
@@ -25,12 +25,12 @@ interface Backlog {
   nextDrainAt: number
 }
 
-const backlogs = new WeakMap<QueryClient, Backlog>()
+const backlogs = { lists: new WeakMap<QueryClient, Backlog>(), reports: new WeakMap<QueryClient, Backlog>() }
 
-const backlogOf = (client: QueryClient): Backlog => {
-  const backlog = backlogs.get(client)
+const backlogOf = (client: QueryClient, pace: Pace = 'lists'): Backlog => {
+  const backlog = backlogs[pace].get(client)
     ?? { stale: new Set(), writes: new Set(), latestRefetch: Promise.resolve(), nextDrainAt: 0 }
-  backlogs.set(client, backlog)
+  backlogs[pace].set(client, backlog)
   return backlog
 }
 
@@ -52,8 +52,8 @@ export const refetchNow = async (client: QueryClient, roots: readonly Root[]): P
   await client.invalidateQueries(under(roots))
 }
 
-const refetchBacklog = (client: QueryClient): Promise<void> => {
-  const backlog = backlogOf(client)
+const refetchBacklog = (client: QueryClient, pace?: Pace): Promise<void> => {
+  const backlog = backlogOf(client, pace)
   if (backlog.stale.size > 0) {
     backlog.latestRefetch = refetchNow(client, [...backlog.stale])
     backlog.stale.clear()
@@ -62,26 +62,35 @@ const refetchBacklog = (client: QueryClient): Promise<void> => {
 }
 
 /** Each refetch waits for the one before, so that a steady stream of events cannot starve a slow network. */
-const drain = async (client: QueryClient): Promise<void> => {
-  const backlog = backlogOf(client)
+const drain = async (client: QueryClient, pace: Pace): Promise<void> => {
+  const backlog = backlogOf(client, pace)
   while (backlog.stale.size > 0) {
     await sleep(Math.max(GATHER_MS, backlog.nextDrainAt - performance.now()))
     await atMost(ECHO_WAIT_MS, Promise.allSettled(backlog.writes))
-    backlog.nextDrainAt = performance.now() + EVENT_GAP_MS
-    await refetchBacklog(client)
+    backlog.nextDrainAt = performance.now() + GAP_MS[pace]
+    await refetchBacklog(client, pace)
   }
   backlog.draining = undefined
 }
 
-/** For news from the server: a burst of it causes one refetch soon, and at most one more each `EVENT_GAP_MS`. */
-export const refetchAfterEvent = (client: QueryClient, roots: readonly Root[]): void => {
-  const backlog = backlogOf(client)
-  const isLive = (root: Root): boolean => !NOT_LIVE.includes(root)
-  void client.invalidateQueries({ ...under(roots.filter((root) => !isLive(root))), refetchType: 'none' })
-  roots.filter(isLive).forEach((root) => backlog.stale.add(root))
+const enqueue = (client: QueryClient, pace: Pace, roots: Root[]): void => {
+  const backlog = backlogOf(client, pace)
+  roots.forEach((root) => backlog.stale.add(root))
   if (backlog.stale.size > 0) {
-    backlog.draining ??= drain(client)
+    backlog.draining ??= drain(client, pace)
   }
+}
+
+/** For news from the server: a burst of it causes one refetch soon, and at most one more each `GAP_MS`. */
+export const refetchAfterEvent = (client: QueryClient, roots: readonly Root[]): void => {
+  enqueue(client, 'lists', roots.filter((root) => !REPORTS.includes(root)))
+
+  // Reports are marked at once, so that one which is opened before its turn does not wait for it.
+  const reports = roots.filter((root) => REPORTS.includes(root))
+  void client.invalidateQueries({ ...under(reports), refetchType: 'none' })
+  const inUse = client.getQueryCache().findAll(under(reports))
+    .some((query) => query.isActive() || query.state.fetchStatus === 'fetching')
+  enqueue(client, 'reports', inUse ? reports : [])
 }
 
 /** Waits until the focused screen has caught up with the events heard so far, but not for ever. */
