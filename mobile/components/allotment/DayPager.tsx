@@ -1,5 +1,4 @@
-import { CALENDAR_DAYS } from '@rental/contract'
-import { addDays, type Day, laterDay } from '@rental/rules'
+import { addDays, type Day, dayCount, laterDay } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import MonthDialog from '@/components/allotment/MonthDialog'
@@ -13,7 +12,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
 
-/** Names the days on show, and turns to others: 30 at a time, or straight to a month. */
+/** Names the days on show, and turns to others: a page at a time, or straight to a month. */
 const DayPager = ({ window: { range, home, earliest, horizon, startAt } }: { window: DayWindow }): ReactElement => {
   const t = useT()
   const format = useFormat()
@@ -42,7 +41,7 @@ const DayPager = ({ window: { range, home, earliest, horizon, startAt } }: { win
         label={t('allotment.earlier')}
         color={colors.text}
         disabled={range.from <= earliest}
-        onPress={() => startAt(addDays(range.from, -CALENDAR_DAYS))}
+        onPress={() => startAt(addDays(range.from, -dayCount(range)))}
       />
       <IconButton
         icon="chevron-right"
