@@ -21,7 +21,9 @@ export const bundleServer = async (entryPoints: Record<string, string>, outdir: 
     target: 'node20',
     external: EXTERNAL,
     banner: {
-      js: "#!/usr/bin/env node\nimport { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+      js: '#!/usr/bin/env node\n'
+        + "import { createRequire as bundleRequire } from 'node:module'; "
+        + 'const require = bundleRequire(import.meta.url);',
     },
     logLevel: 'warning',
     // A package below exceljs has a harmless slip in its package.json.

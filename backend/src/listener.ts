@@ -61,7 +61,8 @@ export const createListener = (settings: GivenSettings, { plainOnLan = false } =
   }
   if (!isLoopback(settings.HOST) && !settings.TLS_PROXY && !plainOnLan) {
     throw new StartupError(
-      `HOST=${settings.HOST} would carry passwords unencrypted. Set TLS_CERT and TLS_KEY, or name your TLS proxy's address in TLS_PROXY.`,
+      `HOST=${settings.HOST} would carry passwords unencrypted. `
+      + 'Set TLS_CERT and TLS_KEY, or name your TLS proxy\'s address in TLS_PROXY.',
     )
   }
   return http.createServer()

@@ -22,12 +22,13 @@ export const useDeletionRequest = (role: Role | null): { ask: () => Promise<void
 
   const ask = async (): Promise<void> => {
     const message = t(role === 'owner' ? 'settings.deletion.owner' : 'settings.deletion.person')
-    if (await confirm({
+    const confirmed = await confirm({
       title: t('settings.deletion.question'),
       message,
       action: t('settings.deletion.action'),
       danger: true,
-    })) {
+    })
+    if (confirmed) {
       await request.run()
     }
   }

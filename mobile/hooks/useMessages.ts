@@ -15,9 +15,8 @@ interface Messages {
 export const useMessages = (): Messages => {
   const t = useT()
   const business = useContext(SessionContext)?.business
-  const money = (amount: number): string => (business
-    ? formatMoney(amount, business, languageStore.get())
-    : String(amount))
+  const money = (amount: number): string =>
+    (business ? formatMoney(amount, business, languageStore.get()) : String(amount))
 
   const problemText = (message: string): string => {
     const { min, max } = message === 'driver_price' ? LIMITS.driverPrice : LIMITS.dailyPrice

@@ -5,7 +5,9 @@ interface Plural {
 
 /** Another language's texts for the English ones. Indonesian has no plural, so there one string will do. */
 export type Translation<English> = {
-  [Key in keyof English]: English[Key] extends string ? string : English[Key] extends Plural ? string | Plural : Translation<English[Key]>
+  [Key in keyof English]: English[Key] extends string
+    ? string
+    : English[Key] extends Plural ? string | Plural : Translation<English[Key]>
 }
 
 /** Every dotted path that leads to a text. */

@@ -32,9 +32,8 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
   const [keyShown, setKeyShown] = useState(false)
   const search = useDeferredValue(typed)
 
-  const plateFound = (car: FleetRow): string | undefined => (nameMatches(car, search)
-    ? undefined
-    : car.plates.find((plate) => plateMatches(plate, search)))
+  const plateFound = (car: FleetRow): string | undefined =>
+    (nameMatches(car, search) ? undefined : car.plates.find((plate) => plateMatches(plate, search)))
 
   const table = (cars: FleetRow[]): ReactElement => {
     const found = cars.filter((car) => nameMatches(car, search) || plateFound(car))

@@ -5,8 +5,8 @@ import type { Format } from '@/utils/format'
 export const axisValues = (most: number): number[] => {
   const rough = Math.max(1, most / 4)
   const power = 10 ** Math.floor(Math.log10(rough))
-  const step = [1, 2, 2.5, 5].map((multiple) => multiple * power).find((each) =>
-    each >= rough && Number.isInteger(each)) ?? 10 * power
+  const roundSteps = [1, 2, 2.5, 5].map((multiple) => multiple * power)
+  const step = roundSteps.find((each) => each >= rough && Number.isInteger(each)) ?? 10 * power
   return Array.from({ length: Math.max(1, Math.ceil(most / step)) + 1 }, (_, index) => index * step)
 }
 

@@ -9,23 +9,16 @@ export const DEMO_FOLDER = 'demo-data'
 const secret = z.string().optional()
 
 /** A bare `/`, `?` or `#` in a password would turn part of it into a host or a path, which errors then quote. */
-const serviceUrl = (
-  start: RegExp,
-  problem: string,
-): z.ZodOptional<z.ZodString> => z.string().regex(start, { error: problem, abort: true })
-  .refine(
-    (url) => URL.canParse(url.replace('@/', '@socket/')) && !/\/\/[^/?#@]*:[^@]*[/?#].*@/.test(url),
-    'is not a valid URL. In a password, write / as %2F, ? as %3F and # as %23',
-  )
+const isValidUrl = (url: string): boolean =>
+  URL.canParse(url.replace('@/', '@socket/')) && !/\/\/[^/?#@]*:[^@]*[/?#].*@/.test(url)
+
+const serviceUrl = (start: RegExp, problem: string): z.ZodOptional<z.ZodString> => z.string()
+  .regex(start, { error: problem, abort: true })
+  .refine(isValidUrl, 'is not a valid URL. In a password, write / as %2F, ? as %3F and # as %23')
   .optional()
 
-const proxyAddress = z.union([
-  z.literal('loopback'),
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-]).refine((address) => !address.endsWith('/0'))
+const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((address) => !address.endsWith('/0'))
 
 const proxyAddresses = z.string().transform((list) => list.toLowerCase().split(/[\s,]+/).filter(Boolean))
   .refine(

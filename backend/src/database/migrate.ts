@@ -42,9 +42,11 @@ export const applyFormats = async (db: Db, names: string[]): Promise<void> => {
 /** The last migration that has run on this database, if any. */
 export const storedFormat = async (db: Db): Promise<string | undefined> => {
   const { rows } = await sql`select where to_regclass('kysely_migration') is not null`.execute(db)
-  return rows.length > 0
-    ? (await sql<{ name: string }>`select name from kysely_migration order by name desc limit 1`.execute(db)).rows[0]?.name
-    : undefined
+  if (rows.length === 0) {
+    return undefined
+  }
+  const last = await sql<{ name: string }>`select name from kysely_migration order by name desc limit 1`.execute(db)
+  return last.rows[0]?.name
 }
 
 const migrations = Object.fromEntries(
@@ -56,7 +58,8 @@ export const migrate = async (db: Db): Promise<void> => {
   const stored = await storedFormat(db)
   if (stored && !FORMATS.includes(stored)) {
     throw new StartupError(
-      'This database was written by a newer version of Car Rental Owner. Run that version, or restore an earlier backup.',
+      'This database was written by a newer version of Car Rental Owner. '
+      + 'Run that version, or restore an earlier backup.',
     )
   }
   if (stored !== FORMATS.at(-1)) {

@@ -15,7 +15,8 @@ type Place = Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>
  * PostgreSQL gives up first where it can, and also frees the locks of a process that froze in a transaction.
  */
 export const SERVING_DEADLINES: PoolConfig = {
-  connectionTimeoutMillis: 6000, statement_timeout: 6500, query_timeout: 7000, idle_in_transaction_session_timeout: 60_000,
+  connectionTimeoutMillis: 6000, statement_timeout: 6500, query_timeout: 7000,
+  idle_in_transaction_session_timeout: 60_000,
 }
 
 const onServer = (connectionString: string, deadlines?: PoolConfig): Database => {

@@ -8,16 +8,16 @@ export interface PageRequest {
   limit: number
 }
 
-/** A total order on rows, and the way to name a place in it. */
+/** A total order on rows, and the sort key by which a cursor names a row in it. */
 export interface Order<Row> {
   direction: 'asc' | 'desc'
   columns: Expression<unknown>[]
-  place: (row: Row) => (string | number)[]
-  placeSchema: z.ZodType<unknown[]>
+  sortKey: (row: Row) => (string | number)[]
+  sortKeySchema: z.ZodType<unknown[]>
 }
 
-const timePlace = z.tuple([instantField.endsWith('Z'), idField])
-const positionPlace = z.tuple([z.string().regex(/^\d{1,15}$/)])
+const timeKey = z.tuple([instantField.endsWith('Z'), idField])
+const positionKey = z.tuple([z.string().regex(/^\d{1,15}$/)])
 
 export const byTime = <Column extends string>(
   table: string,
@@ -26,19 +26,19 @@ export const byTime = <Column extends string>(
 ): Order<Record<Column | 'id', string>> => ({
   direction,
   columns: [sql.ref(`${table}.${column}`), sql.ref(`${table}.id`)],
-  place: (row) => [row[column], row.id],
-  placeSchema: timePlace,
+  sortKey: (row) => [row[column], row.id],
+  sortKeySchema: timeKey,
 })
 
 export const byPosition = (table: string, direction: 'asc' | 'desc'): Order<{ position: number }> => ({
   direction,
   columns: [sql.ref(`${table}.position`)],
-  place: (row) => [row.position],
-  placeSchema: positionPlace,
+  sortKey: (row) => [row.position],
+  sortKeySchema: positionKey,
 })
 
 export const cursorAfter = <Row>(order: Order<Row>, row: Row): string =>
-  Buffer.from(order.place(row).join(' ')).toString('base64url')
+  Buffer.from(order.sortKey(row).join(' ')).toString('base64url')
 
 /** One page, found by its place in the order and not by an offset, so the last page costs what the first does. */
 export const readPage = async <DB, Table extends keyof DB, Row>(
@@ -52,15 +52,12 @@ export const readPage = async <DB, Table extends keyof DB, Row>(
     .reduce<typeof query>((ordered, column) => ordered.orderBy(column, order.direction), query)
     .limit(rowsWanted)
   if (cursor) {
-    const place = order.placeSchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' ')).data
-    if (!place) {
+    const sortKey = order.sortKeySchema.safeParse(Buffer.from(cursor, 'base64url').toString().split(' ')).data
+    if (!sortKey) {
       throw invalid('cursor', 'wrong_value')
     }
-    page = page.where(
-      sql`(${sql.join(order.columns)})`,
-      order.direction === 'asc' ? '>' : '<',
-      sql`(${sql.join(place)})`,
-    )
+    const comesAfter = order.direction === 'asc' ? '>' : '<'
+    page = page.where(sql`(${sql.join(order.columns)})`, comesAfter, sql`(${sql.join(sortKey)})`)
   }
   const rows: Row[] = await page.execute()
   const last = rows.length > limit ? rows[limit - 1] : undefined

@@ -18,9 +18,8 @@ export const prepared = <Values extends object, Row>(
   let compiled: CompiledQuery<Row> | undefined
   return async (db, values) => {
     compiled ??= build(SLOTS as Values).compile(db)
-    const parameters = compiled.parameters.map((slot) => (slot instanceof Slot
-      ? values[slot.name as keyof Values]
-      : slot))
+    const parameters = compiled.parameters
+      .map((slot) => (slot instanceof Slot ? values[slot.name as keyof Values] : slot))
     return (await db.executeQuery<Row>({ ...compiled, parameters })).rows
   }
 }

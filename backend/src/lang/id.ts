@@ -6,7 +6,8 @@ const answerBy = (deadline: string): string =>
 export const id: typeof en = {
   signInCode: (code) => ({
     subject: `${code} adalah kode Car Rental Owner Anda`,
-    text: `Masukkan ${code} di aplikasi. Kode ini berlaku satu kali, selama 10 menit.\n\nJika Anda tidak memintanya, abaikan email ini.`,
+    text: `Masukkan ${code} di aplikasi. Kode ini berlaku satu kali, selama 10 menit.\n\n`
+      + 'Jika Anda tidak memintanya, abaikan email ini.',
   }),
   invitation: (business) => ({
     subject: `Bergabunglah dengan ${business} di Car Rental Owner`,

@@ -13,7 +13,9 @@ export interface MemberCaller {
 }
 
 /** What is known of the caller once a guard has let them through. */
-export type Caller<Level extends Access> = Level extends 'member' | 'owner' ? MemberCaller : Level extends 'user' ? { user: SignedIn } : object
+export type Caller<Level extends Access> = Level extends 'member' | 'owner'
+  ? MemberCaller
+  : Level extends 'user' ? { user: SignedIn } : object
 
 type Guard<Level extends Access> = (services: Services, token: string) => Promise<Caller<Level>>
 

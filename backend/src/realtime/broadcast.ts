@@ -37,11 +37,8 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
     io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
   messageStored: (businessId, message) =>
-    io.to([
-      rooms.channel(message.chat_channel_id),
-      rooms.business(businessId),
-      rooms.marketplace,
-    ]).emit('message:new', message),
+    io.to([rooms.channel(message.chat_channel_id), rooms.business(businessId), rooms.marketplace])
+      .emit('message:new', message),
   conversationRead: (businessId, conversationId) =>
     io.to(rooms.business(businessId)).emit('conversation:changed', { chat_channel_id: conversationId }),
   endSessions: (sessionIds) => sessionIds.forEach((id) => io.in(rooms.session(id)).disconnectSockets(true)),

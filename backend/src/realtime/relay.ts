@@ -66,9 +66,8 @@ export const startRelay = async (io: Server, connectionString: string): Promise<
     const onEnd = new Set<() => void>()
     client.once('end', () => onEnd.forEach((call) => call()))
     return {
-      on: (event: 'end' | 'notification', call: () => void) => (event === 'end'
-        ? onEnd.add(call)
-        : client.on(event, call)),
+      on: (event: 'end' | 'notification', call: () => void) =>
+        (event === 'end' ? onEnd.add(call) : client.on(event, call)),
       removeAllListeners: () => onEnd.clear(),
       query: async () => undefined,
       release: () => void client.end(),

@@ -91,8 +91,9 @@ const keyHeader = z.object({
 const operation = (name: string, endpoint: Endpoint): RouteConfig => {
   const { tag, who, scheme } = CALLERS[endpoint.access]
   const ids = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, id = '']) => [id, idField] as const)
-  const errors = ERROR_STATUSES.filter((status) => canFail(endpoint, status)).map((status) =>
-    [status, { $ref: `#/components/responses/${status}` }] as const)
+  const errors = ERROR_STATUSES
+    .filter((status) => canFail(endpoint, status))
+    .map((status) => [status, { $ref: `#/components/responses/${status}` }] as const)
   return {
     operationId: name,
     method: endpoint.method,
@@ -131,7 +132,8 @@ export const openApiDocument = new OpenApiGeneratorV31([
   info: {
     title: 'Car Rental Owner',
     version,
-    description: 'Instants are ISO 8601 with an offset, days are YYYY-MM-DD in the business\'s zone, and money is an integer of minor units.',
+    description: 'Instants are ISO 8601 with an offset, days are YYYY-MM-DD in the business\'s zone, '
+      + 'and money is an integer of minor units.',
   },
   servers: [{ url: '/' }],
 })

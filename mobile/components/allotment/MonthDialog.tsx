@@ -22,10 +22,8 @@ const MonthDialog = ({ reach, shown, onPick, onClose }: MonthDialogProps): React
   const t = useT()
   const format = useFormat()
   const firstYear = Number(reach.from.slice(0, 4))
-  const years = Array.from(
-    { length: Number(reach.to.slice(0, 4)) - firstYear + 1 },
-    (_, index) => String(firstYear + index),
-  )
+  const lastYear = Number(reach.to.slice(0, 4))
+  const years = Array.from({ length: lastYear - firstYear + 1 }, (_, index) => String(firstYear + index))
 
   const monthsOf = (year: string): ReactElement[] => Array.from({ length: 12 }, (_, index) =>
     monthOf(`${year}-01-01`, index))

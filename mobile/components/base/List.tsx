@@ -4,7 +4,8 @@ import EmptyState, { type EmptyStateProps } from '@/components/base/EmptyState'
 import { layout, space } from '@/config/theme'
 import { usePullToRefresh } from '@/hooks/usePullToRefresh'
 
-export interface ListProps<Item> extends Pick<FlatListProps<Item>, 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'> {
+export interface ListProps<Item>
+  extends Pick<FlatListProps<Item>, 'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached'> {
   items: readonly Item[]
   renderItem: (item: Item) => ReactElement
   empty: EmptyStateProps

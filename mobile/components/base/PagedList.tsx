@@ -5,7 +5,8 @@ import QueryState from '@/components/base/QueryState'
 import { colors } from '@/config/theme'
 import type { PagedRows } from '@/hooks/useRead'
 
-interface PagedListProps<Item> extends Pick<ListProps<Item>, 'renderItem' | 'empty' | 'ListHeaderComponent' | 'fromBottom' | 'ref'> {
+interface PagedListProps<Item>
+  extends Pick<ListProps<Item>, 'renderItem' | 'empty' | 'ListHeaderComponent' | 'fromBottom' | 'ref'> {
   list: PagedRows<Item>
 }
 

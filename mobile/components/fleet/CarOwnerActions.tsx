@@ -27,12 +27,13 @@ const CarOwnerActions = ({ car }: { car: Car }): ReactElement => {
   })
 
   const askToDelete = async (): Promise<void> => {
-    if (await confirm({
+    const confirmed = await confirm({
       title: t('fleet.detail.deleteTitle', { name: carName(car) }),
       message: t('fleet.detail.deleteMessage'),
       action: t('fleet.detail.deleteAction'),
       danger: true,
-    })) {
+    })
+    if (confirmed) {
       await remove.run()
     }
   }

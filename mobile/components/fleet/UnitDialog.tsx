@@ -36,12 +36,13 @@ const UnitDialog = ({ carId, unit, onClose }: UnitDialogProps): ReactElement => 
   })
 
   const retire = async (target: Unit): Promise<void> => {
-    if (await confirm({
+    const confirmed = await confirm({
       title: t('fleet.units.retireTitle', { plate: target.plate }),
       message: t('fleet.units.retireMessage'),
       action: t('fleet.units.retireAction'),
       danger: true,
-    })) {
+    })
+    if (confirmed) {
       await setStatus.run([target, 'retired'])
     }
   }

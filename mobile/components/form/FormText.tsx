@@ -7,7 +7,9 @@ export interface Bound<Typed extends FieldValues, Values> {
   name: Path<Typed>
 }
 
-export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Values> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'> & {
+export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Values>
+  & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>
+  & {
   /** Shows no error until the field has been left or the form sent. */
   patient?: boolean
 }

@@ -16,12 +16,13 @@ const LeaveRow = ({ memberId }: { memberId: string }): ReactElement => {
   })
 
   const ask = async (): Promise<void> => {
-    if (await confirm({
+    const confirmed = await confirm({
       title: t('settings.leave.question', { name }),
       message: t('settings.leave.message'),
       action: t('settings.leave.action'),
       danger: true,
-    })) {
+    })
+    if (confirmed) {
       await leave.run()
     }
   }

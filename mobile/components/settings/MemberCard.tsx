@@ -16,12 +16,13 @@ const MemberCard = ({ member: { id, role, status, invited_email: email } }: { me
 
   const ask = async (): Promise<void> => {
     const kind = joined ? 'active' : 'pending'
-    if (await confirm({
+    const confirmed = await confirm({
       title: t(`settings.staff.${kind}.question`),
       message: t(`settings.staff.${kind}.message`, { email }),
       action: t('settings.staff.removeAction'),
       danger: true,
-    })) {
+    })
+    if (confirmed) {
       await remove.run()
     }
   }

@@ -201,7 +201,8 @@ const savedEdit = z.object({ edit_id: z.string() })
 
 export const allotmentEndpoints = defineEndpoints({
   readCalendar: {
-    method: 'get', path: '/cars/:id/allotment', access: 'member', summary: 'One model by days: 30 from today unless asked, at most 366',
+    method: 'get', path: '/cars/:id/allotment', access: 'member',
+    summary: 'One model by days: 30 from today unless asked, at most 366',
     query: calendarQuery, response: calendarSchema,
   },
   writeOverrides: {
@@ -241,7 +242,8 @@ export const allotmentEndpoints = defineEndpoints({
     query: blockPeriod.safeExtend({ block_id: idField.optional() }), response: blockPreviewSchema,
   },
   createBlock: {
-    method: 'post', path: '/cars/:id/blocks', access: 'member', summary: 'Take a unit out for some days, or until further notice', creates: true,
+    method: 'post', path: '/cars/:id/blocks', access: 'member', creates: true,
+    summary: 'Take a unit out for some days, or until further notice',
     body: blockBody, response: blockSchema,
   },
   updateBlock: {

@@ -73,11 +73,13 @@ export const businessEndpoints = defineEndpoints({
     response: businessSchema,
   },
   createBusiness: {
-    method: 'post', path: '/business', access: 'user', summary: 'Set up a business, which starts in review', creates: true,
+    method: 'post', path: '/business', access: 'user', creates: true,
+    summary: 'Set up a business, which starts in review',
     body: businessFields.refine(hasWholePin, under('lat', 'pin_incomplete')), response: businessSchema,
   },
   updateBusiness: {
-    method: 'patch', path: '/business', access: 'owner', summary: 'Edit the profile, the payout details or the selling rules',
+    method: 'patch', path: '/business', access: 'owner',
+    summary: 'Edit the profile, the payout details or the selling rules',
     body: businessFields.extend(sellingRulesSchema.shape).partial().refine(hasWholePin, under('lat', 'pin_incomplete')),
     response: businessSchema,
   },

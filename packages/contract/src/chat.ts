@@ -79,11 +79,13 @@ export const chatEndpoints = defineEndpoints({
     query: pageQuery, response: pageOf(messageSchema),
   },
   listMessagesAsRenter: {
-    method: 'get', path: '/marketplace/conversations/:id/messages', access: 'marketplace', summary: 'Messages, newest first',
+    method: 'get', path: '/marketplace/conversations/:id/messages', access: 'marketplace',
+    summary: 'Messages, newest first',
     query: pageQuery, response: pageOf(messageSchema),
   },
   sendMessageAsRenter: {
-    method: 'post', path: '/marketplace/conversations/:id/messages', access: 'marketplace', summary: 'Send the renter\'s message; a repeated client_id stores nothing new',
+    method: 'post', path: '/marketplace/conversations/:id/messages', access: 'marketplace',
+    summary: 'Send the renter\'s message; a repeated client_id stores nothing new',
     creates: true, body: renterMessageBody, response: messageSchema,
   },
 })

@@ -41,10 +41,14 @@ type ParamNames<Path> = Path extends `${string}:${infer Rest}`
 export type ParamsOf<E extends Endpoint> = Record<ParamNames<E['path']>, string>
 
 /** A body or query as a client sends it. */
-export type Sent<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S> ? z.input<S> : undefined
+export type Sent<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S>
+  ? z.input<S>
+  : undefined
 
 /** A body or query after its checks. */
-export type Checked<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S> ? z.output<S> : undefined
+export type Checked<E extends Endpoint, Part extends 'body' | 'query'> = E extends Record<Part, infer S>
+  ? z.output<S>
+  : undefined
 
 export type AnswerOf<E extends Endpoint> = E extends { response: infer S } ? z.output<S> : void
 

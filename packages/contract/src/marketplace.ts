@@ -108,7 +108,8 @@ export type MarketplaceBooking = z.infer<typeof marketplaceBookingSchema>
 
 export const marketplaceEndpoints = defineEndpoints({
   putRenter: {
-    method: 'put', path: '/marketplace/renters/:id', access: 'marketplace', summary: 'Create or update a renter; counts and rating are taken the first time only',
+    method: 'put', path: '/marketplace/renters/:id', access: 'marketplace',
+    summary: 'Create or update a renter; counts and rating are taken the first time only',
     body: renterBody, response: renterSchema,
   },
   searchCars: {
@@ -127,7 +128,8 @@ export const marketplaceEndpoints = defineEndpoints({
     query: quoteQuery, response: quoteSchema.extend({ available: z.boolean() }),
   },
   requestBooking: {
-    method: 'post', path: '/marketplace/bookings', access: 'marketplace', summary: 'Create a request; a repeated id answers 200 with the first', creates: true, repeatable: true,
+    method: 'post', path: '/marketplace/bookings', access: 'marketplace', creates: true, repeatable: true,
+    summary: 'Create a request; a repeated id answers 200 with the first',
     body: requestBody, response: marketplaceBookingSchema,
   },
   readMarketplaceBooking: {
@@ -138,7 +140,8 @@ export const marketplaceEndpoints = defineEndpoints({
     response: marketplaceBookingSchema,
   },
   cancelAsRenter: {
-    method: 'post', path: '/marketplace/bookings/:id/cancel', access: 'marketplace', summary: 'Cancel an accepted booking for the renter',
+    method: 'post', path: '/marketplace/bookings/:id/cancel', access: 'marketplace',
+    summary: 'Cancel an accepted booking for the renter',
     response: marketplaceBookingSchema,
   },
 })

@@ -33,7 +33,8 @@ export const reviewEndpoints = defineEndpoints({
     summary: 'A renter who has asked this business for a car, or its own customer', response: renterProfileSchema,
   },
   createReview: {
-    method: 'post', path: '/reviews', access: 'member', summary: 'Rate the renter of a returned booking, once', creates: true,
+    method: 'post', path: '/reviews', access: 'member', creates: true,
+    summary: 'Rate the renter of a returned booking, once',
     body: z.object({
       booking_id: idField,
       rating: integerIn({ min: 1, max: 5 }, 'rating'),

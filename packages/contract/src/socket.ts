@@ -19,6 +19,9 @@ export interface ServerEvents {
 
 export interface ClientEvents {
   'channel:join': (payload: z.input<typeof channelPayload>, ack: (answer: Ack) => void) => void
-  'message:send': (payload: z.input<typeof channelPayload> & MessageDraft, ack: (answer: Ack<{ message: Message }>) => void) => void
+  'message:send': (
+    payload: z.input<typeof channelPayload> & MessageDraft,
+    ack: (answer: Ack<{ message: Message }>) => void,
+  ) => void
   'conversation:read': (payload: z.input<typeof readPayload>, ack: (answer: Ack) => void) => void
 }

@@ -22,7 +22,8 @@ export const utcDay = (ms: number): Day => {
   if (Number.isNaN(date.getTime())) {
     throw new RangeError(`Not a time: ${ms}`)
   }
-  return `${String(date.getUTCFullYear()).padStart(4, '0')}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+  const year = String(date.getUTCFullYear()).padStart(4, '0')
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
 }
 
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)

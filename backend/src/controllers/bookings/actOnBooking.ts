@@ -47,11 +47,8 @@ export const actOnBooking = async <Action extends BookingAction>(
   const unitId = sentUnit ? idField.safeParse(sentUnit).data : undefined
   const changed = new Map<string, BookingNews>()
 
-  const answer = await withBooking(call.scope, {
-    bookingId: call.params.id,
-    unitId,
-    action,
-  }, async (scope, booking) => {
+  const target = { bookingId: call.params.id, unitId, action }
+  const answer = await withBooking(call.scope, target, async (scope, booking) => {
     const unchanged = async (): Promise<Booking> => found(await findBooking(scope, booking.id))
     guard?.(booking)
     if (await isRepeat?.(booking, scope)) {

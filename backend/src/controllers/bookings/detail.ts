@@ -30,12 +30,13 @@ const holdsOf = (row: DetailRow, clock: Clock): BookingDetail['holds'] => row.us
 /** With a request's expiry, also before the job has recorded it. */
 const historyOf = (row: DetailRow, clock: Clock): BookingEvent[] => {
   const events = row.events.map((event) => ({ ...event, at: iso(event.at) }))
-  return stateOf(row, clock.now) === row.state
-    ? events
-    : [
-        ...events,
-        { kind: 'expired', at: row.expires_at, by: 'system', user_id: null, user_email: null, plate: null, changes: [] },
-      ]
+  if (stateOf(row, clock.now) === row.state) {
+    return events
+  }
+  return [
+    ...events,
+    { kind: 'expired', at: row.expires_at, by: 'system', user_id: null, user_email: null, plate: null, changes: [] },
+  ]
 }
 
 export const readBooking: Controller<'readBooking'> = async ({ scope, params }) => {

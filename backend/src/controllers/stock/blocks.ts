@@ -31,12 +31,8 @@ export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, 
   const replaced = edited && { unitId: edited.car_unit_id, from: edited.first_day, to: edited.last_day }
   const { atRisk, stillOut, shortDays } = outcomeOf(stock, allowedBlock(scope, unit, query()), scope.clock, replaced)
   const describe = async (ids: string[]): Promise<BlockPreview['still_out']> =>
-    (await briefBookingsById(scope, ids)).map(({ id, renter_name, start_at, end_at }) => ({
-      id,
-      renter_name,
-      start_at,
-      end_at,
-    }))
+    (await briefBookingsById(scope, ids))
+      .map(({ id, renter_name, start_at, end_at }) => ({ id, renter_name, start_at, end_at }))
   const spares = new Map(atRisk.map(({ hold, spare }) => [hold.id, spare?.plate]))
   return {
     at_risk: (await describe([...spares.keys()])).map((booking) => ({
@@ -62,15 +58,8 @@ export const createBlock: Controller<'createBlock'> = async ({ scope, broadcast,
           && other.reason === reason
           && other.note === note,
       )
-    const { id } = twin
-      ?? await insertBlock(locked, {
-        car_model_id: params.id,
-        car_unit_id: unit.id,
-        first_day: from,
-        last_day: to,
-        reason,
-        note,
-      })
+    const block = { car_model_id: params.id, car_unit_id: unit.id, first_day: from, last_day: to, reason, note }
+    const { id } = twin ?? await insertBlock(locked, block)
     return { id, unit_id: unit.id, plate: unit.plate, from, to, reason, note }
   })
   broadcast.stockChanged(scope.businessId, [params.id])

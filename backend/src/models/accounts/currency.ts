@@ -16,7 +16,8 @@ export const keepCurrency = async (
     .execute()
   const kept = await db.selectFrom('currency').selectAll().executeTakeFirstOrThrow()
   if (kept.code !== code || kept.decimals !== decimals) {
-    throw new StartupError(`The prices in this database need CURRENCY=${kept.code} and CURRENCY_DECIMALS=${kept.decimals}. `
+    const needed = `CURRENCY=${kept.code} and CURRENCY_DECIMALS=${kept.decimals}`
+    throw new StartupError(`The prices in this database need ${needed}. `
       + `With ${code} and ${decimals} every amount would be misstated, so the server was not started.`)
   }
 }

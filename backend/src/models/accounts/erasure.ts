@@ -23,7 +23,8 @@ const TYPED_TEXT = {
 
 /** The tables that have held a business's details, its customers, or text that its members typed. */
 export const BUSINESS_TABLES = [
-  'businesses', 'messages', 'allotment_edits', 'renters', 'booking_events', ...Object.keys(TYPED_TEXT) as (keyof Tables)[],
+  'businesses', 'messages', 'allotment_edits', 'renters', 'booking_events',
+  ...Object.keys(TYPED_TEXT) as (keyof Tables)[],
 ] as const
 
 /** Rows for each statement, so that a long history stays inside the statement time-out. */
@@ -37,11 +38,15 @@ const untilNoneLeft = async (db: Db, statement: RawBuilder<unknown>): Promise<vo
 
 /** The owner's membership row outlives the erasure, so a repeat still finds the business. */
 export const findOwnedBusinessId = async (db: Db, userId: string): Promise<string | undefined> =>
-  (await db.selectFrom('members').select('business_id').where('user_id', '=', userId).where('role', '=', 'owner').executeTakeFirst())?.business_id
+  (await db.selectFrom('members')
+    .select('business_id')
+    .where('user_id', '=', userId)
+    .where('role', '=', 'owner')
+    .executeTakeFirst())?.business_id
 
 export const uploadUrlsOf = async (db: Db, businessId: string): Promise<string[]> =>
-  (await db.selectFrom('uploads').select('url').where('business_id', '=', businessId).execute()).map((upload) =>
-    upload.url)
+  (await db.selectFrom('uploads').select('url').where('business_id', '=', businessId).execute())
+    .map((upload) => upload.url)
 
 /**
  * The user's row stays, naming nobody, because bookings record who handled them. The address is free for a new account.
@@ -99,10 +104,13 @@ export const eraseBusiness = async (db: Db, businessId: string): Promise<void> =
   await db.deleteFrom('allotment_edits').where('business_id', '=', businessId).execute()
   await untilNoneLeft(db, sql`
     delete from messages where id = any(array(
-      select m.id from messages m join conversations c on c.id = m.conversation_id where c.business_id = ${businessId} limit ${BATCH}))`)
+      select m.id from messages m join conversations c on c.id = m.conversation_id
+      where c.business_id = ${businessId} limit ${BATCH}))`)
   for (const [table, columns] of Object.entries(TYPED_TEXT)) {
+    const emptied = sql.join(columns.map((column) => sql`${sql.ref(column)} = null`))
+    const hasText = sql`coalesce(${sql.join(columns.map(sql.ref))}) is not null`
     await untilNoneLeft(db, sql`
-      update ${sql.table(table)} set ${sql.join(columns.map((column) => sql`${sql.ref(column)} = null`))} where id = any(array(
-        select id from ${sql.table(table)} where business_id = ${businessId} and coalesce(${sql.join(columns.map(sql.ref))}) is not null limit ${BATCH}))`)
+      update ${sql.table(table)} set ${emptied} where id = any(array(
+        select id from ${sql.table(table)} where business_id = ${businessId} and ${hasText} limit ${BATCH}))`)
   }
 }

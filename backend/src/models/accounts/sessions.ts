@@ -28,19 +28,35 @@ export const findSignedIn = async (db: Db, sessionId: string): Promise<SignedIn 
   (await readSignedIn(db, { sessionId }))[0]
 
 export const openSession = async (db: Db, userId: string, expiresAt: number): Promise<string> =>
-  (await db.insertInto('sessions').values({ user_id: userId, expires_at: iso(expiresAt) }).returning('id').executeTakeFirstOrThrow()).id
+  (await db.insertInto('sessions')
+    .values({ user_id: userId, expires_at: iso(expiresAt) })
+    .returning('id')
+    .executeTakeFirstOrThrow()).id
 
-const endWhere = async (db: Db, column: 'id' | 'user_id' | 'expires_at', operator: '=' | '<=', value: string): Promise<string[]> =>
-  (await db.deleteFrom('sessions').where(column, operator, value).returning('id').execute()).map((session) => session.id)
+const endWhere = async (
+  db: Db,
+  column: 'id' | 'user_id' | 'expires_at',
+  operator: '=' | '<=',
+  value: string,
+): Promise<string[]> =>
+  (await db.deleteFrom('sessions').where(column, operator, value).returning('id').execute())
+    .map((session) => session.id)
 
 // Each gives the ids of the sessions that it ended, whose sockets must be closed.
 export const endSession = (db: Db, sessionId: string): Promise<string[]> => endWhere(db, 'id', '=', sessionId)
 export const endSessionsOf = (db: Db, userId: string): Promise<string[]> => endWhere(db, 'user_id', '=', userId)
-export const forgetExpiredSessions = (db: Db, now: number): Promise<string[]> => endWhere(db, 'expires_at', '<=', iso(now))
+export const forgetExpiredSessions = (db: Db, now: number): Promise<string[]> =>
+  endWhere(db, 'expires_at', '<=', iso(now))
 
-/** A push token lives as long as the session that sent it, so a phone that signs out hears no more. A session's new token replaces its old one. */
+/**
+ * A push token lives as long as the session that sent it, so a phone that signs out hears no more.
+ * A session's new token replaces its old one.
+ */
 export const saveDevice = async (db: Db, sessionId: string, token: string, now: number): Promise<void> => {
   const device = { session_id: sessionId, created_at: iso(now) }
   await db.deleteFrom('devices').where('session_id', '=', sessionId).execute()
-  await db.insertInto('devices').values({ token, ...device }).onConflict((conflict) => conflict.column('token').doUpdateSet(device)).execute()
+  await db.insertInto('devices')
+    .values({ token, ...device })
+    .onConflict((conflict) => conflict.column('token').doUpdateSet(device))
+    .execute()
 }

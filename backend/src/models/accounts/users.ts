@@ -16,11 +16,9 @@ export const saveVerifiedUser = (
   now: number,
 ): Promise<UserRow> =>
   db.insertInto('users').values({ ...user, created_at: iso(now) })
-    .onConflict(
-      (conflict) => conflict
-        .column('email')
-        .doUpdateSet({ password_hash: sql`coalesce(excluded.password_hash, users.password_hash)` }),
-    )
+    .onConflict((conflict) => conflict
+      .column('email')
+      .doUpdateSet({ password_hash: sql`coalesce(excluded.password_hash, users.password_hash)` }))
     .returningAll().executeTakeFirstOrThrow()
 
 /** Orders what one user does at once, such as setting up two businesses or signing in during a change of password. */

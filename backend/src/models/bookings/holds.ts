@@ -65,7 +65,8 @@ export const custodiesNear = async (
   const { rows } = await sql<Custody & { id: string }>`
     ${others} and h.state = 'picked_up'
     union all ${others} and h.state = 'ended'
-      and h.last_day >= ${dayOf(outAt ?? clock.now, clock.zone)} and h.first_day <= ${dayOf(backAt ?? clock.now, clock.zone)}`
+      and h.last_day >= ${dayOf(outAt ?? clock.now, clock.zone)}
+      and h.first_day <= ${dayOf(backAt ?? clock.now, clock.zone)}`
     .execute(db)
   return rows
 }

@@ -26,6 +26,6 @@ export const inStates = (states: readonly BookingState[], clock: Clock): RawBuil
  * A table of the bookings stored in these states and of the requests that have expired but are not yet recorded.
  * Each half can be read from an index alone, which the `or` of `inStates` rules out.
  */
-export const withLapsed = (stored: readonly BookingState[], clock: Clock): RawBuilder<unknown> => sql`(
+export const bookingsWithExpired = (stored: readonly BookingState[], clock: Clock): RawBuilder<unknown> => sql`(
   select * from bookings where state in (${sql.join(stored.map((state) => sql.lit(state)))})
   union all select * from bookings b where b.state = 'requested' and not ${inState('requested', clock)})`

@@ -1,5 +1,6 @@
 import {
-  ANSWER_WINDOW_MS, type Clock, daysTouched, keepingPrices, listTariff, quote, type SellingTerms, type Span, type Tariff,
+  ANSWER_WINDOW_MS, type Clock, daysTouched, keepingPrices, listTariff, quote, type SellingTerms, type Span,
+  type Tariff,
   totalOfLines,
 } from '@rental/rules'
 import type { PricedDates } from '../../database/bookingTables'

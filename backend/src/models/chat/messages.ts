@@ -89,12 +89,17 @@ export const storeMessage = (
   })
 
 export const findPosition = async ({ db, conversationId }: Thread, messageId: string): Promise<number | undefined> =>
-  (await db.selectFrom('messages').select('position').where('conversation_id', '=', conversationId).where('id', '=', messageId).executeTakeFirst())?.position
+  (await db.selectFrom('messages')
+    .select('position')
+    .where('conversation_id', '=', conversationId)
+    .where('id', '=', messageId)
+    .executeTakeFirst())?.position
 
 /** The renter's messages after `position` stay unread. Tells whether the count fell. */
 export const markReadUpTo = (thread: Thread, position = Number.MAX_SAFE_INTEGER): Promise<boolean> =>
   withThreadLock(thread, async (db) => {
-    const unseen = sql<number>`(select count(*) from messages where conversation_id = ${thread.conversationId} and sender = 'renter' and position > ${position})`
+    const unseen = sql<number>`(select count(*) from messages
+      where conversation_id = ${thread.conversationId} and sender = 'renter' and position > ${position})`
     const changed = await db.updateTable('conversations').set({ unread: unseen })
       .where('id', '=', thread.conversationId).where('unread', '>', unseen).returning('id').execute()
     return changed.length > 0

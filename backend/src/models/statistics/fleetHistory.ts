@@ -4,7 +4,7 @@ import {
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
-import { withLapsed } from '../bookings/states'
+import { bookingsWithExpired } from '../bookings/states'
 import type { Scope } from '../scope'
 import { fromToday, stockColumns } from '../stock/stock'
 import { createdIn, NET, ofFleet, type Slice } from './slice'
@@ -52,7 +52,7 @@ export const endedRuns = (scope: Scope, slice: Slice): RawBuilder<DayRuns & { id
   cross join lateral (select ${runsOf('h', slice.from)} from holds h where ${endedOn(slice)} having count(*) > 0) runs
   where ${modelsOf(scope, slice.carId)}`
 
-const turnedAway = ({ clock }: Scope): RawBuilder<unknown> => withLapsed(['rejected', 'expired'], clock)
+const turnedAway = ({ clock }: Scope): RawBuilder<unknown> => bookingsWithExpired(['rejected', 'expired'], clock)
 
 /**
  * For each model, the days that rejected and expired requests had asked for, where some lie in the slice.

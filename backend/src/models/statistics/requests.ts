@@ -5,7 +5,7 @@ import {
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import { iso } from '../../utils/time'
-import { inStates, withLapsed } from '../bookings/states'
+import { bookingsWithExpired, inStates } from '../bookings/states'
 import type { Scope } from '../scope'
 import { createdIn, NET, type Slice, spanOf } from './slice'
 
@@ -67,7 +67,7 @@ export const createdHour = (range: DayRange, clock: Clock): RawBuilder<number> =
 /** The period's expired requests, recorded as such or not. */
 export const expiredByHour = (scope: Scope, slice: Slice): RawBuilder<ExpiredInHour> => sql`
   select ${createdHour(slice, scope.clock)} as hour, count(*) as count, sum(${NET}) as net
-  from ${withLapsed(['expired'], scope.clock)} b where ${createdIn(scope, slice)} group by 1`
+  from ${bookingsWithExpired(['expired'], scope.clock)} b where ${createdIn(scope, slice)} group by 1`
 
 export const topRejectReasons = (scope: Scope, slice: Slice): RawBuilder<{ reason: string, count: number }> => sql`
   select min(reason collate "C") as reason, sum(count) as count

@@ -17,7 +17,8 @@ export const blockRows = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
 
 export const loadBlocks = async ({ db, businessId }: Scope, carId: string, range: DayRange): Promise<Block[]> => {
   const { rows: [car] } = await sql<{ blocks: Block[] }>`
-    select ${blockRows(range)} as blocks from car_models c where c.business_id = ${businessId} and c.id = ${carId}`.execute(db)
+    select ${blockRows(range)} as blocks from car_models c
+    where c.business_id = ${businessId} and c.id = ${carId}`.execute(db)
   return car?.blocks ?? []
 }
 

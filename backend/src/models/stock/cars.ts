@@ -19,7 +19,11 @@ export const pageOfCars = (scope: Scope, page: PageRequest): Promise<Page<CarRow
 
 /** Deleted cars count: their history is stored by the business's days. */
 export const hasEverHadCar = async ({ db, businessId }: Scope): Promise<boolean> =>
-  await db.selectFrom('car_models').select('id').where('business_id', '=', businessId).limit(1).executeTakeFirst() !== undefined
+  await db.selectFrom('car_models')
+    .select('id')
+    .where('business_id', '=', businessId)
+    .limit(1)
+    .executeTakeFirst() !== undefined
 
 export const insertCar = (
   { db, businessId }: Scope,

@@ -23,7 +23,8 @@ export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
 
 /** A row of `holds h` as the rules take it. */
 export const HOLD_COLUMNS = sql`
-  h.booking_id as id, h.car_unit_id as "unitId", h.state, ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
+  h.booking_id as id, h.car_unit_id as "unitId", h.state,
+  ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
   h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt", h.is_direct as "isDirect"`
 
 const LIVE_HOLDS = sql`select ${HOLD_COLUMNS} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
@@ -151,7 +152,8 @@ export const loadStocks = async (
 type Asked = Required<Horizon> & { businessId: string }
 
 const readOneAhead = prepared((values: Asked & { carId: string }) => sql<Stock>`
-  select ${plannerColumns(values)} from car_models c where c.business_id = ${values.businessId} and c.id = ${values.carId}`)
+  select ${plannerColumns(values)} from car_models c
+  where c.business_id = ${values.businessId} and c.id = ${values.carId}`)
 
 const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
   select c.id, ${plannerColumns(values)} from car_models c where c.business_id = ${values.businessId} and c.deleted_at is null`)

@@ -61,17 +61,20 @@ export const adminClient = (options: AdminOptions): AdminCall => {
   const key = settings.ADMIN_KEY ?? keptSecrets(settings.DATA_DIR)?.ADMIN_KEY
   if (!key) {
     throw new StartupError(
-      `No server has started in ${settings.DATA_DIR}, so there is no admin key. Start it, or set its DATA_DIR or ADMIN_KEY.${demoHint}`,
+      `No server has started in ${settings.DATA_DIR}, so there is no admin key. `
+      + `Start it, or set its DATA_DIR or ADMIN_KEY.${demoHint}`,
     )
   }
 
   return async (endpoint, { id = '', query, body } = {}) => {
     const response = await new Promise<http.IncomingMessage>((resolve, reject) => {
-      (protocol === 'https:' ? https : http).request(`${origin}${pathTo(endpoint, { id: id.trim() })}?${new URLSearchParams(query)}`, {
-        ...trust, method: endpoint.method, headers: {
-          Authorization: `Bearer ${key}`,
-        }, signal: AbortSignal.timeout(PATIENCE_MS),
-      }, resolve).on('error', reject).end(body && JSON.stringify(body))
+      const transport = protocol === 'https:' ? https : http
+      const url = `${origin}${pathTo(endpoint, { id: id.trim() })}?${new URLSearchParams(query)}`
+      const headers = { Authorization: `Bearer ${key}` }
+      const signal = AbortSignal.timeout(PATIENCE_MS)
+      transport.request(url, { ...trust, method: endpoint.method, headers, signal }, resolve)
+        .on('error', reject)
+        .end(body && JSON.stringify(body))
     }).catch((error: unknown) => {
       throw new StartupError(
         `No server answers at ${origin} (${describeFault(error)}). Start it, or give its address with --url.`,
@@ -83,7 +86,8 @@ export const adminClient = (options: AdminOptions): AdminCall => {
       return expected.data as AnswerOf<typeof endpoint>
     }
     const refusals: Record<string, string> = {
-      unauthorized: `The server at ${origin} refused the admin key. Use that server's DATA_DIR or ADMIN_KEY.${demoHint}`,
+      unauthorized: `The server at ${origin} refused the admin key. `
+        + `Use that server's DATA_DIR or ADMIN_KEY.${demoHint}`,
       not_found: id ? 'Nothing has that id. Copy it from the list.' : `${origin} is not a Car Rental Owner server.`,
     }
     const { code = '' } = errorSchema.safeParse(answer).data ?? {}

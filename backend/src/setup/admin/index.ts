@@ -23,10 +23,8 @@ const printTable = (rows: Row[], whenEmpty = ''): void => {
     (widest, cells) => cells.map((cell, column) => Math.max(cell.length, widest[column] ?? 0)),
     [],
   )
-  console.log(
-    lines.map((cells) => cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)).join('  ').trimEnd()).join('\n')
-    || whenEmpty,
-  )
+  const aligned = lines.map((cells) => cells.map((cell, column) => cell.padEnd(widths[column] ?? 0)))
+  console.log(aligned.map((cells) => cells.join('  ').trimEnd()).join('\n') || whenEmpty)
 }
 
 const businessRow = ({ id, status, created_at, phone, city, name }: Business): Row =>

@@ -17,7 +17,8 @@ const ROWS_PER_ENTRY = 1000
 
 /** The database writes the JSON itself, so every value comes back exactly, on either engine. */
 const tableEntries = async function* (db: Db, table: string): AsyncGenerator<Entry> {
-  await sql`declare dump no scroll cursor for select row_to_json(whole.*)::text as json from ${sql.id(table)} whole`.execute(db)
+  await sql`declare dump no scroll cursor for
+    select row_to_json(whole.*)::text as json from ${sql.id(table)} whole`.execute(db)
   for (let part = 1; ; part += 1) {
     const { rows } = await sql<{ json: string }>`fetch ${sql.lit(ROWS_PER_ENTRY)} from dump`.execute(db)
     if (rows.length === 0) {
@@ -73,13 +74,15 @@ export const backup = async (name: string): Promise<void> => {
       if (!format) {
         throw nothingAt('this database')
       }
-      if (!existsSync(uploadsDir(settings)) && await db.selectFrom('uploads').select('url').limit(1).executeTakeFirst()) {
+      const anyUpload = db.selectFrom('uploads').select('url').limit(1)
+      if (!existsSync(uploadsDir(settings)) && await anyUpload.executeTakeFirst()) {
         throw new StartupError(
           `This database has photos, but ${uploadsDir(settings)} does not exist. Use the server's DATA_DIR.`,
         )
       }
       const manifest = { layout: LAYOUT, format, made_at: new Date().toISOString(), tables: await listTables(db) }
       await writeArchive(file, allEntries(db, manifest, uploadsDir(settings)))
-    }).finally(database.close)
+    })
+    .finally(database.close)
   console.log(`Wrote ${file}. It holds personal data, but not the settings or secrets.json.`)
 }

@@ -23,10 +23,8 @@ const BOOKKEEPING = ['currency', 'feed_marks', 'rate_limits', 'sign_in_codes', '
 const readManifest = async (entries: AsyncGenerator<Entry>): Promise<Manifest> => {
   const first = await entries.next()
   const json = !first.done && first.value.path === MANIFEST ? parseJson(first.value.bytes.toString()) : undefined
-  const { layout = LAYOUT, format } = manifestSchema.pick({
-    layout: true,
-    format: true,
-  }).partial().safeParse(json).data ?? {}
+  const versionSchema = manifestSchema.pick({ layout: true, format: true }).partial()
+  const { layout = LAYOUT, format } = versionSchema.safeParse(json).data ?? {}
   if (layout > LAYOUT || (format && !FORMATS.includes(format))) {
     throw new StartupError('This backup was made by a newer version of Car Rental Owner. Restore it with that version.')
   }

@@ -27,14 +27,14 @@ const messagesAbout = ({ random, clock, userIds }: World, { story, renter }: Wit
       text,
       created_at: iso(at),
     })
-  const lines = story.answer !== 'none' && random.chance(clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1)
-    ? random.pick(EXCHANGES)
-    : []
+  const chatChance = clock.now - story.createdAt < RECENT_MS ? 0.9 : 0.1
+  const lines = story.answer !== 'none' && random.chance(chatChance) ? random.pick(EXCHANGES) : []
   let at = story.createdAt
   return [
-    ...lines
-      .map((text, turn) =>
-        message(text, at += random.int(MINUTE_MS, 6 * MINUTE_MS), turn % 2 ? random.pick(userIds) : null)),
+    ...lines.map((text, turn) => {
+      at += random.int(MINUTE_MS, 6 * MINUTE_MS)
+      return message(text, at, turn % 2 ? random.pick(userIds) : null)
+    }),
     ...story.unread ? [message(story.unread.text, story.unread.at, null)] : [],
   ].filter(({ created_at }) => created_at <= iso(clock.now))
 }
@@ -49,9 +49,9 @@ export const createChats = (
 ): { conversations: ConversationRow[], messages: MessageRow[] } => {
   const bookings = all.filter(hasChat)
   const conversations = new Map<string, ConversationRow>()
-  for (const {
-    row: { id, business_id, renter_id, created_at }, renter: { conversationId: conversation_id },
-  } of bookings) {
+  for (const { row, renter } of bookings) {
+    const { id, business_id, renter_id, created_at } = row
+    const conversation_id = renter.conversationId
     const first = conversations.get(conversation_id) ?? {
       id: conversation_id,
       business_id,

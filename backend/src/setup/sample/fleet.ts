@@ -39,8 +39,10 @@ export const isFreeOn = (unit: SampleUnit, days: Day[]): boolean =>
 const nowAndThen = ({ random, clock }: World, firstDay: Day, meanGap: number): Day[] => {
   const days: Day[] = []
   const horizon = addDays(clock.today, LONGEST_LEAD_DAYS)
-  for (let day = addDays(firstDay, random.int(1, meanGap)); day <= horizon; day = addDays(day, random.int(7, 2 * meanGap))) {
+  let day = addDays(firstDay, random.int(1, meanGap))
+  while (day <= horizon) {
     days.push(day)
+    day = addDays(day, random.int(7, 2 * meanGap))
   }
   return days
 }
@@ -48,7 +50,8 @@ const nowAndThen = ({ random, clock }: World, firstDay: Day, meanGap: number): D
 const lasting = (from: Day, days: number): DayRange => ({ from, to: addDays(from, days - 1) })
 
 const createUnit = ({ random, businessId }: World, carId: string, number: number, addedOn: Day): SampleUnit => {
-  const plate = `AB ${1001 + number * 7 + random.int(0, 6)} ${random.pick([...'ABEFHJKNQ'])}${random.pick([...'ADEHNSUXY'])}`
+  const digits = 1001 + number * 7 + random.int(0, 6)
+  const plate = `AB ${digits} ${random.pick([...'ABEFHJKNQ'])}${random.pick([...'ADEHNSUXY'])}`
   return {
     row: {
       id: randomUUID(),
@@ -106,18 +109,12 @@ export const createFleet = (world: World): SampleCar[] => {
   let unitNumber = 0
   return world.units.map((count, index) => {
     const id = randomUUID()
-    const year = Math.min(
-      Number(openedOn.slice(0, 4)),
-      Number(clock.today.slice(0, 4)) - 1,
-    ) - 2 * Math.floor(index / CATALOGUE.length) - index % 2
+    const newestYear = Math.min(Number(openedOn.slice(0, 4)), Number(clock.today.slice(0, 4)) - 1)
+    const year = newestYear - 2 * Math.floor(index / CATALOGUE.length) - index % 2
     const units = Array.from({ length: count }, (_, place) => {
       const boughtLater = place > 1 && place === count - 1 && random.chance(0.5)
-      return createUnit(
-        world,
-        id,
-        unitNumber++,
-        addDays(openedOn, boughtLater ? random.int(1, world.historyDays / 2) : 0),
-      )
+      const addedOn = addDays(openedOn, boughtLater ? random.int(1, world.historyDays / 2) : 0)
+      return createUnit(world, id, unitNumber++, addedOn)
     })
     const last = units.slice(1).at(-1)
     return {

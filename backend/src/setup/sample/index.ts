@@ -11,8 +11,9 @@ import { createRandom } from './random'
 import { renterSupply, settleWithRenter } from './renters'
 import { everydayStories, todaysStories } from './stories'
 
-type SampleTable = 'users' | 'businesses' | 'members' | 'uploads' | 'car_models' | 'car_units' | 'unit_blocks' | 'allotment_overrides'
-  | 'renters' | 'conversations' | 'messages' | 'bookings' | 'holds' | 'booking_events' | 'renter_reviews'
+type SampleTable = 'users' | 'businesses' | 'members' | 'uploads' | 'car_models' | 'car_units' | 'unit_blocks'
+  | 'allotment_overrides' | 'renters' | 'conversations' | 'messages' | 'bookings' | 'holds' | 'booking_events'
+  | 'renter_reviews'
 
 /** Rows by table. A table comes after those that it refers to. */
 export type Sample = { [Table in SampleTable]: Insertable<Tables[Table]>[] }
@@ -59,10 +60,12 @@ const createBusiness = (world: World): Pick<Sample, 'users' | 'businesses' | 'me
 export const generateSample = (plan: SamplePlan): Sample => {
   const clock = clockAt(plan.now, DEFAULT_TIME_ZONE)
   const world: World = {
-    ...plan, clock, random: createRandom(plan.seed), businessId: randomUUID(), userIds: [
-      randomUUID(),
-      randomUUID(),
-    ], openedOn: addDays(clock.today, -plan.historyDays),
+    ...plan,
+    clock,
+    random: createRandom(plan.seed),
+    businessId: randomUUID(),
+    userIds: [randomUUID(), randomUUID()],
+    openedOn: addDays(clock.today, -plan.historyDays),
   }
   const fleet = createFleet(world)
   // The very first unit is kept free, so that a request that starts at once can always be accepted and handed over.

@@ -21,7 +21,8 @@ export const checkingKeysOnce = async (db: Db, load: () => Promise<void>): Promi
   const { rows: keys } = await sql<{ remove: string, restore: string }>`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as restore
-    from pg_constraint where contype = 'f' and connamespace = to_regnamespace(quote_ident(current_schema()))`.execute(db)
+    from pg_constraint
+    where contype = 'f' and connamespace = to_regnamespace(quote_ident(current_schema()))`.execute(db)
   await sql`set constraints all immediate`.execute(db)
   for (const { remove } of keys) {
     await sql.raw(remove).execute(db)
@@ -42,7 +43,8 @@ export const insertSample = async (db: Db, sample: Sample): Promise<void> => {
 export const storeSample = async ({ db }: Database, generate: () => Sample): Promise<void> => {
   await db.transaction().execute(async (trx) => {
     await sql`lock table users, businesses, renters in exclusive mode`.execute(trx)
-    const used = await sql`select from users union all select from businesses union all select from renters limit 1`.execute(trx)
+    const used = await sql`
+      select from users union all select from businesses union all select from renters limit 1`.execute(trx)
     if (used.rows.length > 0) {
       throw new StartupError(
         'This database already has data, so nothing was added. Choose an empty DATA_DIR or DATABASE_URL.',

@@ -35,9 +35,8 @@ const DIRECT_SHARE = 0.15
 const demandOn = (day: Day, age: number): number => {
   const lunarYears = daysBetween(A_LEBARAN, day) / LUNAR_YEAR_DAYS
   const atLebaran = Math.abs(lunarYears - Math.round(lunarYears)) * LUNAR_YEAR_DAYS < 5
-  return (atLebaran
-    ? 1
-    : (BY_WEEKDAY[weekdayOf(day) - 1] ?? 0) * (BY_MONTH[Number(day.slice(5, 7)) - 1] ?? 0)) * (0.75 + 0.25 * age)
+  const usual = (BY_WEEKDAY[weekdayOf(day) - 1] ?? 0) * (BY_MONTH[Number(day.slice(5, 7)) - 1] ?? 0)
+  return (atLebaran ? 1 : usual) * (0.75 + 0.25 * age)
 }
 
 const minutes = (random: Random, min: number, max: number): number => random.int(min * MINUTE_MS, max * MINUTE_MS)

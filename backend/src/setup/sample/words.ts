@@ -1,11 +1,13 @@
 export const GIVEN_NAMES = [
-  'Adi', 'Agus', 'Andini', 'Anisa', 'Arif', 'Ayu', 'Bagas', 'Bayu', 'Budi', 'Citra', 'Dewi', 'Dimas', 'Eka', 'Fajar', 'Fitri', 'Galih', 'Hendra', 'Indah',
-  'Intan', 'Joko', 'Kartika', 'Laras', 'Made', 'Maya', 'Nadia', 'Putri', 'Rangga', 'Ratna', 'Reza', 'Rizky', 'Sari', 'Sekar', 'Taufik', 'Wahyu', 'Wulan', 'Yusuf',
+  'Adi', 'Agus', 'Andini', 'Anisa', 'Arif', 'Ayu', 'Bagas', 'Bayu', 'Budi', 'Citra', 'Dewi', 'Dimas', 'Eka', 'Fajar',
+  'Fitri', 'Galih', 'Hendra', 'Indah', 'Intan', 'Joko', 'Kartika', 'Laras', 'Made', 'Maya', 'Nadia', 'Putri', 'Rangga',
+  'Ratna', 'Reza', 'Rizky', 'Sari', 'Sekar', 'Taufik', 'Wahyu', 'Wulan', 'Yusuf',
 ]
 
 export const FAMILY_NAMES = [
-  'Anggraini', 'Firmansyah', 'Gunawan', 'Halim', 'Harahap', 'Hartono', 'Hidayat', 'Kurniawan', 'Kusuma', 'Lubis', 'Mahendra', 'Nasution', 'Nugroho', 'Permana',
-  'Prasetyo', 'Pratama', 'Purnama', 'Rahman', 'Santoso', 'Saputra', 'Setiawan', 'Siregar', 'Sitompul', 'Tanjung', 'Utama', 'Wibowo', 'Wijaya', 'Yulianto',
+  'Anggraini', 'Firmansyah', 'Gunawan', 'Halim', 'Harahap', 'Hartono', 'Hidayat', 'Kurniawan', 'Kusuma', 'Lubis',
+  'Mahendra', 'Nasution', 'Nugroho', 'Permana', 'Prasetyo', 'Pratama', 'Purnama', 'Rahman', 'Santoso', 'Saputra',
+  'Setiawan', 'Siregar', 'Sitompul', 'Tanjung', 'Utama', 'Wibowo', 'Wijaya', 'Yulianto',
 ]
 
 export const NO_CAR_FREE = 'No car available'

@@ -57,7 +57,7 @@ export const sweep = (board: Board, rentals: Rental[], ceiling: number): Arrange
     return rowsFor(layout, rental)
   }
 
-  const place = (rental: Rental, row: Row | undefined, untried: Row[] | null): boolean => {
+  const placeOn = (rental: Rental, row: Row | undefined, untried: Row[] | null): boolean => {
     if (!row) {
       return false
     }
@@ -69,11 +69,12 @@ export const sweep = (board: Board, rentals: Rental[], ceiling: number): Arrange
     return true
   }
 
-  const placeOnFirst = (rental: Rental, [row, ...untried]: Row[]): boolean => place(rental, row, untried)
+  const placeOnFirst = (rental: Rental, [row, ...untried]: Row[]): boolean => placeOn(rental, row, untried)
 
   const placeNext = (rental: Rental): boolean => {
     const hasFailedBefore = choices.length < furthest && deadEnds.has(stateAt(rental))
-    return !hasFailedBefore && (place(rental, ownRow(layout, rental), null) || placeOnFirst(rental, listRows(rental)))
+    return !hasFailedBefore
+      && (placeOn(rental, ownRow(layout, rental), null) || placeOnFirst(rental, listRows(rental)))
   }
 
   /** Takes back choices until one can be made differently. False when none can. */
