@@ -124,7 +124,7 @@ const checkOut = async (pool: pg.Pool): Promise<PostgresPoolClient> => {
 
 /** The one code path for both engines. */
 export const connect = (config: pg.PoolConfig): Db => {
-  const pool = createPool(config)
+  const pool = createPool({ ...config, pipeline: true })
   const wrapped: PostgresPool = { connect: () => checkOut(pool), end: () => pool.end() }
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: wrapped }) })
 }
