@@ -24,7 +24,6 @@ const onServer = (connectionString: string, deadlines?: PoolConfig): Database =>
     connectionString,
     max: 10,
     keepAlive: true,
-    pipeline: true,
     options: SESSION_OPTIONS.join(' '),
     ...deadlines,
   })
