@@ -24,7 +24,7 @@ const phoneKeyField = z.string().regex(/^[\w-]{20,100}$/).optional().describe(
   'A random secret that a phone makes once and sends at each sign-in. It is then recognised on any network',
 )
 
-export const loginBody = z.object({
+const loginBody = z.object({
   email: emailField,
   password: z.string().min(1, PROBLEMS.required).max(1000).optional(),
   code: codeField.optional(),
@@ -38,7 +38,7 @@ export const loginBody = z.object({
 
 const membership = { role: roleSchema.nullable(), business_id: z.string().nullable() }
 
-export const sessionSchema = z.object({ token: z.string(), ...membership })
+const sessionSchema = z.object({ token: z.string(), ...membership })
 
 export const notificationsSchema = z.object({
   /** A banner for each new request. */

@@ -13,7 +13,7 @@ export type TracedField = (typeof TRACED_FIELDS)[number]
 
 const tracedValue = z.union([z.string(), z.number()]).nullable()
 
-export const bookingEventSchema = z.object({
+const bookingEventSchema = z.object({
   /** The state that it entered, or what else happened to it. */
   kind: z.enum([
     ...BOOKING_STATES, 'unit_changed', 'swapped', 'corrected', 'undone',
@@ -31,7 +31,7 @@ export const bookingEventSchema = z.object({
 })
 export type BookingEvent = z.infer<typeof bookingEventSchema>
 
-export const holdSchema = z.object({
+const holdSchema = z.object({
   car_unit_id: z.string(),
   plate: z.string(),
   from: z.string(),
@@ -40,7 +40,7 @@ export const holdSchema = z.object({
   odometer_in: z.int().nullable(),
 })
 
-export const bookingDetailSchema = bookingSchema.extend({
+const bookingDetailSchema = bookingSchema.extend({
   renter: renterSchema,
   /** The model that was asked for, where the booking has a substitute. */
   requested_car: z.object({ make: z.string(), model: z.string() }).nullable(),
@@ -75,7 +75,7 @@ export const bookingDetailSchema = bookingSchema.extend({
 })
 export type BookingDetail = z.infer<typeof bookingDetailSchema>
 
-export const substituteSchema = unitOptionSchema.extend({
+const substituteSchema = unitOptionSchema.extend({
   car_model_id: z.string(),
   make: z.string(),
   model: z.string(),

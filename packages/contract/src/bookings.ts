@@ -11,7 +11,7 @@ export type BookingSource = z.infer<typeof bookingSourceSchema>
 export const priceLineSchema = z.object({ from: z.string(), days: z.int(), daily_price: z.int() })
 
 /** Other dates that the renter has asked for, and what the booking would then cost. */
-export const dateChangeSchema = z.object({
+const dateChangeSchema = z.object({
   id: z.string(),
   state: z.enum(['pending', 'accepted', 'rejected', 'expired']),
   start_at: z.string(),

@@ -7,7 +7,7 @@ import { PROBLEMS } from './problems'
 
 export const transmissionSchema = z.enum(['manual', 'automatic'])
 export const fuelSchema = z.enum(['petrol', 'diesel', 'electric', 'hybrid'])
-export const unitStatusSchema = z.enum(['available', 'maintenance', 'retired'])
+const unitStatusSchema = z.enum(['available', 'maintenance', 'retired'])
 export type Transmission = z.infer<typeof transmissionSchema>
 export type Fuel = z.infer<typeof fuelSchema>
 export type UnitStatus = z.infer<typeof unitStatusSchema>
@@ -41,7 +41,7 @@ export const newCarBody = carFields.extend({
   plates: z.array(plateField).min(1, PROBLEMS.plates_missing).max(LIMITS.unitsPerCar),
 })
 
-export const unitSchema = z.object({
+const unitSchema = z.object({
   id: z.string(),
   plate: z.string(),
   status: unitStatusSchema,
@@ -66,7 +66,7 @@ export const carModelSchema = z.object({
 })
 export type CarModel = z.infer<typeof carModelSchema>
 
-export const carSchema = carModelSchema.extend({ units: z.array(unitSchema), free_today: z.int() })
+const carSchema = carModelSchema.extend({ units: z.array(unitSchema), free_today: z.int() })
 export type Car = z.infer<typeof carSchema>
 
 export const carEndpoints = defineEndpoints({

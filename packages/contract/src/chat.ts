@@ -5,7 +5,7 @@ import { LIMITS } from './limits'
 import { PROBLEMS } from './problems'
 import { renterSchema } from './renters'
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   /** Rises with each message of a conversation, in the order they were stored. */
   position: z.int(),
@@ -19,7 +19,7 @@ export const messageSchema = z.object({
 })
 export type Message = z.infer<typeof messageSchema>
 
-export const conversationSchema = z.object({
+const conversationSchema = z.object({
   id: z.string(),
   business_id: z.string(),
   renter_id: z.string(),

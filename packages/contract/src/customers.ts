@@ -9,7 +9,7 @@ const optionalPhone = pastedText(LIMITS.nameLength).transform((phone) => phone |
 export const customerBody = z.object({ name: requiredText(LIMITS.nameLength), phone: optionalPhone.nullish() })
 
 /** Someone who rents from one business directly. Its id is the `renter_id` of their bookings. */
-export const customerSchema = z.object({
+const customerSchema = z.object({
   id: z.string(),
   name: z.string(),
   phone: z.string().nullable(),

@@ -21,7 +21,7 @@ export const directBookingFields = timesQuery.extend({
   notes: optionalText(LIMITS.noteLength),
 })
 
-export const availableCarSchema = z.object({
+const availableCarSchema = z.object({
   car_model_id: z.string(),
   /** Best first. */
   unit_options: z.array(unitOptionSchema),

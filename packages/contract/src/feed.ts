@@ -3,7 +3,7 @@ import { bookingSchema } from './bookings'
 import { defineEndpoints } from './endpoint'
 import { pageQuery } from './fields'
 
-export const feedItemSchema = z.discriminatedUnion('kind', [
+const feedItemSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('booking'), id: z.string(), state: bookingSchema.shape.state }),
   z.object({ kind: z.literal('message'), id: z.string(), conversation_id: z.string() }),
 ])

@@ -5,7 +5,7 @@ import { LIMITS } from './limits'
 
 const bookings = z.array(bookingSchema)
 
-export const homeSchema = z.object({
+const homeSchema = z.object({
   requests: bookings,
   /** Bookings whose renter waits for an answer about other dates. */
   changes: bookings,

@@ -5,7 +5,7 @@ import { idField, integerIn, optionalText } from './fields'
 import { LIMITS } from './limits'
 import { renterSchema } from './renters'
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   id: z.string(),
   booking_id: z.string(),
   business_id: z.string(),
@@ -16,7 +16,7 @@ export const reviewSchema = z.object({
 })
 export type Review = z.infer<typeof reviewSchema>
 
-export const renterProfileSchema = renterSchema.extend({
+const renterProfileSchema = renterSchema.extend({
   /** `direct` for the business's own customer. */
   source: bookingSourceSchema,
   /**

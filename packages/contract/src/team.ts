@@ -3,7 +3,7 @@ import { meSchema, roleSchema } from './accounts'
 import { defineEndpoints } from './endpoint'
 import { emailField, pageOf, pageQuery } from './fields'
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   id: z.string(),
   business_id: z.string(),
   user_id: z.string().nullable(),
@@ -15,7 +15,7 @@ export const memberSchema = z.object({
 export type Member = z.infer<typeof memberSchema>
 
 /** An open invitation, as its invitee sees it. `id` is the member's. */
-export const invitationSchema = z.object({
+const invitationSchema = z.object({
   id: z.string(),
   business_name: z.string(),
   business_city: z.string(),
@@ -24,7 +24,7 @@ export const invitationSchema = z.object({
 })
 export type Invitation = z.infer<typeof invitationSchema>
 
-export const deletionRequestSchema = z.object({
+const deletionRequestSchema = z.object({
   id: z.string(),
   user_id: z.string(),
   /** Null once it has been erased. */

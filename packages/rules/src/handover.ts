@@ -17,7 +17,7 @@ export interface HeldTime extends Span, DayRange {
   bookedFrom: number
 }
 
-export const UNDO_WINDOW_MS = DAY_MS
+const UNDO_WINDOW_MS = DAY_MS
 
 /**
  * What a booking holds of the unit at this place among its custodies. The overdue stretch is not part of it, since

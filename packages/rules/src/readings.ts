@@ -1,9 +1,9 @@
 import { DAY_MS } from './days'
 
 /** More than a car covers in a day, even with two drivers on a toll road. */
-export const MOST_KM_A_DAY = 1500
+const MOST_KM_A_DAY = 1500
 /** What a car may gather between two rentals: the workshop, a delivery, the owner's own trip. */
-export const MOST_KM_BETWEEN_RENTALS = 2000
+const MOST_KM_BETWEEN_RENTALS = 2000
 
 /** Why an odometer reading is probably a slip. It may still be true, so the app asks and the server takes it. */
 export type ReadingDoubt = 'lower' | 'too_far'

@@ -22,7 +22,7 @@ export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
   sql`k.car_model_id = c.id and ${notEndedBefore(from)} and k.first_day <= ${to}`
 
 /** A row of `holds h` as the rules take it. */
-export const HOLD_COLUMNS = sql`
+const HOLD_COLUMNS = sql`
   h.booking_id as id, h.car_unit_id as "unitId", h.state,
   ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
   h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt", h.is_direct as "isDirect"`
@@ -136,19 +136,6 @@ const byModel = (rows: StockRow[]): StockOf => {
   return (carId) => stocks.get(carId) ?? NO_STOCK
 }
 
-/** The figures of some models on some days. One statement, so one consistent picture even without the lock. */
-export const loadStocks = async (
-  { db, businessId, clock }: Scope,
-  carIds: string[],
-  range: DayRange,
-): Promise<StockOf> => {
-  const which = carIds.length === 1 ? sql`c.id = ${carIds[0]}` : sql`c.id = any(${carIds})`
-  const { rows } = await sql<StockRow>`
-    select c.id, ${stockColumns({ range, past: range.from < clock.today })}
-    from car_models c where c.business_id = ${businessId} and ${which}`.execute(db)
-  return byModel(rows)
-}
-
 type Asked = Required<Horizon> & { businessId: string }
 
 const readOneAhead = prepared((values: Asked & { carId: string }) => sql<Stock>`
@@ -156,7 +143,8 @@ const readOneAhead = prepared((values: Asked & { carId: string }) => sql<Stock>`
   where c.business_id = ${values.businessId} and c.id = ${values.carId}`)
 
 const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
-  select c.id, ${plannerColumns(values)} from car_models c where c.business_id = ${values.businessId} and c.deleted_at is null`)
+  select c.id, ${plannerColumns(values)} from car_models c
+  where c.business_id = ${values.businessId} and c.deleted_at is null`)
 
 const readOfferedAhead = prepared((values: Required<Horizon> & { carIds: string[] }) => sql<StockRow>`
   select c.id, ${plannerColumns(values)} from car_models c where c.id = any(${values.carIds})`)
