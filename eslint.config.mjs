@@ -6,6 +6,8 @@ import tseslint from 'typescript-eslint'
 
 const tests = ['**/__tests__/**', 'e2e/**', 'testing/**']
 
+const MOST_COLUMNS = 120
+
 /** The app goes one way: screen → component → hook → service. Each layer lists what it may not import. */
 const APP = {
   screens: { group: ['@/screens/*'], message: 'Only navigation/ shows screens.' },
@@ -80,6 +82,17 @@ export default [
     files: ['**/*.ts', '**/*.tsx'],
     ignores: tests,
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['backend/{src,scripts}/**', 'packages/*/src/**', 'mobile/**'],
+    // A released migration is never edited.
+    ignores: [...tests, 'backend/src/database/migrations/0001-initial.ts'],
+    rules: { '@stylistic/max-len': ['error', { code: MOST_COLUMNS }] },
+  },
+  {
+    // A sentence stays whole, to be searched for and translated.
+    files: ['mobile/lang/{en,id}/**'],
+    rules: { '@stylistic/max-len': ['error', { code: MOST_COLUMNS, ignoreStrings: true }] },
   },
   {
     files: ['mobile/**'],

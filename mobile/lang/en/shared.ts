@@ -22,7 +22,10 @@ export const shared = {
     busyFor: 'The server is busy. Try again in %{wait}.',
     showMore: 'Show %{count} more',
     moreFailed: 'Could not load the rest. Retry',
-    tooManyImages: { one: 'There was room for only 1 more photo', other: 'There was room for only %{count} more photos' },
+    tooManyImages: {
+      one: 'There was room for only 1 more photo',
+      other: 'There was room for only %{count} more photos',
+    },
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     discardTitle: 'Discard your changes?',
@@ -32,7 +35,14 @@ export const shared = {
     unsafeTitle: 'This build has no secure server',
     unsafeMessage: 'It was built for %{url}. Build it again with API_URL set to an https:// address.',
   },
-  tabs: { Home: 'Home', Fleet: 'Fleet', Bookings: 'Bookings', Chats: 'Chats', Statistics: 'Statistics', unread: '%{tab}, %{count} unread' },
+  tabs: {
+    Home: 'Home',
+    Fleet: 'Fleet',
+    Bookings: 'Bookings',
+    Chats: 'Chats',
+    Statistics: 'Statistics',
+    unread: '%{tab}, %{count} unread',
+  },
   states: {
     requested: 'Requested',
     accepted: 'Accepted',

@@ -35,7 +35,14 @@ export const shared: Translation<typeof english> = {
     unsafeTitle: 'Versi ini tidak memakai server yang aman',
     unsafeMessage: 'Aplikasi dibuat untuk %{url}. Buat ulang dengan API_URL berisi alamat https://.',
   },
-  tabs: { Home: 'Beranda', Fleet: 'Armada', Bookings: 'Pesanan', Chats: 'Obrolan', Statistics: 'Statistik', unread: '%{tab}, %{count} belum dibaca' },
+  tabs: {
+    Home: 'Beranda',
+    Fleet: 'Armada',
+    Bookings: 'Pesanan',
+    Chats: 'Obrolan',
+    Statistics: 'Statistik',
+    unread: '%{tab}, %{count} belum dibaca',
+  },
   states: {
     requested: 'Diajukan',
     accepted: 'Diterima',

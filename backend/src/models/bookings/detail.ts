@@ -20,7 +20,9 @@ export interface Rival extends Stay {
   platform_fee: number
 }
 
-export type DetailRow = BookingView & BookingRecord & Pick<BookingDetail, 'review' | 'last_odometer' | 'requested_car'> & {
+export type DetailRow = BookingView & BookingRecord
+  & Pick<BookingDetail, 'review' | 'last_odometer' | 'requested_car'>
+  & {
   renter_profile: Renter
   events: (Omit<BookingEvent, 'at'> & { at: number })[]
   /** The plate of each of its uses. */
@@ -47,15 +49,18 @@ interface Asked {
 
 const readDetail = prepared(({ businessId, bookingId, today, now }: Asked) => sql<DetailRow>`
   select ${RECORD_COLUMNS}, ${sql.join(summaries(today))}, ${OWN_REVIEW}, ${EVENTS} as events,
-    (select to_json(r) from (select ${sql.join(RENTER_COLUMNS.map(sql.ref))} from renters where id = b.renter_id) r) as renter_profile,
-    (select json_build_object('make', make, 'model', model) from car_models where id = b.requested_car_model_id) as requested_car,
+    (select to_json(r) from (select ${sql.join(RENTER_COLUMNS.map(sql.ref))} from renters where id = b.renter_id) r)
+      as renter_profile,
+    (select json_build_object('make', make, 'model', model) from car_models where id = b.requested_car_model_id)
+      as requested_car,
     (select json_agg(plate order by h.position) from holds h join car_units u on u.id = h.car_unit_id
       where h.booking_id = b.id) as plates,
     ${lastOdometer(sql`b.car_unit_id`)} as last_odometer,
     case when b.state in ('requested', 'accepted', 'picked_up') then ${stockAround(today)} end as stock,
     case when b.state = 'requested' then (
       select ${jsonRows(sql`
-        select b.id, ${RENTER_NAME}, b.total, b.platform_fee, ${epochMs('b.start_at')} as start, ${epochMs('b.end_at')} as "end",
+        select b.id, ${RENTER_NAME}, b.total, b.platform_fee,
+          ${epochMs('b.start_at')} as start, ${epochMs('b.end_at')} as "end",
           b.first_day as "from", b.last_day as "to"
         from bookings b where b.business_id = own.business_id and ${pendingAt(now)} and b.id <> own.id
           and b.car_model_id = own.car_model_id and b.first_day <= own.last_day + 1 and b.last_day >= own.first_day - 1
@@ -64,7 +69,10 @@ const readDetail = prepared(({ businessId, bookingId, today, now }: Asked) => sq
   from bookings b where b.id = ${bookingId} and b.business_id = ${businessId}`)
 
 /** One statement, so the booking and the stock around it are of the same instant. */
-export const findBookingDetail = async ({ db, businessId, clock }: Scope, bookingId: string): Promise<DetailRow | undefined> =>
+export const findBookingDetail = async (
+  { db, businessId, clock }: Scope,
+  bookingId: string,
+): Promise<DetailRow | undefined> =>
   (await readDetail(db, { businessId, bookingId, today: clock.today, now: iso(clock.now) }))[0]
 
 export interface BriefBooking {

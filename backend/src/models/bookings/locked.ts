@@ -30,7 +30,12 @@ export const stockAround = (today: Day): RawBuilder<Stock | null> =>
   plannerStock(sql`b.car_model_id`, { today, endedSince: sql`(case when b.source = 'direct' then b.first_day end)` })
 
 export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecord): number | null =>
-  undoDeadline({ state, enteredAt: Date.parse(entered_at ?? end_at), end: Date.parse(end_at), swapped: uses.length > 1 })
+  undoDeadline({
+    state,
+    enteredAt: Date.parse(entered_at ?? end_at),
+    end: Date.parse(end_at),
+    swapped: uses.length > 1,
+  })
 
 /** These get their model's stock with the booking, which saves a statement while the lock is held. */
 const NEED_STOCK = { accept: true, change_unit: true, pickup: true, swap: true, undo: true } as const
@@ -54,8 +59,12 @@ interface Target {
 const takeTurn = prepared(({ bookingId }: Target) =>
   sql`${SENT_AHEAD} select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
 
-const lockItsModels = prepared(({ businessId, bookingId, unitId }: Target) => sql`${SENT_AHEAD} ${lockModels(businessId, sql`
-  id in ((select car_model_id from bookings where id = ${bookingId}), (select car_model_id from car_units where id = ${unitId}))`)}`)
+const lockItsModels = prepared(({ businessId, bookingId, unitId }: Target) => {
+  const isItsModel = sql`id in (
+    (select car_model_id from bookings where id = ${bookingId}),
+    (select car_model_id from car_units where id = ${unitId}))`
+  return sql`${SENT_AHEAD} ${lockModels(businessId, isItsModel)}`
+})
 
 /** The row is locked too, against the job that records expiries. */
 const selectLocked = ({ businessId, bookingId }: Target, stock: RawBuilder<unknown>): RawBuilder<BookingRecord> => sql`

@@ -15,7 +15,9 @@ export interface Summaries {
   plate: string | null
   renter: [name: string, photo: string | null]
   car: [make: string, model: string, year: string, photo: string | null]
-  /** While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back if it is out. */
+  /**
+   * While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back if it is out.
+   */
   unit_blocks: Omit<StockBlock, 'unitId'>[] | null
   unit_due_at: string | null
 }
@@ -29,9 +31,11 @@ type SummaryColumn = { [Name in keyof Summaries]: AliasedRawBuilder<Summaries[Na
 /** What `toBooking` needs beside the row `b` itself. */
 export const summaries = (today: Day): SummaryColumn[] => [
   sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
-  sql<Summaries['renter']>`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
+  sql<Summaries['renter']>`(
+    select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
   sql<Summaries['car']>`(
-    select to_json(array[make, model, year::text, photos[1]]) from car_models where id = b.car_model_id limit 1)`.as('car'),
+    select to_json(array[make, model, year::text, photos[1]])
+    from car_models where id = b.car_model_id limit 1)`.as('car'),
   sql<Summaries['unit_blocks']>`case when b.state = 'accepted' then (
     select json_agg(json_build_object('from', first_day, 'to', last_day))
     from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`.as('unit_blocks'),
@@ -52,7 +56,8 @@ export const priceLinesOf = (row: BookingRow): PriceLine[] =>
   row.price_lines ?? [{ from: row.first_day, days: row.billed_days, daily_price: row.daily_price }]
 
 /** Its state now: an unanswered request is expired from its deadline on, whatever is stored. */
-export const stateOf = (row: BookingRow, now: number): BookingState => stateAt(row.state, Date.parse(row.expires_at), now)
+export const stateOf = (row: BookingRow, now: number): BookingState =>
+  stateAt(row.state, Date.parse(row.expires_at), now)
 
 export const requestedCarOf = (row: BookingRow): string => row.requested_car_model_id ?? row.car_model_id
 
@@ -95,7 +100,12 @@ export const toBooking = (row: BookingView, clock: Clock): Booking => {
     renter_note: row.renter_note,
     total: row.total,
     platform_fee: row.platform_fee,
-    price: { days: row.billed_days, daily_price: row.daily_price, driver_price: row.driver_price, lines: priceLinesOf(row) },
+    price: {
+      days: row.billed_days,
+      daily_price: row.daily_price,
+      driver_price: row.driver_price,
+      lines: priceLinesOf(row),
+    },
     change: changeOf(row, clock.now),
     created_at: row.created_at,
     expires_at: row.expires_at,

@@ -62,11 +62,13 @@ const withHoldsAndEvent = (values: Written, row: RawBuilder<unknown>): RawBuilde
   released as (delete from holds where booking_id = (select id from b) and position >= ${values.holdCount}),
   held as (
     insert into holds select h.* from b, json_populate_recordset(null::holds, ${values.holds}) h
-    on conflict (booking_id, position) do update set (${columnList(HOLD_FACTS)}) = (${columnList(HOLD_FACTS, 'excluded.')})
+    on conflict (booking_id, position)
+    do update set (${columnList(HOLD_FACTS)}) = (${columnList(HOLD_FACTS, 'excluded.')})
     returning car_unit_id, first_day
   ),
   back_dated as (
-    update car_units u set added_on = held.first_day from held where u.id = held.car_unit_id and u.added_on > held.first_day
+    update car_units u set added_on = held.first_day from held
+    where u.id = held.car_unit_id and u.added_on > held.first_day
   ),
   event as (
     insert into booking_events (booking_id, ${columnList(EVENT_FACTS)})
@@ -84,7 +86,13 @@ const update = prepared((values: Written) =>
 
 const updateAhead = prepared((values: Written) => sql`${SENT_AHEAD} ${updating(values)} select`)
 
-const toWrite = ({ businessId, clock }: Scope, bookingId: string, columns: object, holds: HoldsTable[], event: EventRow): Written => ({
+const toWrite = (
+  { businessId, clock }: Scope,
+  bookingId: string,
+  columns: object,
+  holds: HoldsTable[],
+  event: EventRow,
+): Written => ({
   businessId,
   bookingId,
   today: clock.today,
@@ -162,7 +170,12 @@ const withMails = async (scope: Scope, kind: EventRow['kind'], booking: Booking)
 }
 
 /** Changes a booking, and gives it as it then is. */
-export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Actor, entry: Entry): Promise<Booking> => {
+export const saveBooking = async (
+  scope: Scope,
+  before: BookingRecord,
+  actor: Actor,
+  entry: Entry,
+): Promise<Booking> => {
   const { db, businessId, clock } = scope
   const { kind, uses = before.uses, position = -1 } = entry
   const given = Object.entries(entry.set ?? {}).filter(([, value]) => value !== undefined)
@@ -178,7 +191,8 @@ export const saveBooking = async (scope: Scope, before: BookingRecord, actor: Ac
   if (KINDS_TRACED.includes(kind)) {
     event.changes = differences(withReadings(before, before.uses.at(position)), withReadings(after, uses.at(position)))
   }
-  const holds = holdRows({ ...stayOf(after), id: before.id, businessId, isDirect: before.source === 'direct' }, uses, clock.zone)
+  const isDirect = before.source === 'direct'
+  const holds = holdRows({ ...stayOf(after), id: before.id, businessId, isDirect }, uses, clock.zone)
   const [summarised] = await update(db, toWrite(scope, before.id, columns, holds, event))
   return withMails(scope, kind, toBooking(Object.assign(after, found(summarised)), clock))
 }
@@ -193,7 +207,11 @@ export interface Placement {
 export type MovedBooking = Pick<Booking, 'id' | 'business_id' | 'source' | 'state'>
 
 /** Gives the accepted bookings that a plan moves their new units. The write that follows waits for them all. */
-export const applyMoves = async (scope: Scope, actor: Actor, { carId, stock, plan }: Placement): Promise<MovedBooking[]> => {
+export const applyMoves = async (
+  scope: Scope,
+  actor: Actor,
+  { carId, stock, plan }: Placement,
+): Promise<MovedBooking[]> => {
   const { db, businessId, clock } = scope
   const moved: MovedBooking[] = []
   for (const { bookingId, toUnitId } of plan.moves) {
@@ -201,7 +219,12 @@ export const applyMoves = async (scope: Scope, actor: Actor, { carId, stock, pla
     const holds = holdRows({ ...hold, businessId }, [promisedUnit(carId, toUnitId)], clock.zone)
     const event = { ...eventBy(scope, actor, 'unit_changed'), car_unit_id: toUnitId }
     await updateAhead(db, toWrite(scope, bookingId, { car_unit_id: toUnitId }, holds, event))
-    moved.push({ id: bookingId, business_id: businessId, source: hold.isDirect ? 'direct' : 'marketplace', state: 'accepted' })
+    moved.push({
+      id: bookingId,
+      business_id: businessId,
+      source: hold.isDirect ? 'direct' : 'marketplace',
+      state: 'accepted',
+    })
   }
   return moved
 }
@@ -214,7 +237,8 @@ export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBook
   const { id, car_model_id, car_unit_id } = booking
   const state = car_unit_id ? 'accepted' : 'requested'
   const uses = car_unit_id ? [promisedUnit(car_model_id, car_unit_id)] : []
-  const holds = holdRows({ ...stayOf(booking), id, businessId, isDirect: booking.source === 'direct' }, uses, clock.zone)
+  const isDirect = booking.source === 'direct'
+  const holds = holdRows({ ...stayOf(booking), id, businessId, isDirect }, uses, clock.zone)
   const columns = { source: 'marketplace', ...booking, business_id: businessId, state }
   const values = toWrite(scope, id, columns, holds, { ...eventBy(scope, actor, state), car_unit_id })
   const names = sql.join(Object.keys(columns).sort().map(sql.ref))
