@@ -26,9 +26,13 @@ export const SESSION_OPTIONS = [
 const { builtins } = pg.types
 const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date
 
-/** `2027-03-03 02:00:00.5+00` is ISO but for its punctuation, and going through a `Date` costs a tenth of a list's time. */
+/**
+ * `2027-03-03 02:00:00.5+00` is ISO but for its punctuation, and going through a `Date` costs a tenth of a list's time.
+ */
 const isoInstant = (text: string): string =>
-  text.endsWith('+00') ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z` : parseInstant(text).toISOString()
+  text.endsWith('+00')
+    ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`
+    : parseInstant(text).toISOString()
 
 /** Rows come back as the API sends them: days and instants as ISO text, money as numbers. */
 const types = new pg.TypeOverrides()
@@ -43,7 +47,8 @@ const statementNames = new Map<string, string>()
 
 /** Planning costs more than running most of our statements, so each connection prepares them once. */
 const statementName = (text: string, values: unknown[]): string | undefined => {
-  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED && values.length > 0 && values.length <= MOST_PREPARED_VALUES) {
+  const isWorthPreparing = values.length > 0 && values.length <= MOST_PREPARED_VALUES
+  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED && isWorthPreparing) {
     statementNames.set(text, `s${statementNames.size}`)
   }
   return statementNames.get(text)
@@ -96,7 +101,10 @@ const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
     }
     return unanswered.length === 0 ? answer : Promise.all([...unanswered.splice(0), answer]).then(() => answer)
   }
-  return { query: query as unknown as PostgresPoolClient['query'], release: (discard?: boolean) => client.release(discard) }
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: (discard?: boolean) => client.release(discard),
+  }
 }
 
 /** A pool whose lost connections are logged and replaced, where pg would crash the process. */
@@ -108,7 +116,10 @@ export const createPool = (config: pg.PoolConfig): pg.Pool =>
 const PLAN_LIFE_MS = 10_000
 const plannedAt = new WeakMap<pg.PoolClient, number>()
 
-/** A prepared statement keeps its plan until its tables are next analysed, and one made for ten rows reads all of a million. */
+/**
+ * A prepared statement keeps its plan until its tables are next analysed,
+ * and one made for ten rows reads all of a million.
+ */
 const checkOut = async (pool: pg.Pool): Promise<PostgresPoolClient> => {
   const client = await pool.connect().catch(outOfReach)
   const wrapped = wrapClient(client)
@@ -129,4 +140,5 @@ export const connect = (config: pg.PoolConfig): Db => {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: wrapped }) })
 }
 
-export const violates = (error: unknown, constraint: string): boolean => isRefusal(error) && error.constraint === constraint
+export const violates = (error: unknown, constraint: string): boolean =>
+  isRefusal(error) && error.constraint === constraint

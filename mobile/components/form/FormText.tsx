@@ -10,9 +10,9 @@ export interface Bound<Typed extends FieldValues, Values> {
 export type FormTextProps<Typed extends FieldValues, Values> = Bound<Typed, Values>
   & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error'>
   & {
-  /** Shows no error until the field has been left or the form sent. */
-  patient?: boolean
-}
+    /** Shows no error until the field has been left or the form sent. */
+    patient?: boolean
+  }
 
 const FormText = <Typed extends FieldValues, Values>({
   control, name, patient, ...props

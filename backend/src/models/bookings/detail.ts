@@ -23,14 +23,14 @@ export interface Rival extends Stay {
 export type DetailRow = BookingView & BookingRecord
   & Pick<BookingDetail, 'review' | 'last_odometer' | 'requested_car'>
   & {
-  renter_profile: Renter
-  events: (Omit<BookingEvent, 'at'> & { at: number })[]
-  /** The plate of each of its uses. */
-  plates: string[] | null
-  /** While it could still be given a unit. */
-  stock: Stock | null
-  rivals: Rival[] | null
-}
+    renter_profile: Renter
+    events: (Omit<BookingEvent, 'at'> & { at: number })[]
+    /** The plate of each of its uses. */
+    plates: string[] | null
+    /** While it could still be given a unit. */
+    stock: Stock | null
+    rivals: Rival[] | null
+  }
 
 const RENTER_NAME = sql`(select display_name from renters where id = b.renter_id) as renter_name`
 
