@@ -97,12 +97,12 @@ const mayMove = (world, claim, hold, before, after) => !waitsForOverdue(world, h
   || (claim.kind === 'rescue' && hold.start > claim.start)
 
 /** Every arrangement that passes both tests, as a list of holds that starts with the wanted one. */
-export function* arrangements(world, claim, unitsFor = () => unitsOf(world, claim.car)) {
+export const arrangements = function* (world, claim, unitsFor = () => unitsOf(world, claim.car)) {
   const around = holdsAround(world, claim)
   const { before, movable, fixed } = around
   const isClear = (hold, placed) => [...fixed, ...placed].every((other) => !clash(world, hold, other))
 
-  function* placeRest(placed) {
+  const placeRest = function* (placed) {
     const [wanted] = placed
     const next = movable[placed.length - 1]
     if (!next) {
