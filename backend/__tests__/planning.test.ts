@@ -155,3 +155,13 @@ it('naming a booking\'s own unit changes nothing, and is refused once that unit 
   await yard.block(0, '2027-03-11')
   expect(await stay()).toBe('unit_unavailable')
 })
+
+it('an old no-show gets no unit whose past rentals would leave it no turnaround', async () => {
+  await ok(yard.owner.patch('/business', { turnaround_minutes: 180 }))
+  const noShow = await yard.accepted(march(4, '13:00'), march(4, '18:00'), 0)
+  const earlier = await yard.out(march(4, '08:00'), march(4, '12:00'), 1)
+  await server.setClock(march(10))
+  await ok(yard.act(earlier, 'return', { odometer_in: 1100, returned_at: march(4, '12:00') }))
+  expect((await yard.read(noShow)).unit_options).toEqual([])
+  expect(await outcome(yard.act(noShow, 'unit', { unit_id: yard.unit(1) }))).toBe('unit_unavailable')
+})

@@ -1,5 +1,5 @@
 import type { Booking, Checked, endpoints } from '@rental/contract'
-import { dayOf, type Span, totalAfterChange } from '@rental/rules'
+import { type Span, totalAfterChange } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
 import type { Membership } from '../../models/accounts/sessions'
 import { type BookingRecord, findRecord, requireState } from '../../models/bookings/locked'
@@ -13,7 +13,7 @@ import { ApiError, found, invalid } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { actOnBooking, type Desk } from './actOnBooking'
 import { datesWant, requireChangeable } from './dateChecks'
-import { acceptRefusal, requirePlan, showPlan } from './planning'
+import { acceptRefusal, endedSinceFor, requirePlan, showPlan } from './planning'
 
 type NewDates = Checked<typeof endpoints.changeDates, 'body'>
 
@@ -55,7 +55,7 @@ const columnsFor = async (scope: Scope, booking: BookingRecord, sent: NewDates):
 const placeDates = async (scope: Scope, booking: BookingRecord, span: Span, makeRoom?: boolean): Promise<Placement> => {
   const carId = booking.car_model_id
   const want = datesWant(booking, span, scope.clock)
-  const stock = await loadStockAhead(scope, carId, want.clearOfEnded ? dayOf(span.start, scope.clock.zone) : null)
+  const stock = await loadStockAhead(scope, carId, endedSinceFor(booking, want.from))
   return { carId, stock, plan: await requirePlan(scope, stock, want, { makeRoom, refusal: 'no_unit_free' }) }
 }
 

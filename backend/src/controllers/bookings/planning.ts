@@ -103,9 +103,9 @@ export const unitWant = (booking: BookingRecord, carId: string, clock: Clock): W
   }
 }
 
-/** The first day from which a booking must be clear of ended holds, if it must. */
-export const endedSinceFor = (booking: BookingRecord): string | null =>
-  (booking.source === 'direct' ? booking.first_day : null)
+/** The first day from which ended holds can be in a booking's way. Only an accepted one claims time long past. */
+export const endedSinceFor = (booking: BookingRecord, firstDay = booking.first_day): string | null =>
+  (booking.state === 'accepted' ? firstDay : null)
 
 /** Why neither a request nor a renter's change can be accepted, whatever the stock. */
 export const acceptRefusal = (

@@ -25,9 +25,11 @@ export const RECORD_COLUMNS = sql`
   case when b.state in ('picked_up', 'returned') then (
     select max(at) from booking_events where booking_id = b.id and kind = b.state) end as entered_at`
 
-/** The planner's stock of the model of the booking `b`. A direct booking must also be clear of ended holds. */
-export const stockAround = (today: Day): RawBuilder<Stock | null> =>
-  plannerStock(sql`b.car_model_id`, { today, endedSince: sql`(case when b.source = 'direct' then b.first_day end)` })
+/** The planner's stock of the model of the booking `b`, with the ended holds on any past days that it claims. */
+export const stockAround = (today: Day): RawBuilder<Stock | null> => plannerStock(sql`b.car_model_id`, {
+  today,
+  endedSince: sql`(case when b.state = 'accepted' and b.first_day <= ${today} then b.first_day end)`,
+})
 
 export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecord): number | null =>
   undoDeadline({

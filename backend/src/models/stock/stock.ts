@@ -97,7 +97,7 @@ export const stockColumns = ({ range, past, onlyOn, notes }: StockQuery): RawBui
 
 export interface Horizon {
   today: Day
-  /** For a booking that must be clear of ended holds: its first day. */
+  /** For a booking that may claim days that have passed: its first day. */
   endedSince?: Day | RawBuilder<unknown> | null
 }
 
