@@ -74,7 +74,10 @@ const startProxy = async (serverUrl) => {
     const answer = fate?.status ? fate : await forward(request, sent)
     Object.assign(record, { status: answer.status, body: String(answer.body) })
     if (held && request.method === 'GET' && isApiCall(path)) {
+      // Only the body waits. Until Chromium has seen `no-store`, it keeps a write to the same address waiting for 20 s.
+      response.writeHead(answer.status, answer.headers).flushHeaders()
       await once(held.signal, 'abort')
+      return response.end(answer.body)
     }
     return (LOSSES[fate] ?? deliver)(response, answer)
   }
@@ -109,9 +112,7 @@ const startProxy = async (serverUrl) => {
 
 /** Tests whose page reaches the server through the proxy: the fixture `network`, since `proxy` is Playwright's. */
 export const test = base.extend({
-  network: async ({ context, server }, use) => {
-    // Any route turns off Chromium's cache, which makes a write wait 20 s behind a held read of the same address.
-    await context.route('**/unused', (route) => route.abort())
+  network: async ({ server }, use) => {
     const proxy = await startProxy(server.url)
     await use(proxy)
     proxy.stop()

@@ -288,7 +288,7 @@ test('sold-out days open the editor, and an idle unit its timeline', async ({ ap
   await expect(app.field('To')).toHaveValue('2027-03-21')
   await app.button('Back').click()
   await app.button(/B 2 AV.*11 days.*3 – 13 Mar/).click()
-  await expect(page).toHaveURL(new RegExp(`cars/${avanza.id}/timeline\\?unitId=${avanza.units[1].id}`))
+  await expect(page).toHaveURL(new RegExp(`fleet/timeline\\?carId=${avanza.id}&unitId=${avanza.units[1].id}`))
 })
 
 test('the exports download files that a spreadsheet can read', async ({ app, clock, page, server }) => {

@@ -92,7 +92,7 @@ const offeredDaySchema = z.object({
 
 /** What the marketplace sees of a booking. A new field stays with the business until it is listed here. */
 export const marketplaceBookingSchema = bookingSchema.pick({
-  id: true, reference: true, source: true, business_id: true, renter_id: true, renter: true, conversation_id: true,
+  id: true, reference: true, source: true, business_id: true, renter_id: true, renter: true,
   car_model_id: true, requested_car_model_id: true, car: true, car_unit_id: true, plate: true,
   start_at: true, end_at: true, with_driver: true, change: true,
   delivery_lat: true, delivery_lng: true, delivery_address: true, renter_note: true,
