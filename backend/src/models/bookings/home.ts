@@ -39,7 +39,8 @@ const endsIn = (moment: Moment, from: string, to: string): Rows =>
 
 /**
  * The accepted bookings that the rule may find at risk: those near a block of their unit, or soon due on an overdue
- * one. It starts from the blocks and the overdue cars, which are few. `offset 0` holds the database to that order.
+ * one. It starts from the blocks and the overdue cars, which are few. `offset 0` holds the database to that order,
+ * and to the index that has the days.
  */
 const maybeAtRisk = ({ businessId, now, today, lastDayAtRisk }: Moment): Rows => sql`
   select distinct h.booking_id as id, h.from_at as due_at from (
@@ -49,10 +50,10 @@ const maybeAtRisk = ({ businessId, now, today, lastDayAtRisk }: Moment): Rows =>
     select car_unit_id, ${today}::date, ${lastDayAtRisk}::date
     from bookings where business_id = ${businessId} and state = 'picked_up' and end_at <= ${now}
   ) gone cross join lateral (
-    select booking_id, from_at from holds
-    where car_unit_id = gone.car_unit_id and state = 'accepted'
-      and last_day >= gone.first_day and first_day <= gone.last_day
-    offset 0) h`
+    select booking_id, from_at, state from holds
+    where car_unit_id = gone.car_unit_id and last_day >= gone.first_day and first_day <= gone.last_day
+    offset 0) h
+  where h.state = 'accepted'`
 
 /** The three lists that a limit cuts. */
 const handovers = (moment: Moment): Record<keyof Home['counts'], Rows> => {

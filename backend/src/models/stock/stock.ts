@@ -146,8 +146,9 @@ const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
   select c.id, ${plannerColumns(values)} from car_models c
   where c.business_id = ${values.businessId} and c.deleted_at is null`)
 
+/** The ids are a subquery, since the database plans each call anew when it can see how few they are. */
 const readOfferedAhead = prepared((values: Required<Horizon> & { carIds: string[] }) => sql<StockRow>`
-  select c.id, ${plannerColumns(values)} from car_models c where c.id = any(${values.carIds})`)
+  select c.id, ${plannerColumns(values)} from car_models c where c.id = any((select ${values.carIds}::uuid[])::uuid[])`)
 
 /** One model's stock, for the planner. */
 export const loadStockAhead = async (
