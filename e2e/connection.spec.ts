@@ -105,13 +105,16 @@ test('a busy server says how long to wait, and Retry then works', async ({ app, 
   const refusal = (status, code, seconds) =>
     ({ status, headers: { 'retry-after': seconds }, body: JSON.stringify({ code, message: 'Wait' }) })
   const { owner, booking } = await createChat(server)
+  // A socket that connects late would refetch the list, and do Retry's work.
+  network.cutSocket()
   network.fate = (call) => call === 'GET /staff' && refusal(503, 'unavailable', '30')
   await app.open(owner, 'settings/staff')
   await expect(app.text('The server is busy. Try again in 30 s.')).toBeVisible()
-  network.mend()
+  network.fate = () => undefined
   await app.button('Retry').click()
   await expect(app.text(owner.email)).toBeVisible()
 
+  network.mend()
   network.fate = (call) => call.endsWith('/accept') && refusal(429, 'rate_limited', '90')
   await app.open(owner, `bookings/${booking.id}`)
   await app.button('Accept').click()

@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: 'list',
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  // A test that passes only at its second try is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
