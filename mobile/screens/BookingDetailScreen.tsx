@@ -1,4 +1,4 @@
-import { ACTIVE_STATES, type BookingState } from '@rental/rules'
+import { type BookingState, isActive } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import QueryState from '@/components/base/QueryState'
 import Screen from '@/components/base/Screen'
@@ -35,7 +35,7 @@ const BookingDetail = ({ id }: { id: string }): ReactElement => {
     onPick: setPicked,
     onOpen: (name) => setDialog({ name, state: booking.state }),
   }
-  const actions = detail && ACTIVE_STATES.some((state) => state === detail.standing.state) && (
+  const actions = detail && isActive(detail.standing.state) && (
     <MainActions {...detail} />
   )
   const notice = booking && alreadyHandled && <AlreadyHandled booking={booking} />

@@ -1,5 +1,7 @@
 import { type Booking, type DateChange, isWithdrawn } from '@rental/contract'
-import { type BookingState, EARLY_PICKUP_MS, isNoShow, isOverdue, pickupTimingProblem, stateAt } from '@rental/rules'
+import {
+  type BookingState, EARLY_PICKUP_MS, isNoShow, isOverdue, pickupTimingProblem, spanOfTimes, stateAt,
+} from '@rental/rules'
 
 /** What the clock makes of a booking, which may be ahead of the server's last answer. */
 export interface Standing {
@@ -38,7 +40,7 @@ const troubleOf = ({ state, start_at, end_at }: Booking, now: number): Standing[
 
 export const standingOf = (booking: Booking, now: number): Standing => {
   const trouble = troubleOf(booking, now)
-  const timing = pickupTimingProblem({ start: Date.parse(booking.start_at), end: Date.parse(booking.end_at) }, now)
+  const timing = pickupTimingProblem(spanOfTimes(booking), now)
   const state = stateAt(booking.state, Date.parse(booking.expires_at), now)
   return {
     state,

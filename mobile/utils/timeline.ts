@@ -1,5 +1,5 @@
 import type { Block, Timeline, TimelineCar, TimelineHold, TimelineUnit } from '@rental/contract'
-import { addDays, DAY_MS, type DayRange, type Span, startOfDay, wallClock } from '@rental/rules'
+import { DAY_MS, type DayRange, type Span, spanOfDays, wallClock } from '@rental/rules'
 import { nameMatches, plateMatches } from '@/utils/carSearch'
 
 export type TimelineScale = 'days' | 'hours'
@@ -31,9 +31,6 @@ export interface Gap extends Span {
   /** False where only the days on show end. */
   endsAtBar: boolean
 }
-
-export const spanOfDays = ({ from, to }: DayRange, zone: string): Span =>
-  ({ start: startOfDay(from, zone), end: startOfDay(addDays(to, 1), zone) })
 
 /** Where an instant lies, in days from the first one on show, by the business's clocks. */
 export const placeOf = (ms: number, { from }: DayRange, zone: string): number =>

@@ -1,9 +1,7 @@
 import type { BookingEvent, BookingSource, DateChange } from '@rental/contract'
 import type { BookingState, Day, HeldTime, PriceLine } from '@rental/rules'
 import type { Generated } from 'kysely'
-
-/** ISO 8601 in UTC, both when written and when read. */
-type Instant = string
+import type { Instant } from './tables'
 
 /** When a booking is, and what that costs. */
 export interface PricedDates {

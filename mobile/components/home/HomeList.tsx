@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import type { Booking, Home } from '@rental/contract'
-import { addDays, startOfDay } from '@rental/rules'
+import { endOfDay } from '@rental/rules'
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Button from '@/components/base/Button'
@@ -47,7 +47,7 @@ interface HomeListProps {
 const HomeList = ({ home, rest, onRefresh }: HomeListProps): ReactElement => {
   const t = useT()
   const navigation = useNavigation()
-  const endOfToday = startOfDay(addDays(useToday(), 1), useSession().business.time_zone)
+  const endOfToday = endOfDay(useToday(), useSession().business.time_zone)
   const sections = homeSections(home, useLatestPassed(bookingsOnHome(home).flatMap(turningPoints)), endOfToday)
   const hasNoCars = useRead(readHasCars(), { enabled: sections.length === 0 }).data === false
   const filterable = sections.length > 1 && sections.flatMap(({ bookings }) => bookings).length > CARDS_IN_VIEW

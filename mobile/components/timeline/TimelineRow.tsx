@@ -1,5 +1,5 @@
 import { type Block, LIMITS, type TimelineHold, type TimelineUnit } from '@rental/contract'
-import { addDays, DAY_MS, type DayRange, laterDay, type Span } from '@rental/rules'
+import { addDays, DAY_MS, type DayRange, laterDay, type Span, spanOfDays } from '@rental/rules'
 import { memo, type ReactElement } from 'react'
 import { type Animated, type GestureResponderEvent, Pressable, StyleSheet } from 'react-native'
 import { kindOf, marksOf } from '@/components/timeline/barLooks'
@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat'
 import { useHoldNotes } from '@/hooks/useHoldNotes'
 import { useToday } from '@/hooks/useNow'
 import { useT } from '@/hooks/useT'
-import { type Bar, type Gap, gapsBetween, placeOf, spanOfDays, type UnitLine } from '@/utils/timeline'
+import { type Bar, type Gap, gapsBetween, placeOf, type UnitLine } from '@/utils/timeline'
 
 export interface GapTap {
   gap: Gap

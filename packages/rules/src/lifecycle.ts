@@ -9,6 +9,8 @@ export type BookingState = (typeof BOOKING_STATES)[number]
 export const ACTIVE_STATES = ['requested', 'accepted', 'picked_up'] as const
 export const PAST_STATES = ['returned', 'rejected', 'expired', 'cancelled'] as const
 
+export const isActive = (state: BookingState): boolean => ACTIVE_STATES.some((active) => active === state)
+
 export const ANSWER_WINDOW_MS = 60 * MINUTE_MS
 export const EARLY_PICKUP_MS = HOUR_MS
 

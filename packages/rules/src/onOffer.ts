@@ -1,7 +1,7 @@
-import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS } from './days'
+import { type Day, DAY_MS, type DayRange, MINUTE_MS } from './days'
 import { fits, fullDays, unitOptions, type Want } from './planner'
 import type { Stock, StockDay } from './stock'
-import { type Clock, daysTouched, type Span, startOfDay } from './zones'
+import { type Clock, daysTouched, endOfDay, type Span, startOfDay } from './zones'
 
 // Whether the marketplace could have a car. The planner decides, as it does for Accept.
 
@@ -33,7 +33,7 @@ export const hasRoomNearby = (stock: Stock, span: Span, clock: Clock): boolean |
 /** The first and the last minute that are left of a day. */
 const edgesOf = (date: Day, { now, zone }: Clock): Span[] => {
   const first = Math.max(now, startOfDay(date, zone))
-  const end = startOfDay(addDays(date, 1), zone)
+  const end = endOfDay(date, zone)
   return [{ start: first, end: Math.min(end, first + MINUTE_MS) }, { start: Math.max(first, end - MINUTE_MS), end }]
 }
 

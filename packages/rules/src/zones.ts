@@ -49,6 +49,16 @@ export const timeOfDay = (ms: number, zone: string): string => moment.utc(wallCl
 /** When the zone's clocks show `time` on `day`. A skipped time moves forward, and a repeated one is the first. */
 export const instantAt = (day: Day, time: string, zone: string): number => moment.tz(`${day}T${time}`, zone).valueOf()
 
+/** The first instant of the day after. */
+export const endOfDay = (day: Day, zone: string): number => startOfDay(addDays(day, 1), zone)
+
+export const spanOfDays = ({ from, to }: DayRange, zone: string): Span =>
+  ({ start: startOfDay(from, zone), end: endOfDay(to, zone) })
+
+/** The time between two instants as the API and the database give them. */
+export const spanOfTimes = ({ start_at, end_at }: { start_at: string, end_at: string }): Span =>
+  ({ start: Date.parse(start_at), end: Date.parse(end_at) })
+
 /** A span that ends at 00:00 does not touch the new day. */
 export const daysTouched = ({ start, end }: Span, zone: string): DayRange => ({
   from: dayOf(start, zone),
@@ -59,5 +69,5 @@ export const spansOverlap = (a: Span, b: Span): boolean => a.start < b.end && b.
 
 export const clockAt = (now: number, zone: string): Clock => {
   const today = dayOf(now, zone)
-  return { now, zone, today, endOfToday: startOfDay(addDays(today, 1), zone) }
+  return { now, zone, today, endOfToday: endOfDay(today, zone) }
 }

@@ -1,19 +1,15 @@
 import { promisedUnit } from '../../models/bookings/holds'
 import { cancellation } from '../../models/bookings/writes'
-import { ApiError } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import type { Controller } from '../controller'
 import { actOnBooking } from './actOnBooking'
-import { acceptRefusal, chooseUnit, requireOwnUnitFree } from './planning'
+import { chooseUnit, requireAcceptable, requireOwnUnitFree } from './planning'
 
 export const acceptBooking: Controller<'acceptBooking'> = (call) =>
   actOnBooking(call, 'accept', async ({ scope, booking, makeRoom, save }) => {
     const { now } = scope.clock
     const choice = call.body()
-    const refusal = acceptRefusal(booking, booking.end_at, now)
-    if (refusal) {
-      throw new ApiError(refusal)
-    }
+    requireAcceptable(booking, booking.end_at, now)
     const placement = await chooseUnit(scope, booking, choice)
     await makeRoom(placement)
     return save({

@@ -1,5 +1,5 @@
 import type { BookingDetail, BookingEvent, Substitute } from '@rental/contract'
-import { ACTIVE_STATES, type Clock, heldStay, heldTime, unitOptions } from '@rental/rules'
+import { type Clock, heldStay, heldTime, isActive, unitOptions } from '@rental/rules'
 import { type DetailRow, findBookingDetail } from '../../models/bookings/detail'
 import { lastOdometers } from '../../models/bookings/holds'
 import { findRecord, undoDeadlineOf } from '../../models/bookings/locked'
@@ -12,8 +12,6 @@ import type { Controller } from '../controller'
 import { changeOutlook } from './dateChecks'
 import { outlookOf } from './outlook'
 import { endedSinceFor, showOption, unitWant } from './planning'
-
-const isActive = (state: string): boolean => ACTIVE_STATES.some((active) => active === state)
 
 const holdsOf = (row: DetailRow, clock: Clock): BookingDetail['holds'] => row.uses.map((use, position) => {
   const held = heldStay({ id: row.id, ...use, ...heldTime(stayOf(row), row.uses, position, clock.zone) }, clock)

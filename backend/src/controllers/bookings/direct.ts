@@ -1,7 +1,7 @@
 import { type AvailableCar, type Booking, type Checked, type endpoints, idField } from '@rental/contract'
 import {
-  type Clock, daysTouched, earlierDay, fits, listTariff, quote, type SellingTerms, type Span, type Stock, type Tariff,
-  unitOptions, type Want,
+  type Clock, daysTouched, earlierDay, fits, listTariff, quote, type SellingTerms, type Span, spanOfTimes, type Stock,
+  type Tariff, unitOptions, type Want,
 } from '@rental/rules'
 import { violates } from '../../database/connect'
 import { requireOwner } from '../../middlewares/access'
@@ -27,7 +27,7 @@ const directWant = (
   { id = NO_ID, ...times }: { id?: string, start_at: string, end_at: string },
   clock: Clock,
 ): Want => {
-  const span = { start: Date.parse(times.start_at), end: Date.parse(times.end_at) }
+  const span = spanOfTimes(times)
   requireRentable({ span, source: 'direct' }, clock)
   return { id, ...span, ...daysTouched(span, clock.zone), limit: 'in_service', clearOfEnded: true }
 }

@@ -1,5 +1,5 @@
 import type { Booking, Checked, endpoints } from '@rental/contract'
-import { type Span, totalAfterChange } from '@rental/rules'
+import { type Span, spanOfTimes, totalAfterChange } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
 import type { Membership } from '../../models/accounts/sessions'
 import { type BookingRecord, findRecord, requireState } from '../../models/bookings/locked'
@@ -13,7 +13,7 @@ import { ApiError, found, invalid } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { actOnBooking, type Desk } from './actOnBooking'
 import { datesWant, requireChangeable } from './dateChecks'
-import { acceptRefusal, endedSinceFor, requirePlan, showPlan } from './planning'
+import { endedSinceFor, requireAcceptable, requirePlan, showPlan } from './planning'
 
 type NewDates = Checked<typeof endpoints.changeDates, 'body'>
 
@@ -43,7 +43,7 @@ const widened = (booking: BookingRecord, span: Span, total: NewDates['total'], z
 /** The columns that the business's new dates would set, once they have passed all but the stock. */
 const columnsFor = async (scope: Scope, booking: BookingRecord, sent: NewDates): Promise<[Span, BookingChanges]> => {
   const { clock } = scope
-  const span = { start: Date.parse(sent.start_at ?? booking.start_at), end: Date.parse(sent.end_at ?? booking.end_at) }
+  const span = spanOfTimes({ start_at: sent.start_at ?? booking.start_at, end_at: sent.end_at ?? booking.end_at })
   requireChangeable(booking, span, clock)
   if (booking.source === 'marketplace') {
     return [span, widened(booking, span, sent.total, clock.zone)]
@@ -115,10 +115,7 @@ export const acceptChange: Controller<'acceptChange'> = (call) => actOnBooking(c
   requirePending(desk, call.params.change_id)
   const { make_room } = call.body()
   const terms = found(booking.change_terms)
-  const refusal = acceptRefusal(booking, terms.end_at, scope.clock.now)
-  if (refusal) {
-    throw new ApiError(refusal)
-  }
+  requireAcceptable(booking, terms.end_at, scope.clock.now)
   const agreed = { ...terms, change_state: 'accepted', agreed_start_at: null, agreed_end_at: null } as const
   return applyDates(desk, stayOf(terms), agreed, make_room)
 })

@@ -119,6 +119,13 @@ export const acceptRefusal = (
   return Date.parse(endAt) <= now ? 'too_late' : null
 }
 
+export const requireAcceptable = (booking: BookingRecord, endAt: string, now: number): void => {
+  const refusal = acceptRefusal(booking, endAt, now)
+  if (refusal) {
+    throw new ApiError(refusal)
+  }
+}
+
 /**
  * Refuses a booking its own unit where that is blocked or has another renter, so that naming it cannot pass for a
  * rescue. Staying makes no pair tight, so the turnaround is left out.

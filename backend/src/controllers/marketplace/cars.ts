@@ -1,7 +1,7 @@
 import { type OfferedCar, offeredCarSchema, type OfferedQuote } from '@rental/contract'
 import {
   addDays, type Clock, clockAt, daysAround, earlierDay, hasRoomFor, hasRoomNearby, isDayOffered, laterDay, quote,
-  stockDays, termsOn, utcDay,
+  spanOfTimes, stockDays, termsOn, utcDay,
 } from '@rental/rules'
 import { cursorAfter } from '../../database/paging'
 import type { Db } from '../../database/tables'
@@ -12,7 +12,7 @@ import { ApiError, found } from '../../utils/errors'
 import { requireRentable } from '../bookings/dateChecks'
 import type { Controller } from '../controller'
 import { calendarDaysAsked } from '../stock/calendarDays'
-import { type Asked, judgeRequest, spanOf } from './checks'
+import { type Asked, judgeRequest } from './checks'
 
 /** Keeps only the fields that the contract lists for the marketplace. */
 const toOfferedCar = (offer: OfferRow): OfferedCar => offeredCarSchema.parse(offer)
@@ -73,7 +73,8 @@ const keepBookable = async (db: Db, offers: OfferRow[], asked: Asked, now: numbe
 export const searchCars: Controller<'searchCars'> = async ({ db, settings, query }) => {
   const { city, start_at, end_at, limit, cursor } = query()
   const now = Date.now()
-  const asked = start_at && end_at && { span: spanOf({ start_at, end_at }), feePercent: settings.PLATFORM_FEE_PERCENT }
+  const feePercent = settings.PLATFORM_FEE_PERCENT
+  const asked = start_at && end_at && { span: spanOfTimes({ start_at, end_at }), feePercent }
   if (asked) {
     requireRentable({ span: asked.span, source: 'marketplace' }, { now, zone: 'UTC' })
   }
@@ -94,7 +95,7 @@ export const searchCars: Controller<'searchCars'> = async ({ db, settings, query
 export const quoteCar: Controller<'quoteCar'> = async ({ db, settings, params, query }) => {
   const offer = found(await findOffer(db, params.id))
   const { with_driver: withDriver, ...times } = query()
-  const asked = { span: spanOf(times), withDriver, feePercent: settings.PLATFORM_FEE_PERCENT }
+  const asked = { span: spanOfTimes(times), withDriver, feePercent: settings.PLATFORM_FEE_PERCENT }
   const [appraisal] = await appraise(db, [offer], asked, Date.now())
   if (appraisal instanceof ApiError) {
     throw appraisal

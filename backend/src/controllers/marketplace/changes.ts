@@ -1,5 +1,5 @@
 import { idField } from '@rental/contract'
-import { ANSWER_WINDOW_MS } from '@rental/rules'
+import { ANSWER_WINDOW_MS, spanOfTimes } from '@rental/rules'
 import type { BookingRecord } from '../../models/bookings/locked'
 import { pricedDates } from '../../models/bookings/terms'
 import { priceLinesOf, requestedCarOf, stayOf } from '../../models/bookings/view'
@@ -14,7 +14,7 @@ import { actOnBooking } from '../bookings/actOnBooking'
 import { requireChangeable } from '../bookings/dateChecks'
 import type { Controller } from '../controller'
 import { forMarketplace } from './bookings'
-import { checkRequest, spanOf } from './checks'
+import { checkRequest } from './checks'
 
 export const askForChange: Controller<'askForChange'> = async ({
   db, settings, broadcast, requestMails, params, body, request, response,
@@ -28,7 +28,7 @@ export const askForChange: Controller<'askForChange'> = async ({
   const changed = await actOnBooking(call, { action: 'new_dates', isRepeat }, async ({ scope, booking, save }) => {
     const { clock } = scope
     const { id, expected_total, ...times } = body()
-    const span = spanOf(times)
+    const span = spanOfTimes(times)
     requireChangeable(booking, span, clock)
     const onSale = {
       terms: await loadSellingTerms(scope, found(await findOffer(scope.db, requestedCarOf(booking))).id, span),

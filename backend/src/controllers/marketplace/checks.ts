@@ -23,9 +23,6 @@ export interface Asked {
   present?: PresentBooking
 }
 
-export const spanOf = ({ start_at, end_at }: { start_at: string, end_at: string }): Span =>
-  ({ start: Date.parse(start_at), end: Date.parse(end_at) })
-
 /** The days from today on that have nothing open, apart from those that the booking already has. */
 const closedDays = (stock: Stock, { span, present }: Asked, clock: Clock): Day[] => {
   const had = present && daysTouched(present, clock.zone)

@@ -1,5 +1,5 @@
 import { type Booking, type Checked, type endpoints, idField, type MarketplaceBooking } from '@rental/contract'
-import { utcDay } from '@rental/rules'
+import { spanOfTimes, utcDay } from '@rental/rules'
 import { violates } from '../../database/connect'
 import { findRenter, upsertRenter } from '../../models/bookings/renters'
 import { requestTerms } from '../../models/bookings/terms'
@@ -13,7 +13,7 @@ import { termDays } from '../../models/stock/terms'
 import { ApiError, found, namedId } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { findAnyBooking, forMarketplace } from './bookings'
-import { checkRequest, spanOf } from './checks'
+import { checkRequest } from './checks'
 
 type NewRequest = Checked<typeof endpoints.requestBooking, 'body'>
 
@@ -30,7 +30,7 @@ const placeRequest = async (scope: Scope, sent: NewRequest, feePercent: number):
   const { db, clock } = scope
   const { start_at, end_at, expected_total, ...request } = sent
   const { id: carId } = found(await findOffer(db, request.car_model_id))
-  const span = spanOf({ start_at, end_at })
+  const span = spanOfTimes({ start_at, end_at })
   const onSale = (await loadOnSale(db, [carId], termDays(span, clock.zone)))(carId)
   const asked = { span, feePercent, withDriver: request.with_driver, expectedTotal: expected_total }
   const tariff = checkRequest(onSale, asked, clock)

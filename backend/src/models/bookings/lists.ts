@@ -1,5 +1,5 @@
 import { type Booking, type bookingsFilter, type bookingsQuery, LIMITS, type Page } from '@rental/contract'
-import { ACTIVE_STATES, addDays, type BookingState, type Clock, type Day, startOfDay } from '@rental/rules'
+import { ACTIVE_STATES, type BookingState, type Clock, type Day, endOfDay, startOfDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { z } from 'zod'
 import { byTime, mapPage, type Order, readPage } from '../../database/paging'
@@ -30,7 +30,7 @@ const orderOf = ({ state: states, order }: Filter): Order<BookingView> => {
   return (state && otherStates.length === 0 && ORDERS[state]) || NEWEST_FIRST
 }
 
-const endOf = (day: Day, { zone }: Clock): string => iso(startOfDay(addDays(day, 1), zone))
+const endOf = (day: Day, { zone }: Clock): string => iso(endOfDay(day, zone))
 
 /**
  * The longest that any of the business's bookings was entered after its car had come back, as a back-dated one may be.

@@ -1,13 +1,13 @@
 import {
   BOOKING_STATES, type Clock, clockChangesIn, type DayDecisions, type DayRange, type ExpiredInHour, MINUTE_MS,
-  RESPONSE_BAND_ENDS, type StateCount,
+  RESPONSE_BAND_ENDS, spanOfDays, type StateCount,
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import { iso } from '../../utils/time'
 import { bookingsWithExpired, inStates } from '../bookings/states'
 import type { Scope } from '../scope'
-import { createdIn, NET, type Slice, spanOf } from './slice'
+import { createdIn, NET, type Slice } from './slice'
 
 const MOST_REASONS = 5
 
@@ -59,7 +59,7 @@ export const chartedRequests = (scope: Scope, slice: Slice): RawBuilder<ChartedR
  * The zone's offsets are passed in, since the database's own zone data may differ from the server's.
  */
 export const createdHour = (range: DayRange, clock: Clock): RawBuilder<number> => {
-  const { instants, leadsMs } = clockChangesIn(spanOf(range, clock), clock.zone)
+  const { instants, leadsMs } = clockChangesIn(spanOfDays(range, clock.zone), clock.zone)
   const leadMs = sql`(${leadsMs}::float8[])[width_bucket(b.created_at, ${instants.map(iso)}::timestamptz[]) + 1]`
   return sql`floor((date_part('epoch', b.created_at) + ${leadMs} / 1000) / 3600)::int % 24`
 }

@@ -1,4 +1,4 @@
-import { addDays, type Clock, type DayRange, type Span, startOfDay } from '@rental/rules'
+import { type Clock, type DayRange, spanOfDays } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
@@ -13,9 +13,6 @@ export interface Slice extends DayRange {
 /** What the business keeps. */
 export const NET = sql<number>`(b.total - b.platform_fee)`
 
-export const spanOf = ({ from, to }: DayRange, { zone }: Clock): Span =>
-  ({ start: startOfDay(from, zone), end: startOfDay(addDays(to, 1), zone) })
-
 export const ofFleet = ({ businessId }: Pick<Scope, 'businessId'>, carId?: string): RawBuilder<boolean> =>
   sql`b.business_id = ${businessId} ${carId ? sql`and b.car_model_id = ${carId}` : sql``}`
 
@@ -27,7 +24,7 @@ export const createdIn = (scope: Scope, { from, to, carId }: Slice): RawBuilder<
 
 /** Its booked end lies in these days. */
 export const dueIn = (range: DayRange, clock: Clock): RawBuilder<boolean> => {
-  const { start, end } = spanOf(range, clock)
+  const { start, end } = spanOfDays(range, clock.zone)
   return sql`(b.end_at >= ${iso(start)} and b.end_at < ${iso(end)})`
 }
 
