@@ -25,8 +25,8 @@ describe('plain HTTP beyond loopback', () => {
 
   it.each(['0.0.0.0', '::', '10.0.0.5', '127.example'])('on %s needs a declared proxy, or the demo\'s argument', (HOST) => {
     expect(() => createListener(readSettings({ HOST, LAN: 'true', TLS_PROXY: ' ' }))).toThrow('unencrypted')
-    expect(createListener(readSettings({ HOST, TLS_PROXY: '10.0.0.1, fd00::/8' })).listening).toBe(false)
-    expect(createListener(readSettings({ HOST }), { plainOnLan: true }).listening).toBe(false)
+    expect(createListener(readSettings({ HOST, TLS_PROXY: '10.0.0.1, fd00::/8' })).server.listening).toBe(false)
+    expect(createListener(readSettings({ HOST }), { plainOnLan: true }).server.listening).toBe(false)
   })
 
   it.each(['true', 'false', '1', '0.0.0.0/0', ','])('does not take TLS_PROXY=%s for a proxy', (TLS_PROXY) => {

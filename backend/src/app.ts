@@ -1,6 +1,6 @@
 import compression from 'compression'
 import cors from 'cors'
-import express, { type Express } from 'express'
+import type { Express } from 'express'
 import helmet from 'helmet'
 import { networkOf } from './controllers/accounts/clients'
 import { ping } from './database/ping'
@@ -22,8 +22,9 @@ const securityHeaders = helmet({
   crossOriginResourcePolicy: { policy: 'cross-origin' },
 })
 
-export const createApp = (services: Services): Express => express()
+export const addRoutes = (app: Express, services: Services): Express => app
   .disable('etag')
+  .disable('x-powered-by')
   // Only a declared proxy may say who the client is. Anyone else could dodge the rate limits that way.
   .set('trust proxy', services.settings.TLS_PROXY ?? false)
   .use((_request, response, next) => {

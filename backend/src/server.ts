@@ -1,5 +1,5 @@
 import { setImmediate, setTimeout } from 'node:timers/promises'
-import { createApp } from './app'
+import { addRoutes } from './app'
 import type { Settings } from './config/settings'
 import type { Database } from './database/connect'
 import { startJobs } from './jobs'
@@ -57,15 +57,16 @@ export const startServer = async (
     admission: createAdmission(settings, tokens),
   }
 
-  const cutConnections = answerCalls(listener, createApp(services), inFlight)
-  acceptSockets(io.attach(listener), services)
+  addRoutes(listener.app, services)
+  const cutConnections = answerCalls(listener, inFlight)
+  acceptSockets(io.attach(listener.server), services)
   const url = await listen(listener, settings)
   const stopJobs = startJobs(services, database)
 
   return {
     url,
     close: async () => {
-      listener.close()
+      listener.server.close()
       await atMost(CALLS_WAIT_MS, Promise.all([inFlight.finish(), stopJobs()]))
       // A booking's event is sent just after its call's answer.
       await setImmediate()
