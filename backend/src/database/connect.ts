@@ -70,12 +70,15 @@ const timedOut = (error: unknown): boolean => error instanceof Error && error.me
 const AHEAD_MARK = '/* sent ahead */'
 
 /**
- * Begins a statement of a transaction whose answer nobody needs, such as a lock. It counts as done once it is sent,
- * so the next one leaves with it and saves a round trip. The database still runs them in order.
+ * Begins a statement of a transaction whose answer is not needed yet, such as a lock or a write. It counts as done once
+ * it is sent, so the next one leaves with it and saves a round trip. The database still runs them in order.
  */
 export const SENT_AHEAD = sql.raw(AHEAD_MARK)
 
-const NO_ANSWER: pg.QueryResult = { command: 'SELECT', rowCount: 0, oid: 0, fields: [], rows: [] }
+/** The one row that such a statement gives at once. */
+export interface SentAhead<Row> {
+  answer: Promise<{ rows: Row[] }>
+}
 
 const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
   const send = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
@@ -97,7 +100,7 @@ const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
       // Its failure is thrown by the next statement that is waited for.
       answer.catch(() => undefined)
       unanswered.push(answer)
-      return NO_ANSWER
+      return { command: 'SELECT', rowCount: 1, oid: 0, fields: [], rows: [{ answer } satisfies SentAhead<unknown>] }
     }
     return unanswered.length === 0 ? answer : Promise.all([...unanswered.splice(0), answer]).then(() => answer)
   }

@@ -1,4 +1,4 @@
-import type { Access } from '@rental/contract'
+import type { Access, UserAccess } from '@rental/contract'
 import type { Settings } from '../config/settings'
 import { findSignedIn, type Membership, type SignedIn } from '../models/accounts/sessions'
 import { scopeOf, type Scope } from '../models/scope'
@@ -28,29 +28,40 @@ export const sessionOf = async (tokens: Tokens, token: string): Promise<string> 
   return sessionId
 }
 
-/** The session and the membership are read at every call, so removing someone takes effect at once. */
-const signedIn: Guard<'user'> = async ({ db, tokens, admission }, token) => {
-  const user = await findSignedIn(db, await sessionOf(tokens, token))
-  if (!user) {
-    throw new ApiError('unauthorized')
-  }
-  admission.remember(user)
-  return { user }
-}
-
-const inBusiness: Guard<'member'> = async (services, token) => {
-  const { user } = await signedIn(services, token)
-  const member = user.membership
-  if (!member) {
-    throw new ApiError('not_allowed')
-  }
-  return { user, member, scope: scopeOf(services.db, member) }
-}
-
 export const requireOwner = (member: Membership): void => {
   if (member.role !== 'owner') {
     throw new ApiError('not_allowed')
   }
+}
+
+const inBusiness = ({ db }: Services, user: SignedIn): MemberCaller => {
+  const member = user.membership
+  if (!member) {
+    throw new ApiError('not_allowed')
+  }
+  return { user, member, scope: scopeOf(db, member) }
+}
+
+/** What each level of access asks of a user who is signed in. */
+export const admit: { [Level in UserAccess]: (services: Services, user: SignedIn) => Caller<Level> } = {
+  user: (_services, user) => ({ user }),
+  member: inBusiness,
+  owner: (services, user) => {
+    const caller = inBusiness(services, user)
+    requireOwner(caller.member)
+    return caller
+  },
+}
+
+/** The session and the membership are read at every call, so removing someone takes effect at once. */
+const signedIn = <Level extends UserAccess>(level: Level): Guard<Level> => async (services, token) => {
+  const sessionId = await sessionOf(services.tokens, token)
+  const user = await findSignedIn(services.db, sessionId)
+  services.admission.remember(sessionId, user)
+  if (!user) {
+    throw new ApiError('unauthorized')
+  }
+  return admit[level](services, user)
 }
 
 const KEY_SETTINGS = { marketplace: 'MARKETPLACE_KEY', admin: 'ADMIN_KEY' } as const
@@ -68,13 +79,9 @@ const holdsKey = (holder: keyof typeof KEY_SETTINGS): Guard<typeof holder> => as
 
 export const guards: { [Level in Access]: Guard<Level> } = {
   public: async () => ({}),
-  user: signedIn,
-  member: inBusiness,
-  owner: async (services, token) => {
-    const caller = await inBusiness(services, token)
-    requireOwner(caller.member)
-    return caller
-  },
+  user: signedIn('user'),
+  member: signedIn('member'),
+  owner: signedIn('owner'),
   marketplace: holdsKey('marketplace'),
   admin: holdsKey('admin'),
 }

@@ -66,13 +66,15 @@ export interface Admission {
    */
   partyOf: (access: Access, token: string, client?: string) => Promise<string>
   /** Notes what the guard found. Until then, a session is a party of its own. */
-  remember: (user: SignedIn) => void
+  remember: (sessionId: string, user: SignedIn | undefined) => void
+  /** What the guard last found. It may be out of date. */
+  recall: (sessionId: string) => SignedIn | undefined
   lanes: Record<WorkKind, Lane>
 }
 
 export const createAdmission = (settings: Settings, tokens: Tokens): Admission => {
   const allowance = new RateLimiterMemory({ points: settings.CALLS_PER_MINUTE, duration: 60 })
-  const sessions = new Map<string, SignedIn>()
+  const sessions = new Map<string, SignedIn | undefined>()
 
   // The two parties that called last. One of them is another's, whoever asks.
   let latest = { party: '', at: -Infinity }
@@ -105,12 +107,13 @@ export const createAdmission = (settings: Settings, tokens: Tokens): Admission =
       latest = { party, at: performance.now() }
       return party
     },
-    remember: (user) => {
+    remember: (sessionId, user) => {
       if (sessions.size >= MOST_SESSIONS) {
         sessions.clear()
       }
-      sessions.set(user.sessionId, user)
+      sessions.set(sessionId, user)
     },
+    recall: (sessionId) => sessions.get(sessionId),
     lanes: lanes as Admission['lanes'],
   }
 }

@@ -3,15 +3,15 @@ import { createReadStream } from 'node:fs'
 import { pipeline } from 'node:stream/promises'
 import { type Endpoint, IDEMPOTENCY_HEADER, idempotencyKeyField, takesIdempotencyKey } from '@rental/contract'
 import type { Request } from 'express'
-import type { MemberCaller } from '../middlewares/access'
-import { type Answer, findAnswer, type KeyedWrite, storeAnswer } from '../models/accounts/storedAnswers'
+import { type Answer, findAnswer, isKeyTaken, type KeyedWrite, storeAnswer } from '../models/accounts/storedAnswers'
 import { inTransaction } from '../models/scope'
 import { holdBroadcast } from '../realtime/broadcast'
 import type { Services } from '../services'
-import { ApiError, invalid } from '../utils/errors'
+import { ApiError, invalid, isUnavailable } from '../utils/errors'
+import { type AnyCaller, confirmCaller, confirmingCaller } from './caller'
 
 /** A call, as far as this frame knows it. */
-export type FramedCall = Services & Partial<MemberCaller> & { request: Request }
+export type FramedCall = Services & AnyCaller & { request: Request }
 
 type Write = (call: FramedCall) => Promise<Answer>
 
@@ -35,9 +35,8 @@ const describeRequest = async ({ method, path, body, file }: Request): Promise<s
   return JSON.stringify([method, path.toLowerCase(), content], withSortedFields)
 }
 
-const keyedWriteOf = async (endpoint: Endpoint, call: FramedCall): Promise<KeyedWrite | undefined> => {
-  const { request, user, tokens } = call
-  const key = takesIdempotencyKey(endpoint) && request.get(IDEMPOTENCY_HEADER)
+const keyedWriteOf = async ({ request, user, tokens }: FramedCall): Promise<KeyedWrite | undefined> => {
+  const key = request.get(IDEMPOTENCY_HEADER)
   if (!key || !user) {
     return undefined
   }
@@ -52,26 +51,29 @@ const keyedWriteOf = async (endpoint: Endpoint, call: FramedCall): Promise<Keyed
   }
 }
 
-const earlierAnswer = async ({ db }: FramedCall, keyed: KeyedWrite): Promise<Answer | undefined> => {
-  const earlier = await findAnswer(db, keyed, Date.now())
+const earlierAnswer = async (call: FramedCall, keyed: KeyedWrite): Promise<Answer | undefined> => {
+  const [earlier] = await Promise.all([findAnswer(call.db, keyed, Date.now()), confirmCaller(call.db, call)])
   if (earlier && earlier.request !== keyed.request) {
     throw invalid(IDEMPOTENCY_HEADER, 'key_reused')
   }
   return earlier
 }
 
-/** Commits the write together with its answer, and only then tells the sockets. */
-const writeAndStore = async (call: FramedCall, keyed: KeyedWrite, write: Write): Promise<Answer> => {
+const writeOf = async (work: Work): Promise<Write> => ('prepare' in work ? work.prepare() : work)
+
+/** Commits a user's write, together with its answer if it has a key, and only then tells the sockets. */
+const commitWrite = async (call: FramedCall, write: Write, keyed?: KeyedWrite): Promise<Answer> => {
   const { broadcast, release } = holdBroadcast(call.broadcast)
-  const stored = await inTransaction(call.db, async (db) => {
-    const answer = await write({ ...call, db, broadcast, scope: call.scope && { ...call.scope, db } })
-    if (!await storeAnswer(db, keyed, answer, Date.now())) {
-      throw new ApiError('already_handled')
+  const committed = await inTransaction(call.db, async (db) => {
+    const framed = { ...call, db, broadcast, scope: call.scope && { ...call.scope, db } }
+    const answer = await confirmingCaller(db, call, () => write(framed))
+    if (keyed) {
+      await storeAnswer(db, keyed, answer, Date.now())
     }
     return answer
   })
   release()
-  return stored
+  return committed
 }
 
 /**
@@ -82,11 +84,11 @@ const writeAndStore = async (call: FramedCall, keyed: KeyedWrite, write: Write):
 const runKeyed = async (call: FramedCall, keyed: KeyedWrite, work: Work): Promise<Answer> => {
   const known = 'prepare' in work && await earlierAnswer(call, keyed)
   try {
-    return known || await writeAndStore(call, keyed, 'prepare' in work ? await work.prepare() : work)
+    return known || await commitWrite(call, await writeOf(work), keyed)
   } catch (error) {
-    const earlier = !(error instanceof ApiError && error.status === 503) && await earlierAnswer(call, keyed)
+    const earlier = !isUnavailable(error) && await earlierAnswer(call, keyed)
     if (!earlier) {
-      throw error
+      throw isKeyTaken(error) ? new ApiError('already_handled') : error
     }
     return earlier
   }
@@ -97,9 +99,13 @@ const underWay = new Map<string, Promise<Answer>>()
 
 /** Does a call's work. Under an `Idempotency-Key` it takes effect once, and every repeat gets the first answer. */
 export const runOnce = async (endpoint: Endpoint, call: FramedCall, work: Work): Promise<Answer> => {
-  const keyed = await keyedWriteOf(endpoint, call)
+  if (!takesIdempotencyKey(endpoint)) {
+    const [answer] = await Promise.all([(await writeOf(work))(call), confirmCaller(call.db, call)])
+    return answer
+  }
+  const keyed = await keyedWriteOf(call)
   if (!keyed) {
-    return ('prepare' in work ? await work.prepare() : work)(call)
+    return commitWrite(call, await writeOf(work))
   }
   const name = keyed.userId + keyed.key
   const run = (): Promise<Answer> => runKeyed(call, keyed, work)

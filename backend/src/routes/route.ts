@@ -7,6 +7,7 @@ import type { Lane } from '../middlewares/lanes'
 import type { Answer } from '../models/accounts/storedAnswers'
 import type { Services } from '../services'
 import { checked, idOf } from '../utils/errors'
+import { type AnyCaller, asCaller } from './caller'
 import { type FramedCall, runOnce, type Work } from './idempotency'
 import { type Pieces, sendFile } from './sendFile'
 
@@ -45,7 +46,7 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
     // Before its turn, which a slow sender would hold.
     const unreadable = endpoint.method === 'get' || endpoint.upload ? undefined : await readJson(request, response)
 
-    const answer = async (caller: object): Promise<void> => {
+    const answer = async (caller: AnyCaller): Promise<void> => {
       response.status(endpoint.creates ? 201 : 200)
       const call = {
         ...services,
@@ -65,8 +66,7 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
       }
     }
 
-    await lane(party, async () => {
-      const caller = await guards[endpoint.access](services, token)
+    const serve = async (caller: AnyCaller): Promise<void> => {
       if (unreadable) {
         throw unreadable
       }
@@ -75,5 +75,11 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
         return
       }
       await (endpoint.upload ? withImage(services.settings, request, response, () => answer(caller)) : answer(caller))
-    })
+    }
+
+    // A file that is taken or sent, and slow work such as a mail, cannot be taken back, so the guard comes first.
+    const leavesTraces = endpoint.upload || endpoint.produces || 'prepare' in controller
+    await lane(party, leavesTraces
+      ? async () => serve(await guards[endpoint.access](services, token))
+      : () => asCaller(services, endpoint.access, token, serve))
   }

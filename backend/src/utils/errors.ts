@@ -70,3 +70,6 @@ export const toApiError = (error: unknown): ApiError => {
   }
   return answer
 }
+
+/** The database or the disk is out of reach, so that asking it more would only add to the wait. */
+export const isUnavailable = (error: unknown): boolean => error instanceof ApiError && error.status === 503

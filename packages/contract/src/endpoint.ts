@@ -29,8 +29,13 @@ export const IDEMPOTENCY_HEADER = 'Idempotency-Key'
 
 export const idempotencyKeyField = z.string().max(255)
 
-export const takesIdempotencyKey = ({ method, access }: Endpoint): boolean =>
-  method !== 'get' && (access === 'user' || access === 'member' || access === 'owner')
+/** The levels that need a user's token. */
+export type UserAccess = Extract<Access, 'user' | 'member' | 'owner'>
+
+export const isUserAccess = (access: Access): access is UserAccess =>
+  access === 'user' || access === 'member' || access === 'owner'
+
+export const takesIdempotencyKey = ({ method, access }: Endpoint): boolean => method !== 'get' && isUserAccess(access)
 
 export const defineEndpoints = <const Table extends Record<string, Endpoint>>(table: Table): Table => table
 

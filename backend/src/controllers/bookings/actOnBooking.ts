@@ -2,7 +2,7 @@ import { type Booking, idField } from '@rental/contract'
 import type { BookingAction } from '@rental/rules'
 import { type BookingRecord, type LockedBooking, requireState, withBooking } from '../../models/bookings/locked'
 import { findBooking } from '../../models/bookings/view'
-import { type Actor, applyMoves, type Entry, type Placement, saveBooking } from '../../models/bookings/writes'
+import { type Actor, applyMoves, type Entry, saveBooking } from '../../models/bookings/writes'
 import type { Scope } from '../../models/scope'
 import type { BookingNews, Broadcast } from '../../realtime/broadcast'
 import { found } from '../../utils/errors'
@@ -20,9 +20,8 @@ interface BookingCall {
 export interface Desk<Action extends BookingAction> {
   scope: Scope
   booking: LockedBooking<Action>
+  /** First moves the other bookings, as the entry's placement says. */
   save: (entry: Entry) => Promise<Booking>
-  /** Moves the other bookings as the plan says. */
-  makeRoom: (placement: Placement) => Promise<void>
   /** The answer of an action that turns out to change nothing. */
   unchanged: () => Promise<Booking>
 }
@@ -60,13 +59,11 @@ export const actOnBooking = async <Action extends BookingAction>(
       booking,
       unchanged,
       save: async (entry) => {
+        const moved = entry.placement ? await applyMoves(scope, actor, entry.placement) : []
+        moved.forEach((other) => changed.set(other.id, other))
         const saved = await saveBooking(scope, booking, actor, entry)
         changed.set(saved.id, entry.kind === 'change_asked' ? { ...saved, change_asked: true } : saved)
         return saved
-      },
-      makeRoom: async (placement) => {
-        const moved = await applyMoves(scope, actor, placement)
-        moved.forEach((other) => changed.set(other.id, other))
       },
     })
   })

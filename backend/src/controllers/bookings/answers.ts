@@ -6,14 +6,14 @@ import { actOnBooking } from './actOnBooking'
 import { chooseUnit, requireAcceptable, requireOwnUnitFree } from './planning'
 
 export const acceptBooking: Controller<'acceptBooking'> = (call) =>
-  actOnBooking(call, 'accept', async ({ scope, booking, makeRoom, save }) => {
+  actOnBooking(call, 'accept', async ({ scope, booking, save }) => {
     const { now } = scope.clock
     const choice = call.body()
     requireAcceptable(booking, booking.end_at, now)
     const placement = await chooseUnit(scope, booking, choice)
-    await makeRoom(placement)
     return save({
       kind: 'accepted',
+      placement,
       uses: [promisedUnit(placement.carId, placement.plan.unitId)],
       set: { responded_at: iso(now), handled_by: call.user.id },
     })
@@ -31,15 +31,14 @@ export const rejectBooking: Controller<'rejectBooking'> = (call) =>
   }))
 
 export const changeBookingUnit: Controller<'changeBookingUnit'> = (call) =>
-  actOnBooking(call, 'change_unit', async ({ scope, booking, makeRoom, save, unchanged }) => {
+  actOnBooking(call, 'change_unit', async ({ scope, booking, save, unchanged }) => {
     const choice = call.body()
     if (choice.unit_id === booking.car_unit_id) {
       await requireOwnUnitFree(scope, booking)
       return unchanged()
     }
     const placement = await chooseUnit(scope, booking, choice)
-    await makeRoom(placement)
-    return save({ kind: 'unit_changed', uses: [promisedUnit(placement.carId, placement.plan.unitId)] })
+    return save({ kind: 'unit_changed', placement, uses: [promisedUnit(placement.carId, placement.plan.unitId)] })
   })
 
 export const cancelBooking: Controller<'cancelBooking'> = (call) =>

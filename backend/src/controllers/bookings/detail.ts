@@ -71,9 +71,9 @@ export const listSubstitutes: Controller<'listSubstitutes'> = async ({ scope, pa
     otherModels(scope, booking),
     loadFleetAhead(scope, endedSinceFor(booking)),
   ])
-  const items = models.flatMap(({ id, ...model }): Substitute[] => {
+  const items = models.flatMap(({ id, summary: [make, model], upgrade }): Substitute[] => {
     const [best] = unitOptions(stockOf(id), unitWant(booking, id, clock), clock)
-    return best ? [{ ...showOption(best), ...model, car_model_id: id }] : []
+    return best ? [{ ...showOption(best), make, model, upgrade, car_model_id: id }] : []
   })
   const readings = await lastOdometers(scope, items.map((item) => item.id))
   return {

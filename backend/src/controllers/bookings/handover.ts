@@ -37,13 +37,12 @@ export const returnBooking: Controller<'returnBooking'> = (call) =>
   })
 
 export const swapUnit: Controller<'swapUnit'> = (call) =>
-  actOnBooking(call, 'swap', async ({ scope, booking, makeRoom, save }) => {
+  actOnBooking(call, 'swap', async ({ scope, booking, save }) => {
     const { now } = scope.clock
     const { odometer_in, odometer_out, ...choice } = call.body()
     const handedIn = { ...lastUse(booking), backAt: now, odometerIn: odometer_in }
     requireForward(handedIn)
     const placement = await chooseUnit(scope, booking, choice)
     const handedOut = { ...promisedUnit(placement.carId, placement.plan.unitId), outAt: now, odometerOut: odometer_out }
-    await makeRoom(placement)
-    return save({ kind: 'swapped', uses: [...withLastUse(booking, handedIn), handedOut] })
+    return save({ kind: 'swapped', placement, uses: [...withLastUse(booking, handedIn), handedOut] })
   })

@@ -68,17 +68,10 @@ const applyDates = async (
   const { scope, booking } = desk
   const placement = await placeDates(scope, booking, span, makeRoom)
   const { unitId } = placement.plan
-  const moves = unitId !== booking.car_unit_id
-  const entry: Entry = moves
-    ? {
-        kind: 'dates_changed',
-        set,
-        uses: booking.uses.map((use) => ({ ...use, unitId })),
-        event: { car_unit_id: unitId },
-      }
-    : { kind: 'dates_changed', set }
-  await desk.makeRoom(placement)
-  return desk.save(entry)
+  const entry: Entry = { kind: 'dates_changed', set, placement }
+  return desk.save(unitId === booking.car_unit_id
+    ? entry
+    : { ...entry, uses: booking.uses.map((use) => ({ ...use, unitId })), event: { car_unit_id: unitId } })
 }
 
 export const changeDates: Controller<'changeDates'> = (call) => actOnBooking(call, {

@@ -66,11 +66,11 @@ export const outlookOf = async (
   }
   const options = unitOptions(stock, want, clock)
   if (state === 'accepted') {
-    const isOverdue = row.unit_due_at !== null && Date.parse(row.unit_due_at) <= clock.now
+    const dueAt = row.unit_due_at ?? Infinity
     return {
       unit_options: options.map(showOption),
       ...await showMoves(scope, stock, at_risk ? bestPlan(stock, want, options, clock) : null),
-      unit_due_at: at_risk && isOverdue ? row.unit_due_at : null,
+      unit_due_at: at_risk && dueAt <= clock.now ? iso(dueAt) : null,
     }
   }
   const readings = await lastOdometers(scope, options.map(({ unit }) => unit.id))

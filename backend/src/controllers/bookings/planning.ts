@@ -158,5 +158,6 @@ export const chooseUnit = async (
   const stock = other ? await loadStockAhead(scope, carId, endedSinceFor(booking)) : booking.stock
   const want = { ...unitWant(booking, carId, scope.clock), unitId: unit_id ?? undefined }
   const refusal = isRequest ? 'no_unit_free' : 'unit_unavailable'
-  return { carId, stock, plan: await requirePlan(scope, stock, want, { makeRoom: make_room, refusal }) }
+  const plan = await requirePlan(scope, stock, want, { makeRoom: make_room, refusal })
+  return { carId, stock, plan, car: other?.summary }
 }

@@ -56,11 +56,11 @@ const planTakingBack = async (scope: Scope, booking: BookingRecord, stock: Stock
 const undoPickup = ({ booking, save }: Desk<'undo'>): Promise<Booking> =>
   save({ kind: 'undone', uses: [promisedUnit(booking.car_model_id, lastUse(booking).unitId)] })
 
-const undoReturn = async ({ scope, booking, makeRoom, save }: Desk<'undo'>): Promise<Booking> => {
+const undoReturn = async ({ scope, booking, save }: Desk<'undo'>): Promise<Booking> => {
   const { stock } = booking
-  await makeRoom({ carId: booking.car_model_id, stock, plan: await planTakingBack(scope, booking, stock) })
+  const placement = { carId: booking.car_model_id, stock, plan: await planTakingBack(scope, booking, stock) }
   await countForRenter(scope.db, booking.renter_id, 'completed_count', -1)
-  return save({ kind: 'undone', uses: withLastUse(booking, stillOut(booking)) })
+  return save({ kind: 'undone', placement, uses: withLastUse(booking, stillOut(booking)) })
 }
 
 export const undoHandover: Controller<'undoHandover'> = (call) => actOnBooking(call, 'undo', (desk) => {

@@ -1,6 +1,6 @@
 import type { Role } from '@rental/contract'
-import { sql } from 'kysely'
-import { prepared } from '../../database/prepared'
+import { type RawBuilder, sql } from 'kysely'
+import { prepared, preparedAhead } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { iso } from '../../utils/time'
 import type { BusinessRef } from '../scope'
@@ -16,16 +16,25 @@ export interface SignedIn {
   membership: Membership | null
 }
 
-const readSignedIn = prepared(({ sessionId }: { sessionId: string }) => sql<SignedIn>`
+const selectSignedIn = ({ sessionId }: { sessionId: string }): RawBuilder<SignedIn> => sql`
   select u.id, s.id as "sessionId",
     (select json_build_object('id', m.id, 'role', m.role, 'businessId', b.id, 'zone', b.time_zone)
       from members m join businesses b on b.id = m.business_id
       where m.user_id = u.id and m.status = 'active') as membership
   from sessions s join users u on u.id = s.user_id
-  where s.id = ${sessionId} and u.closed_at is null`)
+  where s.id = ${sessionId} and u.closed_at is null`
+
+const readSignedIn = prepared(selectSignedIn)
+const readSignedInAhead = preparedAhead(selectSignedIn)
 
 export const findSignedIn = async (db: Db, sessionId: string): Promise<SignedIn | undefined> =>
   (await readSignedIn(db, { sessionId }))[0]
+
+/** In a transaction. Gives the function that waits for the answer. */
+export const findSignedInAhead = async (trx: Db, sessionId: string): Promise<() => Promise<SignedIn | undefined>> => {
+  const { answer } = await readSignedInAhead(trx, { sessionId })
+  return async () => (await answer).rows[0]
+}
 
 export const openSession = async (db: Db, userId: string, expiresAt: number): Promise<string> =>
   (await db.insertInto('sessions')

@@ -1,5 +1,7 @@
 import { DAY_MS } from '@rental/rules'
 import { sql } from 'kysely'
+import { violates } from '../../database/connect'
+import { preparedAhead } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { iso } from '../../utils/time'
 
@@ -27,18 +29,21 @@ export const findAnswer = (db: Db, write: KeyedWrite, now: number): Promise<Answ
     .where('created_at', '>', iso(now - KEPT_MS))
     .executeTakeFirst()
 
-/** Stores the answer, unless the key has one; tells whether it did. It waits for a twin that has yet to commit. */
-export const storeAnswer = async (db: Db, write: KeyedWrite, answer: Answer, now: number): Promise<boolean> => {
-  const { numAffectedRows } = await sql`
-    insert into stored_answers as stored (user_id, key, request, business_id, status, body, created_at)
-    values (${write.userId}, ${write.key}, ${write.request}, ${write.businessId},
-      ${answer.status}, ${answer.body}, ${iso(now)})
-    on conflict (user_id, key) do update
-    set (request, business_id, status, body, created_at)
-      = (excluded.request, excluded.business_id, excluded.status, excluded.body, excluded.created_at)
-    where stored.created_at <= ${iso(now - KEPT_MS)}`.execute(db)
-  return Boolean(numAffectedRows)
+const freeOldKey = preparedAhead(({ userId, key, before }: KeyedWrite & { before: string }) =>
+  sql`delete from stored_answers where user_id = ${userId} and key = ${key} and created_at <= ${before}`)
+
+const addAnswer = preparedAhead((stored: KeyedWrite & Answer & { at: string }) => sql`
+  insert into stored_answers (user_id, key, request, business_id, status, body, created_at)
+  values (${stored.userId}, ${stored.key}, ${stored.request}, ${stored.businessId},
+    ${stored.status}, ${stored.body}, ${stored.at})`)
+
+/** Where the key has an answer, the transaction fails: see `isKeyTaken`. It waits for a twin that has yet to commit. */
+export const storeAnswer = async (trx: Db, write: KeyedWrite, answer: Answer, now: number): Promise<void> => {
+  await freeOldKey(trx, { ...write, before: iso(now - KEPT_MS) })
+  await addAnswer(trx, { ...write, ...answer, at: iso(now) })
 }
+
+export const isKeyTaken = (error: unknown): boolean => violates(error, 'stored_answers_pkey')
 
 export const forgetOldAnswers = async (db: Db, now: number): Promise<void> => {
   await db.deleteFrom('stored_answers').where('created_at', '<=', iso(now - KEPT_MS)).execute()

@@ -1,13 +1,12 @@
 import type { BusinessStatus } from '@rental/contract'
 import { type BookingAction, type Day, stateAllows, type Stock, undoDeadline } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { SENT_AHEAD } from '../../database/connect'
-import { prepared } from '../../database/prepared'
+import { prepared, preparedAhead } from '../../database/prepared'
 import { ApiError, found } from '../../utils/errors'
 import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
 import { plannerStock } from '../stock/stock'
 import { type UnitUse, USES } from './holds'
-import { type BookingRow, stateOf } from './view'
+import { type BookingRow, NAME_SUMMARIES, stateOf, type Summaries, summaries, unitSummariesIn } from './view'
 
 /** A booking with all that an action on it needs to know. */
 export interface BookingRecord extends BookingRow {
@@ -42,7 +41,7 @@ export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecor
 /** These get their model's stock with the booking, which saves a statement while the lock is held. */
 const NEED_STOCK = { accept: true, change_unit: true, pickup: true, swap: true, undo: true } as const
 
-export type LockedBooking<Action extends BookingAction> = BookingRecord & {
+export type LockedBooking<Action extends BookingAction> = BookingRecord & Summaries & {
   stock: Action extends keyof typeof NEED_STOCK ? Stock : null
 }
 
@@ -58,25 +57,25 @@ interface Target {
  * Actions on one booking take turns before any of them looks for its model, since a substitute changes the model.
  * This is not the row's lock: a plan moves other bookings' rows while it holds the model, and would deadlock with it.
  */
-const takeTurn = prepared(({ bookingId }: Target) =>
-  sql`${SENT_AHEAD} select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
+const takeTurn = preparedAhead(({ bookingId }: Target) =>
+  sql`select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
 
-const lockItsModels = prepared(({ businessId, bookingId, unitId }: Target) => {
+const lockItsModels = preparedAhead(({ businessId, bookingId, unitId }: Target) => {
   const isItsModel = sql`id in (
     (select car_model_id from bookings where id = ${bookingId}),
     (select car_model_id from car_units where id = ${unitId}))`
-  return sql`${SENT_AHEAD} ${lockModels(businessId, isItsModel)}`
+  return lockModels(businessId, isItsModel)
 })
 
 /** The row is locked too, against the job that records expiries. */
-const selectLocked = ({ businessId, bookingId }: Target, stock: RawBuilder<unknown>): RawBuilder<BookingRecord> => sql`
-  select ${RECORD_COLUMNS}, ${stock} as stock
+const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBuilder<LockedBooking<BookingAction>> => sql`
+  select ${RECORD_COLUMNS}, ${sql.join(more)}
   from bookings b where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
 
-const readAlone = prepared((target: Target) => selectLocked(target, sql`null`))
+const readAlone = prepared((target: Target) => selectLocked(target, [...summaries(target.today), sql`null as stock`]))
 
 const readWithStock = prepared((target: Target) =>
-  selectLocked(target, stockAround(target.today)))
+  selectLocked(target, [...NAME_SUMMARIES, stockAround(target.today).as('stock')]))
 
 export const requireState = (booking: BookingRow, action: BookingAction, now: number): void => {
   if (!stateAllows(stateOf(booking, now), action)) {
@@ -96,8 +95,9 @@ export const withBooking = <Action extends BookingAction, Result>(
   const target = { businessId, bookingId, unitId, today: clock.today }
   await takeTurn(db, target)
   await lockItsModels(db, target)
-  const [booking] = await (action in NEED_STOCK ? readWithStock : readAlone)(db, target)
-  return work(scopeOf(db, { businessId, zone: clock.zone }), found(booking) as LockedBooking<Action>)
+  const booking = found((await (action in NEED_STOCK ? readWithStock : readAlone)(db, target))[0])
+  Object.assign(booking, booking.stock && unitSummariesIn(booking.stock, booking))
+  return work(scopeOf(db, { businessId, zone: clock.zone }), booking as LockedBooking<Action>)
 })
 
 /** Without any lock, for a preview. */

@@ -1,12 +1,11 @@
 import { isUpgrade } from '@rental/rules'
 import { sql } from 'kysely'
 import type { Scope } from '../scope'
-import { type BookingRow, requestedCarOf } from './view'
+import { type BookingRow, CAR_SUMMARY, type CarSummary, requestedCarOf } from './view'
 
 export interface OtherModel {
   id: string
-  make: string
-  model: string
+  summary: CarSummary
   /** Against the model that the renter asked for. */
   upgrade: boolean
 }
@@ -21,15 +20,15 @@ export const otherModels = async (
   const offered = sql<boolean>`deleted_at is null and id <> ${booking.car_model_id}
     ${unitId ? sql`and id = (select car_model_id from car_units where id = ${unitId})` : sql``}`
   const models = await db.selectFrom('car_models')
-    .select(['id', 'make', 'model', 'seats', 'daily_price', 'transmission', sql<boolean>`(${offered})`.as('offered')])
+    .select(['id', 'seats', 'daily_price', 'transmission'])
+    .select([CAR_SUMMARY.as('summary'), sql<boolean>`(${offered})`.as('offered')])
     .where('business_id', '=', businessId).where(sql<boolean>`(id = ${requestedId} or (${offered}))`)
     .orderBy('daily_price').orderBy('position').execute()
   const requested = models.find(({ id }) => id === requestedId)
   return models.filter((car) => car.offered)
     .map((car) => ({
       id: car.id,
-      make: car.make,
-      model: car.model,
+      summary: car.summary,
       upgrade: requested !== undefined && isUpgrade(car, requested),
     }))
 }

@@ -1,25 +1,30 @@
 import { type Booking, type DateChange, referenceOf } from '@rental/contract'
 import {
-  type BookingState, type Clock, type Day, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay, type StockBlock,
+  type BookingState, type Clock, type Day, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay, type Stock,
+  type UnitRisks,
 } from '@rental/rules'
 import { type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely'
 import type { BookingsTable } from '../../database/bookingTables'
+import { epochMs } from '../../database/json'
 import type { Tables } from '../../database/tables'
 import type { Scope } from '../scope'
 import { notEndedBefore } from '../stock/stock'
 
 export type BookingRow = Selectable<BookingsTable>
 
-/** The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time. */
-export interface Summaries {
+// The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time.
+export type CarSummary = [make: string, model: string, year: string, photo: string | null]
+
+interface UnitSummaries {
   plate: string | null
+  /** While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back. */
+  unit_blocks: UnitRisks['blocks'] | null
+  unit_due_at: UnitRisks['dueAt']
+}
+
+export interface Summaries extends UnitSummaries {
   renter: [name: string, photo: string | null]
-  car: [make: string, model: string, year: string, photo: string | null]
-  /**
-   * While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back if it is out.
-   */
-  unit_blocks: Omit<StockBlock, 'unitId'>[] | null
-  unit_due_at: string | null
+  car: CarSummary
 }
 
 export type BookingView = BookingRow & Summaries
@@ -28,21 +33,36 @@ export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b'
 
 type SummaryColumn = { [Name in keyof Summaries]: AliasedRawBuilder<Summaries[Name], Name> }[keyof Summaries]
 
-/** What `toBooking` needs beside the row `b` itself. */
-export const summaries = (today: Day): SummaryColumn[] => [
-  sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
+/** Of a row of `car_models`. */
+export const CAR_SUMMARY = sql<CarSummary>`to_json(array[make, model, year::text, photos[1]])`
+
+export const NAME_SUMMARIES: SummaryColumn[] = [
   sql<Summaries['renter']>`(
     select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
-  sql<Summaries['car']>`(
-    select to_json(array[make, model, year::text, photos[1]])
-    from car_models where id = b.car_model_id limit 1)`.as('car'),
+  sql<CarSummary>`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`.as('car'),
+]
+
+export const PLATE = sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate')
+
+/** What `toBooking` needs beside the row `b` itself. */
+export const summaries = (today: Day): SummaryColumn[] => [
+  ...NAME_SUMMARIES,
+  PLATE,
   sql<Summaries['unit_blocks']>`case when b.state = 'accepted' then (
     select json_agg(json_build_object('from', first_day, 'to', last_day))
     from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`.as('unit_blocks'),
-  sql<string>`case when b.state = 'accepted' then (
-    select to_at from holds
+  sql<number>`case when b.state = 'accepted' then (
+    select ${epochMs('to_at')} from holds
     where car_unit_id = b.car_unit_id and state = 'picked_up' and booking_id <> b.id limit 1) end`.as('unit_due_at'),
 ]
+
+/** The unit's part of those, where its model's stock is at hand. The booking's own hold may be out of date there. */
+export const unitSummariesIn = ({ units, blocks, holds }: Stock, { id, car_unit_id }: BookingRow): UnitSummaries => ({
+  plate: units.find((unit) => unit.id === car_unit_id)?.plate ?? null,
+  unit_blocks: blocks.filter((block) => block.unitId === car_unit_id),
+  unit_due_at: holds.find((hold) => hold.unitId === car_unit_id && hold.state === 'picked_up' && hold.id !== id)?.end
+    ?? null,
+})
 
 /** The business's bookings as `b`, with all that `toBooking` needs. */
 export const selectBookings = ({ db, businessId, clock }: Scope): BookingQuery =>
@@ -72,10 +92,8 @@ export const changeOf = (row: BookingRow, now: number): DateChange | null => {
   return { id, state, start_at, end_at, total, platform_fee, expires_at, reject_reason: row.change_reject_reason }
 }
 
-const atRisk = (row: BookingView, clock: Clock): boolean => {
-  const dueAt = row.unit_due_at === null ? null : Date.parse(row.unit_due_at)
-  return row.state === 'accepted' && isAtRisk(stayOf(row), { blocks: row.unit_blocks ?? [], dueAt }, clock)
-}
+const atRisk = (row: BookingView, clock: Clock): boolean =>
+  row.state === 'accepted' && isAtRisk(stayOf(row), { blocks: row.unit_blocks ?? [], dueAt: row.unit_due_at }, clock)
 
 export const toBooking = (row: BookingView, clock: Clock): Booking => {
   const [display_name, photo_url] = row.renter
