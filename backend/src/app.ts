@@ -7,6 +7,7 @@ import { ping } from './database/ping'
 import errorHandler from './middlewares/errorHandler'
 import apiRouter from './routes'
 import filesRouter from './routes/files'
+import { GZIP } from './routes/sendJson'
 import type { Services } from './services'
 import { ApiError } from './utils/errors'
 
@@ -35,7 +36,7 @@ export const addRoutes = (app: Express, services: Services): Express => app
   .use(securityHeaders)
   // Any origin may call: there are no cookies, so a page has no authority but the token that it holds.
   .use(cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 }))
-  .use(compression({ level: 1, threshold: 4096 }))
+  .use(compression(GZIP))
   .get('/health', async (_request, response) => {
     await ping(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })

@@ -93,16 +93,17 @@ const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
       return outOfReach(error)
     })
 
-  const unanswered: Promise<pg.QueryResult>[] = []
+  // The last statement that was sent ahead. It fails with the first fault so far, which is the cause of the others.
+  let ahead: Promise<pg.QueryResult> | undefined
   const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
-    const answer = send(text, values)
-    if (text === 'begin' || text.startsWith(AHEAD_MARK)) {
-      // Its failure is thrown by the next statement that is waited for.
-      answer.catch(() => undefined)
-      unanswered.push(answer)
-      return { command: 'SELECT', rowCount: 1, oid: 0, fields: [], rows: [{ answer } satisfies SentAhead<unknown>] }
+    const own = send(text, values)
+    const answer = ahead && text !== 'rollback' ? Promise.all([ahead, own]).then(() => own) : own
+    ahead = text === 'begin' || text.startsWith(AHEAD_MARK) ? answer : undefined
+    if (!ahead) {
+      return answer
     }
-    return unanswered.length === 0 ? answer : Promise.all([...unanswered.splice(0), answer]).then(() => answer)
+    ahead.catch(() => undefined)
+    return { command: 'SELECT', rowCount: 1, oid: 0, fields: [], rows: [{ answer } satisfies SentAhead<unknown>] }
   }
   return {
     query: query as unknown as PostgresPoolClient['query'],

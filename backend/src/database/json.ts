@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely'
 
 /** A query's rows as one JSON array, so that they can be a column of another statement. */
 export const jsonRows = <Row>(query: RawBuilder<Row>): RawBuilder<Row[]> =>
-  sql`(select coalesce(json_agg(r), '[]') from (${query}) r)`
+  sql`to_json(array(select r from (${query}) r))`
 
 /** An instant in epoch milliseconds, as the rules take it. */
 export const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`

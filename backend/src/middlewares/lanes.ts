@@ -80,9 +80,9 @@ export const createLane = (name: string, size: LaneSize, hasCompany: (party: str
         reject(refusal('unavailable'))
         return 0
       }
-      const before = performance.eventLoopUtilization()
+      const before = size.rests && performance.eventLoopUtilization()
       await work().then(resolve, reject)
-      return performance.eventLoopUtilization(before).active
+      return before ? performance.eventLoopUtilization(before).active : 0
     }
 
     line.add(async () => {

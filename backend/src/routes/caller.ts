@@ -31,7 +31,7 @@ export const confirmCaller = async (db: Db, { recalled }: AnyCaller): Promise<vo
   }
 }
 
-/** The same for work in an open transaction, with whose first statement the session's read leaves. */
+/** The same for work in an open transaction. The read follows the work's first statements, and holds up none. */
 export const confirmingCaller = async <Result>(
   trx: Db,
   { recalled }: AnyCaller,
@@ -40,9 +40,9 @@ export const confirmingCaller = async <Result>(
   if (!recalled) {
     return work()
   }
-  const actual = await findSignedInAhead(trx, recalled.sessionId)
-  const result = await work()
-  requireSame(recalled, await actual())
+  const sending = setImmediate().then(() => findSignedInAhead(trx, recalled.sessionId))
+  const result = await work().finally(() => sending)
+  requireSame(recalled, await (await sending)())
   return result
 }
 

@@ -10,6 +10,7 @@ import { checked, idOf } from '../utils/errors'
 import { type AnyCaller, asCaller } from './caller'
 import { type FramedCall, runOnce, type Work } from './idempotency'
 import { type Pieces, sendFile } from './sendFile'
+import { sendJson } from './sendJson'
 
 const NO_CONTENT: Answer = { status: 204, body: null }
 
@@ -48,21 +49,19 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
 
     const answer = async (caller: AnyCaller): Promise<void> => {
       response.status(endpoint.creates ? 201 : 200)
-      const call = {
-        ...services,
-        ...caller,
+      // Spreading several objects into one is many times slower.
+      const call = Object.assign({}, services, caller, {
         params: readIds(request),
         body: () => endpoint.body && checked(endpoint.body, request.body ?? {}),
         query: () => endpoint.query && checked(endpoint.query, givenQuery(request)),
         request,
         response,
-      }
+      })
       if (endpoint.produces) {
         const pieces = await (controller as Step)(call as never) as Pieces
         await sendFile(pieces, response, (work) => services.admission.lanes.reports(party, work))
       } else {
-        const { status, body } = await runOnce(endpoint, call, workOf(endpoint, controller, call, response))
-        response.status(status).type('json').send(body ?? undefined)
+        sendJson(await runOnce(endpoint, call, workOf(endpoint, controller, call, response)), request, response)
       }
     }
 

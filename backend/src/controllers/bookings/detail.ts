@@ -17,7 +17,7 @@ const holdsOf = (row: DetailRow, clock: Clock): BookingDetail['holds'] => row.us
   const held = heldStay({ id: row.id, ...use, ...heldTime(stayOf(row), row.uses, position, clock.zone) }, clock)
   return {
     car_unit_id: use.unitId,
-    plate: row.plates?.[position] ?? '',
+    plate: row.plates[position] ?? '',
     from: iso(held.start),
     to: iso(held.end),
     odometer_out: use.odometerOut,

@@ -2,8 +2,7 @@ import type { BookingDetail } from '@rental/contract'
 import {
   type Clock, daysAhead, fits, type Plan, planFor, type Stock, stockDays, type UnitOption, unitOptions, type Want,
 } from '@rental/rules'
-import type { DetailRow, Rival } from '../../models/bookings/detail'
-import { lastOdometers } from '../../models/bookings/holds'
+import type { DetailRow, Rival, StockAround } from '../../models/bookings/detail'
 import type { Scope } from '../../models/scope'
 import { iso } from '../../utils/time'
 import { acceptRefusal, showObstacles, showOption, showPlan, unitWant } from './planning'
@@ -37,7 +36,7 @@ const shutOut = (stock: Stock, want: Want, plan: Plan, rivals: Rival[], clock: C
     .map(({ start, end, from: _from, to: _to, ...rival }) => ({ ...rival, start_at: iso(start), end_at: iso(end) }))
 }
 
-const requestOutlook = async (scope: Scope, row: DetailRow, stock: Stock, want: Want): Promise<Outlook> => {
+const requestOutlook = async (scope: Scope, row: DetailRow, stock: StockAround, want: Want): Promise<Outlook> => {
   const { clock } = scope
   const acceptable = !acceptRefusal(row, row.end_at, clock.now)
   const options = acceptable ? unitOptions(stock, want, clock) : []
@@ -48,7 +47,7 @@ const requestOutlook = async (scope: Scope, row: DetailRow, stock: Stock, want: 
     ...await showMoves(scope, stock, plan),
     obstacles: acceptable && !plan ? await showObstacles(scope, stock, want) : null,
     days: days.map(({ date, open, booked, free }) => ({ date, open, booked, free })),
-    shuts_out: plan ? shutOut(stock, want, plan, row.rivals ?? [], clock) : [],
+    shuts_out: plan ? shutOut(stock, want, plan, stock.rivals, clock) : [],
   }
 }
 
@@ -56,7 +55,7 @@ const requestOutlook = async (scope: Scope, row: DetailRow, stock: Stock, want: 
 export const outlookOf = async (
   scope: Scope,
   row: DetailRow,
-  stock: Stock,
+  stock: StockAround,
   { state, at_risk }: BookingDetail,
 ): Promise<Outlook> => {
   const { clock } = scope
@@ -73,9 +72,8 @@ export const outlookOf = async (
       unit_due_at: at_risk && dueAt <= clock.now ? iso(dueAt) : null,
     }
   }
-  const readings = await lastOdometers(scope, options.map(({ unit }) => unit.id))
   return {
-    unit_options: options.map((option) => ({ ...showOption(option), last_odometer: readings.get(option.unit.id) })),
+    unit_options: options.map((option) => ({ ...showOption(option), last_odometer: stock.odometers?.[option.unit.id] })),
     ...await showMoves(scope, stock, options.length === 0 ? bestPlan(stock, want, options, clock) : null),
   }
 }

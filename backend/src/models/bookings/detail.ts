@@ -1,12 +1,12 @@
 import type { BookingDetail, BookingEvent, Renter } from '@rental/contract'
-import type { Day, Stay, Stock } from '@rental/rules'
-import { sql } from 'kysely'
+import { ACTIVE_STATES, type Day, isActive, type Stay, type Stock } from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { lastOdometer } from './holds'
-import { type BookingRecord, RECORD_COLUMNS, stockAround } from './locked'
+import { bookingAndModel, type BookingRecord, type BookingRef, RECORD_COLUMNS, stockAround } from './locked'
 import { RENTER_COLUMNS } from './renters'
 import { OWN_REVIEW } from './reviews'
 import { pendingAt } from './states'
@@ -20,17 +20,31 @@ export interface Rival extends Stay {
   platform_fee: number
 }
 
-export type DetailRow = BookingView & BookingRecord
+type OwnRow = BookingView & BookingRecord
   & Pick<BookingDetail, 'review' | 'last_odometer' | 'requested_car'>
   & {
     renter_profile: Renter
     events: (Omit<BookingEvent, 'at'> & { at: number })[]
     /** The plate of each of its uses. */
-    plates: string[] | null
-    /** While it could still be given a unit. */
-    stock: Stock | null
-    rivals: Rival[] | null
+    plates: string[]
   }
+
+/** The stock of a booking that could still be given a unit. */
+export interface StockAround extends Stock {
+  /** While it is a request. */
+  rivals: Rival[]
+  /** While it is out: the last reading of each unit, by id. */
+  odometers: Record<string, number | null> | null
+}
+
+export type DetailRow = OwnRow & { stock?: StockAround }
+
+/** Changes with each write of the booking `b`. */
+const VERSION = sql`b.xmin as version`
+
+interface Versioned {
+  version: string
+}
 
 const RENTER_NAME = sql`(select display_name from renters where id = b.renter_id) as renter_name`
 
@@ -40,40 +54,51 @@ const EVENTS = jsonRows(sql`
     (select plate from car_units where id = booking_events.car_unit_id) as plate
   from booking_events where booking_id = b.id order by position`)
 
-interface Asked {
-  businessId: string
-  bookingId: string
+interface Asked extends BookingRef {
   today: Day
   now: string
 }
 
-const readDetail = prepared(({ businessId, bookingId, today, now }: Asked) => sql<DetailRow>`
-  select ${RECORD_COLUMNS}, ${sql.join(summaries(today))}, ${OWN_REVIEW}, ${EVENTS} as events,
+const readOwn = prepared(({ businessId, bookingId, today }: Asked) => sql<OwnRow & Versioned>`
+  select ${VERSION}, ${RECORD_COLUMNS}, ${sql.join(summaries(today))}, ${OWN_REVIEW}, ${EVENTS} as events,
     (select to_json(r) from (select ${sql.join(RENTER_COLUMNS.map(sql.ref))} from renters where id = b.renter_id) r)
       as renter_profile,
-    (select json_build_object('make', make, 'model', model) from car_models where id = b.requested_car_model_id)
-      as requested_car,
-    (select json_agg(plate order by h.position) from holds h join car_units u on u.id = h.car_unit_id
-      where h.booking_id = b.id) as plates,
-    ${lastOdometer(sql`b.car_unit_id`)} as last_odometer,
-    case when b.state in ('requested', 'accepted', 'picked_up') then ${stockAround(today)} end as stock,
-    case when b.state = 'requested' then (
-      select ${jsonRows(sql`
-        select b.id, ${RENTER_NAME}, b.total, b.platform_fee,
-          ${epochMs('b.start_at')} as start, ${epochMs('b.end_at')} as "end",
-          b.first_day as "from", b.last_day as "to"
-        from bookings b where b.business_id = own.business_id and ${pendingAt(now)} and b.id <> own.id
-          and b.car_model_id = own.car_model_id and b.first_day <= own.last_day + 1 and b.last_day >= own.first_day - 1
-        order by b.start_at`)}
-      from (select b.*) own) end as rivals
+    case when b.requested_car_model_id is not null then (
+      select json_build_object('make', make, 'model', model) from car_models where id = b.requested_car_model_id)
+      end as requested_car,
+    to_json(array(
+      select (select plate from car_units where id = h.car_unit_id) from holds h
+      where h.booking_id = b.id order by h.position)) as plates,
+    case when b.car_unit_id is not null then ${lastOdometer(sql`b.car_unit_id`)} end as last_odometer
   from bookings b where b.id = ${bookingId} and b.business_id = ${businessId}`)
 
-/** One statement, so the booking and the stock around it are of the same instant. */
-export const findBookingDetail = async (
-  { db, businessId, clock }: Scope,
-  bookingId: string,
-): Promise<DetailRow | undefined> =>
-  (await readDetail(db, { businessId, bookingId, today: clock.today, now: iso(clock.now) }))[0]
+const rivalsAt = (now: string): RawBuilder<Rival[]> => sql`(
+  select ${jsonRows(sql`
+    select b.id, ${RENTER_NAME}, b.total, b.platform_fee,
+      ${epochMs('b.start_at')} as start, ${epochMs('b.end_at')} as "end", b.first_day as "from", b.last_day as "to"
+    from bookings b where own.state = 'requested' and b.business_id = own.business_id and ${pendingAt(now)}
+      and b.id <> own.id and b.car_model_id = own.car_model_id
+      and b.first_day <= own.last_day + 1 and b.last_day >= own.first_day - 1
+    order by b.start_at`)}
+  from (select b.*) own)`
+
+const readAround = prepared((asked: Asked) => sql<StockAround & Versioned>`
+  select ${VERSION}, ${stockAround(asked.today)}, ${rivalsAt(asked.now)} as rivals,
+    case when b.state = 'picked_up' then (
+      select json_object_agg(u.id, ${lastOdometer(sql`u.id`)}) from car_units u
+      where u.car_model_id = c.id and u.retired_on is null) end as odometers
+  from ${bookingAndModel(asked)} and b.state in (${sql.join(ACTIVE_STATES.map(sql.lit))})`)
+
+/** The booking and its stock are read side by side, and read again if it changed between the two. */
+export const findBookingDetail = async (scope: Scope, bookingId: string): Promise<DetailRow | undefined> => {
+  const { db, businessId, clock } = scope
+  const asked = { businessId, bookingId, today: clock.today, now: iso(clock.now) }
+  const [[row], [stock]] = await Promise.all([readOwn(db, asked), readAround(db, asked)])
+  if (row && isActive(row.state) && row.version !== stock?.version) {
+    return findBookingDetail(scope, bookingId)
+  }
+  return row && Object.assign(row, { stock })
+}
 
 export interface BriefBooking {
   id: string

@@ -1,10 +1,10 @@
 import type { BusinessStatus } from '@rental/contract'
 import { type BookingAction, type Day, stateAllows, type Stock, undoDeadline } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { prepared, preparedAhead } from '../../database/prepared'
+import { preparedAhead } from '../../database/prepared'
 import { ApiError, found } from '../../utils/errors'
 import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
-import { plannerStock } from '../stock/stock'
+import { plannerColumns } from '../stock/stock'
 import { type UnitUse, USES } from './holds'
 import { type BookingRow, NAME_SUMMARIES, stateOf, type Summaries, summaries, unitSummariesIn } from './view'
 
@@ -17,15 +17,25 @@ export interface BookingRecord extends BookingRow {
   entered_at: string | null
 }
 
+export interface BookingRef {
+  businessId: string
+  bookingId: string
+}
+
 /** The columns of a `BookingRecord`, for the booking `b`. */
 export const RECORD_COLUMNS = sql`
   b.*, ${USES} as uses,
   (select status from businesses where id = b.business_id) as business_status,
   case when b.state in ('picked_up', 'returned') then (
-    select max(at) from booking_events where booking_id = b.id and kind = b.state) end as entered_at`
+    select at from booking_events where booking_id = b.id and kind = b.state order by position desc limit 1) end as entered_at`
 
-/** The planner's stock of the model of the booking `b`, with the ended holds on any past days that it claims. */
-export const stockAround = (today: Day): RawBuilder<Stock | null> => plannerStock(sql`b.car_model_id`, {
+/** The booking `b` and its model `c`, as far as a stock's columns need that. */
+export const bookingAndModel = ({ businessId, bookingId }: BookingRef): RawBuilder<unknown> => sql`
+  bookings b, lateral (select b.car_model_id as id, b.business_id) c
+  where b.id = ${bookingId} and b.business_id = ${businessId}`
+
+/** The planner's stock of the model `c`, with the ended holds on any past days that the booking `b` claims. */
+export const stockAround = (today: Day): RawBuilder<unknown> => plannerColumns({
   today,
   endedSince: sql`(case when b.state = 'accepted' and b.first_day <= ${today} then b.first_day end)`,
 })
@@ -38,16 +48,14 @@ export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecor
     swapped: uses.length > 1,
   })
 
-/** These get their model's stock with the booking, which saves a statement while the lock is held. */
+/** These get their model's stock with the booking, which saves a round trip while the lock is held. */
 const NEED_STOCK = { accept: true, change_unit: true, pickup: true, swap: true, undo: true } as const
 
 export type LockedBooking<Action extends BookingAction> = BookingRecord & Summaries & {
   stock: Action extends keyof typeof NEED_STOCK ? Stock : null
 }
 
-interface Target {
-  businessId: string
-  bookingId: string
+interface Target extends BookingRef {
   /** A unit that the booking is to get, which may be another model's. */
   unitId: string | null
   today: Day
@@ -60,22 +68,26 @@ interface Target {
 const takeTurn = preparedAhead(({ bookingId }: Target) =>
   sql`select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
 
-const lockItsModels = preparedAhead(({ businessId, bookingId, unitId }: Target) => {
-  const isItsModel = sql`id in (
-    (select car_model_id from bookings where id = ${bookingId}),
-    (select car_model_id from car_units where id = ${unitId}))`
-  return lockModels(businessId, isItsModel)
-})
+const modelOfBooking = (bookingId: string): RawBuilder<string> =>
+  sql`(select car_model_id from bookings where id = ${bookingId})`
+
+const lockItsModel = preparedAhead(({ businessId, bookingId }: Target) =>
+  lockModels(businessId, sql`id = ${modelOfBooking(bookingId)}`))
+
+const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target) =>
+  lockModels(businessId, sql`id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
 /** The row is locked too, against the job that records expiries. */
-const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBuilder<LockedBooking<BookingAction>> => sql`
+const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBuilder<BookingRecord & Summaries> => sql`
   select ${RECORD_COLUMNS}, ${sql.join(more)}
   from bookings b where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
 
-const readAlone = prepared((target: Target) => selectLocked(target, [...summaries(target.today), sql`null as stock`]))
+const readSummarised = preparedAhead((target: Target) => selectLocked(target, summaries(target.today)))
 
-const readWithStock = prepared((target: Target) =>
-  selectLocked(target, [...NAME_SUMMARIES, stockAround(target.today).as('stock')]))
+const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_SUMMARIES))
+
+const readStock = preparedAhead((target: Target) =>
+  sql<Stock>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
 
 export const requireState = (booking: BookingRow, action: BookingAction, now: number): void => {
   if (!stateAllows(stateOf(booking, now), action)) {
@@ -94,9 +106,12 @@ export const withBooking = <Action extends BookingAction, Result>(
 ): Promise<Result> => inTransaction(outer, async (db) => {
   const target = { businessId, bookingId, unitId, today: clock.today }
   await takeTurn(db, target)
-  await lockItsModels(db, target)
-  const booking = found((await (action in NEED_STOCK ? readWithStock : readAlone)(db, target))[0])
-  Object.assign(booking, booking.stock && unitSummariesIn(booking.stock, booking))
+  await (unitId ? lockBothModels : lockItsModel)(db, target)
+  const row = await (action in NEED_STOCK ? readNamed : readSummarised)(db, target)
+  const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
+  const booking = found((await row.answer).rows[0])
+  const stock = (await stocks?.answer)?.rows[0] ?? null
+  Object.assign(booking, { stock }, stock && unitSummariesIn(stock, booking))
   return work(scopeOf(db, { businessId, zone: clock.zone }), booking as LockedBooking<Action>)
 })
 

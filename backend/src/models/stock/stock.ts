@@ -120,10 +120,6 @@ export const plannerColumns = (horizon: Horizon): RawBuilder<unknown> =>
         select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= since.day offset 0) h
       where u.car_model_id = c.id and since.day is not null offset 0) h`)
 
-/** The planner's stock of one model, as a column of a larger statement. */
-export const plannerStock = (carId: RawBuilder<unknown>, horizon: Horizon): RawBuilder<Stock | null> => sql`(
-  select to_json(stock) from (select ${plannerColumns(horizon)} from car_models c where c.id = ${carId}) stock)`
-
 const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [], turnaroundMinutes: null }
 
 /** Gives the stock of one of the models that were asked for. */
