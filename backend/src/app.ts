@@ -11,7 +11,14 @@ import { GZIP } from './routes/sendJson'
 import type { Services } from './services'
 import { ApiError } from './utils/errors'
 
-const securityHeaders = helmet({
+/** For every answer. The API's are data, which no browser is to show or frame, and need no more. */
+const dataHeaders = [
+  helmet.strictTransportSecurity(),
+  helmet.xContentTypeOptions(),
+  helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } }),
+]
+
+const pageHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       // Renters' photos live on the marketplace; a picked photo is a blob until it is uploaded.
@@ -33,10 +40,11 @@ export const addRoutes = (app: Express, services: Services): Express => app
     response.setHeader('Date', new Date().toUTCString())
     next()
   })
-  .use(securityHeaders)
+  .use(dataHeaders)
   // Any origin may call: there are no cookies, so a page has no authority but the token that it holds.
   .use(cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 }))
-  .use(compression(GZIP))
+  .use(apiRouter(services))
+  .use(pageHeaders, compression(GZIP))
   .get('/health', async (_request, response) => {
     await ping(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })
@@ -44,7 +52,6 @@ export const addRoutes = (app: Express, services: Services): Express => app
   .get('/openapi.json', (request, response) => services.admission.lanes.reports(networkOf(request), async () => {
     response.json((await import('./routes/openapi')).openApiDocument)
   }))
-  .use(apiRouter(services))
   .use(filesRouter(services.settings))
   .use(() => {
     throw new ApiError('not_found')

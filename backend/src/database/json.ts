@@ -5,4 +5,5 @@ export const jsonRows = <Row>(query: RawBuilder<Row>): RawBuilder<Row[]> =>
   sql`to_json(array(select r from (${query}) r))`
 
 /** An instant in epoch milliseconds, as the rules take it. */
-export const epochMs = (column: string): RawBuilder<number> => sql`round(date_part('epoch', ${sql.ref(column)}) * 1000)`
+export const epochMs = (column: string): RawBuilder<number> =>
+  sql`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`

@@ -61,7 +61,8 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
         const pieces = await (controller as Step)(call as never) as Pieces
         await sendFile(pieces, response, (work) => services.admission.lanes.reports(party, work))
       } else {
-        sendJson(await runOnce(endpoint, call, workOf(endpoint, controller, call, response)), request, response)
+        const work = workOf(endpoint, controller, call, response)
+        await sendJson(await runOnce(endpoint, call, work), request, response)
       }
     }
 

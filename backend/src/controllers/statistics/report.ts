@@ -13,6 +13,7 @@ import {
   type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons,
 } from '../../models/statistics/requests'
 import type { Slice } from '../../models/statistics/slice'
+import { unpackStock } from '../../models/stock/packedHolds'
 
 const readUsage = async (scope: Scope, slice: Slice): Promise<UsedFleet & Pick<Stats, 'sold_out'>> => {
   const records = await readTogether(scope.db, {
@@ -20,7 +21,7 @@ const readUsage = async (scope: Scope, slice: Slice): Promise<UsedFleet & Pick<S
     endedRuns: endedRuns(scope, slice),
     turnedAway: turnedAwayRuns(scope, slice),
   })
-  const fleet = fleetUsage(slice, records, scope.clock)
+  const fleet = fleetUsage(slice, { ...records, models: records.models.map(unpackStock) }, scope.clock)
   return { ...fleet, sold_out: soldOutRows(fleet, records.turnedAway, scope.clock) }
 }
 
@@ -29,7 +30,7 @@ const readUsageBefore = async (scope: Scope, slice: Slice): Promise<UsedFleet> =
     models: modelHistories(scope, slice),
     endedRuns: endedRuns(scope, slice),
   })
-  return fleetUsage(slice, records, scope.clock)
+  return fleetUsage(slice, { ...records, models: records.models.map(unpackStock) }, scope.clock)
 }
 
 /**
@@ -81,7 +82,7 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
     expired_by_hour: countsByHour(money.expired),
     reject_reasons: money.rejectReasons,
     sold_out: usage.sold_out,
-    sold_out_ahead: soldOutAhead(ahead, clock),
+    sold_out_ahead: soldOutAhead(ahead.map(unpackStock), clock),
     idle_units: idleRows(period, clock.today),
   }
 }

@@ -5,6 +5,7 @@ import { epochMs, jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
+import { type Packed, unpackStock } from '../stock/packedHolds'
 import { lastOdometer } from './holds'
 import { bookingAndModel, type BookingRecord, type BookingRef, RECORD_COLUMNS, stockAround } from './locked'
 import { RENTER_COLUMNS } from './renters'
@@ -82,7 +83,7 @@ const rivalsAt = (now: string): RawBuilder<Rival[]> => sql`(
     order by b.start_at`)}
   from (select b.*) own)`
 
-const readAround = prepared((asked: Asked) => sql<StockAround & Versioned>`
+const readAround = prepared((asked: Asked) => sql<Packed<StockAround> & Versioned>`
   select ${VERSION}, ${stockAround(asked.today)}, ${rivalsAt(asked.now)} as rivals,
     case when b.state = 'picked_up' then (
       select json_object_agg(u.id, ${lastOdometer(sql`u.id`)}) from car_units u
@@ -97,7 +98,7 @@ export const findBookingDetail = async (scope: Scope, bookingId: string): Promis
   if (row && isActive(row.state) && row.version !== stock?.version) {
     return findBookingDetail(scope, bookingId)
   }
-  return row && Object.assign(row, { stock })
+  return row && Object.assign(row, { stock: stock && unpackStock(stock) })
 }
 
 export interface BriefBooking {

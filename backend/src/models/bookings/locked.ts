@@ -4,6 +4,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { preparedAhead } from '../../database/prepared'
 import { ApiError, found } from '../../utils/errors'
 import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
+import { type Packed, unpackStock } from '../stock/packedHolds'
 import { plannerColumns } from '../stock/stock'
 import { type UnitUse, USES } from './holds'
 import { type BookingRow, NAME_SUMMARIES, stateOf, type Summaries, summaries, unitSummariesIn } from './view'
@@ -87,7 +88,7 @@ const readSummarised = preparedAhead((target: Target) => selectLocked(target, su
 const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_SUMMARIES))
 
 const readStock = preparedAhead((target: Target) =>
-  sql<Stock>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
+  sql<Packed<Stock>>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
 
 export const requireState = (booking: BookingRow, action: BookingAction, now: number): void => {
   if (!stateAllows(stateOf(booking, now), action)) {
@@ -110,7 +111,7 @@ export const withBooking = <Action extends BookingAction, Result>(
   const row = await (action in NEED_STOCK ? readNamed : readSummarised)(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
   const booking = found((await row.answer).rows[0])
-  const stock = (await stocks?.answer)?.rows[0] ?? null
+  const stock = (await stocks?.answer)?.rows.map(unpackStock)[0] ?? null
   Object.assign(booking, { stock }, stock && unitSummariesIn(stock, booking))
   return work(scopeOf(db, { businessId, zone: clock.zone }), booking as LockedBooking<Action>)
 })

@@ -3,6 +3,7 @@ import { sql } from 'kysely'
 import { prepared } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { found } from '../../utils/errors'
+import { type Packed, unpackStock } from '../stock/packedHolds'
 import { stockColumns } from '../stock/stock'
 import { sellingTerms } from '../stock/terms'
 
@@ -12,7 +13,7 @@ export interface OnSale {
   stock: Stock
 }
 
-type Row = Stock & Pick<OnSale, 'terms'> & { id: string }
+type Row = Packed<Stock> & Pick<OnSale, 'terms'> & { id: string }
 
 const readOnSale = prepared((values: DayRange & { carIds: string[] }) => sql<Row>`
   select c.id, ${sellingTerms(values)} as terms, ${stockColumns({ range: values })}
@@ -21,6 +22,6 @@ const readOnSale = prepared((values: DayRange & { carIds: string[] }) => sql<Row
 /** Some models, of any businesses, on the days of a range. One statement, so prices and stock are of one instant. */
 export const loadOnSale = async (db: Db, carIds: string[], range: DayRange): Promise<(carId: string) => OnSale> => {
   const rows = await readOnSale(db, { carIds, ...range })
-  const models = new Map(rows.map(({ id, terms, ...stock }) => [id, { terms, stock }]))
+  const models = new Map(rows.map((row) => [row.id, { terms: row.terms, stock: unpackStock(row) }]))
   return (carId) => found(models.get(carId))
 }

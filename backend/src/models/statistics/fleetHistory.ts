@@ -6,6 +6,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
 import { bookingsWithExpired } from '../bookings/states'
 import type { Scope } from '../scope'
+import type { Packed } from '../stock/packedHolds'
 import { fromToday, stockColumns } from '../stock/stock'
 import { createdIn, NET, ofFleet, type Slice } from './slice'
 
@@ -36,7 +37,7 @@ export const modelHistories = (
   scope: Scope,
   { carId, ...range }: Slice,
   { withEndedStays = false } = {},
-): RawBuilder<ModelHistory> => sql`
+): RawBuilder<Packed<ModelHistory>> => sql`
   select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo, ${stockColumns({ range, past: true })},
     ${withEndedStays ? jsonRows(endedStays(range)) : sql`'[]'::json`} as "endedStays"
   from car_models c where ${modelsOf(scope, carId)} order by c.position`
@@ -65,7 +66,7 @@ export const turnedAwayRuns = (scope: Scope, { from, to, carId }: Slice): RawBui
   group by 1`
 
 /** The models with a turned-away request of the slice that had asked for today or later, in the order added. */
-export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<ModelAhead> => sql`
+export const modelsAhead = (scope: Scope, slice: Slice): RawBuilder<Packed<ModelAhead>> => sql`
   select car_model_id, firsts, lasts, nets, ${stockColumns({ range: fromToday(scope), onlyOn: sql`asked.days` })}
   from (
     select b.car_model_id, ${runsOf('b', scope.clock.today)}, array_agg(${NET}) as nets,

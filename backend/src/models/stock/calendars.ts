@@ -7,12 +7,13 @@ import { jsonRows } from '../../database/json'
 import { inStates } from '../bookings/states'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
+import { type Packed, unpackStock } from './packedHolds'
 import { stockColumns } from './stock'
 import { termRuns } from './terms'
 
 // Each calendar is one statement, so its figures, requests and blocks are of the same instant.
 
-type Counted = Stock & { requests: DayRange[], base_price: number, runs: TermsRun[] }
+type Counted = Packed<Stock> & { requests: DayRange[], base_price: number, runs: TermsRun[] }
 
 const liveCars = ({ businessId }: Scope): RawBuilder<unknown> =>
   sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
@@ -27,7 +28,7 @@ const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuild
 
 const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Day[]): CalendarDay[] => {
   const requests = countPerDay(car.requests, dates)
-  return stockDays(car, range, clock, dates).map((day, index) => Object.assign(
+  return stockDays(unpackStock(car), range, clock, dates).map((day, index) => Object.assign(
     day,
     { requests: requests[index] ?? 0 },
     calendarTerms(termsSetOn(car.runs, day.date), car.base_price),

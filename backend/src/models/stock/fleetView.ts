@@ -5,6 +5,7 @@ import { jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
 import { type CarRow, toCarModel } from './cars'
+import { type Packed, unpackStock } from './packedHolds'
 import { stockColumns } from './stock'
 
 type TodayRow = Stock & { id: string, twinCandidates: Pick<Unit, 'id' | 'plate'>[] }
@@ -21,10 +22,10 @@ const selectToday = ({ businessId, today }: { businessId: string, today: Day }):
   from car_models c where c.business_id = ${businessId}`
 
 const readOneToday = prepared((values: { businessId: string, today: Day, carId: string }) =>
-  sql<TodayRow>`${selectToday(values)} and c.id = ${values.carId}`)
+  sql<Packed<TodayRow>>`${selectToday(values)} and c.id = ${values.carId}`)
 
 const readManyToday = prepared((values: { businessId: string, today: Day, carIds: string[] }) =>
-  sql<TodayRow>`${selectToday(values)} and c.id = any(${values.carIds})`)
+  sql<Packed<TodayRow>>`${selectToday(values)} and c.id = any(${values.carIds})`)
 
 const toFleetFacts = (stock: TodayRow | undefined, clock: Clock): Pick<Car, 'units' | 'free_today'> => {
   if (!stock) {
@@ -45,7 +46,7 @@ export const loadFleetView = async (
   cars: CarRow[],
 ): Promise<(car: CarRow) => Car> => {
   const rows = await readManyToday(db, { businessId, today: clock.today, carIds: cars.map((car) => car.id) })
-  const stocks = new Map(rows.map((row) => [row.id, row]))
+  const stocks = new Map(rows.map((row) => [row.id, unpackStock(row)]))
   return (car) => Object.assign(toCarModel(car), toFleetFacts(stocks.get(car.id), clock))
 }
 
@@ -53,7 +54,7 @@ export const loadFleetView = async (
 export const loadFleetFacts = async (scope: Scope, carId: string): Promise<Pick<Car, 'units' | 'free_today'>> => {
   const { db, businessId, clock } = scope
   const [stock] = await readOneToday(db, { businessId, today: clock.today, carId })
-  return toFleetFacts(stock, clock)
+  return toFleetFacts(stock && unpackStock(stock), clock)
 }
 
 export const viewCar = async (scope: Scope, car: CarRow): Promise<Car> =>

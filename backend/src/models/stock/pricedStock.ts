@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { prepared } from '../../database/prepared'
 import { found } from '../../utils/errors'
 import type { Scope } from '../scope'
+import { type Packed, unpackStock } from './packedHolds'
 import { plannerColumns } from './stock'
 import { sellingTerms, termDays } from './terms'
 
@@ -18,14 +19,14 @@ interface Asked extends DayRange {
   endedSince: Day | null
 }
 
-const ofLiveModels = (asked: Asked): RawBuilder<PricedStock> => sql`
+const ofLiveModels = (asked: Asked): RawBuilder<unknown> => sql`
   select c.id as "carId", ${sellingTerms(asked)} as terms, ${plannerColumns(asked)}
   from car_models c where c.business_id = ${asked.businessId} and c.deleted_at is null`
 
-const readFleet = prepared((asked: Asked) => sql<PricedStock>`${ofLiveModels(asked)} order by c.position`)
+const readFleet = prepared((asked: Asked) => sql<Packed<PricedStock>>`${ofLiveModels(asked)} order by c.position`)
 
 const readOne = prepared((asked: Asked & { carId: string }) =>
-  sql<PricedStock>`${ofLiveModels(asked)} and c.id = ${asked.carId}`)
+  sql<Packed<PricedStock>>`${ofLiveModels(asked)} and c.id = ${asked.carId}`)
 
 /** Ended holds are in the way only of a booking that reaches back to today or before. */
 const askedFor = ({ businessId, clock: { today, zone } }: Scope, span: Span): Asked => {
@@ -34,8 +35,8 @@ const askedFor = ({ businessId, clock: { today, zone } }: Scope, span: Span): As
 }
 
 /** In the fleet's order. */
-export const loadPricedFleet = (scope: Scope, span: Span): Promise<PricedStock[]> =>
-  readFleet(scope.db, askedFor(scope, span))
+export const loadPricedFleet = async (scope: Scope, span: Span): Promise<PricedStock[]> =>
+  (await readFleet(scope.db, askedFor(scope, span))).map(unpackStock)
 
 export const loadPricedStock = async (scope: Scope, carId: string, span: Span): Promise<PricedStock> =>
-  found((await readOne(scope.db, { ...askedFor(scope, span), carId }))[0])
+  unpackStock(found((await readOne(scope.db, { ...askedFor(scope, span), carId }))[0]))

@@ -1,8 +1,9 @@
 import type { Day, DayRange, Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { epochMs, jsonRows } from '../../database/json'
+import { jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
+import { type Packed, PACKED_HOLD, packHolds, unpackStock } from './packedHolds'
 
 // The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
@@ -21,13 +22,7 @@ export const notEndedBefore = (day: Day): RawBuilder<boolean> =>
 export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
   sql`k.car_model_id = c.id and ${notEndedBefore(from)} and k.first_day <= ${to}`
 
-/** A row of `holds h` as the rules take it. */
-const HOLD_COLUMNS = sql`
-  h.booking_id as id, h.car_unit_id as "unitId", h.state,
-  ${epochMs('h.from_at')} as start, ${epochMs('h.to_at')} as "end",
-  h.first_day as "from", h.last_day as "to", ${epochMs('h.out_at')} as "outAt", h.is_direct as "isDirect"`
-
-const LIVE_HOLDS = sql`select ${HOLD_COLUMNS} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
+const LIVE_HOLDS = sql`select ${PACKED_HOLD} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
 
 const TURNAROUND = sql`(select turnaround_minutes from businesses where id = c.business_id)`
 
@@ -48,7 +43,7 @@ const columnsWith = (range: DayRange, holds: RawBuilder<unknown>, notes = false)
     select date, open_units as "openUnits", ${notes ? sql`note` : sql`null as note`} from allotment_overrides
     where car_model_id = c.id and date between ${range.from} and ${range.to}
       ${notes ? sql`` : sql`and open_units is not null`}`)} as overrides,
-  ${jsonRows(holds)} as holds,
+  ${packHolds(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
 type Expression = RawBuilder<unknown>
@@ -71,7 +66,7 @@ const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
   const from = sql`greatest(k.first_day, ${range.from}::date)`
   const to = sql`least(k.last_day, ${range.to}::date)`
   return sql`
-    select ${HOLD_COLUMNS} from unit_blocks k cross join lateral ${endedHoldsOf(sql`k.car_unit_id`, from, to)} h
+    select ${PACKED_HOLD} from unit_blocks k cross join lateral ${endedHoldsOf(sql`k.car_unit_id`, from, to)} h
     where ${meetsRange(range)}`
 }
 
@@ -115,7 +110,7 @@ export const plannerColumns = (horizon: Horizon): RawBuilder<unknown> =>
   columnsWith({ from: horizon.today, to: LAST_DAY }, sql`
     ${LIVE_HOLDS}
     union all
-    select ${HOLD_COLUMNS} from ${endedHoldsSince(horizon)} since(day) cross join lateral (
+    select ${PACKED_HOLD} from ${endedHoldsSince(horizon)} since(day) cross join lateral (
       select h.* from car_units u cross join lateral (
         select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= since.day offset 0) h
       where u.car_model_id = c.id and since.day is not null offset 0) h`)
@@ -125,17 +120,17 @@ const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [], turna
 /** Gives the stock of one of the models that were asked for. */
 export type StockOf = (carId: string) => Stock
 
-type StockRow = Stock & { id: string }
+type StockRow = Packed<Stock> & { id: string }
 
 const byModel = (rows: StockRow[]): StockOf => {
-  const stocks = new Map(rows.map(({ id, ...stock }) => [id, stock]))
+  const stocks = new Map(rows.map((row) => [row.id, unpackStock(row)]))
   return (carId) => stocks.get(carId) ?? NO_STOCK
 }
 
 type Asked = Required<Horizon> & { businessId: string }
 
-const readOneAhead = prepared((values: Asked & { carId: string }) => sql<Stock>`
-  select ${plannerColumns(values)} from car_models c
+const readOneAhead = prepared((values: Asked & { carId: string }) => sql<StockRow>`
+  select c.id, ${plannerColumns(values)} from car_models c
   where c.business_id = ${values.businessId} and c.id = ${values.carId}`)
 
 const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
@@ -152,7 +147,7 @@ export const loadStockAhead = async (
   carId: string,
   endedSince: Day | null = null,
 ): Promise<Stock> =>
-  (await readOneAhead(db, { businessId, carId, today: clock.today, endedSince }))[0] ?? NO_STOCK
+  byModel(await readOneAhead(db, { businessId, carId, today: clock.today, endedSince }))(carId)
 
 /** The same for every model of the business. */
 export const loadFleetAhead = async (
