@@ -28,8 +28,11 @@ export const utcDay = (ms: number): Day => {
 
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)
 
+/** Days since 1970. */
+export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS
+
 /** Negative when `to` comes first. */
-export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from)
 
 export const dayCount = ({ from, to }: DayRange): number => Math.max(0, daysBetween(from, to) + 1)
 

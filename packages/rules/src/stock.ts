@@ -59,9 +59,11 @@ export const isBlocked = (blocks: StockBlock[], unitId: string, range: DayRange)
 export const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
   [firstPassing(dates, (date) => date >= from), firstPassing(dates, (date) => to !== null && date > to)]
 
+export const zeros = (dates: Day[]): number[] => new Array<number>(dates.length).fill(0)
+
 /** How many of the ranges cover each of `dates`, which are in order. */
 export const countPerDay = (ranges: DayRange[], dates: Day[]): number[] => {
-  const counts = dates.map(() => 0)
+  const counts = zeros(dates)
   for (const range of ranges) {
     const [first, after] = indexesOf(dates, range)
     for (let index = first; index < after; index += 1) {
@@ -114,32 +116,34 @@ const daysOut = (hold: Hold, outAt: number, clock: Clock): DayRange => ({
 
 /** A blocked unit that is out with a renter still counts, or its booking would subtract it a second time. */
 const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
-  const offRoad = new Map<string, boolean[]>()
+  const offRoad = new Map<string, Uint8Array>()
   for (const block of stock.blocks) {
-    const isOffRoad = offRoad.get(block.unitId) ?? dates.map(() => false)
-    offRoad.set(block.unitId, isOffRoad.fill(true, ...indexesOf(dates, block)))
+    const isOffRoad = offRoad.get(block.unitId) ?? new Uint8Array(dates.length)
+    offRoad.set(block.unitId, isOffRoad.fill(1, ...indexesOf(dates, block)))
   }
   for (const hold of stock.holds) {
     if (hold.outAt !== null) {
-      offRoad.get(hold.unitId)?.fill(false, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
+      offRoad.get(hold.unitId)?.fill(0, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
     }
   }
-  const counts = dates.map(() => 0)
+  const counts = zeros(dates)
   for (const { id, addedOn, retiredOn } of stock.units) {
     const isOffRoad = offRoad.get(id)
-    const retired = firstPassing(dates, (date) => retiredOn !== null && date >= retiredOn)
+    const retired = retiredOn === null ? dates.length : firstPassing(dates, (date) => date >= retiredOn)
     for (let index = firstPassing(dates, (date) => date >= addedOn); index < retired; index += 1) {
-      counts[index] = (counts[index] ?? 0) + (isOffRoad?.[index] ? 0 : 1)
+      counts[index] = (counts[index] ?? 0) + 1 - (isOffRoad?.[index] ?? 0)
     }
   }
   return counts
 }
 
 /** An override never counts for more than is in service: the calendar must not show a car that Accept cannot give. */
+const openOf = (inService: number, limit?: number | null): number => Math.min(limit ?? inService, inService)
+
 export const stockDay = (
   date: Day, inService: number, booked: number, override?: Omit<StockOverride, 'date'>,
 ): StockDay => {
-  const open = Math.min(override?.openUnits ?? inService, inService)
+  const open = openOf(inService, override?.openUnits)
   return {
     date,
     in_service: inService,
@@ -152,14 +156,28 @@ export const stockDay = (
   }
 }
 
+const countBooked = (stock: Stock, dates: Day[], clock: Clock): number[] =>
+  bookedPerDay(stock.holds.filter(isLive).map((hold) => heldStay(hold, clock)), dates, stock.turnaroundMinutes)
+
+/** The calendar's `open` and `booked` alone, for each of `dates`. Statistics counts years of days for a whole fleet. */
+export const openAndBooked = (stock: Stock, dates: Day[], clock: Clock): Record<'open' | 'booked', number[]> => {
+  const open = countInService(stock, dates, clock)
+  for (const { date, openUnits } of stock.overrides) {
+    const index = firstPassing(dates, (day) => day >= date)
+    if (dates[index] === date) {
+      open[index] = openOf(open[index] ?? 0, openUnits)
+    }
+  }
+  return { open, booked: countBooked(stock, dates, clock) }
+}
+
 /**
  * The calendar of one model. Fleet, the marketplace's search and Accept all read their numbers here.
  * A caller with many models can pass the range's `dates`, in order, so that they are listed once.
  */
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
   const inServiceCounts = countInService(stock, dates, clock)
-  const stays = stock.holds.filter(isLive).map((hold) => heldStay(hold, clock))
-  const bookedCounts = bookedPerDay(stays, dates, stock.turnaroundMinutes)
+  const bookedCounts = countBooked(stock, dates, clock)
   const overrides = new Map(stock.overrides.map((override) => [override.date, override]))
   return dates.map((date, index) =>
     stockDay(date, inServiceCounts[index] ?? 0, bookedCounts[index] ?? 0, overrides.get(date)))

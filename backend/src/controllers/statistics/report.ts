@@ -1,48 +1,52 @@
 import type { Stats } from '@rental/contract'
 import {
-  barsOf, carRows, comparedPeriod, type Comparison, countPeriod, countsByHour, fleetUsage, idleRows, responseBands,
-  soldOutAhead, soldOutRows, sourceFigures, unitRows, upcomingFigures, type UsedFleet, weekdayUsage,
+  barsOf, carRows, comparedPeriod, type Comparison, countPeriod, countsByHour, daysBetween, fleetUsage, idleRows,
+  responseBands, soldOutAhead, soldOutRows, sourceFigures, type StockRecords, unitRows, upcomingFigures, type UsedFleet,
+  weekdayUsage,
 } from '@rental/rules'
 import { readTogether } from '../../database/readTogether'
 import type { Scope } from '../../models/scope'
 import {
   directEarnings, earningsByDay, earningsByUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue,
 } from '../../models/statistics/earnings'
-import { endedRuns, modelHistories, modelsAhead, turnedAwayRuns } from '../../models/statistics/fleetHistory'
+import {
+  endedRuns, endedStays, modelHistories, modelsAhead, turnedAwayRuns, unpackRuns,
+} from '../../models/statistics/fleetHistory'
 import {
   type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons,
 } from '../../models/statistics/requests'
 import type { Slice } from '../../models/statistics/slice'
 import { unpackStock } from '../../models/stock/packedHolds'
 
-const readUsage = async (scope: Scope, slice: Slice): Promise<UsedFleet & Pick<Stats, 'sold_out'>> => {
-  const records = await readTogether(scope.db, {
-    models: modelHistories(scope, slice, { withEndedStays: true }),
-    endedRuns: endedRuns(scope, slice),
-    turnedAway: turnedAwayRuns(scope, slice),
-  })
-  const fleet = fleetUsage(slice, { ...records, models: records.models.map(unpackStock) }, scope.clock)
-  return { ...fleet, sold_out: soldOutRows(fleet, records.turnedAway, scope.clock) }
+/** Reading the days between two periods costs less than a second read, up to this many. */
+const LONGEST_GAP = 31
+
+const readStock = async (scope: Scope, slice: Slice): Promise<StockRecords> => {
+  const [{ models }, { runs }] = await Promise.all([
+    readTogether(scope.db, { models: modelHistories(scope, slice) }),
+    readTogether(scope.db, { runs: endedRuns(scope, slice) }),
+  ])
+  return { models: models.map(unpackStock), endedRuns: unpackRuns(runs, slice.from) }
 }
 
-const readUsageBefore = async (scope: Scope, slice: Slice): Promise<UsedFleet> => {
-  const records = await readTogether(scope.db, {
-    models: modelHistories(scope, slice),
-    endedRuns: endedRuns(scope, slice),
-  })
-  return fleetUsage(slice, { ...records, models: records.models.map(unpackStock) }, scope.clock)
+/** The fleet's use in a period, and in the earlier one that it is compared with. */
+const readUsage = (scope: Scope, slice: Slice, compared: Slice): Promise<[UsedFleet, UsedFleet]> => {
+  const isNear = daysBetween(compared.to, slice.from) <= LONGEST_GAP
+  const both = isNear ? readStock(scope, { ...slice, from: compared.from }) : undefined
+  const usageIn = async (period: Slice): Promise<UsedFleet> =>
+    fleetUsage(period, await (both ?? readStock(scope, period)), scope.clock)
+  return Promise.all([usageIn(slice), usageIn(compared)])
 }
 
 /**
  * Every figure of a period. Its money and its requests are one statement, and so one snapshot, since they must agree
- * with each other. Three more run beside it, and the unit-days are counted while the others are still being read.
+ * with each other. The rest runs beside it, and the unit-days are counted while the others are still being read.
  */
 export const readReport = async (scope: Scope, slice: Slice, comparison: Comparison): Promise<Stats> => {
   const { db, clock } = scope
   const compared = { ...slice, ...comparedPeriod(slice, comparison) }
-  const [usage, usageBefore, money, { ahead, ...moneyBefore }] = await Promise.all([
-    readUsage(scope, slice),
-    readUsageBefore(scope, compared),
+  const [[usage, usageBefore], money, { ahead, turnedAway, stays, ...moneyBefore }] = await Promise.all([
+    readUsage(scope, slice, compared),
     readTogether(db, {
       dayEarnings: earningsByDay(scope, slice),
       unitEarnings: earningsByUnit(scope, slice),
@@ -61,6 +65,8 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
       states: stateCounts(scope, compared),
       expired: expiredByHour(scope, compared),
       ahead: modelsAhead(scope, slice),
+      turnedAway: turnedAwayRuns(scope, slice),
+      stays: endedStays(scope, slice),
     }),
   ])
   const { states, decisions, answeredBefore } = money.requests[0] as ChartedRequests
@@ -68,6 +74,7 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
   const before = countPeriod(usageBefore, moneyBefore, clock.today)
   // A model that is asked for by name has its row, also for days before it was added.
   const ranked = period.models.filter((model) => slice.carId ?? model.counted.some((unit) => unit.tookPart))
+  const soldOutRecords = { turnedAway: unpackRuns(turnedAway, slice.from), endedStays: unpackRuns(stays, slice.from) }
 
   return {
     ...period.headline,
@@ -81,8 +88,8 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
     units: unitRows(period, before),
     expired_by_hour: countsByHour(money.expired),
     reject_reasons: money.rejectReasons,
-    sold_out: usage.sold_out,
-    sold_out_ahead: soldOutAhead(ahead.map(unpackStock), clock),
+    sold_out: soldOutRows(usage, soldOutRecords, clock),
+    sold_out_ahead: soldOutAhead(unpackRuns(ahead, clock.today).map(unpackStock), clock),
     idle_units: idleRows(period, clock.today),
   }
 }

@@ -19,22 +19,23 @@ const BAND_COUNTS = sql.join(RESPONSE_BAND_ENDS.map((minutes) =>
   sql`count(*) filter (where b.waited_ms < ${sql.lit(minutes * MINUTE_MS)}) as ${bandName(minutes)}`))
 
 // A direct booking and a withdrawn request were never answered, so they have no wait.
-const DAY_COUNTS = sql`
-  b.created_on as day, count(*) as count, count(b.waited_ms) as answered, coalesce(sum(b.waited_ms), 0) as waited_ms`
+const COUNTS = sql`count(*) as count, count(b.waited_ms) as answered, coalesce(sum(b.waited_ms), 0) as waited_ms`
 
-/** The bookings created in a period, for each day and state now. A scan for each state needs no sorting. */
-const countsByDay = (scope: Scope, slice: Slice, counts: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+/** The bookings created in a period, for each state now, and maybe each day. A scan for each state needs no sorting. */
+const countsBy = (scope: Scope, slice: Slice, counts: RawBuilder<unknown>, day?: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
   select * from unnest(array[${SETTLED_STATES}]) states(state) cross join lateral (
-    select ${counts} from bookings b where ${createdIn(scope, slice)} and b.state = states.state group by 1) settled
+    select ${counts} from bookings b where ${createdIn(scope, slice)} and b.state = states.state
+    ${day ? sql`group by ${day}` : sql``}) settled
   union all
   select case when ${inStates(['requested'], scope.clock)} then 'requested' else 'expired' end, ${counts}
-  from bookings b where ${createdIn(scope, slice)} and b.state = 'requested' group by 1, 2)`
+  from bookings b where ${createdIn(scope, slice)} and b.state = 'requested' group by 1 ${day ? sql`, ${day}` : sql``})`
 
-const sumByState = (days: RawBuilder<unknown>): RawBuilder<StateCount> => sql`
-  select state, sum(count) as count, sum(answered) as answered, sum(waited_ms) as "waitedMs" from ${days} d group by 1`
+const sumByState = (counted: RawBuilder<unknown>): RawBuilder<StateCount> => sql`
+  select state, sum(count) as count, sum(answered) as answered, sum(waited_ms) as "waitedMs"
+  from ${counted} counted group by 1`
 
 export const stateCounts = (scope: Scope, slice: Slice): RawBuilder<StateCount> =>
-  sumByState(countsByDay(scope, slice, DAY_COUNTS))
+  sumByState(countsBy(scope, slice, COUNTS))
 
 export interface ChartedRequests {
   states: StateCount[]
@@ -45,7 +46,7 @@ export interface ChartedRequests {
 
 /** One row: `stateCounts` with what the charts need, from the same scan. */
 export const chartedRequests = (scope: Scope, slice: Slice): RawBuilder<ChartedRequests> => sql`
-  with days as ${countsByDay(scope, slice, sql`${DAY_COUNTS}, ${BAND_COUNTS}`)}
+  with days as ${countsBy(scope, slice, sql`b.created_on as day, ${COUNTS}, ${BAND_COUNTS}`, sql`b.created_on`)}
   select ${jsonRows(sumByState(sql`days`))} as states,
     ${jsonRows(sql`
       select day, sum(case when state = 'rejected' then 0 else answered end) as accepted,

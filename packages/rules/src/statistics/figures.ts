@@ -70,12 +70,13 @@ export const barsOf = (
 ): Bar[] => stretchesOf(period.days).map((stretch) => {
   const earlier = comparedStretch(stretch, period.days, comparison)
   return {
-    ...stretch,
+    from: stretch.from,
+    to: stretch.to,
     earnings: earnedIn(stretch, period),
     ...usageBetween(period.models, indexesOf(period.days.dates, stretch)),
     accepted_requests: sumWithin(decisions, stretch, (day) => day.accepted),
     decided_requests: sumWithin(decisions, stretch, (day) => day.decided),
-    previous: earlier && { ...earlier, earnings: earnedIn(earlier, before) },
+    previous: earlier && { from: earlier.from, to: earlier.to, earnings: earnedIn(earlier, before) },
   }
 })
 

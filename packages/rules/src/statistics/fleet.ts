@@ -1,5 +1,4 @@
 import type { Day, DayRange } from '../days'
-import type { Stay } from '../holds'
 import type { Stock, StockUnit } from '../stock'
 import type { Clock } from '../zones'
 import { ratioOf, sumOf } from './sums'
@@ -22,11 +21,9 @@ export interface ModelHistory extends Stock {
   model: string
   year: number
   photo: string | null
-  /** The ended holds with their times. Needed only with a turnaround: without one, each takes a unit for the day. */
-  endedStays: Stay[]
 }
 
-/** What is stored about a fleet's stock in one period. An `id` is a unit's. */
+/** What is stored about a fleet's stock in a period, and maybe on more days. An `id` is a unit's. */
 export interface StockRecords {
   models: ModelHistory[]
   endedRuns: (DayRuns & { id: string })[]
@@ -110,7 +107,7 @@ export const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> 
 export const fleetUsage = (range: DayRange, records: StockRecords, clock: Clock): UsedFleet => {
   const days = listDays(range)
   const endedRuns = byId(records.endedRuns)
-  return { days, models: records.models.map((model) => ({ ...model, usage: usageOf(model, endedRuns, days, clock) })) }
+  return { days, models: records.models.map((model) => ({ usage: usageOf(model, endedRuns, days, clock), ...model })) }
 }
 
 export const countUnits = ({ days, models }: UsedFleet, records: UnitRecords, today: Day): CountedModel[] => {
@@ -140,5 +137,5 @@ export const countUnits = ({ days, models }: UsedFleet, records: UnitRecords, to
     }
   }
 
-  return models.map((model) => ({ ...model, counted: model.units.map((unit) => countUnit(unit, model.usage)) }))
+  return models.map((model) => ({ counted: model.units.map((unit) => countUnit(unit, model.usage)), ...model }))
 }

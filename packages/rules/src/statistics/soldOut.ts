@@ -1,6 +1,6 @@
-import { addDays, type Day } from '../days'
-import { heldStay } from '../holds'
-import { bookedPerDay, type Stock, stockDays } from '../stock'
+import { type Day, DAY_MS, utcDay } from '../days'
+import { heldStay, isLive, type Stay } from '../holds'
+import { bookedPerDay, openAndBooked, type Stock } from '../stock'
 import type { Clock } from '../zones'
 import { byId, type UsedFleet, type UsedModel } from './fleet'
 import { mostFirst, sumOf } from './sums'
@@ -13,7 +13,7 @@ export interface SoldOut {
   requests: number
 }
 
-const isSoldOut = (open: number, booked: number): boolean => open > 0 && booked >= open
+const isSoldOut = (open = 0, booked = 0): boolean => open > 0 && booked >= open
 
 /** The sold-out days that some of the requests had asked for, and the indexes of those requests. */
 const askedFor = (soldOut: boolean[], turnedAway: DayRuns, days: ListedDays): { dates: Day[], runs: number[] } => {
@@ -28,34 +28,50 @@ const askedFor = (soldOut: boolean[], turnedAway: DayRuns, days: ListedDays): { 
   return { dates: days.dates.filter((_, index) => asked[index]), runs: [...runs] }
 }
 
+/** Ended holds with their times, in epoch milliseconds. */
+export interface StayRuns extends DayRuns {
+  starts: number[]
+  ends: number[]
+}
+
+/** What is stored about a period's sold-out days. An `id` is a model's. */
+export interface SoldOutRecords {
+  turnedAway: (DayRuns & { id: string })[]
+  /** Needed only with a turnaround: without one, each ended hold takes a unit for the day. */
+  endedStays: (StayRuns & { id: string })[]
+}
+
+const staysOf = ({ firsts, lasts, starts, ends }: StayRuns, days: ListedDays): Stay[] => {
+  const dayOf = (number = 0): Day => days.dates[number - days.origin] ?? utcDay(number * DAY_MS)
+  return starts.map((start, run) => ({ start, end: ends[run] ?? start, from: dayOf(firsts[run]), to: dayOf(lasts[run]) }))
+}
+
 /** What the calendar's `booked` would be on each day if ended holds counted as live ones do. */
-const bookedWithEnded = (model: UsedModel, days: ListedDays, clock: Clock): ArrayLike<number> => {
-  const { holds, usage, endedStays, turnaroundMinutes } = model
-  if (turnaroundMinutes === null) {
-    return usage.calendar.map(({ booked }, index) => booked + (usage.ended[index] ?? 0))
+const bookedWithEnded = (model: UsedModel, ended: StayRuns | undefined, days: ListedDays, clock: Clock): number[] => {
+  const { holds, usage, turnaroundMinutes } = model
+  if (!ended) {
+    return usage.calendar.booked.map((booked, index) => booked + (usage.ended[index] ?? 0))
   }
-  const liveStays = holds.filter((hold) => hold.state !== 'ended').map((hold) => heldStay(hold, clock))
-  return bookedPerDay([...liveStays, ...endedStays], days.dates, turnaroundMinutes)
+  const liveStays = holds.filter(isLive).map((hold) => heldStay(hold, clock))
+  return bookedPerDay(liveStays.concat(staysOf(ended, days)), days.dates, turnaroundMinutes)
 }
 
 /**
  * Of a period's days, for each model that has any; most requests first. A past day is judged with the holds that have
- * ended since. The `id` of the runs is a model's.
+ * ended since.
  */
-export const soldOutRows = (
-  { models, days }: UsedFleet,
-  turnedAway: (DayRuns & { id: string })[],
-  clock: Clock,
-): SoldOut[] => {
-  const requestsFor = byId(turnedAway)
+export const soldOutRows = ({ models, days }: UsedFleet, records: SoldOutRecords, clock: Clock): SoldOut[] => {
+  const requestsFor = byId(records.turnedAway)
+  const endedOf = byId(records.endedStays)
   return models.flatMap((model) => {
     const requests = requestsFor.get(model.car_model_id)
     if (!requests) {
       return []
     }
-    const bookedThen = bookedWithEnded(model, days, clock)
-    const soldOut = model.usage.calendar.map(({ date, open, booked }, index) =>
-      isSoldOut(open, date < clock.today ? bookedThen[index] ?? 0 : booked))
+    const bookedThen = bookedWithEnded(model, endedOf.get(model.car_model_id), days, clock)
+    const { open, booked } = model.usage.calendar
+    const soldOut = days.dates.map((date, index) =>
+      isSoldOut(open[index], (date < clock.today ? bookedThen : booked)[index]))
     const { dates, runs } = askedFor(soldOut, requests, days)
     return runs.length > 0 ? { car_model_id: model.car_model_id, dates, requests: runs.length } : []
   }).sort(mostFirst('requests'))
@@ -67,12 +83,13 @@ export interface ModelAhead extends Stock, DayRuns {
   nets: number[]
 }
 
-/** Of the days from today on, for each model that has any; highest net first. The runs are counted from today. */
+/** Of the days from today on, for each model that has any; highest net first. */
 export const soldOutAhead = (models: ModelAhead[], clock: Clock): (SoldOut & { net: number })[] => {
-  const lastIndex = models.flatMap((model) => model.lasts).reduce((a, b) => Math.max(a, b), 0)
-  const days = listDays({ from: clock.today, to: addDays(clock.today, lastIndex) })
+  const lastDay = models.flatMap((model) => model.lasts).reduce((a, b) => Math.max(a, b), 0)
+  const days = listDays({ from: clock.today, to: utcDay(lastDay * DAY_MS) })
   return models.flatMap((model) => {
-    const soldOut = stockDays(model, days, clock, days.dates).map(({ open, booked }) => isSoldOut(open, booked))
+    const { open, booked } = openAndBooked(model, days.dates, clock)
+    const soldOut = open.map((units, index) => isSoldOut(units, booked[index]))
     const { dates, runs } = askedFor(soldOut, model, days)
     const net = sumOf(runs, (run) => model.nets[run] ?? 0)
     return runs.length > 0 ? { car_model_id: model.car_model_id, dates, requests: runs.length, net } : []

@@ -1,18 +1,21 @@
-import { addDays, type Day, type DayRange, eachDay, earlierDay } from '../days'
+import { addDays, type Day, dayNumber, type DayRange, eachDay, earlierDay } from '../days'
 import { heldStay } from '../holds'
 import { isNoShow } from '../lifecycle'
-import { indexesOf, type Stock, type StockDay, stockDays, type StockUnit } from '../stock'
+import { indexesOf, openAndBooked, type Stock, type StockUnit, zeros } from '../stock'
 import type { Clock } from '../zones'
 
 /** A range with its days listed once, for all the models that are counted on it. An index is a position in `dates`. */
 export interface ListedDays extends DayRange {
   dates: Day[]
+  /** The `dayNumber` of the first. */
+  origin: number
 }
 
-export const listDays = ({ from, to }: DayRange): ListedDays => ({ from, to, dates: eachDay({ from, to }) })
+export const listDays = ({ from, to }: DayRange): ListedDays =>
+  ({ from, to, dates: eachDay({ from, to }), origin: dayNumber(from) })
 
 /**
- * Runs of days, as the index of each one's first day and of its last. A run may reach beyond the listed days.
+ * Runs of days, as the `dayNumber` of each one's first day and of its last. A run may reach beyond the listed days.
  * A large fleet has tens of thousands in a year, which as objects with dates would cost more than all else.
  */
 export interface DayRuns {
@@ -22,17 +25,15 @@ export interface DayRuns {
 
 /** How one model was used, with a value for each of the listed days. */
 export interface Usage {
-  calendar: StockDay[]
+  calendar: Record<'open' | 'booked', number[]>
   /** For each unit, 1 where a booking held it. */
   held: Map<string, Uint8Array>
   /** The units held. One counts once a day, also when one renter returns it and the next takes it. */
-  booked: Uint16Array
+  booked: number[]
   /** The calendar's open units, but never fewer than `booked`, so utilisation cannot pass 100%. */
-  open: Uint16Array
-  /** 1 where the calendar has no open unit. */
-  closed: Uint8Array
+  open: number[]
   /** How many ended holds touch the day. */
-  ended: Uint16Array
+  ended: number[]
 }
 
 /** A unit that stands for this many days in a row is worth the owner's notice. */
@@ -41,8 +42,8 @@ export const IDLE_DAYS = 7
 /** Calls `visit` with each listed day of each run. */
 export const eachDayOfRuns = (runs: DayRuns, days: ListedDays, visit: (index: number, run: number) => void): void => {
   for (let run = 0; run < runs.firsts.length; run += 1) {
-    const last = Math.min(runs.lasts[run] ?? -1, days.dates.length - 1)
-    for (let index = Math.max(runs.firsts[run] ?? 0, 0); index <= last; index += 1) {
+    const last = Math.min((runs.lasts[run] ?? 0) - days.origin, days.dates.length - 1)
+    for (let index = Math.max((runs.firsts[run] ?? 0) - days.origin, 0); index <= last; index += 1) {
       visit(index, run)
     }
   }
@@ -67,8 +68,8 @@ export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: L
     }
   }
 
-  const booked = new Uint16Array(length)
-  const ended = new Uint16Array(length)
+  const booked = zeros(days.dates)
+  const ended = zeros(days.dates)
   for (const [unitId, marks] of held) {
     eachDayOfRuns(endedByUnit.get(unitId) ?? { firsts: [], lasts: [] }, days, (index) => {
       marks[index] = 1
@@ -79,14 +80,9 @@ export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: L
     }
   }
 
-  const calendar = stockDays(stock, days, clock, days.dates)
-  const open = new Uint16Array(length)
-  const closed = new Uint8Array(length)
-  calendar.forEach((day, index) => {
-    open[index] = Math.max(day.open, booked[index] ?? 0)
-    closed[index] = day.open === 0 ? 1 : 0
-  })
-  return { calendar, held, booked, open, closed, ended }
+  const calendar = openAndBooked(stock, days.dates, clock)
+  const open = calendar.open.map((units, index) => Math.max(units, booked[index] ?? 0))
+  return { calendar, held, booked, open, ended }
 }
 
 /** A unit's days in the fleet, up to today: the first index, and the one after the last. */
@@ -117,7 +113,7 @@ export const longestIdleRun = (
   const [first, after] = fleetIndexes(unit, days, today)
   let longest: { length: number, last: number } | undefined
   for (let index = first, length = 0; index < after; index += 1) {
-    length = taken[index] || usage.closed[index] ? 0 : length + 1
+    length = taken[index] || usage.calendar.open[index] === 0 ? 0 : length + 1
     if (length >= (longest?.length ?? IDLE_DAYS)) {
       longest = { length, last: index }
     }
