@@ -7,7 +7,7 @@ import {
 import { readTogether } from '../../database/readTogether'
 import type { Scope } from '../../models/scope'
 import {
-  directEarnings, earningsByDay, earningsByUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue,
+  directEarnings, earningsByDayAndUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue, splitEarnings,
 } from '../../models/statistics/earnings'
 import {
   endedRuns, endedStays, modelHistories, modelsAhead, turnedAwayRuns, unpackRuns,
@@ -16,7 +16,7 @@ import {
   type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons,
 } from '../../models/statistics/requests'
 import type { Slice } from '../../models/statistics/slice'
-import { unpackStock } from '../../models/stock/packedHolds'
+import { unpackStock } from '../../models/stock/packedStock'
 
 /** Reading the days between two periods costs less than a second read, up to this many. */
 const LONGEST_GAP = 31
@@ -48,8 +48,7 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
   const [[usage, usageBefore], money, { ahead, turnedAway, stays, ...moneyBefore }] = await Promise.all([
     readUsage(scope, slice, compared),
     readTogether(db, {
-      dayEarnings: earningsByDay(scope, slice),
-      unitEarnings: earningsByUnit(scope, slice),
+      earnings: earningsByDayAndUnit(scope, slice),
       beforeSwaps: kilometresBeforeSwaps(scope, slice),
       direct: directEarnings(scope, slice),
       returnedAndDue: returnedAndDue(scope, slice),
@@ -59,8 +58,7 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
       rejectReasons: topRejectReasons(scope, slice),
     }),
     readTogether(db, {
-      dayEarnings: earningsByDay(scope, compared),
-      unitEarnings: earningsByUnit(scope, compared),
+      earnings: earningsByDayAndUnit(scope, compared),
       beforeSwaps: kilometresBeforeSwaps(scope, compared),
       states: stateCounts(scope, compared),
       expired: expiredByHour(scope, compared),
@@ -70,8 +68,8 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
     }),
   ])
   const { states, decisions, answeredBefore } = money.requests[0] as ChartedRequests
-  const period = countPeriod(usage, { ...money, states }, clock.today)
-  const before = countPeriod(usageBefore, moneyBefore, clock.today)
+  const period = countPeriod(usage, { states, ...money, ...splitEarnings(money.earnings) }, clock.today)
+  const before = countPeriod(usageBefore, { ...moneyBefore, ...splitEarnings(moneyBefore.earnings) }, clock.today)
   // A model that is asked for by name has its row, also for days before it was added.
   const ranked = period.models.filter((model) => slice.carId ?? model.counted.some((unit) => unit.tookPart))
   const soldOutRecords = { turnedAway: unpackRuns(turnedAway, slice.from), endedStays: unpackRuns(stays, slice.from) }

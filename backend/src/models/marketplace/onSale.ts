@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 import { prepared } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { found } from '../../utils/errors'
-import { type Packed, unpackStock } from '../stock/packedHolds'
+import { type Packed, unpackStock } from '../stock/packedStock'
 import { stockColumns } from '../stock/stock'
 import { sellingTerms } from '../stock/terms'
 

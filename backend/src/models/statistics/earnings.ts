@@ -1,4 +1,4 @@
-import type { DayEarnings, DayRange, LiveSum, NetSum, UnitEarnings } from '@rental/rules'
+import type { Day, DayEarnings, DayRange, LiveSum, NetSum, PeriodRecords, UnitEarnings } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { Scope } from '../scope'
 import { dueIn, earnedIn, NET, noShow, ofFleet, type Slice } from './slice'
@@ -6,14 +6,19 @@ import { dueIn, earnedIn, NET, noShow, ofFleet, type Slice } from './slice'
 export const earningsIn = (business: Pick<Scope, 'businessId'>, range: DayRange): RawBuilder<number> =>
   sql`(select coalesce(sum(${NET}), 0) from bookings b where ${earnedIn(business, range)})`
 
-export const earningsByDay = (scope: Scope, slice: Slice): RawBuilder<DayEarnings> => sql`
-  select b.returned_on as day, sum(${NET}) as earnings from bookings b where ${earnedIn(scope, slice)} group by 1`
+/** A row is of one day or of one unit, and has null for the other. */
+type EarningsRow = Omit<UnitEarnings, 'id'> & { day: Day | null, id: string | null }
 
-/** A booking's own unit and readings are those of its last hold. */
-export const earningsByUnit = (scope: Scope, slice: Slice): RawBuilder<UnitEarnings> => sql`
-  select b.car_unit_id as id, sum(${NET}) as earnings, sum(b.platform_fee) as fees, count(*) as rentals,
-    sum(b.billed_days) as billed_days, sum(b.odometer_in - b.odometer_out) as kilometres
-  from bookings b where ${earnedIn(scope, slice)} group by 1`
+/** Both from one scan. A booking's own unit and readings are those of its last hold. */
+export const earningsByDayAndUnit = (scope: Scope, slice: Slice): RawBuilder<EarningsRow> => sql`
+  select b.returned_on as day, b.car_unit_id as id, sum(${NET}) as earnings, sum(b.platform_fee) as fees,
+    count(*) as rentals, sum(b.billed_days) as billed_days, sum(b.odometer_in - b.odometer_out) as kilometres
+  from bookings b where ${earnedIn(scope, slice)} group by grouping sets (1, 2)`
+
+export const splitEarnings = (rows: EarningsRow[]): Pick<PeriodRecords, 'dayEarnings' | 'unitEarnings'> => ({
+  dayEarnings: rows.filter((row): row is EarningsRow & DayEarnings => row.day !== null),
+  unitEarnings: rows.filter((row): row is EarningsRow & UnitEarnings => row.id !== null),
+})
 
 /**
  * For each unit, what the period's returned bookings drove on it before they were swapped off it. The search starts

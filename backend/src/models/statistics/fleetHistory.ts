@@ -6,7 +6,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { epochMs } from '../../database/json'
 import { bookingsWithExpired } from '../bookings/states'
 import type { Scope } from '../scope'
-import type { Packed } from '../stock/packedHolds'
+import type { Packed } from '../stock/packedStock'
 import { fromToday, stockColumns } from '../stock/stock'
 import { createdIn, NET, ofFleet, type Slice } from './slice'
 

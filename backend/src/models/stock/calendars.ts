@@ -7,19 +7,22 @@ import { jsonRows } from '../../database/json'
 import { inStates } from '../bookings/states'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
-import { type Packed, unpackStock } from './packedHolds'
+import { type Packed, unpackStock } from './packedStock'
 import { stockColumns } from './stock'
 import { termRuns } from './terms'
 
 // Each calendar is one statement, so its figures, requests and blocks are of the same instant.
 
-type Counted = Packed<Stock> & { requests: DayRange[], base_price: number, runs: TermsRun[] }
+type Counted = Packed<Stock> & { noted: Stock['overrides'], requests: DayRange[], base_price: number, runs: TermsRun[] }
 
 const liveCars = ({ businessId }: Scope): RawBuilder<unknown> =>
   sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
 
 const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuilder<unknown> => sql`
-  ${stockColumns({ range, past: range.from < clock.today, notes: true })},
+  ${stockColumns({ range, past: range.from < clock.today })},
+  ${jsonRows(sql`
+    select date, open_units as "openUnits", note from allotment_overrides
+    where car_model_id = c.id and date between ${range.from} and ${range.to} and note is not null`)} as noted,
   c.daily_price as base_price,
   ${termRuns(range)} as runs,
   ${jsonRows(sql`
@@ -28,7 +31,10 @@ const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuild
 
 const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Day[]): CalendarDay[] => {
   const requests = countPerDay(car.requests, dates)
-  return stockDays(unpackStock(car), range, clock, dates).map((day, index) => Object.assign(
+  const stock = unpackStock(car)
+  // A day's later override stands, and these have its note too.
+  stock.overrides.push(...car.noted)
+  return stockDays(stock, range, clock, dates).map((day, index) => Object.assign(
     day,
     { requests: requests[index] ?? 0 },
     calendarTerms(termsSetOn(car.runs, day.date), car.base_price),

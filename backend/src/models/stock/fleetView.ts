@@ -5,7 +5,7 @@ import { jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
 import { type CarRow, toCarModel } from './cars'
-import { type Packed, unpackStock } from './packedHolds'
+import { type Packed, unpackStock } from './packedStock'
 import { stockColumns } from './stock'
 
 type TodayRow = Stock & { id: string, twinCandidates: Pick<Unit, 'id' | 'plate'>[] }

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { prepared } from '../../database/prepared'
 import { found } from '../../utils/errors'
 import type { Scope } from '../scope'
-import { type Packed, unpackStock } from './packedHolds'
+import { type Packed, unpackStock } from './packedStock'
 import { plannerColumns } from './stock'
 import { sellingTerms, termDays } from './terms'
 

@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
-import { type Packed, PACKED_HOLD, packHolds, unpackStock } from './packedHolds'
+import { type Packed, PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, packRows, unpackStock } from './packedStock'
 
 // The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
@@ -31,19 +31,18 @@ export const stockUnits = jsonRows(sql`
   select id, plate, added_on as "addedOn", retired_on as "retiredOn"
   from car_units where car_model_id = c.id order by position`)
 
-/** Its blocks that meet the range, likewise. */
-export const stockBlocks = (range: DayRange): RawBuilder<unknown> => jsonRows(sql`
-  select car_unit_id as "unitId", first_day as "from", last_day as "to" from unit_blocks k where ${meetsRange(range)}`)
+/** Its blocks that meet the range, packed. */
+export const stockBlocks = (range: DayRange): RawBuilder<string> =>
+  packRows(sql`select ${PACKED_BLOCK} from unit_blocks k where ${meetsRange(range)}`)
 
-/** The columns of a `Stock`, for the model `c`. */
-const columnsWith = (range: DayRange, holds: RawBuilder<unknown>, notes = false): RawBuilder<unknown> => sql`
+/** The columns of a `Packed<Stock>`, for the model `c`. Its overrides are those that set a limit, without notes. */
+const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   ${stockUnits} as units,
   ${stockBlocks(range)} as blocks,
-  ${jsonRows(sql`
-    select date, open_units as "openUnits", ${notes ? sql`note` : sql`null as note`} from allotment_overrides
-    where car_model_id = c.id and date between ${range.from} and ${range.to}
-      ${notes ? sql`` : sql`and open_units is not null`}`)} as overrides,
-  ${packHolds(holds)} as holds,
+  ${packRows(sql`
+    select ${PACKED_LIMIT} from allotment_overrides
+    where car_model_id = c.id and date between ${range.from} and ${range.to} and open_units is not null`)} as overrides,
+  ${packRows(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
 type Expression = RawBuilder<unknown>
@@ -77,8 +76,6 @@ const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
 
 interface StockQuery {
   range: DayRange
-  /** Also reads the days' notes. A year of prices may have one on each day, and only calendars show them. */
-  notes?: boolean
   /** Some of its days may lie before today. */
   past?: boolean
   /** A `datemultirange`, where only these days of the range will be looked at. */
@@ -86,13 +83,13 @@ interface StockQuery {
 }
 
 /** Enough of the model `c` for its figures on the days of a range. */
-export const stockColumns = ({ range, past, onlyOn, notes }: StockQuery): RawBuilder<unknown> => {
+export const stockColumns = ({ range, past, onlyOn }: StockQuery): RawBuilder<unknown> => {
   const isWanted = onlyOn
     ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')`
     : sql`h.last_day >= ${range.from}`
   return columnsWith(range, sql`
     ${LIVE_HOLDS} and h.first_day <= ${range.to} and (${isWanted} or h.state = 'picked_up')
-    ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`, notes)
+    ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`)
 }
 
 export interface Horizon {

@@ -7,6 +7,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
+import { unpackBlocks } from './packedStock'
 import { endedHoldsOf, fromToday, stockBlocks, stockUnits } from './stock'
 
 /** A hold, with what its bar says of the booking. */
@@ -28,7 +29,8 @@ type PackedHold = [
   swappedFrom: string | null, swappedTo: string | null,
 ]
 
-interface CarRow extends TimelineCar, Pick<Stock, 'units' | 'blocks'> {
+interface CarRow extends TimelineCar, Pick<Stock, 'units'> {
+  blocks: string
   holds: PackedHold[] | null
   listed: Block[]
 }
@@ -93,7 +95,7 @@ const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
 
 const holdsInRange = (car: CarRow, range: DayRange, clock: Clock, isoOf: IsoOf): TimelineHold[] => {
   const holds = car.holds?.map(unpack) ?? []
-  const atRisk = atRiskIds({ ...car, holds }, clock)
+  const atRisk = atRiskIds({ units: car.units, blocks: unpackBlocks(car.blocks), holds }, clock)
   const rows = new Map(car.units.map((unit, index) => [unit.id, index]))
   const rowOf = (hold: Hold): number => rows.get(hold.unitId) ?? 0
   return holds
