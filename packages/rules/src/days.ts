@@ -26,6 +26,12 @@ export const utcDay = (ms: number): Day => {
   return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
 }
 
+/** The time that a UTC clock shows at this instant, as `09:30`. */
+export const utcTime = (ms: number): string => {
+  const date = new Date(ms)
+  return `${twoDigits(date.getUTCHours())}:${twoDigits(date.getUTCMinutes())}`
+}
+
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)
 
 /** Days since 1970. */

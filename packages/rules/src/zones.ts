@@ -1,5 +1,5 @@
 import moment from 'moment-timezone'
-import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS, utcDay } from './days'
+import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS, utcDay, utcTime } from './days'
 
 export const DEFAULT_TIME_ZONE = 'Asia/Jakarta'
 
@@ -44,7 +44,7 @@ export const startOfDay = (day: Day, zone: string): number => {
 }
 
 /** What the zone's clocks show at `ms`, as `09:30`. */
-export const timeOfDay = (ms: number, zone: string): string => moment.utc(wallClock(ms, zone)).format('HH:mm')
+export const timeOfDay = (ms: number, zone: string): string => utcTime(wallClock(ms, zone))
 
 /** When the zone's clocks show `time` on `day`. A skipped time moves forward, and a repeated one is the first. */
 export const instantAt = (day: Day, time: string, zone: string): number => moment.tz(`${day}T${time}`, zone).valueOf()

@@ -1,3 +1,4 @@
+import { utcDay, utcTime } from '@rental/rules'
 import { stringify } from 'csv-stringify/sync'
 import type { ReturnedRental } from '../../models/statistics/returnedRentals'
 import type { ExportColumn, ExportSource } from './exportColumns'
@@ -9,12 +10,14 @@ const FORMAT = {
   quoted_match: /[;\t\r\n]/,
 } as const
 
+const asTimeText = (ms: number): string => `${utcDay(ms)} ${utcTime(ms)}`
+
 /** The CSV file, a piece at a time. */
 export const earningsCsv = async function* ({ columns, batches, decimals }: ExportSource): AsyncGenerator<string> {
   const cellOf = (column: ExportColumn, rental: ReturnedRental): string | number => {
     switch (column.kind) {
       case 'time':
-        return column.value(rental).toISOString().slice(0, 16).replace('T', ' ')
+        return asTimeText(column.value(rental))
       case 'money':
         return column.value(rental).toFixed(decimals)
       default:

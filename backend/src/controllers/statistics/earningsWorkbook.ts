@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream'
 import type { Style } from 'exceljs'
+import type { ReturnedRental } from '../../models/statistics/returnedRentals'
 import type { ExportColumn, ExportSource } from './exportColumns'
 
 /** Room for what the compressor gives while one batch is added. */
@@ -10,6 +11,13 @@ const NEEDS_ESCAPE = /[\ufffe\uffff]|_(?=x[0-9a-f]{4}_)/gi
 
 const asCellText = (text: string): string =>
   text.replace(NEEDS_ESCAPE, (mark) => `_x${mark.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`)
+
+const cellOf = (column: ExportColumn, rental: ReturnedRental): string | number | Date => {
+  if (column.kind === 'text') {
+    return asCellText(column.value(rental))
+  }
+  return column.kind === 'time' ? new Date(column.value(rental)) : column.value(rental)
+}
 
 /** A file's formats are always written the English way. The spreadsheet shows them with its user's separators. */
 const stylesFor = (decimals: number): Record<ExportColumn['kind'], Partial<Style>> => ({
@@ -36,7 +44,7 @@ export const earningsWorkbook = async function* ({ columns, batches, decimals }:
       const row = sheet.addRow([])
       columns.forEach((column, index) => {
         const cell = row.getCell(index + 1)
-        cell.value = column.kind === 'text' ? asCellText(column.value(rental)) : column.value(rental)
+        cell.value = cellOf(column, rental)
         // The library remembers a style by its identity, and a column's own style would be copied for each cell.
         cell.style = styles[column.kind]
       })

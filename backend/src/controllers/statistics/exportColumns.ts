@@ -5,8 +5,7 @@ import type { ReturnedRental } from '../../models/statistics/returnedRentals'
 
 export type ExportColumn = { name: string, width: number } & (
   | { kind: 'text', value: (rental: ReturnedRental) => string }
-  | { kind: 'count' | 'money', value: (rental: ReturnedRental) => number }
-  | { kind: 'time', value: (rental: ReturnedRental) => Date })
+  | { kind: 'count' | 'money' | 'time', value: (rental: ReturnedRental) => number })
 
 /** What a file of either format is made from. */
 export interface ExportSource {
@@ -17,12 +16,12 @@ export interface ExportSource {
 
 /**
  * The columns of both formats, with a width in letters for the workbook. A spreadsheet knows no zones and no minor
- * units, so a time is the `Date` at which UTC shows the business's own time, and money is in whole currency units.
+ * units, so a time is the instant at which UTC shows the business's own time, and money is in whole currency units.
  * People's formulas point at columns, so a new one goes at the end.
  */
 export const exportColumns = (zone: string, { CURRENCY, CURRENCY_DECIMALS }: Settings): ExportColumn[] => {
   const time = (name: 'returned_at' | 'start_at' | 'end_at'): ExportColumn =>
-    ({ name, width: 18, kind: 'time', value: (rental) => new Date(wallClock(Date.parse(rental[name]), zone)) })
+    ({ name, width: 18, kind: 'time', value: (rental) => wallClock(rental[name], zone) })
   const money = (name: 'total' | 'platform_fee' | 'net'): ExportColumn =>
     ({ name, width: 17, kind: 'money', value: (rental) => rental[name] / 10 ** CURRENCY_DECIMALS })
   return [

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises'
 import type { Booking } from '@rental/contract'
 import { sql } from 'kysely'
+import { epochMs } from '../../database/json'
 import type { Scope } from '../scope'
 import { earnedIn, NET, type Slice } from './slice'
 
@@ -8,9 +9,10 @@ const BATCH = 500
 
 export interface ReturnedRental {
   id: string
-  returned_at: string
-  start_at: string
-  end_at: string
+  /** These three in epoch milliseconds. */
+  returned_at: number
+  start_at: number
+  end_at: number
   renter: string
   car: string
   plate: string
@@ -35,10 +37,11 @@ const idsByBatch = async (scope: Scope, slice: Slice): Promise<string[]> => {
 
 const readBatch = async (scope: Scope, slice: Slice, ids: string): Promise<ReturnedRental[]> => {
   const { rows } = await sql<ReturnedRental>`
-    select b.id, b.returned_at, b.start_at, b.end_at, b.billed_days, b.total, b.platform_fee, ${NET} as net, b.source,
+    select b.id, b.billed_days, b.total, b.platform_fee, ${NET} as net, b.source,
+      ${epochMs('b.returned_at')} as returned_at, ${epochMs('b.start_at')} as start_at, ${epochMs('b.end_at')} as end_at,
       (select sum(odometer_in - odometer_out) from holds where booking_id = b.id) as kilometres,
       (select display_name from renters where id = b.renter_id) as renter,
-      (select make || ' ' || model from car_models where id = b.car_model_id) as car,
+      (select make || ' ' || model from car_models where id = b.car_model_id limit 1) as car,
       (select plate from car_units where id = b.car_unit_id) as plate
     from unnest(${ids}::uuid[]) with ordinality listed(id, place)
     cross join lateral (select * from bookings where id = listed.id offset 0) b
@@ -52,9 +55,16 @@ const readBatch = async (scope: Scope, slice: Slice, ids: string): Promise<Retur
  * batch is read is left out. That needs no transaction, which a slow download would hold open.
  */
 export const returnedRentals = async function* (scope: Scope, slice: Slice): AsyncGenerator<ReturnedRental[]> {
-  for (const ids of await idsByBatch(scope, slice)) {
-    yield await readBatch(scope, slice, ids)
+  const [first, ...rest] = await idsByBatch(scope, slice)
+  let batch = first ? await readBatch(scope, slice, first) : []
+  for (const ids of rest) {
+    // The next batch is read while this one is written. Nobody waits for it if the download is broken off.
+    const next = readBatch(scope, slice, ids)
+    next.catch(() => undefined)
     // The embedded database answers without leaving the event loop, so other calls get their turn here.
     await setImmediate()
+    yield batch
+    batch = await next
   }
+  yield batch
 }
