@@ -1,3 +1,5 @@
+import { remembering } from './remembering'
+
 /** A calendar day in the business's zone, as `YYYY-MM-DD`. Days sort and compare as strings. */
 export type Day = string
 
@@ -13,18 +15,14 @@ export const DAY_MS = 24 * HOUR_MS
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
 
-/**
- * The day that a UTC clock shows at this instant.
- * Calendars call it for every cell, and `toISOString` is several times slower.
- */
-export const utcDay = (ms: number): Day => {
-  const date = new Date(ms)
-  if (Number.isNaN(date.getTime())) {
-    throw new RangeError(`Not a time: ${ms}`)
-  }
-  const year = String(date.getUTCFullYear()).padStart(4, '0')
-  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
-}
+/** Days since 1970. */
+export const dayNumber = remembering((day: Day): number => Date.parse(day) / DAY_MS)
+
+/** The reverse. Calendars and searches ask for the same few days over and over. */
+export const dayOfNumber = remembering((number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, -14))
+
+/** The day that a UTC clock shows at this instant. */
+export const utcDay = (ms: number): Day => dayOfNumber(Math.floor(ms / DAY_MS))
 
 /** The time that a UTC clock shows at this instant, as `09:30`. */
 export const utcTime = (ms: number): string => {
@@ -32,10 +30,7 @@ export const utcTime = (ms: number): string => {
   return `${twoDigits(date.getUTCHours())}:${twoDigits(date.getUTCMinutes())}`
 }
 
-export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS)
-
-/** Days since 1970. */
-export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS
+export const addDays = (day: Day, count: number): Day => dayOfNumber(dayNumber(day) + count)
 
 /** Negative when `to` comes first. */
 export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from)
@@ -43,8 +38,11 @@ export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNu
 export const dayCount = ({ from, to }: DayRange): number => Math.max(0, daysBetween(from, to) + 1)
 
 export const eachDay = (range: DayRange): Day[] => {
-  const first = Date.parse(range.from)
-  return Array.from({ length: dayCount(range) }, (_, index) => utcDay(first + index * DAY_MS))
+  const days: Day[] = []
+  for (let number = dayNumber(range.from), last = dayNumber(range.to); number <= last; number += 1) {
+    days.push(dayOfNumber(number))
+  }
+  return days
 }
 
 export const earlierDay = (a: Day, b: Day): Day => (a < b ? a : b)

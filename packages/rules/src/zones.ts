@@ -1,5 +1,6 @@
 import moment from 'moment-timezone'
 import { addDays, type Day, DAY_MS, type DayRange, MINUTE_MS, utcDay, utcTime } from './days'
+import { remembering } from './remembering'
 
 export const DEFAULT_TIME_ZONE = 'Asia/Jakarta'
 
@@ -22,9 +23,11 @@ export interface Clock {
 export const canonicalZone = (name: string): string | null =>
   (/^[A-Za-z][\w/+-]*$/.test(name) && moment.tz.zone(name)?.name) || null
 
+const offsetsOf = remembering((zone: string) => moment.tz.zone(zone))
+
 /** The instant at which a UTC clock would show what the zone's clocks show at `ms`. */
 export const wallClock = (ms: number, zone: string): number => {
-  const offsets = moment.tz.zone(zone)
+  const offsets = offsetsOf(zone)
   if (!offsets) {
     throw new RangeError(`Unknown time zone: ${zone}`)
   }

@@ -35,18 +35,34 @@ const idsByBatch = async (scope: Scope, slice: Slice): Promise<string[]> => {
   return rows.map((row) => row.ids)
 }
 
+/** Two fields for each row, since the embedded database's driver takes longer over a field than the database does. */
+interface PackedRental {
+  texts: [id: string, renter: string, car: string, plate: string, source: Booking['source']]
+  numbers: [returned: number, start: number, end: number, days: number, km: number, total: number, fee: number, net: number]
+}
+
+const unpack = ({ texts, numbers }: PackedRental): ReturnedRental => {
+  const [id, renter, car, plate, source] = texts
+  const [returned_at, start_at, end_at, billed_days, kilometres, total, platform_fee, net] = numbers
+  return { id, renter, car, plate, source, returned_at, start_at, end_at, billed_days, kilometres, total, platform_fee, net }
+}
+
 const readBatch = async (scope: Scope, slice: Slice, ids: string): Promise<ReturnedRental[]> => {
-  const { rows } = await sql<ReturnedRental>`
-    select b.id, b.billed_days, b.total, b.platform_fee, ${NET} as net, b.source,
-      ${epochMs('b.returned_at')} as returned_at, ${epochMs('b.start_at')} as start_at, ${epochMs('b.end_at')} as end_at,
-      (select sum(odometer_in - odometer_out) from holds where booking_id = b.id) as kilometres,
-      (select display_name from renters where id = b.renter_id) as renter,
-      (select make || ' ' || model from car_models where id = b.car_model_id limit 1) as car,
-      (select plate from car_units where id = b.car_unit_id) as plate
+  const { rows } = await sql<PackedRental>`
+    select to_json(array[
+      b.id::text,
+      (select display_name from renters where id = b.renter_id),
+      (select make || ' ' || model from car_models where id = b.car_model_id limit 1),
+      (select plate from car_units where id = b.car_unit_id),
+      b.source]) as texts,
+    to_json(array[
+      ${epochMs('b.returned_at')}, ${epochMs('b.start_at')}, ${epochMs('b.end_at')}, b.billed_days,
+      (select sum(odometer_in - odometer_out) from holds where booking_id = b.id),
+      b.total, b.platform_fee, ${NET}]) as numbers
     from unnest(${ids}::uuid[]) with ordinality listed(id, place)
     cross join lateral (select * from bookings where id = listed.id offset 0) b
     where ${earnedIn(scope, slice)} order by listed.place`.execute(scope.db)
-  return rows
+  return rows.map(unpack)
 }
 
 /**

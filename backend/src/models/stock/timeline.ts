@@ -1,7 +1,7 @@
 import type { Block, Timeline, TimelineCar, TimelineHold } from '@rental/contract'
 import {
   atRiskIds, type Clock, type Day, type DayRange, heldStay, type Hold, isLive, isOverdueHold, rangesMeet,
-  type Stock,
+  remembering, type Stock,
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
@@ -74,17 +74,8 @@ const unpack = (
   outAt: null,
 })
 
-type IsoOf = (ms: number) => string
-
-/** `iso`, worked out once for each instant: most holds share theirs with their booking, and with other holds. */
-const rememberingIso = (): IsoOf => {
-  const known = new Map<number, string>()
-  return (ms) => {
-    const text = known.get(ms) ?? iso(ms)
-    known.set(ms, text)
-    return text
-  }
-}
+/** Most holds share their instants with their booking, and with other holds. */
+const isoOf = remembering(iso)
 
 const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
   if (state !== 'ended') {
@@ -93,7 +84,7 @@ const stateOf = ({ state, swappedTo }: NamedHold): TimelineHold['state'] => {
   return swappedTo === null ? 'returned' : 'swapped'
 }
 
-const holdsInRange = (car: CarRow, range: DayRange, clock: Clock, isoOf: IsoOf): TimelineHold[] => {
+const holdsInRange = (car: CarRow, range: DayRange, clock: Clock): TimelineHold[] => {
   const holds = car.holds?.map(unpack) ?? []
   const atRisk = atRiskIds({ units: car.units, blocks: unpackBlocks(car.blocks), holds }, clock)
   const rows = new Map(car.units.map((unit, index) => [unit.id, index]))
@@ -127,12 +118,11 @@ export const loadTimeline = async (scope: Scope, range: DayRange, carId?: string
     from car_models c
     where c.business_id = ${scope.businessId} and c.deleted_at is null ${carId ? sql`and c.id = ${carId}` : sql``}
     order by c.position`.execute(scope.db)
-  const isoOf = rememberingIso()
   return {
     cars: cars.map(({ id, make, model, year }) => ({ id, make, model, year })),
     units: cars.flatMap((car) =>
       car.units.filter((unit) => !unit.retiredOn).map(({ id, plate }) => ({ id, plate, car_model_id: car.id }))),
-    holds: cars.flatMap((car) => holdsInRange(car, range, scope.clock, isoOf)),
+    holds: cars.flatMap((car) => holdsInRange(car, range, scope.clock)),
     blocks: cars.flatMap((car) => car.listed),
   }
 }

@@ -1,4 +1,4 @@
-import { type Day, DAY_MS, utcDay } from '../days'
+import { type Day, dayOfNumber } from '../days'
 import { heldStay, isLive, type Stay } from '../holds'
 import { bookedPerDay, openAndBooked, type Stock } from '../stock'
 import type { Clock } from '../zones'
@@ -41,10 +41,8 @@ export interface SoldOutRecords {
   endedStays: (StayRuns & { id: string })[]
 }
 
-const staysOf = ({ firsts, lasts, starts, ends }: StayRuns, days: ListedDays): Stay[] => {
-  const dayOf = (number = 0): Day => days.dates[number - days.origin] ?? utcDay(number * DAY_MS)
-  return starts.map((start, run) => ({ start, end: ends[run] ?? start, from: dayOf(firsts[run]), to: dayOf(lasts[run]) }))
-}
+const staysOf = ({ firsts, lasts, starts, ends }: StayRuns): Stay[] => starts.map((start, run) =>
+  ({ start, end: ends[run] ?? start, from: dayOfNumber(firsts[run] ?? 0), to: dayOfNumber(lasts[run] ?? 0) }))
 
 /** What the calendar's `booked` would be on each day if ended holds counted as live ones do. */
 const bookedWithEnded = (model: UsedModel, ended: StayRuns | undefined, days: ListedDays, clock: Clock): number[] => {
@@ -53,7 +51,7 @@ const bookedWithEnded = (model: UsedModel, ended: StayRuns | undefined, days: Li
     return usage.calendar.booked.map((booked, index) => booked + (usage.ended[index] ?? 0))
   }
   const liveStays = holds.filter(isLive).map((hold) => heldStay(hold, clock))
-  return bookedPerDay(liveStays.concat(staysOf(ended, days)), days.dates, turnaroundMinutes)
+  return bookedPerDay(liveStays.concat(staysOf(ended)), days.dates, turnaroundMinutes)
 }
 
 /**
@@ -86,7 +84,7 @@ export interface ModelAhead extends Stock, DayRuns {
 /** Of the days from today on, for each model that has any; highest net first. */
 export const soldOutAhead = (models: ModelAhead[], clock: Clock): (SoldOut & { net: number })[] => {
   const lastDay = models.flatMap((model) => model.lasts).reduce((a, b) => Math.max(a, b), 0)
-  const days = listDays({ from: clock.today, to: utcDay(lastDay * DAY_MS) })
+  const days = listDays({ from: clock.today, to: dayOfNumber(lastDay) })
   return models.flatMap((model) => {
     const { open, booked } = openAndBooked(model, days.dates, clock)
     const soldOut = open.map((units, index) => isSoldOut(units, booked[index]))
