@@ -55,7 +55,7 @@ const FleetOverviewScreen = ({ navigation, route: { params } }: ScreenProps<'Fle
         keyOf={(car) => car.car_model_id}
         corner={t('allotment.overview.cars', { count: found.length })}
         label={(car) => <OverviewLabel car={car} plate={plateFound(car)} />}
-        row={(car) => <OverviewDays car={car} view={view} />}
+        row={(car) => <OverviewDays car={car} view={view} focus={focus} />}
         onRefresh={query.refetch}
       />
     )

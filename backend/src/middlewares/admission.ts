@@ -55,7 +55,7 @@ export const workKindOf = (name: string, { method }: Endpoint): WorkKind =>
   KINDS[name] ?? (method === 'get' ? 'reads' : 'writes')
 
 /** How long after its last call a party still counts as company for the others. */
-const COMPANY_MS = 2000
+export const COMPANY_MS = 2000
 const MOST_SESSIONS = 20_000
 
 /** Decides when a call's work may run, so that no caller stalls the others. All its counts are this process's own. */

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { FleetRow } from '@rental/contract'
-import { memo, type ReactElement } from 'react'
+import { addDays, type Day, laterDay } from '@rental/rules'
+import { memo, type ReactElement, useDeferredValue } from 'react'
 import { StyleSheet } from 'react-native'
 import DayCell from '@/components/allotment/DayCell'
 import { CELL_TEXT } from '@/components/allotment/DayMarks'
@@ -24,11 +25,17 @@ export const OverviewLabel = ({ car, plate }: { car: FleetRow, plate?: string })
   )
 }
 
-const Days = ({ car, view }: { car: FleetRow, view: CalendarView }): ReactElement[] => {
+/** No screen has room for more days than these. */
+const DAYS_IN_VIEW = 8
+
+/** The days up to those in view are drawn first, and the rest without holding up a tap. */
+const Days = ({ car, view, focus }: { car: FleetRow, view: CalendarView, focus: Day }): ReactElement[] => {
+  const lastInView = addDays(laterDay(focus, car.days[0]?.date ?? focus), DAYS_IN_VIEW - 1)
+  const isWhole = useDeferredValue(true, false)
   const format = useFormat()
   const navigation = useNavigation()
   const marksTerms = car.days.some((day) => hasTerms(day, view))
-  return car.days.map((day) => (
+  return car.days.filter((day) => isWhole || day.date <= lastInView).map((day) => (
     <DayCell
       key={day.date}
       day={day}

@@ -61,7 +61,7 @@ export const changeTerms = async (
 ): Promise<RunsByCar> => {
   const replaced = await takeRuns(scope, cells)
   const runs = cells.carIds.flatMap((carId) =>
-    withTerms(replaced[carId] ?? [], cells.dates, changeOf(carId)).map((run) => ({ ...run, carId })))
+    withTerms(replaced[carId] ?? [], cells.dates, changeOf(carId)).map((run) => ({ carId, ...run })))
   await sql`
     insert into terms_by_date (business_id, car_model_id, first_day, last_day, daily_price, min_days, handover)
     select ${scope.businessId}::uuid, run.* from json_to_recordset(${JSON.stringify(runs)}::json)

@@ -1,7 +1,7 @@
 import { addDays, type Day, dayNumber, type DayRange, eachDay, earlierDay } from '../days'
 import { heldStay } from '../holds'
 import { isNoShow } from '../lifecycle'
-import { indexesOf, openAndBooked, type Stock, type StockUnit, zeros } from '../stock'
+import { indexesOf, openAndBooked, type Stock, type StockBlock, type StockUnit, zeros } from '../stock'
 import type { Clock } from '../zones'
 
 /** A range with its days listed once, for all the models that are counted on it. An index is a position in `dates`. */
@@ -98,16 +98,17 @@ export interface IdleRun extends DayRange {
 
 /**
  * The longest run of days up to today on which a unit was on sale and had no booking; the latest of equals.
- * Null if none lasted `IDLE_DAYS`. A blocked or a closed day ends a run.
+ * Null if none lasted `IDLE_DAYS`. A day of its `blocks`, or a closed one, ends a run.
  */
 export const longestIdleRun = (
   unit: StockUnit,
-  { blocks, usage }: Pick<Stock, 'blocks'> & { usage: Usage },
+  blocks: StockBlock[],
+  usage: Usage,
   days: ListedDays,
   today: Day,
 ): IdleRun | null => {
   const taken = usage.held.get(unit.id)?.slice() ?? new Uint8Array()
-  for (const block of blocks.filter(({ unitId }) => unitId === unit.id)) {
+  for (const block of blocks) {
     taken.fill(1, ...indexesOf(days.dates, block))
   }
   const [first, after] = fleetIndexes(unit, days, today)
