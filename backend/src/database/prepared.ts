@@ -39,17 +39,23 @@ export type Columns = Record<string, unknown>
 /** Objects and arrays are for JSON columns. The driver would send an array as one of PostgreSQL's own. */
 const asParameter = (value: unknown): unknown => (typeof value === 'object' && value ? JSON.stringify(value) : value)
 
-/** A statement that is prepared once for each set of columns that it is given. A column that is undefined is left out. */
+/** A statement that is prepared once for each set of columns that it is given. One that is undefined is left out. */
 export const forEachShape = <Result>(
   prepare: (names: string[]) => (db: Db, values: Columns) => Promise<Result>,
 ): ((db: Db, columns: object, more?: Columns) => Promise<Result>) => {
   const statements = new Map<string, ReturnType<typeof prepare>>()
   return (db, columns, more) => {
-    const given = Object.entries(columns).filter(([, value]) => value !== undefined)
-    const names = given.map(([name]) => name)
+    const names: string[] = []
+    const values: Columns = Object.assign({}, more)
+    for (const [name, value] of Object.entries(columns)) {
+      if (value !== undefined) {
+        names.push(name)
+        values[name] = asParameter(value)
+      }
+    }
     const shape = names.join()
     const statement = statements.get(shape) ?? prepare(names)
     statements.set(shape, statement)
-    return statement(db, { ...Object.fromEntries(given.map(([name, value]) => [name, asParameter(value)])), ...more })
+    return statement(db, values)
   }
 }

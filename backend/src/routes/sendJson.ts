@@ -6,7 +6,7 @@ import type { Answer } from '../models/accounts/storedAnswers'
 export const GZIP = { level: 1, threshold: 4096 }
 
 /** Up to this many bytes, packing an answer takes less time than handing it to another thread and back. */
-const PACKED_AT_ONCE = 128 * 1024
+const PACKED_AT_ONCE = 48 * 1024
 
 const pack = async (bytes: Buffer): Promise<Buffer> =>
   (bytes.length <= PACKED_AT_ONCE ? gzipSync(bytes, GZIP) : promisify(gzip)(bytes, { ...GZIP, chunkSize: PACKED_AT_ONCE }))

@@ -159,7 +159,7 @@ export const stockDay = (
 const countBooked = (stock: Stock, dates: Day[], clock: Clock): number[] =>
   bookedPerDay(stock.holds.filter(isLive).map((hold) => heldStay(hold, clock)), dates, stock.turnaroundMinutes)
 
-/** The calendar's `open` and `booked` alone, for each of `dates`. Statistics counts years of days for a whole fleet. */
+/** The calendar's `open` and `booked` alone, for each of `dates`. For what counts many days or models. */
 export const openAndBooked = (stock: Stock, dates: Day[], clock: Clock): Record<'open' | 'booked', number[]> => {
   const open = countInService(stock, dates, clock)
   for (const { date, openUnits } of stock.overrides) {

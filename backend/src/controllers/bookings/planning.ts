@@ -156,7 +156,7 @@ export const chooseUnit = async (
   }
   const carId = other?.id ?? booking.car_model_id
   const stock = other ? await loadStockAhead(scope, carId, endedSinceFor(booking)) : booking.stock
-  const want = { ...unitWant(booking, carId, scope.clock), unitId: unit_id ?? undefined }
+  const want = { unitId: unit_id ?? undefined, ...unitWant(booking, carId, scope.clock) }
   const refusal = isRequest ? 'no_unit_free' : 'unit_unavailable'
   const plan = await requirePlan(scope, stock, want, { makeRoom: make_room, refusal })
   return { carId, stock, plan, car: other?.summary }

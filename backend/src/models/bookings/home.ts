@@ -8,8 +8,9 @@ import { unreadConversations } from '../chat/conversations'
 import type { Scope } from '../scope'
 import { earningsIn } from '../statistics/earnings'
 import { notEndedBefore } from '../stock/stock'
+import { LOOSE_COLUMNS, PACKED_COLUMN, type PackedRow, unpackRow } from './packedRow'
 import { pendingAt } from './states'
-import { type BookingView, summaries, toBooking } from './view'
+import { type Summaries, summaries, toBooking } from './view'
 
 type Figures = Pick<Home, 'counts' | 'unread_chats' | 'month_earnings'>
 type Lists = Omit<Home, keyof Figures>
@@ -84,8 +85,8 @@ const readLists = prepared((moment: Moment) => {
   // As a subquery, the limit does not make the database plan each call anew.
   const cut = listed(handovers(moment), sql`(select ${moment.limit}::int)`)
   const lists = sql.join([...listed(wholeLists(moment), sql`all`), ...cut], sql` union all `)
-  return sql<BookingView & { list: keyof Lists, rank: number }>`
-    select due.list, due.rank, b.*, ${sql.join(summaries(moment.today))}
+  return sql<PackedRow & Summaries & { list: keyof Lists, rank: number }>`
+    select due.list, due.rank, ${sql.join([PACKED_COLUMN, ...LOOSE_COLUMNS.map(sql.ref), ...summaries(moment.today)])}
     from (${lists}) due cross join lateral (select * from bookings where id = due.id offset 0) b`
 })
 
@@ -114,7 +115,7 @@ export const loadHome = async ({ db, businessId, clock }: Scope, limit: number |
   const [rows, [figures]] = await Promise.all([readLists(db, moment), readFigures(db, moment)])
   const lists: Lists = { requests: [], changes: [], overdue: [], at_risk: [], pickups: [], returns: [], tomorrow: [] }
   for (const row of rows.sort((a, b) => a.rank - b.rank)) {
-    lists[row.list].push(toBooking(row, clock))
+    lists[row.list].push(toBooking(unpackRow(row), clock))
   }
   return { ...lists, at_risk: lists.at_risk.filter((booking) => booking.at_risk), ...found(figures) }
 }

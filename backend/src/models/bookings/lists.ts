@@ -6,6 +6,7 @@ import { byTime, mapPage, type Order, readPage } from '../../database/paging'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { figureConditions } from '../statistics/figureFilters'
+import { unpackRow } from './packedRow'
 import { matchingText } from './search'
 import { inStates } from './states'
 import { type BookingView, selectBookings, toBooking } from './view'
@@ -76,7 +77,9 @@ export const conditionsOf = async (
 export const pageOfBookings = async (scope: Scope, filter: Filter): Promise<Page<Booking>> => {
   const conditions = await conditionsOf(filter, scope)
   const query = conditions.reduce((narrowed, condition) => narrowed.where(condition), selectBookings(scope))
-  return mapPage(await readPage(query, orderOf(filter), filter), (row) => toBooking(row, scope.clock))
+  const order = orderOf(filter)
+  const page = await readPage(query, { ...order, sortKey: (row) => order.sortKey(unpackRow(row)) }, filter)
+  return mapPage(page, (row) => toBooking(unpackRow(row), scope.clock))
 }
 
 /** The bookings that keep one car model, or the whole business, from being deleted. */

@@ -3,6 +3,7 @@ import { BOOKING_STATES } from '@rental/rules'
 import { sql } from 'kysely'
 import { iso } from '../../utils/time'
 import { inTransaction, type Scope } from '../scope'
+import { unpackRow } from './packedRow'
 import { addRating, RENTER_COLUMNS } from './renters'
 import { inStates } from './states'
 import { selectBookings, toBooking } from './view'
@@ -37,7 +38,8 @@ export const findProfile = async (scope: Scope, renterId: string): Promise<Rente
   const rows = await selectBookings(scope).select(OWN_REVIEW)
     .where('b.renter_id', '=', renterId).where(inStates(states, scope.clock))
     .orderBy('b.start_at', 'desc').orderBy('b.id').limit(MOST_RENTALS).execute()
-  return { ...renter, rentals: rows.map((row) => ({ ...toBooking(row, scope.clock), review: row.review })) }
+  return { ...renter, rentals: rows.map((row) => 
+    ({ review: row.review, ...toBooking(unpackRow(row), scope.clock) })) }
 }
 
 type ReviewTarget = Pick<Rental, 'state' | 'source' | 'renter_id' | 'review'>

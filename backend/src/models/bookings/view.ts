@@ -3,14 +3,15 @@ import {
   type BookingState, type Clock, type Day, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay, type Stock,
   type UnitRisks,
 } from '@rental/rules'
-import { type AliasedRawBuilder, type Selectable, type SelectQueryBuilder, sql } from 'kysely'
+import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely'
 import type { BookingsTable } from '../../database/bookingTables'
 import { epochMs } from '../../database/json'
 import type { Tables } from '../../database/tables'
 import type { Scope } from '../scope'
 import { notEndedBefore } from '../stock/stock'
+import { type BookingRow, LOOSE_COLUMNS, PACKED_COLUMN, type PackedRow, unpackRow } from './packedRow'
 
-export type BookingRow = Selectable<BookingsTable>
+export type { BookingRow }
 
 // The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time.
 export type CarSummary = [make: string, model: string, year: string, photo: string | null]
@@ -29,7 +30,7 @@ export interface Summaries extends UnitSummaries {
 
 export type BookingView = BookingRow & Summaries
 
-export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', BookingView>
+export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', PackedRow & Summaries>
 
 type SummaryColumn = { [Name in keyof Summaries]: AliasedRawBuilder<Summaries[Name], Name> }[keyof Summaries]
 
@@ -64,9 +65,10 @@ export const unitSummariesIn = ({ units, blocks, holds }: Stock, { id, car_unit_
     ?? null,
 })
 
-/** The business's bookings as `b`, with all that `toBooking` needs. */
+/** The business's bookings as `b`, with all that `toBooking` needs once they are unpacked. */
 export const selectBookings = ({ db, businessId, clock }: Scope): BookingQuery =>
-  db.selectFrom('bookings as b').selectAll('b').select(summaries(clock.today)).where('b.business_id', '=', businessId)
+  db.selectFrom('bookings as b').select([PACKED_COLUMN, ...LOOSE_COLUMNS]).select(summaries(clock.today))
+    .where('b.business_id', '=', businessId)
 
 /** The booked time, and the days that it touches. */
 export const stayOf = (row: Pick<BookingRow, 'start_at' | 'end_at' | 'first_day' | 'last_day'>): Stay =>
@@ -148,7 +150,7 @@ export const toBooking = (row: BookingView, clock: Clock): Booking => {
 
 export const findBooking = async (scope: Scope, bookingId: string): Promise<Booking | undefined> => {
   const row = await selectBookings(scope).where('b.id', '=', bookingId).executeTakeFirst()
-  return row && toBooking(row, scope.clock)
+  return row && toBooking(unpackRow(row), scope.clock)
 }
 
 /** Ids come from clients, and are unique across businesses and sources. This tells nothing else of the booking. */

@@ -83,8 +83,9 @@ export const cancellation = ({ clock }: Scope, by: 'business' | 'renter', reason
 })
 
 /** A pending change was asked of the booking as it stood. */
-const outdatesChange = (before: BookingRow, after: BookingRow): boolean => after.change_state === 'pending'
-  && (before.state !== after.state || before.start_at !== after.start_at || before.end_at !== after.end_at)
+const outdatesChange = (before: BookingRow, columns: BookingChanges): boolean =>
+  (columns.change_state ?? before.change_state) === 'pending'
+  && (['state', 'start_at', 'end_at'] as const).some((name) => (columns[name] ?? before[name]) !== before[name])
 
 /** What waits for an answer is mailed to the members, and the mails commit with it. */
 const withMails = async (scope: Scope, kind: EventRow['kind'], booking: Booking): Promise<Booking> => {
@@ -104,12 +105,12 @@ export const saveBooking = async (
   const { businessId, clock } = scope
   const { kind, uses = before.uses, position = -1, placement } = entry
   const given = Object.entries(entry.set ?? {}).filter(([, value]) => value !== undefined)
-  const columns: BookingChanges = { ...columnsFollowing(before, uses, clock.zone), ...Object.fromEntries(given) }
-  const after = { ...before, ...columns }
-  if (outdatesChange(before, after)) {
-    after.change_state = columns.change_state = 'expired'
+  const columns: BookingChanges = Object.assign(columnsFollowing(before, uses, clock.zone), Object.fromEntries(given))
+  if (outdatesChange(before, columns)) {
+    columns.change_state = 'expired'
   }
   await updateRow(scope, before.id, columns)
+  const after = { ...before, ...columns }
 
   if (before.uses.length > 0) {
     await releaseHolds(scope, before.id)

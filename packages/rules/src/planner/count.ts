@@ -1,6 +1,6 @@
 import { type Day, eachDay, rangesMeet } from '../days'
 import { heldStay, type Hold, isLive } from '../holds'
-import { daysAhead, type Stock, stockDays } from '../stock'
+import { daysAhead, openAndBooked, type Stock } from '../stock'
 import type { Clock } from '../zones'
 import { replacedHold, type Want, wantedStay } from './want'
 
@@ -16,8 +16,10 @@ export const fullDays = (stock: Stock, want: Want, clock: Clock): Day[] => {
   }
   const dates = eachDay(range)
   const overrides = want.limit === 'open' ? stock.overrides : []
-  const shortWith = (holds: Hold[]): number[] =>
-    stockDays({ ...stock, overrides, holds }, range, clock, dates).map((day) => day.short)
+  const shortWith = (holds: Hold[]): number[] => {
+    const { open, booked } = openAndBooked({ ...stock, overrides, holds }, dates, clock)
+    return booked.map((units, index) => Math.max(0, units - (open[index] ?? 0)))
+  }
 
   const replaced = replacedHold(stock, want)
   const holds = stock.holds.filter((hold) => isLive(hold) && rangesMeet(heldStay(hold, clock), range))
