@@ -9,6 +9,7 @@ import { isUnavailable } from '../utils/errors'
 
 // A user's session is read at every call, but seldom differs from the last time. So the work starts as the user who
 // is recalled from then, and the session is read meanwhile. Nothing is answered or committed until the two agree.
+// Where they differ, also because the work itself changed the user, it is done again with the guard first.
 
 export interface AnyCaller extends Partial<MemberCaller> {
   /** The same as `user`, where that is yet to be confirmed. */
@@ -41,8 +42,9 @@ export const confirmingCaller = async <Result>(
     return work()
   }
   const sending = setImmediate().then(() => findSignedInAhead(trx, recalled.sessionId))
-  const result = await work().finally(() => sending)
-  requireSame(recalled, await (await sending)())
+  // Work that fails waits too, since nothing may be sent after the rollback.
+  const [result, actual] = await Promise.all([work().finally(() => sending), sending])
+  requireSame(recalled, await actual())
   return result
 }
 

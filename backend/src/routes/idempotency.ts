@@ -3,17 +3,10 @@ import { createReadStream } from 'node:fs'
 import { pipeline } from 'node:stream/promises'
 import { type Endpoint, IDEMPOTENCY_HEADER, idempotencyKeyField, takesIdempotencyKey } from '@rental/contract'
 import type { Request } from 'express'
-import { type Answer, findAnswer, isKeyTaken, type KeyedWrite, storeAnswer } from '../models/accounts/storedAnswers'
-import { inTransaction } from '../models/scope'
-import { holdBroadcast } from '../realtime/broadcast'
-import type { Services } from '../services'
+import { type Answer, findAnswer, isKeyTaken, type KeyedWrite } from '../models/accounts/storedAnswers'
 import { ApiError, invalid, isUnavailable } from '../utils/errors'
-import { type AnyCaller, confirmCaller, confirmingCaller } from './caller'
-
-/** A call, as far as this frame knows it. */
-export type FramedCall = Services & AnyCaller & { request: Request }
-
-type Write = (call: FramedCall) => Promise<Answer>
+import { confirmCaller } from './caller'
+import { commitWrite, type FramedCall, type Write } from './commitWrite'
 
 /** A call's work: one write, or slow work that then gives the write. */
 export type Work = Write | { prepare: () => Promise<Write> }
@@ -60,21 +53,6 @@ const earlierAnswer = async (call: FramedCall, keyed: KeyedWrite): Promise<Answe
 }
 
 const writeOf = async (work: Work): Promise<Write> => ('prepare' in work ? work.prepare() : work)
-
-/** Commits a user's write, together with its answer if it has a key, and only then tells the sockets. */
-const commitWrite = async (call: FramedCall, write: Write, keyed?: KeyedWrite): Promise<Answer> => {
-  const { broadcast, release } = holdBroadcast(call.broadcast)
-  const committed = await inTransaction(call.db, async (db) => {
-    const framed = { ...call, db, broadcast, scope: call.scope && { ...call.scope, db } }
-    const answer = await confirmingCaller(db, call, () => write(framed))
-    if (keyed) {
-      await storeAnswer(db, keyed, answer, Date.now())
-    }
-    return answer
-  })
-  release()
-  return committed
-}
 
 /**
  * Most keys are new, so the write is simply tried. A repeat is either refused because of what the first call did,

@@ -8,8 +8,11 @@ export const GZIP = { level: 1, threshold: 4096 }
 /** Up to this many bytes, packing an answer takes less time than handing it to another thread and back. */
 const PACKED_AT_ONCE = 48 * 1024
 
+const gzipAside = promisify(gzip)
+
+/** One large chunk saves further trips between the threads. */
 const pack = async (bytes: Buffer): Promise<Buffer> =>
-  (bytes.length <= PACKED_AT_ONCE ? gzipSync(bytes, GZIP) : promisify(gzip)(bytes, { ...GZIP, chunkSize: PACKED_AT_ONCE }))
+  (bytes.length <= PACKED_AT_ONCE ? gzipSync(bytes, GZIP) : gzipAside(bytes, { chunkSize: bytes.length >> 2, ...GZIP }))
 
 /** The answer is whole, so it needs none of the streams that `compression` would put in its way. */
 export const sendJson = async ({ status, body }: Answer, request: Request, response: Response): Promise<void> => {

@@ -72,8 +72,9 @@ export const outlookOf = async (
       unit_due_at: at_risk && dueAt <= clock.now ? iso(dueAt) : null,
     }
   }
+  const readings = stock.odometers ?? {}
   return {
-    unit_options: options.map((option) => ({ ...showOption(option), last_odometer: stock.odometers?.[option.unit.id] })),
+    unit_options: options.map((option) => ({ ...showOption(option), last_odometer: readings[option.unit.id] })),
     ...await showMoves(scope, stock, options.length === 0 ? bestPlan(stock, want, options, clock) : null),
   }
 }

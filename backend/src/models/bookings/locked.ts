@@ -28,7 +28,8 @@ export const RECORD_COLUMNS = sql`
   b.*, ${USES} as uses,
   (select status from businesses where id = b.business_id) as business_status,
   case when b.state in ('picked_up', 'returned') then (
-    select at from booking_events where booking_id = b.id and kind = b.state order by position desc limit 1) end as entered_at`
+    select at from booking_events where booking_id = b.id and kind = b.state
+    order by position desc limit 1) end as entered_at`
 
 /** The booking `b` and its model `c`, as far as a stock's columns need that. */
 export const bookingAndModel = ({ businessId, bookingId }: BookingRef): RawBuilder<unknown> => sql`
@@ -75,8 +76,8 @@ const modelOfBooking = (bookingId: string): RawBuilder<string> =>
 const lockItsModel = preparedAhead(({ businessId, bookingId }: Target) =>
   lockModels(businessId, sql`id = ${modelOfBooking(bookingId)}`))
 
-const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target) =>
-  lockModels(businessId, sql`id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
+const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target) => lockModels(businessId, sql`
+  id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
 /** The row is locked too, against the job that records expiries. */
 const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBuilder<BookingRecord & Summaries> => sql`
@@ -85,8 +86,10 @@ const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBu
 
 const readSummarised = preparedAhead((target: Target) => selectLocked(target, summaries(target.today)))
 
+/** With these, the unit's summaries are taken from the stock. */
 const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_SUMMARIES))
 
+/** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>
   sql<Packed<Stock>>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
 
@@ -97,7 +100,7 @@ export const requireState = (booking: BookingRow, action: BookingAction, now: nu
 }
 
 /**
- * Runs a write on a booking under its model's stock lock. The locks and the read leave together and run in order, so
+ * Runs a write on a booking under its model's stock lock. The locks and the reads leave together and run in order, so
  * the stock is read once they are held. The work gets the clock as it is after the wait.
  */
 export const withBooking = <Action extends BookingAction, Result>(

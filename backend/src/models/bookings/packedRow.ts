@@ -1,4 +1,4 @@
-import { type AliasedRawBuilder, type Selectable, sql } from 'kysely'
+import { type Selectable, sql } from 'kysely'
 import type { BookingsTable } from '../../database/bookingTables'
 import { isoInstant } from '../../database/connect'
 
@@ -63,11 +63,12 @@ const readPacked = (next: () => string): Omit<BookingRow, keyof Loose> => ({
 })
 
 /** The ids' casts make the database count the field as costly, so it is made after sorting, and for one page only. */
-const PACKED_PARTS = Object.keys(readPacked(() => '+00')).map((name) => `b.${name}${name.endsWith('id') ? '::text' : ''}`)
+const PACKED_PARTS = Object.keys(readPacked(() => '+00'))
+  .map((name) => `b.${name}${name.endsWith('id') ? '::text' : ''}`)
+  .join(`, '${SEPARATOR}', `)
 
 /** Of the booking `b`. With `LOOSE_COLUMNS` it makes a `PackedRow`. */
-export const PACKED_COLUMN: AliasedRawBuilder<string, 'packed'> =
-  sql<string>`concat(${sql.raw(PACKED_PARTS.join(`, '${SEPARATOR}', `))})`.as('packed')
+export const PACKED_COLUMN = sql<string>`concat(${sql.raw(PACKED_PARTS)})`.as('packed')
 
 export const unpackRow = <Row extends PackedRow>(row: Row): Row & BookingRow => {
   const fields = row.packed.split(SEPARATOR)

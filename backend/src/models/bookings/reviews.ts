@@ -38,8 +38,8 @@ export const findProfile = async (scope: Scope, renterId: string): Promise<Rente
   const rows = await selectBookings(scope).select(OWN_REVIEW)
     .where('b.renter_id', '=', renterId).where(inStates(states, scope.clock))
     .orderBy('b.start_at', 'desc').orderBy('b.id').limit(MOST_RENTALS).execute()
-  return { ...renter, rentals: rows.map((row) => 
-    ({ review: row.review, ...toBooking(unpackRow(row), scope.clock) })) }
+  const rentals = rows.map((row) => ({ review: row.review, ...toBooking(unpackRow(row), scope.clock) }))
+  return { ...renter, rentals }
 }
 
 type ReviewTarget = Pick<Rental, 'state' | 'source' | 'renter_id' | 'review'>

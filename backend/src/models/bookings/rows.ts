@@ -1,6 +1,7 @@
 import { type Insertable, type RawBuilder, sql } from 'kysely'
 import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
 import { type Columns, forEachShape, prepared, preparedAhead } from '../../database/prepared'
+import type { Db, Tables } from '../../database/tables'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import { draftBookingItems } from '../marketplace/feed'
@@ -12,8 +13,9 @@ import { type BookingRow, type BookingView, summaries } from './view'
 
 export type EventRow = Omit<Insertable<BookingEventsTable>, 'booking_id'>
 
-const inserting = (table: string, names: string[], row: Columns): RawBuilder<unknown> =>
-  sql`insert into ${sql.table(table)} (${sql.join(names.map(sql.ref))}) values (${sql.join(names.map((name) => row[name]))})`
+const inserting = (table: keyof Tables, names: string[], row: Columns): RawBuilder<unknown> => sql`
+  insert into ${sql.table(table)} (${sql.join(names.map(sql.ref))})
+  values (${sql.join(names.map((name) => row[name]))})`
 
 const insertWithItem = forEachShape((names) => prepared((row: Columns) => sql<BookingView>`
   with b as (${inserting('bookings', names, row)} returning *),
@@ -39,7 +41,10 @@ export const updateRow = async (
   await updateWithItem(db, columns, { bookingId, businessId, now: iso(clock.now) })
 }
 
-const insertHold = forEachShape((names) => preparedAhead((hold: Columns) => inserting('holds', names, hold)))
+const insertAhead = (table: keyof Tables): ((trx: Db, row: object) => Promise<unknown>) =>
+  forEachShape((names) => preparedAhead((row: Columns) => inserting(table, names, row)))
+
+const insertHold = insertAhead('holds')
 
 const deleteHolds = preparedAhead(({ bookingId }: { bookingId: string }) =>
   sql`delete from holds where booking_id = ${bookingId}`)
@@ -61,7 +66,7 @@ export const addHolds = async ({ db, clock }: Scope, holds: HoldsTable[]): Promi
   }
 }
 
-const insertEvent = forEachShape((names) => preparedAhead((event: Columns) => inserting('booking_events', names, event)))
+const insertEvent = insertAhead('booking_events')
 
 export const addEvent = async ({ db }: Scope, bookingId: string, event: EventRow): Promise<void> => {
   await insertEvent(db, { booking_id: bookingId, ...event })

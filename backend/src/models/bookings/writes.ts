@@ -8,7 +8,9 @@ import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
 import type { BookingRecord } from './locked'
 import { addEvent, addHolds, type EventRow, insertRow, releaseHolds, updateRow } from './rows'
-import { type BookingRow, type CarSummary, requestedCarOf, stayOf, type Summaries, toBooking, unitSummariesIn } from './view'
+import {
+  type BookingRow, type CarSummary, requestedCarOf, stayOf, type Summaries, toBooking, unitSummariesIn,
+} from './view'
 import { queueRequestMails } from './waitingMails'
 
 // Every write of a booking is here, and also stores its holds, a line of its history and its feed item.
@@ -16,15 +18,13 @@ import { queueRequestMails } from './waitingMails'
 /** Who acts: a member, or with no user the renter. */
 export type Actor = { userId: string } | 'renter'
 
-type Changeable =
+export type BookingChanges = Partial<Pick<BookingRow,
   | 'state' | 'car_model_id' | 'requested_car_model_id' | 'car_unit_id' | 'responded_at' | 'handled_by'
   | 'reject_reason' | 'start_at' | 'end_at' | 'first_day' | 'last_day' | 'agreed_start_at' | 'agreed_end_at'
   | 'billed_days' | 'daily_price' | 'price_lines' | 'total' | 'platform_fee'
   | 'picked_up_at' | 'odometer_out' | 'returned_at' | 'returned_on' | 'odometer_in' | 'notes'
   | 'cancelled_at' | 'cancelled_by' | 'cancel_reason'
-  | 'change_id' | 'change_state' | 'change_expires_at' | 'change_terms' | 'change_reject_reason'
-
-export type BookingChanges = Partial<Pick<BookingRow, Changeable>>
+  | 'change_id' | 'change_state' | 'change_expires_at' | 'change_terms' | 'change_reject_reason'>>
 
 const eventBy = ({ clock }: Scope, actor: Actor, kind: EventRow['kind']): EventRow => (actor === 'renter'
   ? { kind, at: iso(clock.now), by: 'renter' }

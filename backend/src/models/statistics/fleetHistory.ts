@@ -53,7 +53,8 @@ export const unpackRuns = <Row extends { runs: number[] }>(rows: Row[], origin: 
 /** For each unit that has any, the days of its ended holds. Their origin is the slice's first day. */
 export const endedRuns = (scope: Scope, slice: Slice): RawBuilder<WithRuns<{ id: string }>> => sql`
   select u.id, ended.runs from car_models c join car_units u on u.car_model_id = c.id
-  cross join lateral (select ${packRuns('h', slice.from)} from holds h where ${endedOn(slice)} having count(*) > 0) ended
+  cross join lateral (
+    select ${packRuns('h', slice.from)} from holds h where ${endedOn(slice)} having count(*) > 0) ended
   where ${modelsOf(scope, slice.carId)}`
 
 /** For each model, its ended holds with their times. None without a turnaround, which alone needs these. */

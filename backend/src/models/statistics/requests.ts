@@ -21,21 +21,24 @@ const BAND_COUNTS = sql.join(RESPONSE_BAND_ENDS.map((minutes) =>
 // A direct booking and a withdrawn request were never answered, so they have no wait.
 const COUNTS = sql`count(*) as count, count(b.waited_ms) as answered, coalesce(sum(b.waited_ms), 0) as waited_ms`
 
-/** The bookings created in a period, for each state now, and maybe each day. A scan for each state needs no sorting. */
-const countsBy = (scope: Scope, slice: Slice, counts: RawBuilder<unknown>, day?: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+const BY_DAY = { counts: sql`b.created_on as day, ${COUNTS}, ${BAND_COUNTS}`, groups: sql`b.created_on` }
+const IN_ALL = { counts: COUNTS, groups: sql`()` }
+
+/** The bookings created in a period, for each state now. A scan for each state needs no sorting. */
+const countsBy = (scope: Scope, slice: Slice, { counts, groups }: typeof BY_DAY): RawBuilder<unknown> => sql`(
   select * from unnest(array[${SETTLED_STATES}]) states(state) cross join lateral (
     select ${counts} from bookings b where ${createdIn(scope, slice)} and b.state = states.state
-    ${day ? sql`group by ${day}` : sql``}) settled
+    group by ${groups}) settled
   union all
   select case when ${inStates(['requested'], scope.clock)} then 'requested' else 'expired' end, ${counts}
-  from bookings b where ${createdIn(scope, slice)} and b.state = 'requested' group by 1 ${day ? sql`, ${day}` : sql``})`
+  from bookings b where ${createdIn(scope, slice)} and b.state = 'requested' group by 1, ${groups})`
 
 const sumByState = (counted: RawBuilder<unknown>): RawBuilder<StateCount> => sql`
   select state, sum(count) as count, sum(answered) as answered, sum(waited_ms) as "waitedMs"
   from ${counted} counted group by 1`
 
 export const stateCounts = (scope: Scope, slice: Slice): RawBuilder<StateCount> =>
-  sumByState(countsBy(scope, slice, COUNTS))
+  sumByState(countsBy(scope, slice, IN_ALL))
 
 export interface ChartedRequests {
   states: StateCount[]
@@ -46,7 +49,7 @@ export interface ChartedRequests {
 
 /** One row: `stateCounts` with what the charts need, from the same scan. */
 export const chartedRequests = (scope: Scope, slice: Slice): RawBuilder<ChartedRequests> => sql`
-  with days as ${countsBy(scope, slice, sql`b.created_on as day, ${COUNTS}, ${BAND_COUNTS}`, sql`b.created_on`)}
+  with days as ${countsBy(scope, slice, BY_DAY)}
   select ${jsonRows(sumByState(sql`days`))} as states,
     ${jsonRows(sql`
       select day, sum(case when state = 'rejected' then 0 else answered end) as accepted,

@@ -38,13 +38,17 @@ const idsByBatch = async (scope: Scope, slice: Slice): Promise<string[]> => {
 /** Two fields for each row, since the embedded database's driver takes longer over a field than the database does. */
 interface PackedRental {
   texts: [id: string, renter: string, car: string, plate: string, source: Booking['source']]
-  numbers: [returned: number, start: number, end: number, days: number, km: number, total: number, fee: number, net: number]
+  numbers: [
+    returned: number, start: number, end: number, days: number, km: number, total: number, fee: number, net: number,
+  ]
 }
 
 const unpack = ({ texts, numbers }: PackedRental): ReturnedRental => {
   const [id, renter, car, plate, source] = texts
   const [returned_at, start_at, end_at, billed_days, kilometres, total, platform_fee, net] = numbers
-  return { id, renter, car, plate, source, returned_at, start_at, end_at, billed_days, kilometres, total, platform_fee, net }
+  return {
+    id, renter, car, plate, source, returned_at, start_at, end_at, billed_days, kilometres, total, platform_fee, net,
+  }
 }
 
 const readBatch = async (scope: Scope, slice: Slice, ids: string): Promise<ReturnedRental[]> => {

@@ -42,7 +42,8 @@ const toHold = ([id = '', unitId = '', state, start, end, from = '', to = '', is
 
 const toBlock = ([unitId = '', from = '', to]: string[]): StockBlock => ({ unitId, from, to: to ?? null })
 
-const toLimit = ([date = '', openUnits]: string[]): StockOverride => ({ date, openUnits: Number(openUnits), note: null })
+const toLimit = ([date = '', openUnits]: string[]): StockOverride =>
+  ({ date, openUnits: Number(openUnits), note: null })
 
 export const unpackBlocks = (text: string): StockBlock[] => unpackRows(text, toBlock)
 
