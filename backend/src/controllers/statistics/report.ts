@@ -45,7 +45,7 @@ const readUsage = (scope: Scope, slice: Slice, compared: Slice): Promise<[UsedFl
 export const readReport = async (scope: Scope, slice: Slice, comparison: Comparison): Promise<Stats> => {
   const { db, clock } = scope
   const compared = { ...slice, ...comparedPeriod(slice, comparison) }
-  const [[usage, usageBefore], money, { ahead, turnedAway, stays, ...moneyBefore }] = await Promise.all([
+  const [[usage, usageBefore], money, moneyBefore, { ahead, turnedAway, stays }] = await Promise.all([
     readUsage(scope, slice, compared),
     readTogether(db, {
       earnings: earningsByDayAndUnit(scope, slice),
@@ -62,6 +62,8 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
       beforeSwaps: kilometresBeforeSwaps(scope, compared),
       states: stateCounts(scope, compared),
       expired: expiredByHour(scope, compared),
+    }),
+    readTogether(db, {
       ahead: modelsAhead(scope, slice),
       turnedAway: turnedAwayRuns(scope, slice),
       stays: endedStays(scope, slice),
