@@ -63,7 +63,7 @@ export const handle = (services: Services, endpoint: Endpoint, lane: Lane, contr
         await sendFile(pieces, response, (work) => services.admission.lanes.reports(party, work))
       } else {
         const work = workOf(endpoint, controller, call, response)
-        await sendJson(await runOnce(endpoint, call, work), request, response)
+        await sendJson(await runOnce(endpoint, call, work), call)
       }
     }
 

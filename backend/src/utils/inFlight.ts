@@ -4,6 +4,10 @@ export class InFlight {
   #count = 0
   #onIdle?: () => void
 
+  get count(): number {
+    return this.#count
+  }
+
   /** Gives the function to call, once, when the answer has been sent. */
   begin(): () => void {
     this.#count += 1

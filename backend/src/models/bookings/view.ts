@@ -43,12 +43,10 @@ export const NAME_SUMMARIES: SummaryColumn[] = [
   sql<CarSummary>`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`.as('car'),
 ]
 
-export const PLATE = sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate')
-
 /** What `toBooking` needs beside the row `b` itself. */
 export const summaries = (today: Day): SummaryColumn[] => [
   ...NAME_SUMMARIES,
-  PLATE,
+  sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
   sql<Summaries['unit_blocks']>`case when b.state = 'accepted' then (
     select json_agg(json_build_object('from', first_day, 'to', last_day))
     from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`.as('unit_blocks'),
