@@ -60,18 +60,13 @@ export const endedHoldsOf = (unitId: Expression, from: Expression, to: Expressio
     offset 0)`
 }
 
-/**
- * A blocked unit counts as in service on the days that it was out, so past days need these.
- * Most blocks have none, which the unit's next hold alone shows.
- */
+/** A blocked unit counts as in service on the days that it was out, so past days need these. */
 const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
   const from = sql`greatest(k.first_day, ${range.from}::date)`
   const to = sql`least(k.last_day, ${range.to}::date)`
   return sql`
     select ${PACKED_HOLD} from unit_blocks k cross join lateral ${endedHoldsOf(sql`k.car_unit_id`, from, to)} h
-    where ${meetsRange(range)} and ${to} >= (
-      select first_day from holds where car_unit_id = k.car_unit_id and state = 'ended' and last_day >= ${from}
-      order by last_day limit 1)`
+    where ${meetsRange(range)}`
 }
 
 interface StockQuery {
