@@ -140,6 +140,9 @@ const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
 /** An override never counts for more than is in service: the calendar must not show a car that Accept cannot give. */
 const openOf = (inService: number, limit?: number | null): number => Math.min(limit ?? inService, inService)
 
+/** The booked units that a day's open ones cannot serve. */
+export const shortOf = (open: number, booked: number): number => Math.max(0, booked - open)
+
 export const stockDay = (
   date: Day, inService: number, booked: number, override?: Omit<StockOverride, 'date'>,
 ): StockDay => {
@@ -150,7 +153,7 @@ export const stockDay = (
     open,
     booked,
     free: Math.max(0, open - booked),
-    short: Math.max(0, booked - open),
+    short: shortOf(open, booked),
     override: override?.openUnits ?? null,
     note: override?.note ?? null,
   }

@@ -4,6 +4,7 @@ import {
   remembering, type Stock,
 } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import { epochMs } from '../../database/json'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
@@ -35,8 +36,7 @@ interface CarRow extends TimelineCar, Pick<Stock, 'units'> {
   listed: Block[]
 }
 
-const msText = (instant: string): RawBuilder<string> =>
-  sql`(date_part('epoch', ${sql.raw(instant)}) * 1000)::bigint::text`
+const msText = (instant: string): RawBuilder<string> => sql`${epochMs(sql.raw(instant))}::text`
 
 /** The plate of the booking's hold that comes this many places after `h`. */
 const plateOfHold = (step: 1 | -1): RawBuilder<string | null> => sql`(

@@ -1,6 +1,6 @@
 import { type Day, eachDay, rangesMeet } from '../days'
 import { heldStay, type Hold, isLive } from '../holds'
-import { daysAhead, openAndBooked, type Stock } from '../stock'
+import { daysAhead, openAndBooked, shortOf, type Stock } from '../stock'
 import type { Clock } from '../zones'
 import { replacedHold, type Want, wantedStay } from './want'
 
@@ -18,7 +18,7 @@ export const fullDays = (stock: Stock, want: Want, clock: Clock): Day[] => {
   const overrides = want.limit === 'open' ? stock.overrides : []
   const shortWith = (holds: Hold[]): number[] => {
     const { open, booked } = openAndBooked({ ...stock, overrides, holds }, dates, clock)
-    return booked.map((units, index) => Math.max(0, units - (open[index] ?? 0)))
+    return booked.map((units, index) => shortOf(open[index] ?? 0, units))
   }
 
   const replaced = replacedHold(stock, want)
