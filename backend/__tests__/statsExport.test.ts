@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from 'kysely'
 import { ok } from '../../testing/client'
 import { completedBooking, createCar, createOwner, createRenter } from '../../testing/world'
+import { MOST_ROWS_SHARED } from '../src/controllers/statistics/earningsWorkbook'
 import { returnedRentals } from '../src/models/statistics/returnedRentals'
 import { csvRows, fetchWorkbook, workbookRows } from './support/exports'
 import { march, serverForFile } from './support/suite'
@@ -81,7 +82,7 @@ describe('GET /stats/export', () => {
     const moveReturn = ({ id }, day) =>
       server.sql('update bookings set returned_at = $2, returned_on = $3 where id = $1', [id, march(day), `2027-03-${day}`])
     const scope = { db: serverDatabase(), businessId: owner.business_id }
-    const batches = returnedRentals(scope, { from: '2027-03-01', to: '2027-03-31' })
+    const { batches } = await returnedRentals(scope, { from: '2027-03-01', to: '2027-03-31' })
 
     const ids = []
     for await (const batch of batches) {
@@ -111,6 +112,16 @@ describe('GET /stats/export?format=xlsx', () => {
       booking_id: id, returned_at: new Date('2027-03-10T06:00Z'), start_at: new Date('2027-03-10T00:30Z'), plate: 'B 1234 XY',
       billed_days: 1, kilometres: 200, total: 500.05, platform_fee: 50.01, net: 450.04, source: 'marketplace', reference,
     })
+  })
+
+  it('has the same cells in a file that is too long for a table of shared text', async () => {
+    const rental = await rentOn('10', '=1+1 <b>Zoë</b>')
+    const [short] = await workbookRows(owner, MARCH)
+    await multiply(rental, MOST_ROWS_SHARED)
+
+    const long = await workbookRows(owner, MARCH)
+    expect(long).toHaveLength(MOST_ROWS_SHARED + 1)
+    expect(long.find((row) => row.booking_id === rental.id)).toEqual(short)
   })
 
   it('keeps any name as the text that it is', async () => {

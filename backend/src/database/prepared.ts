@@ -7,18 +7,20 @@ class Slot {
   constructor(readonly name: string) {}
 }
 
-const SLOTS = new Proxy({}, { get: (_, name: string) => new Slot(name) })
+const slotsBeside = (fixed: object): object =>
+  new Proxy(fixed, { get: (_, name: string) => (name in fixed ? Reflect.get(fixed, name) : new Slot(name)) })
 
 /**
  * A statement whose text is built once, for the busiest paths: building a long one costs more than running it.
- * `build` is called with stand-ins, so it may only place its values, never look at them.
+ * `build` is called with stand-ins, so it may only place its values, never look at them, unless they are `fixed`.
  */
 export const prepared = <Values extends object, Row>(
   build: (values: Values) => RawBuilder<Row>,
+  fixed: Partial<Values> = {},
 ): ((db: Db, values: Values) => Promise<Row[]>) => {
   let compiled: CompiledQuery<Row> | undefined
   return async (db, values) => {
-    compiled ??= build(SLOTS as Values).compile(db)
+    compiled ??= build(slotsBeside(fixed) as Values).compile(db)
     const parameters = compiled.parameters
       .map((slot) => (slot instanceof Slot ? values[slot.name as keyof Values] : slot))
     return (await db.executeQuery<Row>({ ...compiled, parameters })).rows

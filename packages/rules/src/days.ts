@@ -16,7 +16,7 @@ export const DAY_MS = 24 * HOUR_MS
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
 
 /** Days since 1970. */
-export const dayNumber = remembering((day: Day): number => Date.parse(day) / DAY_MS)
+export const dayNumber = remembering((day: Day): number => Math.round(Date.parse(day) / DAY_MS))
 
 /** The reverse. Calendars and searches ask for the same few days over and over. */
 export const dayOfNumber = remembering((number: number): Day => new Date(number * DAY_MS).toISOString().slice(0, -14))

@@ -1,6 +1,7 @@
-import { addDays, type Day, type DayRange, eachDay, earlierDay, laterDay, MINUTE_MS, rangesMeet } from './days'
+import {
+  addDays, type Day, type DayRange, daysBetween, eachDay, earlierDay, laterDay, MINUTE_MS, rangesMeet,
+} from './days'
 import { heldStay, type Hold, isLive, type Stay } from './holds'
-import { firstPassing } from './sorted'
 import { type Clock, dayOf } from './zones'
 
 export interface StockUnit {
@@ -55,23 +56,41 @@ export const blockMeets = (block: Omit<StockBlock, 'unitId'>, range: DayRange): 
 export const isBlocked = (blocks: StockBlock[], unitId: string, range: DayRange): boolean =>
   blocks.some((block) => block.unitId === unitId && blockMeets(block, range))
 
-/** Where a run of days lies among `dates`: its first index, and the one after its last. */
-export const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): [number, number] =>
-  [firstPassing(dates, (date) => date >= from), firstPassing(dates, (date) => to !== null && date > to)]
+// Below, `dates` are the days of one range, as `eachDay` lists them.
 
-export const zeros = (dates: Day[]): number[] => new Array<number>(dates.length).fill(0)
+/** A run of `dates`: its first index, and the one after its last. */
+export type Indexes = [first: number, after: number]
 
-/** How many of the ranges cover each of `dates`, which are in order. */
-export const countPerDay = (ranges: DayRange[], dates: Day[]): number[] => {
-  const counts = zeros(dates)
-  for (const range of ranges) {
-    const [first, after] = indexesOf(dates, range)
-    for (let index = first; index < after; index += 1) {
-      counts[index] = (counts[index] ?? 0) + 1
+/** The index of the day that comes `shift` days after this one, or the nearer end of `dates`. */
+const indexOf = (dates: Day[], day: Day, shift = 0): number =>
+  Math.max(0, Math.min(daysBetween(dates[0] ?? day, day) + shift, dates.length))
+
+/** Where a run of days lies among `dates`. One with no end takes all the rest. */
+export const indexesOf = (dates: Day[], { from, to }: { from: Day, to: Day | null }): Indexes =>
+  [indexOf(dates, from), to === null ? dates.length : indexOf(dates, to, 1)]
+
+/** A unit's days in the fleet. */
+export const fleetDays = (dates: Day[], { addedOn, retiredOn }: StockUnit): Indexes =>
+  [indexOf(dates, addedOn), retiredOn === null ? dates.length : indexOf(dates, retiredOn)]
+
+export const zeros = (dates: Day[]): number[] => dates.map(() => 0)
+
+/** How many of the runs cover each of `dates`. Only their ends are visited, however long they are. */
+const countCovering = (runs: Indexes[], dates: Day[]): number[] => {
+  const steps = [...zeros(dates), 0]
+  for (const [first, after] of runs) {
+    if (first < after) {
+      steps[first] = (steps[first] ?? 0) + 1
+      steps[after] = (steps[after] ?? 0) - 1
     }
   }
-  return counts
+  let count = 0
+  return dates.map((_, index) => (count += steps[index] ?? 0))
 }
+
+/** How many of the ranges cover each of `dates`. */
+export const countPerDay = (ranges: DayRange[], dates: Day[]): number[] =>
+  countCovering(ranges.map((range) => indexesOf(dates, range)), dates)
 
 /** A unit that goes out, or that is ready again. */
 interface UseChange {
@@ -115,23 +134,27 @@ const daysOut = (hold: Hold, outAt: number, clock: Clock): DayRange => ({
 })
 
 /** A blocked unit that is out with a renter still counts, or its booking would subtract it a second time. */
-const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
-  const offRoad = new Map<string, Uint8Array>()
-  for (const block of stock.blocks) {
-    const isOffRoad = offRoad.get(block.unitId) ?? new Uint8Array(dates.length)
-    offRoad.set(block.unitId, isOffRoad.fill(1, ...indexesOf(dates, block)))
-  }
-  for (const hold of stock.holds) {
-    if (hold.outAt !== null) {
-      offRoad.get(hold.unitId)?.fill(0, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
+const countInService = ({ units, blocks, holds }: Stock, dates: Day[], clock: Clock): number[] => {
+  const inFleet = new Map(units.map((unit) => [unit.id, fleetDays(dates, unit)]))
+  const counts = countCovering([...inFleet.values()], dates)
+  // For each blocked unit, 1 on the days that a block can still take from the count.
+  const standing = new Map<string, Uint8Array>()
+  for (const { unitId } of blocks) {
+    if (!standing.has(unitId)) {
+      standing.set(unitId, new Uint8Array(dates.length).fill(1, ...inFleet.get(unitId) ?? [0, 0]))
     }
   }
-  const counts = zeros(dates)
-  for (const { id, addedOn, retiredOn } of stock.units) {
-    const isOffRoad = offRoad.get(id)
-    const retired = retiredOn === null ? dates.length : firstPassing(dates, (date) => date >= retiredOn)
-    for (let index = firstPassing(dates, (date) => date >= addedOn); index < retired; index += 1) {
-      counts[index] = (counts[index] ?? 0) + 1 - (isOffRoad?.[index] ?? 0)
+  for (const hold of holds) {
+    if (hold.outAt !== null) {
+      standing.get(hold.unitId)?.fill(0, ...indexesOf(dates, daysOut(hold, hold.outAt, clock)))
+    }
+  }
+  for (const block of blocks) {
+    const marks = standing.get(block.unitId) ?? []
+    const [first, after] = indexesOf(dates, block)
+    for (let index = first; index < after; index += 1) {
+      counts[index] = (counts[index] ?? 0) - (marks[index] ?? 0)
+      marks[index] = 0
     }
   }
   return counts
@@ -166,7 +189,7 @@ const countBooked = (stock: Stock, dates: Day[], clock: Clock): number[] =>
 export const openAndBooked = (stock: Stock, dates: Day[], clock: Clock): Record<'open' | 'booked', number[]> => {
   const open = countInService(stock, dates, clock)
   for (const { date, openUnits } of stock.overrides) {
-    const index = firstPassing(dates, (day) => day >= date)
+    const index = indexOf(dates, date)
     if (dates[index] === date) {
       open[index] = openOf(open[index] ?? 0, openUnits)
     }
@@ -176,7 +199,7 @@ export const openAndBooked = (stock: Stock, dates: Day[], clock: Clock): Record<
 
 /**
  * The calendar of one model. Fleet, the marketplace's search and Accept all read their numbers here.
- * A caller with many models can pass the range's `dates`, in order, so that they are listed once.
+ * A caller with many models can pass the range's `dates`, so that they are listed once.
  */
 export const stockDays = (stock: Stock, range: DayRange, clock: Clock, dates: Day[] = eachDay(range)): StockDay[] => {
   const inServiceCounts = countInService(stock, dates, clock)

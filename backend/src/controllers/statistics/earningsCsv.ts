@@ -13,7 +13,7 @@ const FORMAT = {
 const asTimeText = (ms: number): string => `${utcDay(ms)} ${utcTime(ms)}`
 
 /** The CSV file, a piece at a time. */
-export const earningsCsv = async function* ({ columns, batches, decimals }: ExportSource): AsyncGenerator<string> {
+export const earningsCsv = async function* ({ columns, readRentals, decimals }: ExportSource): AsyncGenerator<string> {
   const cellOf = (column: ExportColumn, rental: ReturnedRental): string | number => {
     switch (column.kind) {
       case 'time':
@@ -25,7 +25,7 @@ export const earningsCsv = async function* ({ columns, batches, decimals }: Expo
     }
   }
   yield stringify([columns.map((column) => column.name)], { ...FORMAT, bom: true })
-  for await (const batch of batches) {
+  for await (const batch of (await readRentals()).batches) {
     yield stringify(batch.map((rental) => columns.map((column) => cellOf(column, rental))), FORMAT)
   }
 }

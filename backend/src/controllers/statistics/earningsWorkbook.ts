@@ -6,6 +6,12 @@ import type { ExportColumn, ExportSource } from './exportColumns'
 /** Room for what the compressor gives while one batch is added. */
 const BUFFER_BYTES = 1024 * 1024
 
+/**
+ * Text is usually kept in a table that the cells share, and simple viewers such as the iPhone's preview may need that.
+ * The library takes 1.5 kB of memory for each row to write the table, so a longer file has its text in the cells.
+ */
+export const MOST_ROWS_SHARED = 15_000
+
 /** What XML cannot hold, and an underscore that a spreadsheet would take for the start of such an escape. */
 const NEEDS_ESCAPE = /[\ufffe\uffff]|_(?=x[0-9a-f]{4}_)/gi
 
@@ -28,12 +34,14 @@ const stylesFor = (decimals: number): Record<ExportColumn['kind'], Partial<Style
 })
 
 /** The workbook, a piece at a time. Rows are added only as fast as the pieces are taken. */
-export const earningsWorkbook = async function* ({ columns, batches, decimals }: ExportSource): AsyncGenerator<Buffer> {
+export const earningsWorkbook = async function* (source: ExportSource): AsyncGenerator<Buffer> {
+  const { columns, decimals } = source
+  const { count, batches } = await source.readRentals()
   // The library takes more memory than the rest of the server's code, so it is loaded at first use.
   const { default: { stream } } = await import('exceljs')
   const file = new PassThrough({ highWaterMark: BUFFER_BYTES })
-  // Shared strings are the usual form of text in a workbook, so simple viewers read them too.
-  const workbook = new stream.xlsx.WorkbookWriter({ stream: file, useStyles: true, useSharedStrings: true })
+  const useSharedStrings = count <= MOST_ROWS_SHARED
+  const workbook = new stream.xlsx.WorkbookWriter({ stream: file, useStyles: true, useSharedStrings })
   const sheet = workbook.addWorksheet('earnings', { views: [{ state: 'frozen', ySplit: 1 }] })
   const styles = stylesFor(decimals)
   sheet.columns = columns.map(({ name, width }) => ({ header: name, width }))

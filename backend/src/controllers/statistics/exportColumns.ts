@@ -1,7 +1,7 @@
 import { referenceOf } from '@rental/contract'
 import { wallClock } from '@rental/rules'
 import type { Settings } from '../../config/settings'
-import type { ReturnedRental } from '../../models/statistics/returnedRentals'
+import type { RentalList, ReturnedRental } from '../../models/statistics/returnedRentals'
 
 export type ExportColumn = { name: string, width: number } & (
   | { kind: 'text', value: (rental: ReturnedRental) => string }
@@ -10,7 +10,8 @@ export type ExportColumn = { name: string, width: number } & (
 /** What a file of either format is made from. */
 export interface ExportSource {
   columns: ExportColumn[]
-  batches: AsyncIterable<ReturnedRental[]>
+  /** Called while the file's first piece is made, so that it too waits for its turn. */
+  readRentals: () => Promise<RentalList>
   decimals: number
 }
 

@@ -4,17 +4,13 @@ import {
   responseBands, soldOutAhead, soldOutRows, sourceFigures, type StockRecords, unitRows, upcomingFigures, type UsedFleet,
   weekdayUsage,
 } from '@rental/rules'
-import { readTogether } from '../../database/readTogether'
 import type { Scope } from '../../models/scope'
+import { splitEarnings } from '../../models/statistics/earnings'
+import { unpackRuns } from '../../models/statistics/fleetHistory'
 import {
-  directEarnings, earningsByDayAndUnit, kilometresBeforeSwaps, liveBookings, returnedAndDue, splitEarnings,
-} from '../../models/statistics/earnings'
-import {
-  endedRuns, endedStays, modelHistories, modelsAhead, turnedAwayRuns, unpackRuns,
-} from '../../models/statistics/fleetHistory'
-import {
-  type ChartedRequests, chartedRequests, expiredByHour, stateCounts, topRejectReasons,
-} from '../../models/statistics/requests'
+  readCompared, readEndedRuns, readModels, readMoney, readRequests, readSoldOut,
+} from '../../models/statistics/records'
+import type { ChartedRequests } from '../../models/statistics/requests'
 import type { Slice } from '../../models/statistics/slice'
 import { unpackStock } from '../../models/stock/packedStock'
 
@@ -22,10 +18,7 @@ import { unpackStock } from '../../models/stock/packedStock'
 const LONGEST_GAP = 31
 
 const readStock = async (scope: Scope, slice: Slice): Promise<StockRecords> => {
-  const [{ models }, { runs }] = await Promise.all([
-    readTogether(scope.db, { models: modelHistories(scope, slice) }),
-    readTogether(scope.db, { runs: endedRuns(scope, slice) }),
-  ])
+  const [{ models }, { runs }] = await Promise.all([readModels(scope, slice), readEndedRuns(scope, slice)])
   return { models: models.map(unpackStock), endedRuns: unpackRuns(runs, slice.from) }
 }
 
@@ -38,40 +31,21 @@ const readUsage = (scope: Scope, slice: Slice, compared: Slice): Promise<[UsedFl
   return Promise.all([usageIn(slice), usageIn(compared)])
 }
 
-/**
- * Every figure of a period. Its money and its requests are one statement, and so one snapshot, since they must agree
- * with each other. The rest runs beside it, and the unit-days are counted while the others are still being read.
- */
+/** Every figure of a period. Its statements run side by side, and the unit-days are counted while the rest is read. */
 export const readReport = async (scope: Scope, slice: Slice, comparison: Comparison): Promise<Stats> => {
-  const { db, clock } = scope
+  const { clock } = scope
   const compared = { ...slice, ...comparedPeriod(slice, comparison) }
-  const [[usage, usageBefore], money, moneyBefore, { ahead, turnedAway, stays }] = await Promise.all([
+  const [[usage, usageBefore], money, requests, earlier, { ahead, turnedAway, stays }] = await Promise.all([
     readUsage(scope, slice, compared),
-    readTogether(db, {
-      earnings: earningsByDayAndUnit(scope, slice),
-      beforeSwaps: kilometresBeforeSwaps(scope, slice),
-      direct: directEarnings(scope, slice),
-      returnedAndDue: returnedAndDue(scope, slice),
-      live: liveBookings(scope, slice),
-      requests: chartedRequests(scope, slice),
-      expired: expiredByHour(scope, slice),
-      rejectReasons: topRejectReasons(scope, slice),
-    }),
-    readTogether(db, {
-      earnings: earningsByDayAndUnit(scope, compared),
-      beforeSwaps: kilometresBeforeSwaps(scope, compared),
-      states: stateCounts(scope, compared),
-      expired: expiredByHour(scope, compared),
-    }),
-    readTogether(db, {
-      ahead: modelsAhead(scope, slice),
-      turnedAway: turnedAwayRuns(scope, slice),
-      stays: endedStays(scope, slice),
-    }),
+    readMoney(scope, slice),
+    readRequests(scope, slice),
+    readCompared(scope, compared),
+    readSoldOut(scope, slice),
   ])
-  const { states, decisions, answeredBefore } = money.requests[0] as ChartedRequests
-  const period = countPeriod(usage, { states, ...money, ...splitEarnings(money.earnings) }, clock.today)
-  const before = countPeriod(usageBefore, { ...moneyBefore, ...splitEarnings(moneyBefore.earnings) }, clock.today)
+  const { states, decisions, answeredAfter } = requests.charted[0] as ChartedRequests
+  const { expired, rejectReasons } = requests
+  const period = countPeriod(usage, { states, expired, ...money, ...splitEarnings(money.earnings) }, clock.today)
+  const before = countPeriod(usageBefore, { ...earlier, ...splitEarnings(earlier.earnings) }, clock.today)
   // A model that is asked for by name has its row, also for days before it was added.
   const ranked = period.models.filter((model) => slice.carId ?? model.counted.some((unit) => unit.tookPart))
   const soldOutRecords = { turnedAway: unpackRuns(turnedAway, slice.from), endedStays: unpackRuns(stays, slice.from) }
@@ -83,11 +57,11 @@ export const readReport = async (scope: Scope, slice: Slice, comparison: Compari
     by_source: sourceFigures(period.headline, money.direct),
     series: barsOf(period, decisions, before, comparison),
     weekdays: weekdayUsage(period),
-    response_bands: responseBands(answeredBefore),
+    response_bands: responseBands(period.headline.answered_requests, answeredAfter),
     top_cars: carRows(ranked, period.days, before),
     units: unitRows(period, before),
-    expired_by_hour: countsByHour(money.expired),
-    reject_reasons: money.rejectReasons,
+    expired_by_hour: countsByHour(expired),
+    reject_reasons: rejectReasons,
     sold_out: soldOutRows(usage, soldOutRecords, clock),
     sold_out_ahead: soldOutAhead(unpackRuns(ahead, clock.today).map(unpackStock), clock),
     idle_units: idleRows(period, clock.today),

@@ -37,7 +37,7 @@ export const exportStats: Controller<'exportStats'> = async (call) => {
   response.setHeader('Content-Disposition', `attachment; filename="${exportName(slice, format)}"`)
   return WRITERS[format]({
     columns: exportColumns(scope.clock.zone, settings),
-    batches: returnedRentals(scope, slice),
+    readRentals: () => returnedRentals(scope, slice),
     decimals: settings.CURRENCY_DECIMALS,
   })
 }

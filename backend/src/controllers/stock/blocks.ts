@@ -21,7 +21,7 @@ const allowedBlock = ({ clock }: Scope, unit: StockUnit, period: z.output<typeof
 }
 
 export const listBlocks: Controller<'listBlocks'> = async ({ scope, params }) =>
-  ({ blocks: await loadBlocks(scope, found(await findCar(scope, params.id)).id, fromToday(scope)) })
+  ({ blocks: await loadBlocks(scope, found(await findCar(scope, params.id)).id, fromToday(scope.clock)) })
 
 export const previewBlock: Controller<'previewBlock'> = async ({ scope, params, query, request }) => {
   const stock = await loadStockAhead(scope, found(await findCar(scope, params.id)).id)

@@ -45,16 +45,16 @@ const endsIn = (moment: Moment, from: string, to: string): Rows =>
  */
 const maybeAtRisk = ({ businessId, now, today, lastDayAtRisk }: Moment): Rows => sql`
   select distinct h.booking_id as id, h.from_at as due_at from (
-    select car_unit_id, greatest(first_day, ${today}::date) as first_day, coalesce(last_day, 'infinity') as last_day
+    select car_model_id, car_unit_id,
+      greatest(first_day, ${today}::date) as first_day, coalesce(last_day, 'infinity') as last_day
     from unit_blocks k where business_id = ${businessId} and ${notEndedBefore(today)}
     union all
-    select car_unit_id, ${today}::date, ${lastDayAtRisk}::date
+    select car_model_id, car_unit_id, ${today}::date, ${lastDayAtRisk}::date
     from bookings where business_id = ${businessId} and state = 'picked_up' and end_at <= ${now}
   ) gone cross join lateral (
-    select booking_id, from_at, state from holds
-    where car_unit_id = gone.car_unit_id and last_day >= gone.first_day and first_day <= gone.last_day
-    offset 0) h
-  where h.state = 'accepted'`
+    select booking_id, from_at from holds
+    where car_model_id = gone.car_model_id and car_unit_id = gone.car_unit_id and state = 'accepted'
+      and last_day >= gone.first_day and first_day <= gone.last_day offset 0) h`
 
 /** The three lists that a limit cuts. */
 const handovers = (moment: Moment): Record<keyof Home['counts'], Rows> => {
@@ -93,9 +93,10 @@ const readLists = prepared((moment: Moment) => {
 const readFigures = prepared((moment: Moment) => {
   const counts = Object.entries(handovers(moment))
     .map(([name, rows]) => sql`${sql.lit(name)}, (select count(*) from (${rows}) due)`)
+  const month = { businessId: moment.businessId, from: moment.monthFrom, to: moment.monthTo }
   return sql<Figures>`
     select json_build_object(${sql.join(counts)}) as counts, ${unreadConversations(moment.businessId)} as unread_chats,
-      ${earningsIn(moment, { from: moment.monthFrom, to: moment.monthTo })} as month_earnings`
+      ${earningsIn(month)} as month_earnings`
 })
 
 /** Home's figures, and its lists in order of what is due next. `limit` cuts the three lists of handovers. */

@@ -58,7 +58,8 @@ const listedByIndexes = (
     sql`select b.id from unnest(${renterIds}::uuid[]) as named(id) cross join lateral (
       select id from bookings where renter_id = named.id and business_id = ${businessId} offset 0) b`,
     sql`select b.id from unnest(${unitIds}::uuid[]) as unit(id) cross join lateral (
-      select booking_id as id from holds where car_unit_id = unit.id
+      select booking_id as id from holds where car_unit_id = unit.id and state = 'ended'
+      union all select booking_id from holds where car_unit_id = unit.id and state <> 'ended'
       union all select id from bookings where car_unit_id = unit.id and state = 'cancelled' offset 0) b`,
     couldBeReference && sql`select b.id from bookings b where ${REFERENCE} like ${pattern}`,
   ].filter((list) => list !== false)

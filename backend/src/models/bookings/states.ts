@@ -7,12 +7,14 @@ import { iso } from '../../utils/time'
 /** The requests that can still be answered at this instant. */
 export const pendingAt = (now: string): RawBuilder<boolean> => sql`(b.state = 'requested' and b.expires_at > ${now})`
 
+const unrecordedExpiry = (now: string): RawBuilder<boolean> => sql`(b.state = 'requested' and b.expires_at <= ${now})`
+
 const inState = (state: BookingState, { now }: Clock): RawBuilder<boolean> => {
   switch (state) {
     case 'requested':
       return pendingAt(iso(now))
     case 'expired':
-      return sql`(b.state = 'expired' or (b.state = 'requested' and b.expires_at <= ${iso(now)}))`
+      return sql`(b.state = 'expired' or ${unrecordedExpiry(iso(now))})`
     default:
       return sql`b.state = ${sql.lit(state)}`
   }
@@ -25,7 +27,9 @@ export const inStates = (states: readonly BookingState[], clock: Clock): RawBuil
 /**
  * A table of the bookings stored in these states and of the requests that have expired but are not yet recorded.
  * Each half can be read from an index alone, which the `or` of `inStates` rules out.
+ * With its condition outside the union, no step of the plan copies its rows.
  */
-export const bookingsWithExpired = (stored: readonly BookingState[], clock: Clock): RawBuilder<unknown> => sql`(
-  select * from bookings where state in (${sql.join(stored.map((state) => sql.lit(state)))})
-  union all select * from bookings b where b.state = 'requested' and not ${inState('requested', clock)})`
+export const bookingsWithExpired = (stored: readonly BookingState[], now: string): RawBuilder<unknown> => sql`(
+  select * from (select true as is_stored, * from bookings union all select false, * from bookings) b
+  where case when is_stored then b.state in (${sql.join(stored.map((state) => sql.lit(state)))})
+    else ${unrecordedExpiry(now)} end)`

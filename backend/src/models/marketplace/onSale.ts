@@ -4,7 +4,7 @@ import { prepared } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import { found } from '../../utils/errors'
 import { type Packed, unpackStock } from '../stock/packedStock'
-import { stockColumns } from '../stock/stock'
+import { isOneOf, stockColumns } from '../stock/stock'
 import { sellingTerms } from '../stock/terms'
 
 /** One model's terms and stock, read for at least the days that are asked for. */
@@ -17,7 +17,7 @@ type Row = Packed<Stock> & Pick<OnSale, 'terms'> & { id: string }
 
 const readOnSale = prepared((values: DayRange & { carIds: string[] }) => sql<Row>`
   select c.id, ${sellingTerms(values)} as terms, ${stockColumns({ range: values })}
-  from car_models c where c.id = any(${values.carIds})`)
+  from car_models c where ${isOneOf(values.carIds)}`)
 
 /** Some models, of any businesses, on the days of a range. One statement, so prices and stock are of one instant. */
 export const loadOnSale = async (db: Db, carIds: string[], range: DayRange): Promise<(carId: string) => OnSale> => {

@@ -1,19 +1,18 @@
 import type { Day, DayEarnings, DayRange, LiveSum, NetSum, PeriodRecords, UnitEarnings } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import type { Scope } from '../scope'
-import { dueIn, earnedIn, NET, noShow, ofFleet, type Slice } from './slice'
+import { type Asked, dueIn, earnedIn, type Fleet, NET, noShow, ofFleet } from './slice'
 
-export const earningsIn = (business: Pick<Scope, 'businessId'>, range: DayRange): RawBuilder<number> =>
-  sql`(select coalesce(sum(${NET}), 0) from bookings b where ${earnedIn(business, range)})`
+export const earningsIn = (asked: Fleet & DayRange): RawBuilder<number> =>
+  sql`(select coalesce(sum(${NET}), 0) from bookings b where ${earnedIn(asked)})`
 
 /** A row is of one day or of one unit, and has null for the other. */
 type EarningsRow = Omit<UnitEarnings, 'id'> & { day: Day | null, id: string | null }
 
 /** Both from one scan. A booking's own unit and readings are those of its last hold. */
-export const earningsByDayAndUnit = (scope: Scope, slice: Slice): RawBuilder<EarningsRow> => sql`
+export const earningsByDayAndUnit = (asked: Asked): RawBuilder<EarningsRow> => sql`
   select b.returned_on as day, b.car_unit_id as id, sum(${NET}) as earnings, sum(b.platform_fee) as fees,
     count(*) as rentals, sum(b.billed_days) as billed_days, sum(b.odometer_in - b.odometer_out) as kilometres
-  from bookings b where ${earnedIn(scope, slice)} group by grouping sets (1, 2)`
+  from bookings b where ${earnedIn(asked)} group by grouping sets (1, 2)`
 
 export const splitEarnings = (rows: EarningsRow[]): Pick<PeriodRecords, 'dayEarnings' | 'unitEarnings'> => ({
   dayEarnings: rows.filter((row): row is EarningsRow & DayEarnings => row.day !== null),
@@ -25,30 +24,30 @@ export const splitEarnings = (rows: EarningsRow[]): Pick<PeriodRecords, 'dayEarn
  * from the holds that follow a swap, which are few. A hold that ends at midnight has the day before as its last.
  */
 export const kilometresBeforeSwaps = (
-  scope: Scope,
-  { from, to }: DayRange,
+  { businessId, from, to }: Asked,
 ): RawBuilder<{ id: string, kilometres: number }> => sql`
   select h.car_unit_id as id, sum(h.odometer_in - h.odometer_out) as kilometres
   from (
     select booking_id, max(position) as last_position from holds
-    where business_id = ${scope.businessId} and position > 0 and last_day >= ${from}::date - 1 group by 1) swapped
+    where business_id = ${businessId} and position > 0 and last_day >= ${from}::date - 1 group by 1) swapped
   cross join lateral (
-    select from bookings b where b.id = swapped.booking_id and ${earnedIn(scope, { from, to })} offset 0) earned
+    select from bookings b
+    where b.id = swapped.booking_id and ${earnedIn({ businessId, from, to })} offset 0) earned
   join holds h on h.booking_id = swapped.booking_id and h.position < swapped.last_position
   group by 1`
 
 const NET_SUM = sql`count(*) as count, coalesce(sum(${NET}), 0) as net`
 
-export const directEarnings = (scope: Scope, slice: Slice): RawBuilder<NetSum> => sql`
-  select ${NET_SUM} from bookings b where ${earnedIn(scope, slice)} and b.source = 'direct'`
+export const directEarnings = (asked: Asked): RawBuilder<NetSum> => sql`
+  select ${NET_SUM} from bookings b where ${earnedIn(asked)} and b.source = 'direct'`
 
 /** The returned bookings whose booked end is in the period, whenever they came back. */
-export const returnedAndDue = (scope: Scope, slice: Slice): RawBuilder<NetSum> => sql`
+export const returnedAndDue = (asked: Asked): RawBuilder<NetSum> => sql`
   select ${NET_SUM} from bookings b
-  where ${ofFleet(scope, slice.carId)} and b.state = 'returned' and ${dueIn(slice, scope.clock)}`
+  where ${ofFleet(asked)} and b.state = 'returned' and ${dueIn(asked)}`
 
 /** All the bookings that are accepted or out. */
-export const liveBookings = (scope: Scope, slice: Slice): RawBuilder<LiveSum> => sql`
-  select ${noShow(scope.clock)} as "isNoShow", ${dueIn(slice, scope.clock)} as "isDue", ${NET_SUM}
-  from bookings b where ${ofFleet(scope, slice.carId)} and (b.state = 'accepted' or b.state = 'picked_up')
+export const liveBookings = (asked: Asked): RawBuilder<LiveSum> => sql`
+  select ${noShow(asked.now)} as "isNoShow", ${dueIn(asked)} as "isDue", ${NET_SUM}
+  from bookings b where ${ofFleet(asked)} and (b.state = 'accepted' or b.state = 'picked_up')
   group by 1, 2`

@@ -5,7 +5,7 @@ import { iso } from '../../utils/time'
 import { inStates } from '../bookings/states'
 import type { Scope } from '../scope'
 import { createdHour, topRejectReasons } from './requests'
-import { dueIn, noShow } from './slice'
+import { askedOf, dueIn, noShow } from './slice'
 
 type Condition = RawBuilder<boolean>
 
@@ -22,7 +22,8 @@ const hadOutcome = (outcomes: RequestOutcome[], clock: Clock): Condition => {
 
 const hasOtherReason = (filter: Filter, scope: Scope): Condition => {
   const slice = { ...rangeOf(filter.created_from, filter.created_to), carId: filter.car_model_id }
-  const mostGiven = sql`select lower(reason collate "default") from (${topRejectReasons(scope, slice)}) most_given`
+  const reasons = topRejectReasons(askedOf(scope, slice))
+  const mostGiven = sql`select lower(reason collate "default") from (${reasons}) most_given`
   return sql`b.state = 'rejected' and (lower(b.reject_reason) not in (${mostGiven})) = ${filter.other_reason}`
 }
 
@@ -41,7 +42,7 @@ const heldOn = (filter: Filter, { businessId, clock }: Scope): Condition => {
     ? sql`${firstDay} + (${weekday}::int - extract(isodow from ${firstDay})::int + 7) % 7`
     : firstDay
   const holdsUntil = (lastDay: RawBuilder<Day>, which: Condition): RawBuilder<string> => sql`
-    select h.booking_id from car_units u join holds h on h.car_unit_id = u.id
+    select h.booking_id from car_units u join holds h on h.car_model_id = u.car_model_id and h.car_unit_id = u.id
     where u.business_id = ${businessId} and ${which}
       ${carId ? sql`and u.car_model_id = ${carId}` : sql``} ${unitId ? sql`and u.id = ${unitId}` : sql``}
       and ${lastDay} >= ${from} and ${firstCounted} <= least(${lastDay}, ${to}::date)`
@@ -61,12 +62,13 @@ export const figureConditions = (filter: Filter, scope: Scope): Condition[] => {
     filter.outcome && hadOutcome(filter.outcome, clock),
     filter.waited_from !== undefined && sql<boolean>`b.waited_ms >= ${filter.waited_from * MINUTE_MS}`,
     filter.waited_under !== undefined && sql<boolean>`b.waited_ms < ${filter.waited_under * MINUTE_MS}`,
-    filter.created_hour !== undefined && sql<boolean>`${createdHour(created, clock)} = ${filter.created_hour}`,
+    filter.created_hour !== undefined
+    && sql<boolean>`${createdHour(askedOf(scope, created))} = ${filter.created_hour}`,
     filter.reject_reason && sql<boolean>`lower(b.reject_reason) = lower(${filter.reject_reason})`,
     filter.other_reason !== undefined && hasOtherReason(filter, scope),
     filter.on_days && touchesOneOf(filter.on_days),
-    (filter.due_from ?? filter.due_to) && dueIn(rangeOf(filter.due_from, filter.due_to), clock),
-    filter.no_show !== undefined && sql<boolean>`${noShow(clock)} = ${filter.no_show}`,
+    (filter.due_from ?? filter.due_to) && dueIn(askedOf(scope, rangeOf(filter.due_from, filter.due_to))),
+    filter.no_show !== undefined && sql<boolean>`${noShow(iso(clock.now))} = ${filter.no_show}`,
     asksForHolds && heldOn(filter, scope),
   ].filter((condition) => typeof condition === 'object')
 }

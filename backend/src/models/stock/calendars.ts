@@ -13,7 +13,7 @@ import { termRuns } from './terms'
 
 // Each calendar is one statement, so its figures, requests and blocks are of the same instant.
 
-type Counted = Packed<Stock> & { noted: Stock['overrides'], requests: DayRange[], base_price: number, runs: TermsRun[] }
+type Counted = Stock & { noted: Stock['overrides'], requests: DayRange[], base_price: number, runs: TermsRun[] }
 
 const liveCars = ({ businessId }: Scope): RawBuilder<unknown> =>
   sql`car_models c where c.business_id = ${businessId} and c.deleted_at is null`
@@ -31,10 +31,9 @@ const countedColumns = ({ businessId, clock }: Scope, range: DayRange): RawBuild
 
 const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Day[]): CalendarDay[] => {
   const requests = countPerDay(car.requests, dates)
-  const stock = unpackStock(car)
   // A day's later override stands, and these have its note too.
-  stock.overrides.push(...car.noted)
-  return stockDays(stock, range, clock, dates).map((day, index) => Object.assign(
+  car.overrides.push(...car.noted)
+  return stockDays(car, range, clock, dates).map((day, index) => Object.assign(
     day,
     { requests: requests[index] ?? 0 },
     calendarTerms(termsSetOn(car.runs, day.date), car.base_price),
@@ -42,22 +41,22 @@ const calendarDays = ({ clock }: Scope, car: Counted, range: DayRange, dates: Da
 }
 
 export const findCalendar = async (scope: Scope, carId: string, range: DayRange): Promise<Calendar | undefined> => {
-  const { rows: [car] } = await sql<Counted & { listed: Calendar['blocks'] }>`
+  const { rows: [car] } = await sql<Packed<Counted> & { listed: Calendar['blocks'] }>`
     select ${countedColumns(scope, range)}, ${blockRows(range)} as listed
     from ${liveCars(scope)} and c.id = ${carId}`.execute(scope.db)
   return car && {
     base_price: car.base_price,
-    days: calendarDays(scope, car, range, eachDay(range)),
+    days: calendarDays(scope, unpackStock(car), range, eachDay(range)),
     blocks: car.listed,
   }
 }
 
 export const loadFleetCalendar = async (scope: Scope, range: DayRange): Promise<FleetRow[]> => {
-  const { rows } = await sql<Counted & Omit<FleetRow, 'plates' | 'days'>>`
+  const { rows } = await sql<Packed<Counted> & Omit<FleetRow, 'plates' | 'days'>>`
     select c.id as car_model_id, c.make, c.model, c.year, c.active, ${countedColumns(scope, range)}
     from ${liveCars(scope)} order by c.position`.execute(scope.db)
   const dates = eachDay(range)
-  return rows.map((car) => ({
+  return rows.map(unpackStock).map((car) => ({
     car_model_id: car.car_model_id,
     make: car.make,
     model: car.model,

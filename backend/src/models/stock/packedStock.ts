@@ -1,57 +1,79 @@
-import type { Hold, Stock, StockBlock, StockOverride } from '@rental/rules'
+import type { Hold, Stock, StockBlock, StockOverride, StockUnit } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs } from '../../database/json'
 
-// A stock's long lists come as text, with commas between rows and spaces between fields. As JSON objects they take
-// twice as long to write and to read. None of these fields is a user's text, and only a row's last may be null.
+// A stock's lists come as text, with a space between any two fields. As JSON objects they take twice as long to write
+// and to read. A null is an empty field.
 
-type PackedList = 'holds' | 'blocks' | 'overrides'
+type PackedList = 'units' | 'holds' | 'blocks' | 'overrides'
 
 /** A row with a stock in it, as the database sends it. */
 export type Packed<Row> = { [Name in keyof Row]: Name extends PackedList ? string : Row[Name] }
 
 // Each of these is a query's one column.
 
+/** Of a row of `car_units`. Its plate is the only field that a user has typed, and is escaped as in a URL. */
+export const PACKED_UNIT = sql`concat_ws(' ',
+  id, replace(replace(plate, '%', '%25'), ' ', '%20'), added_on, coalesce(retired_on::text, ''))`
+
 /** Of `holds h`. */
 export const PACKED_HOLD = sql`concat_ws(' ',
   h.booking_id, h.car_unit_id, h.state, ${epochMs('h.from_at')}, ${epochMs('h.to_at')}, h.first_day, h.last_day,
-  h.is_direct, ${epochMs('h.out_at')})`
+  coalesce(${epochMs('h.out_at')}::text, ''), h.is_direct)`
 
 /** Of `unit_blocks k`. */
-export const PACKED_BLOCK = sql`concat_ws(' ', k.car_unit_id, k.first_day, k.last_day)`
+export const PACKED_BLOCK = sql`concat_ws(' ', k.car_unit_id, k.first_day, coalesce(k.last_day::text, ''))`
 
 /** Of a row of `allotment_overrides` that sets a limit. */
 export const PACKED_LIMIT = sql`concat_ws(' ', date, open_units)`
 
-export const packRows = (query: RawBuilder<unknown>): RawBuilder<string> => sql`array_to_string(array(${query}), ',')`
+export const packRows = (query: RawBuilder<unknown>): RawBuilder<string> => sql`array_to_string(array(${query}), ' ')`
 
-const unpackRows = <Row>(text: string, toRow: (fields: string[]) => Row): Row[] =>
-  (text ? text.split(',').map((row) => toRow(row.split(' '))) : [])
+/** Gives the text of the next field. */
+type Next = () => string
 
-const toHold = ([id = '', unitId = '', state, start, end, from = '', to = '', isDirect, outAt]: string[]): Hold => ({
-  id,
-  unitId,
-  state: state as Hold['state'],
-  start: Number(start),
-  end: Number(end),
-  from,
-  to,
-  outAt: outAt === undefined ? null : Number(outAt),
-  isDirect: isDirect === 't',
+const unpackRows = <Row>(text: string, readRow: (next: Next) => Row): Row[] => {
+  const fields = text ? text.split(' ') : []
+  const rows: Row[] = []
+  let index = 0
+  const next = (): string => fields[index++] ?? ''
+  while (index < fields.length) {
+    rows.push(readRow(next))
+  }
+  return rows
+}
+
+const numberOrNull = (text: string): number | null => (text ? Number(text) : null)
+
+const readUnit = (next: Next): StockUnit =>
+  ({ id: next(), plate: decodeURIComponent(next()), addedOn: next(), retiredOn: next() || null })
+
+const readHold = (next: Next): Hold => ({
+  id: next(),
+  unitId: next(),
+  state: next() as Hold['state'],
+  start: Number(next()),
+  end: Number(next()),
+  from: next(),
+  to: next(),
+  outAt: numberOrNull(next()),
+  isDirect: next() === 't',
 })
 
-const toBlock = ([unitId = '', from = '', to]: string[]): StockBlock => ({ unitId, from, to: to ?? null })
+const readBlock = (next: Next): StockBlock => ({ unitId: next(), from: next(), to: next() || null })
 
-const toLimit = ([date = '', openUnits]: string[]): StockOverride =>
-  ({ date, openUnits: Number(openUnits), note: null })
+const readLimit = (next: Next): StockOverride => ({ date: next(), openUnits: Number(next()), note: null })
 
-export const unpackBlocks = (text: string): StockBlock[] => unpackRows(text, toBlock)
+export const unpackUnits = (text: string): StockUnit[] => unpackRows(text, readUnit)
+
+export const unpackBlocks = (text: string): StockBlock[] => unpackRows(text, readBlock)
 
 /** Changes the row in place. */
 export const unpackStock = <Row extends Record<PackedList, string>>(
   row: Row,
 ): Omit<Row, PackedList> & Pick<Stock, PackedList> => Object.assign(row, {
-  holds: unpackRows(row.holds, toHold),
+  units: unpackUnits(row.units),
+  holds: unpackRows(row.holds, readHold),
   blocks: unpackBlocks(row.blocks),
-  overrides: unpackRows(row.overrides, toLimit),
+  overrides: unpackRows(row.overrides, readLimit),
 })

@@ -1,15 +1,14 @@
 import type { Day, DayRange, Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import type { Scope } from '../scope'
-import { type Packed, PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, packRows, unpackStock } from './packedStock'
+import { type Packed, PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, PACKED_UNIT, packRows, unpackStock } from './packedStock'
 
 // The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
 const LAST_DAY = '9999-12-31'
 
-export const fromToday = ({ clock }: Scope): DayRange => ({ from: clock.today, to: LAST_DAY })
+export const fromToday = ({ today }: { today: Day }): DayRange => ({ from: today, to: LAST_DAY })
 
 /**
  * The blocks `k` that had not ended before this day.
@@ -26,10 +25,9 @@ const LIVE_HOLDS = sql`select ${PACKED_HOLD} from holds h where h.car_model_id =
 
 const TURNAROUND = sql`(select turnaround_minutes from businesses where id = c.business_id)`
 
-/** The units of the model `c`, as the rules take them. */
-export const stockUnits = jsonRows(sql`
-  select id, plate, added_on as "addedOn", retired_on as "retiredOn"
-  from car_units where car_model_id = c.id order by position`)
+/** The units of the model `c`, packed. */
+export const stockUnits = packRows(sql`
+  select ${PACKED_UNIT} from car_units where car_model_id = c.id order by position`)
 
 /** Its blocks that meet the range, packed. */
 export const stockBlocks = (range: DayRange): RawBuilder<string> =>
@@ -45,27 +43,28 @@ const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<un
   ${packRows(holds)} as holds,
   ${TURNAROUND} as "turnaroundMinutes"`
 
-type Expression = RawBuilder<unknown>
+type DayValue = Day | RawBuilder<unknown>
+
+const LONGEST_ENDED = sql`(select max(last_day - first_day) from holds where car_model_id = c.id and state = 'ended')`
 
 /**
- * A unit's ended holds on some days, as a subquery. A unit is with one renter at a time, so of the holds that ended
- * after those days only the first can have been out during them, and the scan stops there.
+ * The ended holds `h` that may touch some days, of a unit of the model `c`.
+ * None that does ended longer after those days than the model's longest lasted, and the scan stops there.
  */
-export const endedHoldsOf = (unitId: Expression, from: Expression, to: Expression): Expression => {
-  const ended = sql`car_unit_id = ${unitId} and state = 'ended'`
-  return sql`(
-    select * from holds where ${ended} and first_day <= ${to}
-      and last_day between ${from}
-        and coalesce((select min(last_day) from holds where ${ended} and last_day > ${to}), ${to})
-    offset 0)`
-}
+export const endedAround = (unitId: string, from: DayValue, to: DayValue): RawBuilder<boolean> => sql`
+  h.car_unit_id = ${sql.ref(unitId)} and h.state = 'ended'
+  and h.last_day between ${from} and ${to}::date + ${LONGEST_ENDED}`
+
+/** Those that do, as a subquery. */
+export const endedHoldsOf = (unitId: string, from: DayValue, to: DayValue): RawBuilder<unknown> =>
+  sql`(select * from holds h where ${endedAround(unitId, from, to)} and h.first_day <= ${to} offset 0)`
 
 /** A blocked unit counts as in service on the days that it was out, so past days need these. */
 const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
   const from = sql`greatest(k.first_day, ${range.from}::date)`
   const to = sql`least(k.last_day, ${range.to}::date)`
   return sql`
-    select ${PACKED_HOLD} from unit_blocks k cross join lateral ${endedHoldsOf(sql`k.car_unit_id`, from, to)} h
+    select ${PACKED_HOLD} from unit_blocks k cross join lateral ${endedHoldsOf('k.car_unit_id', from, to)} h
     where ${meetsRange(range)}`
 }
 
@@ -104,13 +103,16 @@ const endedHoldsSince = ({ today, endedSince = null }: Horizon): RawBuilder<Day 
 
 /** Enough of the model `c` for the planner: all from today on, every live hold, and the ended ones that matter. */
 export const plannerColumns = (horizon: Horizon): RawBuilder<unknown> =>
-  columnsWith({ from: horizon.today, to: LAST_DAY }, sql`
+  columnsWith(fromToday(horizon), sql`
     ${LIVE_HOLDS}
     union all
     select ${PACKED_HOLD} from ${endedHoldsSince(horizon)} since(day) cross join lateral (
       select h.* from car_units u cross join lateral (
         select * from holds where car_unit_id = u.id and state = 'ended' and last_day >= since.day offset 0) h
       where u.car_model_id = c.id and since.day is not null offset 0) h`)
+
+/** A condition on the model `c`. The ids are a subquery: the database plans each call anew if it can count them. */
+export const isOneOf = (carIds: string[]): RawBuilder<boolean> => sql`c.id = any((select ${carIds}::uuid[])::uuid[])`
 
 const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [], turnaroundMinutes: null }
 
@@ -134,9 +136,8 @@ const readFleetAhead = prepared((values: Asked) => sql<StockRow>`
   select c.id, ${plannerColumns(values)} from car_models c
   where c.business_id = ${values.businessId} and c.deleted_at is null`)
 
-/** The ids are a subquery, since the database plans each call anew when it can see how few they are. */
 const readOfferedAhead = prepared((values: Required<Horizon> & { carIds: string[] }) => sql<StockRow>`
-  select c.id, ${plannerColumns(values)} from car_models c where c.id = any((select ${values.carIds}::uuid[])::uuid[])`)
+  select c.id, ${plannerColumns(values)} from car_models c where ${isOneOf(values.carIds)}`)
 
 /** One model's stock, for the planner. */
 export const loadStockAhead = async (

@@ -8,7 +8,7 @@ import { epochMs } from '../../database/json'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { blockRows } from './blocks'
-import { unpackBlocks } from './packedStock'
+import { unpackBlocks, unpackUnits } from './packedStock'
 import { endedHoldsOf, fromToday, stockBlocks, stockUnits } from './stock'
 
 /** A hold, with what its bar says of the booking. */
@@ -57,7 +57,7 @@ const packedHolds = (range: DayRange): RawBuilder<unknown> => sql`(
       and (state = 'picked_up' or (first_day <= ${range.to} and last_day >= ${range.from}))
     union all
     select ended.* from car_units u
-    cross join lateral ${endedHoldsOf(sql`u.id`, sql`${range.from}::date`, sql`${range.to}::date`)} ended
+    cross join lateral ${endedHoldsOf('u.id', range.from, range.to)} ended
     where u.car_model_id = c.id and u.retired_on is null
   ) h cross join lateral (select start_at, end_at, renter_id from bookings where id = h.booking_id offset 0) b)`
 
@@ -112,12 +112,13 @@ const holdsInRange = (car: CarRow, range: DayRange, clock: Clock): TimelineHold[
 /** The whole fleet's timeline, or one model's. One statement, so that all of it is of the same instant. */
 export const loadTimeline = async (scope: Scope, range: DayRange, carId?: string): Promise<Timeline> => {
   // A block outside the range can put a booking inside it at risk, so the rules get all the blocks ahead.
-  const { rows: cars } = await sql<CarRow>`
-    select c.id, c.make, c.model, c.year, ${stockUnits} as units, ${stockBlocks(fromToday(scope))} as blocks,
-      ${packedHolds(range)} as holds, ${blockRows(range)} as listed
+  const { rows } = await sql<Omit<CarRow, 'units'> & { units: string }>`
+    select c.id, c.make, c.model, c.year, ${stockUnits} as units,
+      ${stockBlocks(fromToday(scope.clock))} as blocks, ${packedHolds(range)} as holds, ${blockRows(range)} as listed
     from car_models c
     where c.business_id = ${scope.businessId} and c.deleted_at is null ${carId ? sql`and c.id = ${carId}` : sql``}
     order by c.position`.execute(scope.db)
+  const cars = rows.map((row): CarRow => ({ ...row, units: unpackUnits(row.units) }))
   return {
     cars: cars.map(({ id, make, model, year }) => ({ id, make, model, year })),
     units: cars.flatMap((car) =>

@@ -1,5 +1,5 @@
 import type { Day, DayRange } from '../days'
-import type { Stock, StockUnit } from '../stock'
+import type { Indexes, Stock, StockUnit } from '../stock'
 import type { Clock } from '../zones'
 import { ratioOf, sumOf } from './sums'
 import { type DayRuns, fleetIndexes, type ListedDays, listDays, sumBetween, type Usage, usageOf } from './usage'
@@ -95,7 +95,7 @@ export const yieldOf = (units: CountedUnit[]): Yield => {
 }
 
 /** Of some models, from one index of the days up to another; with a `step` of 7, on one day of the week. */
-export const usageBetween = (models: UsedModel[], indexes: [number, number], step?: number): UsageFigures => {
+export const usageBetween = (models: UsedModel[], indexes: Indexes, step?: number): UsageFigures => {
   const booked = sumOf(models, ({ usage }) => sumBetween(usage.booked, indexes, step))
   const open = sumOf(models, ({ usage }) => sumBetween(usage.open, indexes, step))
   return { booked_unit_days: booked, open_unit_days: open, utilisation: ratioOf(booked, open) }
@@ -118,9 +118,10 @@ export const countUnits = ({ days, models }: UsedFleet, records: UnitRecords, to
     const { earnings = 0, rentals = 0, kilometres: onLastHolds = 0 } = unitEarnings.get(unit.id) ?? {}
     const kilometres = onLastHolds + (beforeSwaps.get(unit.id)?.kilometres ?? 0)
     const held = usage.held.get(unit.id) ?? []
-    const bookedDays = sumBetween(held, [0, days.dates.length])
-    const inFleet = fleetIndexes(unit, days, today)
-    const unitDays = inFleet[1] - inFleet[0]
+    const [first, after] = fleetIndexes(unit, days, today)
+    const unitDays = after - first
+    const bookedInFleet = sumBetween(held, [first, after])
+    const bookedDays = sumBetween(held, [0, first]) + bookedInFleet + sumBetween(held, [after, days.dates.length])
     const wasInFleet = unit.addedOn <= days.to && (unit.retiredOn === null || unit.retiredOn > days.from)
     return {
       unit,
@@ -132,7 +133,7 @@ export const countUnits = ({ days, models }: UsedFleet, records: UnitRecords, to
         booked_days: bookedDays,
         fleet_unit_days: unitDays,
         earnings_per_unit_day: ratioOf(earnings, unitDays),
-        utilisation: ratioOf(sumBetween(held, inFleet), unitDays),
+        utilisation: ratioOf(bookedInFleet, unitDays),
       },
     }
   }

@@ -2,8 +2,8 @@ import { type Day, MINUTE_MS } from '../days'
 import { ANSWER_WINDOW_MS, BOOKING_STATES, type BookingState } from '../lifecycle'
 import { ratioOf, sumOf } from './sums'
 
-/** Where one band of response times ends and the next begins, in minutes. The last ends when a request expires. */
-export const RESPONSE_BAND_ENDS = [5, 15, 30, 45, ANSWER_WINDOW_MS / MINUTE_MS]
+/** Where one band of response times ends and the next begins, in minutes. */
+export const RESPONSE_BAND_BORDERS = [5, 15, 30, 45]
 
 /** What can become of a request that counts in the acceptance rate. `accepted` holds whatever happened afterwards. */
 export const REQUEST_OUTCOMES = ['accepted', 'rejected', 'expired'] as const
@@ -66,12 +66,15 @@ export interface ResponseBand {
   count: number
 }
 
-/** From the number of answers that came before each of `RESPONSE_BAND_ENDS`. */
-export const responseBands = (answeredBefore: number[]): ResponseBand[] =>
-  RESPONSE_BAND_ENDS.map((to_minutes, index) => ({
-    from_minutes: RESPONSE_BAND_ENDS[index - 1] ?? 0,
-    to_minutes,
-    count: (answeredBefore[index] ?? 0) - (answeredBefore[index - 1] ?? 0),
+/**
+ * From the number of all answers, and of those that came at or after each of `RESPONSE_BAND_BORDERS`.
+ * The last band ends when a request expires.
+ */
+export const responseBands = (answered: number, answeredAfter: number[]): ResponseBand[] =>
+  [0, ...RESPONSE_BAND_BORDERS].map((from_minutes, index) => ({
+    from_minutes,
+    to_minutes: RESPONSE_BAND_BORDERS[index] ?? ANSWER_WINDOW_MS / MINUTE_MS,
+    count: (answeredAfter[index - 1] ?? answered) - (answeredAfter[index] ?? 0),
   }))
 
 export const countsByHour = (expired: ExpiredInHour[]): number[] =>

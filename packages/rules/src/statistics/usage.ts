@@ -1,7 +1,9 @@
-import { addDays, type Day, dayNumber, type DayRange, eachDay, earlierDay } from '../days'
+import { addDays, type Day, dayCount, dayNumber, type DayRange, eachDay } from '../days'
 import { heldStay } from '../holds'
 import { isNoShow } from '../lifecycle'
-import { indexesOf, openAndBooked, type Stock, type StockBlock, type StockUnit, zeros } from '../stock'
+import {
+  fleetDays, type Indexes, indexesOf, openAndBooked, type Stock, type StockBlock, type StockUnit, zeros,
+} from '../stock'
 import type { Clock } from '../zones'
 
 /** A range with its days listed once, for all the models that are counted on it. An index is a position in `dates`. */
@@ -40,17 +42,21 @@ export interface Usage {
 export const IDLE_DAYS = 7
 
 /** Calls `visit` with each listed day of each run. */
-export const eachDayOfRuns = (runs: DayRuns, days: ListedDays, visit: (index: number, run: number) => void): void => {
-  for (let run = 0; run < runs.firsts.length; run += 1) {
-    const last = Math.min((runs.lasts[run] ?? 0) - days.origin, days.dates.length - 1)
-    for (let index = Math.max((runs.firsts[run] ?? 0) - days.origin, 0); index <= last; index += 1) {
+export const eachDayOfRuns = (
+  { firsts, lasts }: DayRuns,
+  { origin, dates: { length } }: ListedDays,
+  visit: (index: number, run: number) => void,
+): void => {
+  for (let run = 0; run < firsts.length; run += 1) {
+    const last = Math.min((lasts[run] ?? 0) - origin, length - 1)
+    for (let index = Math.max((firsts[run] ?? 0) - origin, 0); index <= last; index += 1) {
       visit(index, run)
     }
   }
 }
 
 /** The sum of the values from one index up to another, which is left out. */
-export const sumBetween = (values: ArrayLike<number>, [first, after]: [number, number], step = 1): number => {
+export const sumBetween = (values: ArrayLike<number>, [first, after]: Indexes, step = 1): number => {
   let sum = 0
   for (let index = first; index < after; index += step) {
     sum += values[index] ?? 0
@@ -58,38 +64,42 @@ export const sumBetween = (values: ArrayLike<number>, [first, after]: [number, n
   return sum
 }
 
+const NO_RUNS: DayRuns = { firsts: [], lasts: [] }
+
 /** The live holds are the stock's, and the ended ones come as runs for each unit. A no-show holds nothing. */
 export const usageOf = (stock: Stock, endedByUnit: Map<string, DayRuns>, days: ListedDays, clock: Clock): Usage => {
-  const { length } = days.dates
-  const held = new Map(stock.units.map((unit) => [unit.id, new Uint8Array(length)]))
+  const { dates } = days
+  const held = new Map(stock.units.map((unit) => [unit.id, new Uint8Array(dates.length)]))
+  const booked = zeros(dates)
+  const ended = zeros(dates)
+  const markHeld = (marks: Uint8Array, index: number): void => {
+    booked[index] = (booked[index] ?? 0) + 1 - (marks[index] ?? 0)
+    marks[index] = 1
+  }
+
   for (const hold of stock.holds) {
-    if (hold.state !== 'ended' && !isNoShow(hold.state, hold.end, clock.now)) {
-      held.get(hold.unitId)?.fill(1, ...indexesOf(days.dates, heldStay(hold, clock)))
+    const marks = held.get(hold.unitId)
+    if (marks && hold.state !== 'ended' && !isNoShow(hold.state, hold.end, clock.now)) {
+      const [first, after] = indexesOf(dates, heldStay(hold, clock))
+      for (let index = first; index < after; index += 1) {
+        markHeld(marks, index)
+      }
     }
   }
+  held.forEach((marks, unitId) => eachDayOfRuns(endedByUnit.get(unitId) ?? NO_RUNS, days, (index) => {
+    markHeld(marks, index)
+    ended[index] = (ended[index] ?? 0) + 1
+  }))
 
-  const booked = zeros(days.dates)
-  const ended = zeros(days.dates)
-  for (const [unitId, marks] of held) {
-    eachDayOfRuns(endedByUnit.get(unitId) ?? { firsts: [], lasts: [] }, days, (index) => {
-      marks[index] = 1
-      ended[index] = (ended[index] ?? 0) + 1
-    })
-    for (let index = 0; index < length; index += 1) {
-      booked[index] = (booked[index] ?? 0) + (marks[index] ?? 0)
-    }
-  }
-
-  const calendar = openAndBooked(stock, days.dates, clock)
+  const calendar = openAndBooked(stock, dates, clock)
   const open = calendar.open.map((units, index) => Math.max(units, booked[index] ?? 0))
   return { calendar, held, booked, open, ended }
 }
 
-/** A unit's days in the fleet, up to today: the first index, and the one after the last. */
-export const fleetIndexes = ({ addedOn, retiredOn }: StockUnit, days: ListedDays, today: Day): [number, number] => {
-  const lastDay = retiredOn === null ? today : earlierDay(today, addDays(retiredOn, -1))
-  const [first, after] = indexesOf(days.dates, { from: addedOn, to: lastDay })
-  return [first, Math.max(first, after)]
+/** A unit's days in the fleet, up to today. */
+export const fleetIndexes = (unit: StockUnit, { dates, from }: ListedDays, today: Day): Indexes => {
+  const [first, after] = fleetDays(dates, unit)
+  return [first, Math.max(first, Math.min(after, dayCount({ from, to: today })))]
 }
 
 export interface IdleRun extends DayRange {
@@ -112,9 +122,10 @@ export const longestIdleRun = (
     taken.fill(1, ...indexesOf(days.dates, block))
   }
   const [first, after] = fleetIndexes(unit, days, today)
+  const { open } = usage.calendar
   let longest: { length: number, last: number } | undefined
   for (let index = first, length = 0; index < after; index += 1) {
-    length = taken[index] || usage.calendar.open[index] === 0 ? 0 : length + 1
+    length = taken[index] || open[index] === 0 ? 0 : length + 1
     if (length >= (longest?.length ?? IDLE_DAYS)) {
       longest = { length, last: index }
     }
