@@ -1,6 +1,6 @@
 import type { BookingEvent, BookingSource, DateChange } from '@rental/contract'
 import type { BookingState, Day, HeldTime, PriceLine } from '@rental/rules'
-import type { Generated } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 import type { Instant } from './tables'
 
 /** When a booking is, and what that costs. */
@@ -55,6 +55,8 @@ export interface BookingsTable extends PricedDates {
   change_terms: PricedDates | null
   change_reject_reason: string | null
 }
+
+export type BookingRow = Selectable<BookingsTable>
 
 export interface HoldsTable {
   booking_id: string

@@ -11,7 +11,7 @@ import { bookingAndModel, type BookingRecord, type BookingRef, RECORD_COLUMNS, s
 import { RENTER_COLUMNS } from './renters'
 import { OWN_REVIEW } from './reviews'
 import { pendingAt } from './states'
-import { type BookingView, summaries } from './view'
+import { type BookingView, summaryColumns } from './summaries'
 
 /** Another pending request for the same model, around the same days. */
 export interface Rival extends Stay {
@@ -61,7 +61,7 @@ interface Asked extends BookingRef {
 }
 
 const readOwn = prepared(({ businessId, bookingId, today }: Asked) => sql<OwnRow & Versioned>`
-  select ${VERSION}, ${RECORD_COLUMNS}, ${sql.join(summaries(today))}, ${OWN_REVIEW}, ${EVENTS} as events,
+  select ${VERSION}, ${RECORD_COLUMNS}, ${summaryColumns(today)}, ${OWN_REVIEW}, ${EVENTS} as events,
     (select to_json(r) from (select ${sql.join(RENTER_COLUMNS.map(sql.ref))} from renters where id = b.renter_id) r)
       as renter_profile,
     case when b.requested_car_model_id is not null then (

@@ -8,9 +8,9 @@ import { unreadConversations } from '../chat/conversations'
 import type { Scope } from '../scope'
 import { earningsIn } from '../statistics/earnings'
 import { notEndedBefore } from '../stock/stock'
-import { LOOSE_COLUMNS, PACKED_COLUMN, type PackedRow, unpackRow } from './packedRow'
+import { packedRow, unpackRow } from './packedRow'
 import { pendingAt } from './states'
-import { type Summaries, summaries, toBooking } from './view'
+import { toBooking } from './view'
 
 type Figures = Pick<Home, 'counts' | 'unread_chats' | 'month_earnings'>
 type Lists = Omit<Home, keyof Figures>
@@ -81,22 +81,25 @@ const listed = (lists: Record<string, Rows>, limit: Rows): Rows[] => Object.entr
   select ${sql.lit(name)} as list, id, row_number() over (order by due_at, id) as rank
   from (${rows}) due order by due_at, id limit ${limit})`)
 
-const readLists = prepared((moment: Moment) => {
+const figures = (moment: Moment): RawBuilder<Figures> => {
+  const { businessId, monthFrom, monthTo } = moment
+  const counts = Object.entries(handovers(moment))
+    .map(([name, rows]) => sql`${sql.lit(name)}, (select count(*) from (${rows}) due)`)
+  return sql`json_build_object(
+    'counts', json_build_object(${sql.join(counts)}),
+    'unread_chats', ${unreadConversations(businessId)},
+    'month_earnings', ${earningsIn({ businessId, from: monthFrom, to: monthTo })})`
+}
+
+/** A row for each listed booking, and one with no list for the figures. So all of Home is of one instant. */
+const readHome = prepared((moment: Moment) => {
   // As a subquery, the limit does not make the database plan each call anew.
   const cut = listed(handovers(moment), sql`(select ${moment.limit}::int)`)
   const lists = sql.join([...listed(wholeLists(moment), sql`all`), ...cut], sql` union all `)
-  return sql<PackedRow & Summaries & { list: keyof Lists, rank: number }>`
-    select due.list, due.rank, ${sql.join([PACKED_COLUMN, ...LOOSE_COLUMNS.map(sql.ref), ...summaries(moment.today)])}
-    from (${lists}) due cross join lateral (select * from bookings where id = due.id offset 0) b`
-})
-
-const readFigures = prepared((moment: Moment) => {
-  const counts = Object.entries(handovers(moment))
-    .map(([name, rows]) => sql`${sql.lit(name)}, (select count(*) from (${rows}) due)`)
-  const month = { businessId: moment.businessId, from: moment.monthFrom, to: moment.monthTo }
-  return sql<Figures>`
-    select json_build_object(${sql.join(counts)}) as counts, ${unreadConversations(moment.businessId)} as unread_chats,
-      ${earningsIn(month)} as month_earnings`
+  return sql<{ list: keyof Lists | null, rank: number, packed: string }>`
+    select due.list, due.rank, ${packedRow(moment.today)} as packed
+    from (${lists}) due cross join lateral (select * from bookings where id = due.id offset 0) b
+    union all select null, 0, ${figures(moment)}::text`
 })
 
 /** Home's figures, and its lists in order of what is due next. `limit` cuts the three lists of handovers. */
@@ -113,10 +116,13 @@ export const loadHome = async ({ db, businessId, clock }: Scope, limit: number |
     monthFrom: month.from,
     monthTo: month.to,
   }
-  const [rows, [figures]] = await Promise.all([readLists(db, moment), readFigures(db, moment)])
+  const rows = (await readHome(db, moment)).sort((a, b) => a.rank - b.rank)
   const lists: Lists = { requests: [], changes: [], overdue: [], at_risk: [], pickups: [], returns: [], tomorrow: [] }
-  for (const row of rows.sort((a, b) => a.rank - b.rank)) {
-    lists[row.list].push(toBooking(unpackRow(row), clock))
+  for (const row of rows) {
+    if (row.list) {
+      lists[row.list].push(toBooking(unpackRow(row), clock))
+    }
   }
-  return { ...lists, at_risk: lists.at_risk.filter((booking) => booking.at_risk), ...found(figures) }
+  lists.at_risk = lists.at_risk.filter((booking) => booking.at_risk)
+  return Object.assign(lists, JSON.parse(found(rows.find((row) => !row.list)).packed) as Figures)
 }

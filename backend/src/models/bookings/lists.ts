@@ -9,7 +9,8 @@ import { figureConditions } from '../statistics/figureFilters'
 import { unpackRow } from './packedRow'
 import { matchingText } from './search'
 import { inStates } from './states'
-import { type BookingView, selectBookings, toBooking } from './view'
+import type { BookingView } from './summaries'
+import { selectBookings, toBooking } from './view'
 
 type Filter = z.output<typeof bookingsQuery>
 

@@ -1,13 +1,15 @@
 import type { BusinessStatus } from '@rental/contract'
 import { type BookingAction, type Day, stateAllows, type Stock, undoDeadline } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import type { BookingRow } from '../../database/bookingTables'
 import { preparedAhead } from '../../database/prepared'
 import { ApiError, found } from '../../utils/errors'
 import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
 import { type Packed, unpackStock } from '../stock/packedStock'
 import { plannerColumns } from '../stock/stock'
 import { type UnitUse, USES } from './holds'
-import { type BookingRow, NAME_SUMMARIES, stateOf, type Summaries, summaries, unitSummariesIn } from './view'
+import { NAME_COLUMNS, type Summaries, summaryColumns, unitSummariesIn } from './summaries'
+import { stateOf } from './view'
 
 /** A booking with all that an action on it needs to know. */
 export interface BookingRecord extends BookingRow {
@@ -80,14 +82,17 @@ const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target)
   id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
 /** The row is locked too, against the job that records expiries. */
-const selectLocked = ({ businessId, bookingId }: Target, more: unknown[]): RawBuilder<BookingRecord & Summaries> => sql`
-  select ${RECORD_COLUMNS}, ${sql.join(more)}
+const selectLocked = (
+  { businessId, bookingId }: Target,
+  more: RawBuilder<unknown>,
+): RawBuilder<BookingRecord & Summaries> => sql`
+  select ${RECORD_COLUMNS}, ${more}
   from bookings b where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
 
-const readSummarised = preparedAhead((target: Target) => selectLocked(target, summaries(target.today)))
+const readSummarised = preparedAhead((target: Target) => selectLocked(target, summaryColumns(target.today)))
 
 /** With these, the unit's summaries are taken from the stock. */
-const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_SUMMARIES))
+const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_COLUMNS))
 
 /** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>

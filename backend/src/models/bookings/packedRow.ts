@@ -1,27 +1,18 @@
-import { type Selectable, sql } from 'kysely'
-import type { BookingsTable } from '../../database/bookingTables'
+import type { Day } from '@rental/rules'
+import { type RawBuilder, sql } from 'kysely'
+import type { BookingRow } from '../../database/bookingTables'
 import { isoInstant } from '../../database/connect'
+import { type BookingView, type Summaries, summaries } from './summaries'
 
 // Both drivers take longer over each field of a row than the database does, and a booking has fifty. So in a list,
-// all but its free text and its JSON come as one field.
+// they come as one text. What a user has typed is written there as JSON, which cannot hold the separator.
 
-export type BookingRow = Selectable<BookingsTable>
-
-export const LOOSE_COLUMNS = [
-  'b.delivery_address', 'b.renter_note', 'b.notes', 'b.reject_reason', 'b.cancel_reason', 'b.change_reject_reason',
-  'b.price_lines', 'b.change_terms',
-] as const
-
-type Loose = Pick<BookingRow, (typeof LOOSE_COLUMNS)[number] extends `b.${infer Name}` ? Name : never>
-
-export type PackedRow = Loose & { packed: string }
-
-const SEPARATOR = '|'
+const SEPARATOR = '\x1f'
 
 const orNull = <Value>(text: string, parse: (text: string) => Value): Value | null => (text ? parse(text) : null)
 
-/** The packed columns, in their order. `next` gives each one's text, which is empty for null. */
-const readPacked = (next: () => string): Omit<BookingRow, keyof Loose> => ({
+/** The fields in their order, with the summaries last. `next` gives one's text, empty for null, and `json` its value. */
+const readFields = (next: () => string, json: <Value>() => Value): BookingView => ({
   id: next(),
   source: next() as BookingRow['source'],
   state: next() as BookingRow['state'],
@@ -60,18 +51,45 @@ const readPacked = (next: () => string): Omit<BookingRow, keyof Loose> => ({
   change_id: next() || null,
   change_state: (next() || null) as BookingRow['change_state'],
   change_expires_at: orNull(next(), isoInstant),
+  change_terms: json(),
+  change_reject_reason: json(),
+  price_lines: json(),
+  delivery_address: json(),
+  renter_note: json(),
+  notes: json(),
+  reject_reason: json(),
+  cancel_reason: json(),
+  renter: json(),
+  car: json(),
+  plate: json(),
+  unit_blocks: json(),
+  unit_due_at: json(),
 })
 
-/** The ids' casts make the database count the field as costly, so it is made after sorting, and for one page only. */
-const PACKED_PARTS = Object.keys(readPacked(() => '+00'))
-  .map((name) => `b.${name}${name.endsWith('id') ? '::text' : ''}`)
-  .join(`, '${SEPARATOR}', `)
+const AS_JSON = Symbol('JSON')
 
-/** Of the booking `b`. With `LOOSE_COLUMNS` it makes a `PackedRow`. */
-export const PACKED_COLUMN = sql<string>`concat(${sql.raw(PACKED_PARTS)})`.as('packed')
+const FIELDS: [string, unknown][] = Object.entries(readFields(() => '+00', <Value>() => AS_JSON as Value))
 
-export const unpackRow = <Row extends PackedRow>(row: Row): Row & BookingRow => {
-  const fields = row.packed.split(SEPARATOR)
+const isSummary = (name: string): name is keyof Summaries => name in summaries('')
+
+/** The ids' casts make the database count the text as costly, so it is made after sorting, and for one page only. */
+const OWN_PARTS = sql.raw(FIELDS.filter(([name]) => !isSummary(name)).map(([name, value]) => {
+  const column = `b.${name}${name.endsWith('id') ? '::text' : ''}`
+  return `${value === AS_JSON ? `to_json(${column})` : column}, '${SEPARATOR}'`
+}).join(', '))
+
+const SUMMARY_NAMES = FIELDS.map(([name]) => name).filter(isSummary)
+
+/** The booking `b`, and then its summaries. It takes two calls, since one takes at most a hundred values. */
+export const packedRow = (today: Day): RawBuilder<string> => {
+  const values = summaries(today)
+  const parts = SUMMARY_NAMES.map((name) => sql`to_json(${values[name]}), ${sql.lit(SEPARATOR)}`)
+  return sql`concat(${OWN_PARTS}) || concat(${sql.join(parts)})`
+}
+
+export const unpackRow = ({ packed }: { packed: string }): BookingView => {
+  const fields = packed.split(SEPARATOR)
   let index = 0
-  return Object.assign(readPacked(() => fields[index++] ?? ''), row)
+  const next = (): string => fields[index++] ?? ''
+  return readFields(next, () => orNull(next(), JSON.parse))
 }

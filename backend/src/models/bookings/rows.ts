@@ -1,12 +1,12 @@
 import { type Insertable, type RawBuilder, sql } from 'kysely'
-import type { BookingEventsTable, BookingsTable, HoldsTable } from '../../database/bookingTables'
+import type { BookingEventsTable, BookingRow, BookingsTable, HoldsTable } from '../../database/bookingTables'
 import { type Columns, forEachShape, prepared, preparedAhead } from '../../database/prepared'
 import type { Db, Tables } from '../../database/tables'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import { draftBookingItems } from '../marketplace/feed'
 import type { Scope } from '../scope'
-import { type BookingRow, type BookingView, summaries } from './view'
+import { type BookingView, summaryColumns } from './summaries'
 
 // The statements that store a booking, its holds and its history, in a transaction that has locked its model.
 // Only a new booking's row is waited for. The rest is sent ahead, and leaves with the commit.
@@ -20,7 +20,7 @@ const inserting = (table: keyof Tables, names: string[], row: Columns): RawBuild
 const insertWithItem = forEachShape((names) => prepared((row: Columns) => sql<BookingView>`
   with b as (${inserting('bookings', names, row)} returning *),
     item as (${draftBookingItems(sql`b`, row.now as string)})
-  select b.*, ${sql.join(summaries(row.today as string))} from b`))
+  select b.*, ${summaryColumns(row.today as string)} from b`))
 
 const updateWithItem = forEachShape((names) => preparedAhead((row: Columns) => sql`
   with b as (

@@ -1,7 +1,9 @@
 import { isUpgrade } from '@rental/rules'
 import { sql } from 'kysely'
+import type { BookingRow } from '../../database/bookingTables'
 import type { Scope } from '../scope'
-import { type BookingRow, CAR_SUMMARY, type CarSummary, requestedCarOf } from './view'
+import { CAR_SUMMARY, type CarSummary } from './summaries'
+import { requestedCarOf } from './view'
 
 export interface OtherModel {
   id: string

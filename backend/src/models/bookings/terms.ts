@@ -1,11 +1,10 @@
 import {
   ANSWER_WINDOW_MS, type Clock, daysTouched, keepingPrices, listTariff, quote, type SellingTerms, type Span,
-  type Tariff,
-  totalOfLines,
+  type Tariff, totalOfLines,
 } from '@rental/rules'
-import type { PricedDates } from '../../database/bookingTables'
+import type { BookingRow, PricedDates } from '../../database/bookingTables'
 import { iso } from '../../utils/time'
-import { type BookingRow, priceLinesOf } from './view'
+import { priceLinesOf } from './view'
 
 const dateColumns = (span: Span, zone: string): Pick<PricedDates, 'start_at' | 'end_at' | 'first_day' | 'last_day'> => {
   const { from, to } = daysTouched(span, zone)

@@ -1,72 +1,17 @@
 import { type Booking, type DateChange, referenceOf } from '@rental/contract'
-import {
-  type BookingState, type Clock, type Day, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay, type Stock,
-  type UnitRisks,
-} from '@rental/rules'
-import { type AliasedRawBuilder, type SelectQueryBuilder, sql } from 'kysely'
-import type { BookingsTable } from '../../database/bookingTables'
-import { epochMs } from '../../database/json'
+import { type BookingState, type Clock, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay } from '@rental/rules'
+import type { SelectQueryBuilder } from 'kysely'
+import type { BookingRow, BookingsTable } from '../../database/bookingTables'
 import type { Tables } from '../../database/tables'
 import type { Scope } from '../scope'
-import { notEndedBefore } from '../stock/stock'
-import { type BookingRow, LOOSE_COLUMNS, PACKED_COLUMN, type PackedRow, unpackRow } from './packedRow'
+import { packedRow, unpackRow } from './packedRow'
+import type { BookingView } from './summaries'
 
-export type { BookingRow }
-
-// The renter and the car are arrays, since building two JSON objects for each row is a quarter of a list's time.
-export type CarSummary = [make: string, model: string, year: string, photo: string | null]
-
-interface UnitSummaries {
-  plate: string | null
-  /** While `accepted`, what could put it at risk: its unit's blocks ahead, and when that unit is due back. */
-  unit_blocks: UnitRisks['blocks'] | null
-  unit_due_at: UnitRisks['dueAt']
-}
-
-export interface Summaries extends UnitSummaries {
-  renter: [name: string, photo: string | null]
-  car: CarSummary
-}
-
-export type BookingView = BookingRow & Summaries
-
-export type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', PackedRow & Summaries>
-
-type SummaryColumn = { [Name in keyof Summaries]: AliasedRawBuilder<Summaries[Name], Name> }[keyof Summaries]
-
-/** Of a row of `car_models`. */
-export const CAR_SUMMARY = sql<CarSummary>`to_json(array[make, model, year::text, photos[1]])`
-
-export const NAME_SUMMARIES: SummaryColumn[] = [
-  sql<Summaries['renter']>`(
-    select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`.as('renter'),
-  sql<CarSummary>`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`.as('car'),
-]
-
-/** What `toBooking` needs beside the row `b` itself. */
-export const summaries = (today: Day): SummaryColumn[] => [
-  ...NAME_SUMMARIES,
-  sql<string>`(select plate from car_units where id = b.car_unit_id)`.as('plate'),
-  sql<Summaries['unit_blocks']>`case when b.state = 'accepted' then (
-    select json_agg(json_build_object('from', first_day, 'to', last_day))
-    from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`.as('unit_blocks'),
-  sql<number>`case when b.state = 'accepted' then (
-    select ${epochMs('to_at')} from holds
-    where car_unit_id = b.car_unit_id and state = 'picked_up' and booking_id <> b.id limit 1) end`.as('unit_due_at'),
-]
-
-/** The unit's part of those, where its model's stock is at hand. The booking's own hold may be out of date there. */
-export const unitSummariesIn = ({ units, blocks, holds }: Stock, { id, car_unit_id }: BookingRow): UnitSummaries => ({
-  plate: units.find((unit) => unit.id === car_unit_id)?.plate ?? null,
-  unit_blocks: blocks.filter((block) => block.unitId === car_unit_id),
-  unit_due_at: holds.find((hold) => hold.unitId === car_unit_id && hold.state === 'picked_up' && hold.id !== id)?.end
-    ?? null,
-})
+type BookingQuery = SelectQueryBuilder<Tables & { b: BookingsTable }, 'b', { packed: string }>
 
 /** The business's bookings as `b`, with all that `toBooking` needs once they are unpacked. */
 export const selectBookings = ({ db, businessId, clock }: Scope): BookingQuery =>
-  db.selectFrom('bookings as b').select([PACKED_COLUMN, ...LOOSE_COLUMNS]).select(summaries(clock.today))
-    .where('b.business_id', '=', businessId)
+  db.selectFrom('bookings as b').select(packedRow(clock.today).as('packed')).where('b.business_id', '=', businessId)
 
 /** The booked time, and the days that it touches. */
 export const stayOf = (row: Pick<BookingRow, 'start_at' | 'end_at' | 'first_day' | 'last_day'>): Stay =>

@@ -1,16 +1,15 @@
 import { type Booking, type BookingEvent, TRACED_FIELDS } from '@rental/contract'
 import { dayOf, type Plan, type Stock } from '@rental/rules'
 import type { Insertable } from 'kysely'
-import type { BookingsTable } from '../../database/bookingTables'
+import type { BookingRow, BookingsTable } from '../../database/bookingTables'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
 import type { BookingRecord } from './locked'
 import { addEvent, addHolds, type EventRow, insertRow, releaseHolds, updateRow } from './rows'
-import {
-  type BookingRow, type CarSummary, requestedCarOf, stayOf, type Summaries, toBooking, unitSummariesIn,
-} from './view'
+import { type CarSummary, type Summaries, unitSummariesIn } from './summaries'
+import { requestedCarOf, stayOf, toBooking } from './view'
 import { queueRequestMails } from './waitingMails'
 
 // Every write of a booking is here, and also stores its holds, a line of its history and its feed item.
