@@ -7,7 +7,7 @@ import customersAndSearch from './migrations/0004-customers-and-search'
 import selling from './migrations/0005-selling'
 import statistics from './migrations/0006-statistics'
 import delivery from './migrations/0007-delivery'
-import holdIndexes from './migrations/0008-hold-indexes'
+import indexesAndChecks from './migrations/0008-indexes-and-checks'
 import type { Db } from './tables'
 
 /** SQL, or code for what SQL cannot do, such as filling a column by one of the rules. */
@@ -22,7 +22,7 @@ const SCRIPTS: Record<string, string | MigrationStep[]> = {
   '0005-selling': selling,
   '0006-statistics': statistics,
   '0007-delivery': delivery,
-  '0008-hold-indexes': holdIndexes,
+  '0008-indexes-and-checks': indexesAndChecks,
 }
 
 /** The formats of data that this version knows, oldest first. */
