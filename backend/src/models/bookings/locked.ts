@@ -8,7 +8,7 @@ import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
 import { type Packed, unpackStock } from '../stock/packedStock'
 import { plannerColumns } from '../stock/stock'
 import { type UnitUse, USES } from './holds'
-import { NAME_COLUMNS, type Summaries, summaryColumns, unitSummariesIn } from './summaries'
+import { type Summaries, summaryColumns } from './summaries'
 import { stateOf } from './view'
 
 /** A booking with all that an action on it needs to know. */
@@ -55,8 +55,10 @@ export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecor
 /** These get their model's stock with the booking, which saves a round trip while the lock is held. */
 const NEED_STOCK = { accept: true, change_unit: true, pickup: true, swap: true, undo: true } as const
 
-export type LockedBooking<Action extends BookingAction> = BookingRecord & Summaries & {
+export type LockedBooking<Action extends BookingAction> = BookingRecord & {
   stock: Action extends keyof typeof NEED_STOCK ? Stock : null
+  /** Only the answer needs these, so the database reads them while the action is being decided. */
+  summaries: () => Promise<Summaries>
 }
 
 interface Target extends BookingRef {
@@ -82,21 +84,16 @@ const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target)
   id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
 /** The row is locked too, against the job that records expiries. */
-const selectLocked = (
-  { businessId, bookingId }: Target,
-  more: RawBuilder<unknown>,
-): RawBuilder<BookingRecord & Summaries> => sql`
-  select ${RECORD_COLUMNS}, ${more}
-  from bookings b where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
-
-const readSummarised = preparedAhead((target: Target) => selectLocked(target, summaryColumns(target.today)))
-
-/** With these, the unit's summaries are taken from the stock. */
-const readNamed = preparedAhead((target: Target) => selectLocked(target, NAME_COLUMNS))
+const readRow = preparedAhead(({ businessId, bookingId }: Target) => sql<BookingRecord>`
+  select ${RECORD_COLUMNS} from bookings b
+  where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`)
 
 /** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>
   sql<Packed<Stock>>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
+
+const readSummaries = preparedAhead((target: Target) =>
+  sql<Summaries>`select ${summaryColumns(target.today)} from ${bookingAndModel(target)}`)
 
 export const requireState = (booking: BookingRow, action: BookingAction, now: number): void => {
   if (!stateAllows(stateOf(booking, now), action)) {
@@ -116,11 +113,13 @@ export const withBooking = <Action extends BookingAction, Result>(
   const target = { businessId, bookingId, unitId, today: clock.today }
   await takeTurn(db, target)
   await (unitId ? lockBothModels : lockItsModel)(db, target)
-  const row = await (action in NEED_STOCK ? readNamed : readSummarised)(db, target)
+  const row = await readRow(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
+  const { answer: summarised } = await readSummaries(db, target)
+  const summaries = async (): Promise<Summaries> => found((await summarised).rows[0])
   const booking = found((await row.answer).rows[0])
   const stock = (await stocks?.answer)?.rows.map(unpackStock)[0] ?? null
-  Object.assign(booking, { stock }, stock && unitSummariesIn(stock, booking))
+  Object.assign(booking, { stock, summaries })
   return work(scopeOf(db, { businessId, zone: clock.zone }), booking as LockedBooking<Action>)
 })
 

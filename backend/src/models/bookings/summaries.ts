@@ -26,14 +26,10 @@ export type BookingView = BookingRow & Summaries
 /** Of a row of `car_models`. */
 export const CAR_SUMMARY = sql<CarSummary>`to_json(array[make, model, year::text, photos[1]])`
 
-const NAMES = {
-  renter: sql`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`,
-  car: sql`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`,
-}
-
 /** Of the booking `b`. */
 export const summaries = (today: Day): Record<keyof Summaries, RawBuilder<unknown>> => ({
-  ...NAMES,
+  renter: sql`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`,
+  car: sql`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`,
   plate: sql`(select plate from car_units where id = b.car_unit_id)`,
   unit_blocks: sql`case when b.state = 'accepted' then (
     select json_agg(json_build_object('from', first_day, 'to', last_day))
@@ -43,13 +39,8 @@ export const summaries = (today: Day): Record<keyof Summaries, RawBuilder<unknow
     where car_unit_id = b.car_unit_id and state = 'picked_up' and booking_id <> b.id limit 1) end`,
 })
 
-const asColumns = (values: Record<string, RawBuilder<unknown>>): RawBuilder<unknown> =>
-  sql.join(Object.entries(values).map(([name, value]) => value.as(name)))
-
-export const summaryColumns = (today: Day): RawBuilder<unknown> => asColumns(summaries(today))
-
-/** All but the unit's. */
-export const NAME_COLUMNS = asColumns(NAMES)
+export const summaryColumns = (today: Day): RawBuilder<unknown> =>
+  sql.join(Object.entries(summaries(today)).map(([name, value]) => value.as(name)))
 
 /** The unit's, where its model's stock is at hand. The booking's own hold may be out of date there. */
 export const unitSummariesIn = ({ units, blocks, holds }: Stock, { id, car_unit_id }: BookingRow): UnitSummaries => ({

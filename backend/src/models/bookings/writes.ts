@@ -1,14 +1,14 @@
 import { type Booking, type BookingEvent, TRACED_FIELDS } from '@rental/contract'
-import { dayOf, type Plan, type Stock } from '@rental/rules'
+import { type BookingAction, dayOf, type Plan, type Stock } from '@rental/rules'
 import type { Insertable } from 'kysely'
 import type { BookingRow, BookingsTable } from '../../database/bookingTables'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
-import type { BookingRecord } from './locked'
+import type { LockedBooking } from './locked'
 import { addEvent, addHolds, type EventRow, insertRow, releaseHolds, updateRow } from './rows'
-import { type CarSummary, type Summaries, unitSummariesIn } from './summaries'
+import { type CarSummary, unitSummariesIn } from './summaries'
 import { requestedCarOf, stayOf, toBooking } from './view'
 import { queueRequestMails } from './waitingMails'
 
@@ -97,7 +97,7 @@ const withMails = async (scope: Scope, kind: EventRow['kind'], booking: Booking)
 /** Changes a booking, and gives it as it then is. That is worked out here, while the database is still writing. */
 export const saveBooking = async (
   scope: Scope,
-  before: BookingRecord & Summaries & { stock: Stock | null },
+  before: LockedBooking<BookingAction>,
   actor: Actor,
   entry: Entry,
 ): Promise<Booking> => {
@@ -127,8 +127,10 @@ export const saveBooking = async (
   await addEvent(scope, before.id, event)
 
   const stock = placement?.stock ?? before.stock
-  Object.assign(after, stock && unitSummariesIn(stock, after), { car: placement?.car ?? before.car })
-  return withMails(scope, kind, toBooking(after, clock))
+  const summaries = await before.summaries()
+  const view = Object.assign(after, summaries, stock && unitSummariesIn(stock, after))
+  view.car = placement?.car ?? view.car
+  return withMails(scope, kind, toBooking(view, clock))
 }
 
 /** A plan, with the model and the stock that it was made for. */
