@@ -80,9 +80,16 @@ export interface SentAhead<Row> {
   answer: Promise<{ rows: Row[] }>
 }
 
+/** The driver would copy a description of the statement property by property, at a tenth of a short write's time. */
+const submit = (client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> =>
+  new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)))
+    client.query(Object.assign(query, { name: statementName(text, values) }))
+  })
+
 const wrapClient = (client: pg.PoolClient): PostgresPoolClient => {
   const send = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ name: statementName(text, values), text, values }).catch((error: unknown) => {
+    submit(client, text, values).catch((error: unknown) => {
       if (isRefusal(error) && !PASSING_FAULT.test(error.code ?? '')) {
         throw error
       }

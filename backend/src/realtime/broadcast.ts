@@ -48,7 +48,9 @@ export const createBroadcast = (io: SocketServer): Broadcast => ({
 /** A broadcast that keeps all that it is told until `release`, for work inside a transaction that is not its own. */
 export const holdBroadcast = (live: Broadcast): { broadcast: Broadcast, release: () => void } => {
   const held: (() => void)[] = []
-  const holders = Object.entries(live).map(([name, send]: [string, (...values: unknown[]) => void]) =>
-    [name, (...values: unknown[]) => void held.push(() => send(...values))])
-  return { broadcast: Object.fromEntries(holders) as Broadcast, release: () => held.forEach((send) => send()) }
+  const broadcast = new Proxy(live, {
+    get: (_, name: keyof Broadcast) => (...values: unknown[]) =>
+      void held.push(() => Reflect.apply(live[name], live, values)),
+  })
+  return { broadcast, release: () => held.forEach((send) => send()) }
 }

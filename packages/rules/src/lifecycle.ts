@@ -34,6 +34,9 @@ export type BookingAction = keyof typeof STATES_BEFORE
 export const stateAllows = (state: BookingState, action: BookingAction): boolean =>
   STATES_BEFORE[action].some((allowed) => allowed === state)
 
+export const isOnlyForRequests = (action: BookingAction): boolean =>
+  STATES_BEFORE[action].every((allowed) => allowed === 'requested')
+
 /** A request is expired from the instant `expiresAt`, whatever is stored. */
 export const stateAt = (stored: BookingState, expiresAt: number, now: number): BookingState =>
   stored === 'requested' && now >= expiresAt ? 'expired' : stored

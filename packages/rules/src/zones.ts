@@ -70,7 +70,9 @@ export const daysTouched = ({ start, end }: Span, zone: string): DayRange => ({
 
 export const spansOverlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end
 
+const endsOfDays = remembering((zone: string) => remembering((day: Day) => endOfDay(day, zone)))
+
 export const clockAt = (now: number, zone: string): Clock => {
   const today = dayOf(now, zone)
-  return { now, zone, today, endOfToday: endOfDay(today, zone) }
+  return { now, zone, today, endOfToday: endsOfDays(zone)(today) }
 }

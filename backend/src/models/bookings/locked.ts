@@ -1,5 +1,5 @@
 import type { BusinessStatus } from '@rental/contract'
-import { type BookingAction, type Day, stateAllows, type Stock, undoDeadline } from '@rental/rules'
+import { type BookingAction, type Day, isOnlyForRequests, stateAllows, type Stock, undoDeadline } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { BookingRow } from '../../database/bookingTables'
 import { preparedAhead } from '../../database/prepared'
@@ -25,13 +25,17 @@ export interface BookingRef {
   bookingId: string
 }
 
+const OWN_COLUMNS = sql`b.*, (select status from businesses where id = b.business_id) as business_status`
+
 /** The columns of a `BookingRecord`, for the booking `b`. */
 export const RECORD_COLUMNS = sql`
-  b.*, ${USES} as uses,
-  (select status from businesses where id = b.business_id) as business_status,
+  ${OWN_COLUMNS}, ${USES} as uses,
   case when b.state in ('picked_up', 'returned') then (
     select at from booking_events where booking_id = b.id and kind = b.state
     order by position desc limit 1) end as entered_at`
+
+/** The same for a request, which has had no unit yet. */
+const REQUEST_COLUMNS = sql`${OWN_COLUMNS}, '[]'::json as uses, null as entered_at`
 
 /** The booking `b` and its model `c`, as far as a stock's columns need that. */
 export const bookingAndModel = ({ businessId, bookingId }: BookingRef): RawBuilder<unknown> => sql`
@@ -84,9 +88,14 @@ const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target)
   id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
 /** The row is locked too, against the job that records expiries. */
-const readRow = preparedAhead(({ businessId, bookingId }: Target) => sql<BookingRecord>`
-  select ${RECORD_COLUMNS} from bookings b
-  where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`)
+const lockedRow = (columns: RawBuilder<unknown>) => ({ businessId, bookingId }: Target): RawBuilder<BookingRecord> =>
+  sql`
+    select ${columns} from bookings b
+    where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
+
+const readRecord = preparedAhead(lockedRow(RECORD_COLUMNS))
+
+const readRequest = preparedAhead(lockedRow(REQUEST_COLUMNS))
 
 /** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>
@@ -113,7 +122,7 @@ export const withBooking = <Action extends BookingAction, Result>(
   const target = { businessId, bookingId, unitId, today: clock.today }
   await takeTurn(db, target)
   await (unitId ? lockBothModels : lockItsModel)(db, target)
-  const row = await readRow(db, target)
+  const row = await (isOnlyForRequests(action) ? readRequest : readRecord)(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
   const { answer: summarised } = await readSummaries(db, target)
   const summaries = async (): Promise<Summaries> => found((await summarised).rows[0])

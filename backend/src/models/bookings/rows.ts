@@ -1,9 +1,8 @@
 import { type Insertable, type RawBuilder, sql } from 'kysely'
 import type { BookingEventsTable, BookingRow, BookingsTable, HoldsTable } from '../../database/bookingTables'
 import { type Columns, forEachShape, prepared, preparedAhead } from '../../database/prepared'
-import type { Db, Tables } from '../../database/tables'
+import type { Tables } from '../../database/tables'
 import { found } from '../../utils/errors'
-import { iso } from '../../utils/time'
 import { draftBookingItems } from '../marketplace/feed'
 import type { Scope } from '../scope'
 import { type BookingView, summaryColumns } from './summaries'
@@ -17,34 +16,50 @@ const inserting = (table: keyof Tables, names: string[], row: Columns): RawBuild
   insert into ${sql.table(table)} (${sql.join(names.map(sql.ref))})
   values (${sql.join(names.map((name) => row[name]))})`
 
-const insertWithItem = forEachShape((names) => prepared((row: Columns) => sql<BookingView>`
-  with b as (${inserting('bookings', names, row)} returning *),
-    item as (${draftBookingItems(sql`b`, row.now as string)})
+/** Under names that no column of a booking has. */
+const eventValues = ({ kind, at, by, user_id, car_unit_id, changes, change_id }: EventRow): Columns => ({
+  kind,
+  at,
+  by,
+  userId: user_id,
+  unitId: car_unit_id,
+  changes: changes && JSON.stringify(changes),
+  changeId: change_id,
+})
+
+/** Ends a `with` that has written the booking `b`: its item for the marketplace's feed, and a line of its history. */
+const withNews = ({ kind, at, by, userId, unitId, changes, changeId }: Columns): RawBuilder<unknown> => sql`
+  item as (${draftBookingItems(sql`b`, at as string)}),
+  line as (
+    insert into booking_events (booking_id, kind, at, by, user_id, car_unit_id, changes, change_id)
+    select id, ${kind}, ${at}, ${by}, ${userId}, ${unitId}, ${changes}, ${changeId} from b)`
+
+const insertWithNews = forEachShape((names) => prepared((row: Columns) => sql<BookingView>`
+  with b as (${inserting('bookings', names, row)} returning *), ${withNews(row)}
   select b.*, ${summaryColumns(row.today as string)} from b`))
 
-const updateWithItem = forEachShape((names) => preparedAhead((row: Columns) => sql`
+const updateWithNews = forEachShape((names) => preparedAhead((row: Columns) => sql`
   with b as (
     update bookings set ${sql.join(names.map((name) => sql`${sql.ref(name)} = ${row[name]}`))}
-    where id = ${row.bookingId} and business_id = ${row.businessId} returning id, state, source)
-  ${draftBookingItems(sql`b`, row.now as string)}`))
+    where id = ${row.bookingId} and business_id = ${row.businessId} returning id, state, source), ${withNews(row)}
+  select`))
 
-/** With its item for the marketplace's feed. */
-export const insertRow = async ({ db, clock }: Scope, row: Insertable<BookingsTable>): Promise<BookingView> =>
-  found((await insertWithItem(db, row, { now: iso(clock.now), today: clock.today }))[0])
+export const insertRow = async (
+  { db, clock }: Scope,
+  row: Insertable<BookingsTable>,
+  event: EventRow,
+): Promise<BookingView> => found((await insertWithNews(db, row, { today: clock.today, ...eventValues(event) }))[0])
 
-/** Likewise. */
 export const updateRow = async (
-  { db, businessId, clock }: Scope,
+  { db, businessId }: Scope,
   bookingId: string,
   columns: Partial<BookingRow>,
+  event: EventRow,
 ): Promise<void> => {
-  await updateWithItem(db, columns, { bookingId, businessId, now: iso(clock.now) })
+  await updateWithNews(db, columns, { bookingId, businessId, ...eventValues(event) })
 }
 
-const insertAhead = (table: keyof Tables): ((trx: Db, row: object) => Promise<unknown>) =>
-  forEachShape((names) => preparedAhead((row: Columns) => inserting(table, names, row)))
-
-const insertHold = insertAhead('holds')
+const insertHold = forEachShape((names) => preparedAhead((row: Columns) => inserting('holds', names, row)))
 
 const deleteHolds = preparedAhead(({ bookingId }: { bookingId: string }) =>
   sql`delete from holds where booking_id = ${bookingId}`)
@@ -64,10 +79,4 @@ export const addHolds = async ({ db, clock }: Scope, holds: HoldsTable[]): Promi
       await backDateUnit(db, hold)
     }
   }
-}
-
-const insertEvent = insertAhead('booking_events')
-
-export const addEvent = async ({ db }: Scope, bookingId: string, event: EventRow): Promise<void> => {
-  await insertEvent(db, { booking_id: bookingId, ...event })
 }

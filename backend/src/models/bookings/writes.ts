@@ -7,7 +7,7 @@ import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
 import { holdRows, promisedUnit, type UnitUse } from './holds'
 import type { LockedBooking } from './locked'
-import { addEvent, addHolds, type EventRow, insertRow, releaseHolds, updateRow } from './rows'
+import { addHolds, type EventRow, insertRow, releaseHolds, updateRow } from './rows'
 import { type CarSummary, unitSummariesIn } from './summaries'
 import { requestedCarOf, stayOf, toBooking } from './view'
 import { queueRequestMails } from './waitingMails'
@@ -108,7 +108,15 @@ export const saveBooking = async (
   if (outdatesChange(before, columns)) {
     columns.change_state = 'expired'
   }
-  await updateRow(scope, before.id, columns)
+  const event = Object.assign(eventBy(scope, actor, kind), entry.event)
+  if (KINDS_NAMING_UNIT.includes(kind)) {
+    event.car_unit_id = uses.at(position)?.unitId
+  }
+  if (KINDS_TRACED.includes(kind)) {
+    const changed = withReadings({ ...before, ...columns }, uses.at(position))
+    event.changes = differences(withReadings(before, before.uses.at(position)), changed)
+  }
+  await updateRow(scope, before.id, columns, event)
   const after = { ...before, ...columns }
 
   if (before.uses.length > 0) {
@@ -116,15 +124,6 @@ export const saveBooking = async (
   }
   const isDirect = before.source === 'direct'
   await addHolds(scope, holdRows({ ...stayOf(after), id: before.id, businessId, isDirect }, uses, clock.zone))
-
-  const event = { ...eventBy(scope, actor, kind), ...entry.event }
-  if (KINDS_NAMING_UNIT.includes(kind)) {
-    event.car_unit_id = uses.at(position)?.unitId
-  }
-  if (KINDS_TRACED.includes(kind)) {
-    event.changes = differences(withReadings(before, before.uses.at(position)), withReadings(after, uses.at(position)))
-  }
-  await addEvent(scope, before.id, event)
 
   const stock = placement?.stock ?? before.stock
   const summaries = await before.summaries()
@@ -154,10 +153,10 @@ export const applyMoves = async (
   const moved: MovedBooking[] = []
   for (const { bookingId, toUnitId } of plan.moves) {
     const hold = found(stock.holds.find(({ id }) => id === bookingId))
-    await updateRow(scope, bookingId, { car_unit_id: toUnitId })
+    const event = { ...eventBy(scope, actor, 'unit_changed'), car_unit_id: toUnitId }
+    await updateRow(scope, bookingId, { car_unit_id: toUnitId }, event)
     await releaseHolds(scope, bookingId)
     await addHolds(scope, holdRows({ ...hold, businessId }, [promisedUnit(carId, toUnitId)], clock.zone))
-    await addEvent(scope, bookingId, { ...eventBy(scope, actor, 'unit_changed'), car_unit_id: toUnitId })
     moved.push({
       id: bookingId,
       business_id: businessId,
@@ -177,9 +176,9 @@ export const insertBooking = async (scope: Scope, actor: Actor, booking: NewBook
   const state = car_unit_id ? 'accepted' : 'requested'
   const uses = car_unit_id ? [promisedUnit(car_model_id, car_unit_id)] : []
   const isDirect = booking.source === 'direct'
-  const row = await insertRow(scope, { ...booking, business_id: businessId, state })
+  const event = { ...eventBy(scope, actor, state), car_unit_id }
+  const row = await insertRow(scope, { ...booking, business_id: businessId, state }, event)
   await addHolds(scope, holdRows({ ...stayOf(booking), id, businessId, isDirect }, uses, clock.zone))
-  await addEvent(scope, id, { ...eventBy(scope, actor, state), car_unit_id })
   return withMails(scope, state, toBooking(row, clock))
 }
 

@@ -65,6 +65,9 @@ export const planFor = (stock: Stock, want: Want, clock: Clock, { makeRoom }: { 
   const [fit] = plainFits(board).sort((a, b) => (makeRoom ? a.cost - b.cost : 0) || isAway(a) - isAway(b))
   const plain = fit ? { units: new Map([[board.wanted, fit.schedule]]), cost: fit.cost } : null
   const arrangement = makeRoom ? bestArrangement(board, plain) : plain
+  if (fit && arrangement === plain) {
+    return { unitId: fit.schedule.unit.id, caution: fit.caution, moves: [] }
+  }
   return arrangement && planOf(board, arrangement)
 }
 
