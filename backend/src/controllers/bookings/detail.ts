@@ -2,16 +2,16 @@ import type { BookingDetail, BookingEvent, Substitute } from '@rental/contract'
 import { type Clock, heldStay, heldTime, isActive, unitOptions } from '@rental/rules'
 import { type DetailRow, findBookingDetail } from '../../models/bookings/detail'
 import { lastOdometers } from '../../models/bookings/holds'
-import { findRecord, undoDeadlineOf } from '../../models/bookings/locked'
+import { claimOf, findRecord, undoDeadlineOf } from '../../models/bookings/locked'
 import { otherModels } from '../../models/bookings/substitutes'
 import { stateOf, stayOf, toBooking } from '../../models/bookings/view'
-import { loadFleetAhead } from '../../models/stock/stock'
+import { loadFleetAhead } from '../../models/stock/stockAhead'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'
 import type { Controller } from '../controller'
 import { changeOutlook } from './dateChecks'
 import { outlookOf } from './outlook'
-import { endedSinceFor, showOption, unitWant } from './planning'
+import { showOption, unitWant } from './planning'
 
 const holdsOf = (row: DetailRow, clock: Clock): BookingDetail['holds'] => row.uses.map((use, position) => {
   const held = heldStay({ id: row.id, ...use, ...heldTime(stayOf(row), row.uses, position, clock.zone) }, clock)
@@ -69,7 +69,7 @@ export const listSubstitutes: Controller<'listSubstitutes'> = async ({ scope, pa
   }
   const [models, stockOf] = await Promise.all([
     otherModels(scope, booking),
-    loadFleetAhead(scope, endedSinceFor(booking)),
+    loadFleetAhead(scope, claimOf(booking)),
   ])
   const items = models.flatMap(({ id, summary: [make, model], upgrade }): Substitute[] => {
     const [best] = unitOptions(stockOf(id), unitWant(booking, id, clock), clock)

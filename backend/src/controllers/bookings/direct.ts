@@ -12,7 +12,6 @@ import { type Actor, applyMoves, insertBooking, type MovedBooking } from '../../
 import { type Scope, withStockLock } from '../../models/scope'
 import { findCar } from '../../models/stock/cars'
 import { loadPricedFleet, loadPricedStock } from '../../models/stock/pricedStock'
-import { loadStockAhead } from '../../models/stock/stock'
 import { ApiError, found, invalid, namedId } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { requireRentable } from './dateChecks'
@@ -65,7 +64,7 @@ export const readAvailability: Controller<'readAvailability'> = async ({ scope, 
 export const planDirectBooking: Controller<'planDirectBooking'> = async ({ scope, params, query }) => {
   found(await findCar(scope, params.id))
   const want = directWant(query(), scope.clock)
-  const stock = await loadStockAhead(scope, params.id, want.from)
+  const stock = await loadPricedStock(scope, params.id, want)
   return showPlan(scope, stock, await requirePlan(scope, stock, want, { makeRoom: true, refusal: 'no_unit_free' }))
 }
 

@@ -2,18 +2,18 @@ import type { Booking, Checked, endpoints } from '@rental/contract'
 import { type Span, spanOfTimes, totalAfterChange } from '@rental/rules'
 import { requireOwner } from '../../middlewares/access'
 import type { Membership } from '../../models/accounts/sessions'
-import { type BookingRecord, findRecord, requireState } from '../../models/bookings/locked'
+import { type BookingRecord, claimOf, findRecord, requireState } from '../../models/bookings/locked'
 import { bookedDates, listTotalOf, repriced } from '../../models/bookings/terms'
 import { changeOf, requestedCarOf, stayOf } from '../../models/bookings/view'
 import type { BookingChanges, Entry, Placement } from '../../models/bookings/writes'
 import type { Scope } from '../../models/scope'
-import { loadStockAhead } from '../../models/stock/stock'
+import { loadStockAhead } from '../../models/stock/stockAhead'
 import { loadSellingTerms } from '../../models/stock/terms'
 import { ApiError, found, invalid } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { actOnBooking, type Desk } from './actOnBooking'
 import { datesWant, requireChangeable } from './dateChecks'
-import { endedSinceFor, requireAcceptable, requirePlan, showPlan } from './planning'
+import { requireAcceptable, requirePlan, showPlan } from './planning'
 
 type NewDates = Checked<typeof endpoints.changeDates, 'body'>
 
@@ -55,7 +55,7 @@ const columnsFor = async (scope: Scope, booking: BookingRecord, sent: NewDates):
 const placeDates = async (scope: Scope, booking: BookingRecord, span: Span, makeRoom?: boolean): Promise<Placement> => {
   const carId = booking.car_model_id
   const want = datesWant(booking, span, scope.clock)
-  const stock = await loadStockAhead(scope, carId, endedSinceFor(booking, want.from))
+  const stock = await loadStockAhead(scope, carId, claimOf(booking, want))
   return { carId, stock, plan: await requirePlan(scope, stock, want, { makeRoom, refusal: 'no_unit_free' }) }
 }
 

@@ -3,12 +3,12 @@ import {
   type Clock, daysTouched, obstaclesTo, type Plan, planFor, type Stay, type Stock, type UnitOption, type Want,
 } from '@rental/rules'
 import { briefBookingsById } from '../../models/bookings/detail'
-import type { BookingRecord } from '../../models/bookings/locked'
+import { type BookingRecord, claimOf } from '../../models/bookings/locked'
 import { otherModels } from '../../models/bookings/substitutes'
 import { stayOf } from '../../models/bookings/view'
 import type { Placement } from '../../models/bookings/writes'
 import type { Scope } from '../../models/scope'
-import { loadStockAhead } from '../../models/stock/stock'
+import { loadStockAhead } from '../../models/stock/stockAhead'
 import { ApiError, found, invalid } from '../../utils/errors'
 import { iso } from '../../utils/time'
 
@@ -103,10 +103,6 @@ export const unitWant = (booking: BookingRecord, carId: string, clock: Clock): W
   }
 }
 
-/** The first day from which ended holds can be in a booking's way. Only an accepted one claims time long past. */
-export const endedSinceFor = (booking: BookingRecord, firstDay = booking.first_day): string | null =>
-  (booking.state === 'accepted' ? firstDay : null)
-
 /** Why neither a request nor a renter's change can be accepted, whatever the stock. */
 export const acceptRefusal = (
   booking: BookingRecord,
@@ -155,7 +151,7 @@ export const chooseUnit = async (
     throw invalid('unit_id', 'not_an_upgrade')
   }
   const carId = other?.id ?? booking.car_model_id
-  const stock = other ? await loadStockAhead(scope, carId, endedSinceFor(booking)) : booking.stock
+  const stock = other ? await loadStockAhead(scope, carId, claimOf(booking)) : booking.stock
   const want = { unitId: unit_id ?? undefined, ...unitWant(booking, carId, scope.clock) }
   const refusal = isRequest ? 'no_unit_free' : 'unit_unavailable'
   const plan = await requirePlan(scope, stock, want, { makeRoom: make_room, refusal })

@@ -5,7 +5,7 @@ import { type BookingRecord, findRecord, undoDeadlineOf } from '../../models/boo
 import { countForRenter } from '../../models/bookings/renters'
 import { stayOf } from '../../models/bookings/view'
 import type { Scope } from '../../models/scope'
-import { loadStockAhead } from '../../models/stock/stock'
+import { loadStockAhead } from '../../models/stock/stockAhead'
 import { ApiError, found } from '../../utils/errors'
 import type { Controller } from '../controller'
 import { actOnBooking, type Desk } from './actOnBooking'

@@ -7,7 +7,7 @@ import { cursorAfter } from '../../database/paging'
 import type { Db } from '../../database/tables'
 import { findOffer, OFFER_ORDER, type OfferRow, pageOfOffers } from '../../models/marketplace/offers'
 import { loadOnSale } from '../../models/marketplace/onSale'
-import { loadOfferedStocks } from '../../models/stock/stock'
+import { loadOfferedStocks } from '../../models/stock/stockAhead'
 import { ApiError, found } from '../../utils/errors'
 import { requireRentable } from '../bookings/dateChecks'
 import type { Controller } from '../controller'
@@ -40,8 +40,8 @@ const appraise = async (db: Db, offers: OfferRow[], asked: Asked, now: number): 
   })
   const unsettledIds = judged.filter(({ hasRoom }) => hasRoom === null).map(({ offer }) => offer.id)
   // No zone's today is before yesterday in UTC.
-  const earliestToday = addDays(utcDay(now), -1)
-  const stockOf = unsettledIds.length > 0 ? await loadOfferedStocks(db, unsettledIds, earliestToday) : undefined
+  const earliest = { now, today: addDays(utcDay(now), -1) }
+  const stockOf = unsettledIds.length > 0 ? await loadOfferedStocks(db, unsettledIds, earliest) : undefined
 
   return judged.map(({ offer, tariff, hasRoom }) => {
     if (tariff instanceof ApiError) {
@@ -108,7 +108,7 @@ export const readOfferedCar: Controller<'readOfferedCar'> = async ({ db, params,
   const clock = clockAt(Date.now(), offer.business.time_zone)
   const range = calendarDaysAsked(query(), clock)
   const { terms } = (await loadOnSale(db, [offer.id], range))(offer.id)
-  const stock = (await loadOfferedStocks(db, [offer.id], clock.today))(offer.id)
+  const stock = (await loadOfferedStocks(db, [offer.id], clock))(offer.id)
   const days = stockDays(stock, range, clock)
     .map((day) => ({ date: day.date, available: isDayOffered(stock, day, clock), ...termsOn(terms, day.date) }))
   return { ...toOfferedCar(offer), days }

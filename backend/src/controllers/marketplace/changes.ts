@@ -6,7 +6,7 @@ import { priceLinesOf, requestedCarOf, stayOf } from '../../models/bookings/view
 import { differences, hasAskedFor } from '../../models/bookings/writes'
 import { findOffer, findScopeOf } from '../../models/marketplace/offers'
 import type { Scope } from '../../models/scope'
-import { loadStockAhead } from '../../models/stock/stock'
+import { loadStockAhead } from '../../models/stock/stockAhead'
 import { loadSellingTerms } from '../../models/stock/terms'
 import { found } from '../../utils/errors'
 import { iso } from '../../utils/time'

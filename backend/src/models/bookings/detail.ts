@@ -1,13 +1,14 @@
 import type { BookingDetail, BookingEvent, Renter } from '@rental/contract'
-import { ACTIVE_STATES, type Day, isActive, type Stay, type Stock } from '@rental/rules'
+import { ACTIVE_STATES, type Day, isActive, type Stay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs, jsonRows } from '../../database/json'
 import { prepared } from '../../database/prepared'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
-import { type Packed, unpackStock } from '../stock/packedStock'
+import type { Packed } from '../stock/packedStock'
+import { completeStocks, type ModelStock, plannerColumns } from '../stock/stockAhead'
 import { lastOdometer } from './holds'
-import { bookingAndModel, type BookingRecord, type BookingRef, RECORD_COLUMNS, stockAround } from './locked'
+import { bookingAndModel, type BookingRecord, type BookingRef, claimOf, RECORD_COLUMNS } from './locked'
 import { RENTER_COLUMNS } from './renters'
 import { OWN_REVIEW } from './reviews'
 import { pendingAt } from './states'
@@ -31,7 +32,7 @@ type OwnRow = BookingView & BookingRecord
   }
 
 /** The stock of a booking that could still be given a unit. */
-export interface StockAround extends Stock {
+export interface StockAround extends ModelStock {
   /** While it is a request. */
   rivals: Rival[]
   /** While it is out: the last reading of each unit, by id. */
@@ -84,7 +85,7 @@ const rivalsAt = (now: string): RawBuilder<Rival[]> => sql`(
   from (select b.*) own)`
 
 const readAround = prepared((asked: Asked) => sql<Packed<StockAround> & Versioned>`
-  select ${VERSION}, ${stockAround(asked.today)}, ${rivalsAt(asked.now)} as rivals,
+  select ${VERSION}, ${plannerColumns(asked.today)}, ${rivalsAt(asked.now)} as rivals,
     case when b.state = 'picked_up' then (
       select json_object_agg(u.id, ${lastOdometer(sql`u.id`)}) from car_units u
       where u.car_model_id = c.id and u.retired_on is null) end as odometers
@@ -94,11 +95,11 @@ const readAround = prepared((asked: Asked) => sql<Packed<StockAround> & Versione
 export const findBookingDetail = async (scope: Scope, bookingId: string): Promise<DetailRow | undefined> => {
   const { db, businessId, clock } = scope
   const asked = { businessId, bookingId, today: clock.today, now: iso(clock.now) }
-  const [[row], [stock]] = await Promise.all([readOwn(db, asked), readAround(db, asked)])
-  if (row && isActive(row.state) && row.version !== stock?.version) {
+  const [[row], around] = await Promise.all([readOwn(db, asked), readAround(db, asked)])
+  if (row && isActive(row.state) && row.version !== around[0]?.version) {
     return findBookingDetail(scope, bookingId)
   }
-  return row && Object.assign(row, { stock: stock && unpackStock(stock) })
+  return row && Object.assign(row, { stock: (await completeStocks<StockAround>(scope, around, claimOf(row)))[0] })
 }
 
 export interface BriefBooking {

@@ -1,15 +1,17 @@
 import type { BusinessStatus } from '@rental/contract'
-import { type BookingAction, type Day, isOnlyForRequests, stateAllows, type Stock, undoDeadline } from '@rental/rules'
+import {
+  type BookingAction, type Claim, type Day, isOnlyForRequests, stateAllows, type Stay, type Stock, undoDeadline,
+} from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { BookingRow } from '../../database/bookingTables'
 import { preparedAhead } from '../../database/prepared'
 import { ApiError, found } from '../../utils/errors'
 import { inTransaction, lockModels, type Scope, scopeOf } from '../scope'
-import { type Packed, unpackStock } from '../stock/packedStock'
-import { plannerColumns } from '../stock/stock'
+import type { Packed } from '../stock/packedStock'
+import { completeStocks, type ModelStock, plannerColumns } from '../stock/stockAhead'
 import { type UnitUse, USES } from './holds'
 import { type Summaries, summaryColumns } from './summaries'
-import { stateOf } from './view'
+import { stateOf, stayOf } from './view'
 
 /** A booking with all that an action on it needs to know. */
 export interface BookingRecord extends BookingRow {
@@ -42,11 +44,9 @@ export const bookingAndModel = ({ businessId, bookingId }: BookingRef): RawBuild
   bookings b, lateral (select b.car_model_id as id, b.business_id) c
   where b.id = ${bookingId} and b.business_id = ${businessId}`
 
-/** The planner's stock of the model `c`, with the ended holds on any past days that the booking `b` claims. */
-export const stockAround = (today: Day): RawBuilder<unknown> => plannerColumns({
-  today,
-  endedSince: sql`(case when b.state = 'accepted' and b.first_day <= ${today} then b.first_day end)`,
-})
+/** What a booking may claim of time that has passed, with its own dates or with others. Only an accepted one can. */
+export const claimOf = (booking: BookingRow, { start, from }: Stay = stayOf(booking)): Claim | undefined =>
+  (booking.state === 'accepted' ? { start, from, isDirect: booking.source === 'direct' } : undefined)
 
 export const undoDeadlineOf = ({ state, entered_at, end_at, uses }: BookingRecord): number | null =>
   undoDeadline({
@@ -99,7 +99,7 @@ const readRequest = preparedAhead(lockedRow(REQUEST_COLUMNS))
 
 /** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>
-  sql<Packed<Stock>>`select ${stockAround(target.today)} from ${bookingAndModel(target)}`)
+  sql<Packed<ModelStock>>`select ${plannerColumns(target.today)} from ${bookingAndModel(target)}`)
 
 const readSummaries = preparedAhead((target: Target) =>
   sql<Summaries>`select ${summaryColumns(target.today)} from ${bookingAndModel(target)}`)
@@ -127,9 +127,10 @@ export const withBooking = <Action extends BookingAction, Result>(
   const { answer: summarised } = await readSummaries(db, target)
   const summaries = async (): Promise<Summaries> => found((await summarised).rows[0])
   const booking = found((await row.answer).rows[0])
-  const stock = (await stocks?.answer)?.rows.map(unpackStock)[0] ?? null
-  Object.assign(booking, { stock, summaries })
-  return work(scopeOf(db, { businessId, zone: clock.zone }), booking as LockedBooking<Action>)
+  const scope = scopeOf(db, { businessId, zone: clock.zone })
+  const packed = (await stocks?.answer)?.rows ?? []
+  const [stock = null] = await completeStocks<ModelStock>(scope, packed, claimOf(booking))
+  return work(scope, Object.assign(booking, { stock, summaries }) as LockedBooking<Action>)
 })
 
 /** Without any lock, for a preview. */

@@ -66,6 +66,8 @@ const readLimit = (next: Next): StockOverride => ({ date: next(), openUnits: Num
 
 export const unpackUnits = (text: string): StockUnit[] => unpackRows(text, readUnit)
 
+export const unpackHolds = (text: string): Hold[] => unpackRows(text, readHold)
+
 export const unpackBlocks = (text: string): StockBlock[] => unpackRows(text, readBlock)
 
 /** Changes the row in place. */
@@ -73,7 +75,7 @@ export const unpackStock = <Row extends Record<PackedList, string>>(
   row: Row,
 ): Omit<Row, PackedList> & Pick<Stock, PackedList> => Object.assign(row, {
   units: unpackUnits(row.units),
-  holds: unpackRows(row.holds, readHold),
+  holds: unpackHolds(row.holds),
   blocks: unpackBlocks(row.blocks),
   overrides: unpackRows(row.overrides, readLimit),
 })

@@ -1,4 +1,5 @@
 export { fullDays } from './count'
+export { type Claim, endedHoldsSince } from './horizon'
 export { type Changeover, type Obstacles, obstaclesTo } from './obstacles'
 export type { Caution } from './options'
 export { fits, type Move, type Plan, planFor, type UnitOption, unitOptions } from './plans'
