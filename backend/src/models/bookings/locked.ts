@@ -74,6 +74,7 @@ interface Target extends BookingRef {
 /**
  * Actions on one booking take turns before any of them looks for its model, since a substitute changes the model.
  * This is not the row's lock: a plan moves other bookings' rows while it holds the model, and would deadlock with it.
+ * An answer that names no unit needs no turn: it changes no model, and a request keeps its own until it is answered.
  */
 const takeTurn = preparedAhead(({ bookingId }: Target) =>
   sql`select pg_advisory_xact_lock(hashtextextended(${bookingId}, 0))`)
@@ -120,9 +121,12 @@ export const withBooking = <Action extends BookingAction, Result>(
   work: (locked: Scope, booking: LockedBooking<Action>) => Promise<Result>,
 ): Promise<Result> => inTransaction(outer, async (db) => {
   const target = { businessId, bookingId, unitId, today: clock.today }
-  await takeTurn(db, target)
+  const isAnswer = isOnlyForRequests(action)
+  if (unitId || !isAnswer) {
+    await takeTurn(db, target)
+  }
   await (unitId ? lockBothModels : lockItsModel)(db, target)
-  const row = await (isOnlyForRequests(action) ? readRequest : readRecord)(db, target)
+  const row = await (isAnswer ? readRequest : readRecord)(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
   const { answer: summarised } = await readSummaries(db, target)
   const summaries = async (): Promise<Summaries> => found((await summarised).rows[0])
