@@ -4,10 +4,11 @@ import { sql } from 'kysely'
 import { clientOf, ok } from '../../testing/client'
 import { onPostgres } from '../../testing/postgres'
 import { sitesPerTest } from '../../testing/program'
+import { projectPath } from '../../testing/server'
 import { PASSWORD, requestBooking } from '../../testing/world'
-import { FORMATS, storedFormat } from '../src/database/migrate'
+import { FORMATS, migrate, storedFormat } from '../src/database/migrate'
 import { listTables } from '../src/setup/backup/catalog'
-import { onDatabaseOf, released, releasedBackup, storeFirstFormat } from './support/firstRelease'
+import { onDatabaseOf, released, releasedBackup, storeFirstFormat, storeFormat } from './support/firstRelease'
 import { eventually, march, outcome } from './support/suite'
 
 const SLOW_MS = 240_000
@@ -170,5 +171,27 @@ describe('what version 0.1.0 stored', () => {
       expect(await everyRow(db)).toEqual(before)
     })
     await expectReleasedAnswers(site)
+  }, SLOW_MS)
+})
+
+// Version 0.2.1 made this backup of a sample business, with a swapped direct booking, a change and a withdrawal.
+describe('what version 0.2.1 stored', () => {
+  it('keeps every row, in place and from its backup, and still refuses a state that does not exist', async () => {
+    const backup = projectPath('backend/__tests__/fixtures/backup-0007.tar.gz')
+    const [upgraded, restored] = [await newSite(), await newSite()]
+    const before = await onDatabaseOf(upgraded, (db) => storeFormat(db, '0007-delivery', backup).then(() => everyRow(db)))
+    expect(before.filter((row) => row.startsWith('bookings('))).toHaveLength(103)
+
+    await onDatabaseOf(upgraded, migrate)
+    expect((await restored.run(['restore', backup])).code).toBe(0)
+    for (const site of [upgraded, restored]) {
+      await onDatabaseOf(site, async (db) => {
+        expect([await storedFormat(db), await everyRow(db)]).toEqual([FORMATS.at(-1), before])
+        for (const column of ['bookings state', 'bookings source', 'bookings cancelled_by', 'bookings change_state', 'holds state', 'booking_events by']) {
+          const [table, name] = column.split(' ')
+          await expect(sql`update ${sql.id(table)} set ${sql.id(name)} = 'lost'`.execute(db)).rejects.toMatchObject({ code: '23514' })
+        }
+      })
+    }
   }, SLOW_MS)
 })

@@ -25,14 +25,15 @@ export const onDatabaseOf = async ({ databaseUrl, dataDir }, work) => {
   return work(db).finally(close)
 }
 
-/** Leaves the database as the release left it: at the first format, with the backup's rows. */
-export const storeFirstFormat = async (db) => {
-  const [first] = FORMATS
-  const provider = { getMigrations: async () => ({ [first]: { up: (trx) => applyFormats(trx, [first]) } }) }
+/** Leaves the database as a release left it: at one format, with the rows of a backup in that format. */
+export const storeFormat = async (db, format, backup) => {
+  const migrations = FORMATS.slice(0, FORMATS.indexOf(format) + 1)
+    .map((name) => [name, { up: (trx) => applyFormats(trx, [name]) }])
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) }
   expect((await new Migrator({ db, provider }).migrateToLatest()).error).toBeUndefined()
   await db.transaction().execute((trx) => checkingKeysOnce(trx, async () => {
     let tables
-    for await (const { path, bytes } of readArchive(releasedBackup())) {
+    for await (const { path, bytes } of readArchive(backup)) {
       tables ??= JSON.parse(bytes).tables
       const table = /^tables\/(\w+)/.exec(path)?.[1]
       if (table) {
@@ -44,3 +45,5 @@ export const storeFirstFormat = async (db) => {
   }))
   await advanceSequences(db)
 }
+
+export const storeFirstFormat = (db) => storeFormat(db, FORMATS[0], releasedBackup())

@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals'
 import fc from 'fast-check'
-import { addDays, fullDays, stockDays } from '../src'
+import { addDays, endedHoldsSince, fullDays, stockDays } from '../src'
 import { accepted, at, block, clock, day, ended, override, pickedUp, request, stockOf, unit } from './fixtures'
 import { smallCase } from './fleets'
 import { oracleFor } from './oracle'
@@ -72,4 +72,15 @@ test('any window of the calendar matches counting each day by its definition', (
       expect({ booked, inService: in_service }).toEqual(oracle.figuresOn(date))
     }
   }), { seed: 1, numRuns: 300 })
+})
+
+test('ended holds matter only with a turnaround, or to a direct booking that has begun', () => {
+  const since = (fields, claim?) => endedHoldsSince(stockOf(['A'], fields), clock, claim)
+  const begun = accepted('a', 'A', at(-3), at(1))
+  const direct = (hold) => ({ ...hold, isDirect: true })
+
+  expect(since({ holds: [begun, direct(accepted('b', 'A', at(2), at(3)))] }, begun)).toBeNull()
+  expect(since({ holds: [direct(pickedUp('out', 'A', at(-3), at(1))), direct(accepted('no-show', 'A', at(-6), at(-5)))] })).toBeNull()
+  expect([since({ holds: [direct(begun)] }), since({}, direct(begun))]).toEqual([day(-5), day(-5)])
+  expect([since({ turnaroundMinutes: 0 }), since({ turnaroundMinutes: 60, holds: [begun] })]).toEqual([day(-2), day(-5)])
 })

@@ -14,3 +14,15 @@ export const firstPassing = <Item>(items: Item[], passes: (item: Item) => boolea
   }
   return low
 }
+
+/** As `sort` and then `slice(0, count)`, without putting the rest in order. */
+export const firstInOrder = <Item>(items: Item[], count: number, compare: (a: Item, b: Item) => number): Item[] => {
+  const first: Item[] = []
+  for (const item of items) {
+    if (first.length < count || compare(item, first[count - 1] as Item) < 0) {
+      first.splice(firstPassing(first, (other) => compare(item, other) < 0), 0, item)
+      first.length = Math.min(first.length, count)
+    }
+  }
+  return first
+}

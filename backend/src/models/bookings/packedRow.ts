@@ -11,7 +11,7 @@ const SEPARATOR = '\x1f'
 
 const orNull = <Value>(text: string, parse: (text: string) => Value): Value | null => (text ? parse(text) : null)
 
-/** The fields in their order, with the summaries last. `next` gives one's text, empty for null, and `json` its value. */
+/** The fields in order, with the summaries last. `next` gives one's text, empty for null, and `json` its value. */
 const readFields = (next: () => string, json: <Value>() => Value): BookingView => ({
   id: next(),
   source: next() as BookingRow['source'],

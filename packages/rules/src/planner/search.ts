@@ -1,4 +1,5 @@
 import { areTight } from '../holds'
+import { firstInOrder } from '../sorted'
 import { type Board, lengthOf, type Rental, type Schedule } from './board'
 import { type Arrangement, COST, neighboursOn, pairCost, unitCost } from './costs'
 
@@ -53,9 +54,18 @@ const historyOf = (last: Draft | null): Draft[] => {
   return history
 }
 
-/** Every way to choose some of the items. */
-const subsetsOf = (items: Rental[]): Rental[][] =>
-  items.reduce<Rental[][]>((subsets, item) => [...subsets.map((subset) => [...subset, item]), ...subsets], [[]])
+const ONLY_NONE: Rental[][] = [[]]
+
+/** Every way to choose some of the first few neighbours. */
+const subsetsOf = (neighbours: Rental[]): Rental[][] => neighbours.reduce(
+  (subsets, item, index) =>
+    (index < MOST_NEIGHBOURS ? subsets.map((subset) => [...subset, item]).concat(subsets) : subsets),
+  ONLY_NONE,
+)
+
+/** Those that are still on their unit. That is mostly all of them, and then nothing is copied. */
+const stillThere = (rentals: Rental[], displaced: Set<Rental>): Rental[] =>
+  (rentals.some((other) => displaced.has(other)) ? rentals.filter((other) => !displaced.has(other)) : rentals)
 
 /** The units that could take a rental once others had moved: its own first, and overdue ones last. */
 const landingsOf = (board: Board, rental: Rental): Landing[] => {
@@ -98,8 +108,8 @@ export const improve = (board: Board, known: Arrangement | null, { floor, ceilin
     return landings
   }
 
-  /** Each way to land the earliest waiting rental that could still win. */
-  const extend = (before: Draft | null): Draft[] => {
+  /** Adds to `drafts` each way to land the earliest waiting rental that could still win. */
+  const extend = (drafts: Draft[], before: Draft | null): Draft[] => {
     const history = historyOf(before)
     const displaced = new Set([wanted])
     history.forEach((draft) => draft.pushed.forEach((other) => displaced.add(other)))
@@ -114,10 +124,8 @@ export const improve = (board: Board, known: Arrangement | null, { floor, ceilin
     }
     steps += 2 * displaced.size
 
-    const isThere = (other: Rental): boolean => !displaced.has(other)
     const movesBefore = before?.moves ?? 0
     const stillWaitingMs = before ? before.waitingMs - lengthOf([rental]) : 0
-    const drafts: Draft[] = []
     for (const landing of landingsFor(rental)) {
       const { schedule } = landing
       const cost = (before?.cautions ?? 0) + landing.cost + (arrivalCosts.get(schedule) ?? 0)
@@ -125,13 +133,13 @@ export const improve = (board: Board, known: Arrangement | null, { floor, ceilin
       if (!couldWin(cost, movesBefore)) {
         continue
       }
-      const inTheWay = landing.inTheWay.filter(isThere)
+      const inTheWay = stillThere(landing.inTheWay, displaced)
       if (!couldWin(cost, movesBefore + inTheWay.length)) {
         continue
       }
-      const tight = landing.tight.filter(isThere)
-      for (const leaving of subsetsOf(tight.slice(0, MOST_NEIGHBOURS))) {
-        const pushed = inTheWay.concat(leaving)
+      const tight = stillThere(landing.tight, displaced)
+      for (const leaving of subsetsOf(tight)) {
+        const pushed = leaving.length > 0 ? inTheWay.concat(leaving) : inTheWay
         const cautions = cost + (tight.length - leaving.length) * COST.tightPair
         const moves = movesBefore + pushed.length
         if (couldWin(cautions, moves)) {
@@ -155,13 +163,13 @@ export const improve = (board: Board, known: Arrangement | null, { floor, ceilin
   const searchAt = (width: number): boolean => {
     const mostMoves = Math.max(best?.units.size ?? 0, width * MOVES_PER_WIDTH)
     let isExhaustive = true
-    let drafts = extend(null)
+    let drafts = extend([], null)
     while (drafts.length > 0) {
       drafts.filter((draft) => draft.waitingMs === 0).forEach(keepIfBest)
       const open = drafts.filter((draft) => draft.waitingMs > 0 && couldWin(draft.cautions, draft.moves))
-      const kept = open.filter((draft) => draft.moves <= mostMoves).sort(byWorkLeft).slice(0, width)
+      const kept = firstInOrder(open.filter((draft) => draft.moves <= mostMoves), width, byWorkLeft)
       isExhaustive &&= kept.length === open.length
-      drafts = kept.flatMap((draft) => (steps < MAX_STEPS ? extend(draft) : []))
+      drafts = kept.reduce<Draft[]>((next, draft) => (steps < MAX_STEPS ? extend(next, draft) : next), [])
     }
     return isExhaustive
   }
