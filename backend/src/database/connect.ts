@@ -80,7 +80,7 @@ export interface SentAhead<Row> {
   answer: Promise<{ rows: Row[] }>
 }
 
-/** The driver would copy a description of the statement property by property, at a tenth of a short write's time. */
+/** Given an object with the name, the driver would copy it property by property: a fiftieth of a short write. */
 const submit = (client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> =>
   new Promise((resolve, reject) => {
     const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)))

@@ -15,7 +15,7 @@ export const DAY_MS = 24 * HOUR_MS
 
 const twoDigits = (value: number): string => (value < 10 ? `0${value}` : `${value}`)
 
-/** Days since 1970. */
+/** Days since 1970. Rounding changes no value, but lets the engine keep it as a small integer. */
 export const dayNumber = remembering((day: Day): number => Math.round(Date.parse(day) / DAY_MS))
 
 /** The reverse. Calendars and searches ask for the same few days over and over. */

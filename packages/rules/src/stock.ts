@@ -136,12 +136,10 @@ const daysOut = (hold: Hold, outAt: number, clock: Clock): DayRange => ({
 /** A blocked unit that is out with a renter still counts, or its booking would subtract it a second time. */
 const countInService = (stock: Stock, dates: Day[], clock: Clock): number[] => {
   const { units, holds } = stock
-  const counts = countCovering(units.map((unit) => fleetDays(dates, unit)), dates)
-  const blocks = stock.blocks.filter((block) => blockMeets(block, { from: dates[0] ?? '', to: dates.at(-1) ?? '' }))
-  if (blocks.length === 0) {
-    return counts
-  }
   const inFleet = new Map(units.map((unit) => [unit.id, fleetDays(dates, unit)]))
+  const counts = countCovering([...inFleet.values()], dates)
+  const range = { from: dates[0] ?? '', to: dates.at(-1) ?? '' }
+  const blocks = stock.blocks.filter((block) => blockMeets(block, range))
   // For each blocked unit, 1 on the days that a block can still take from the count.
   const standing = new Map<string, Uint8Array>()
   for (const { unitId } of blocks) {

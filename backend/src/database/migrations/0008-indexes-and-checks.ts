@@ -9,6 +9,7 @@ create index holds_longest on holds (car_model_id, (last_day - first_day)) where
 // A table's checks are parsed again at each write, and a domain's are not. The domains get theirs last, which saves
 // rewriting the tables.
 const DOMAINS = `
+-- First, so that the change of type below does not rebuild them.
 drop index holds_of_unit, holds_live;
 
 drop domain if exists booking_state, booking_source, canceller, change_state, hold_state, actor;

@@ -2,6 +2,7 @@ import type { Day } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { BookingRow } from '../../database/bookingTables'
 import { isoInstant } from '../../database/connect'
+import { type NextField, orNull } from '../../database/packed'
 import { type BookingView, type Summaries, summaries } from './summaries'
 
 // Both drivers take longer over each field of a row than the database does, and a booking has fifty. So in a list,
@@ -9,10 +10,8 @@ import { type BookingView, type Summaries, summaries } from './summaries'
 
 const SEPARATOR = '\x1f'
 
-const orNull = <Value>(text: string, parse: (text: string) => Value): Value | null => (text ? parse(text) : null)
-
 /** The fields in order, with the summaries last. `next` gives one's text, empty for null, and `json` its value. */
-const readFields = (next: () => string, json: <Value>() => Value): BookingView => ({
+const readFields = (next: NextField, json: <Value>() => Value): BookingView => ({
   id: next(),
   source: next() as BookingRow['source'],
   state: next() as BookingRow['state'],
@@ -70,7 +69,9 @@ const AS_JSON = Symbol('JSON')
 
 const FIELDS: [string, unknown][] = Object.entries(readFields(() => '+00', <Value>() => AS_JSON as Value))
 
-const isSummary = (name: string): name is keyof Summaries => name in summaries('')
+const SUMMARY_KEYS = Object.keys(summaries(''))
+
+const isSummary = (name: string): name is keyof Summaries => SUMMARY_KEYS.includes(name)
 
 /** The ids' casts make the database count the text as costly, so it is made after sorting, and for one page only. */
 const OWN_PARTS = sql.raw(FIELDS.filter(([name]) => !isSummary(name)).map(([name, value]) => {

@@ -1,6 +1,7 @@
 import type { Hold, Stock, StockBlock, StockOverride, StockUnit } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs } from '../../database/json'
+import { type NextField, orNull } from '../../database/packed'
 
 // A stock's lists come as text, with a space between any two fields. As JSON objects they take twice as long to write
 // and to read. A null is an empty field.
@@ -29,10 +30,7 @@ export const PACKED_LIMIT = sql`concat_ws(' ', date, open_units)`
 
 export const packRows = (query: RawBuilder<unknown>): RawBuilder<string> => sql`array_to_string(array(${query}), ' ')`
 
-/** Gives the text of the next field. */
-type Next = () => string
-
-const unpackRows = <Row>(text: string, readRow: (next: Next) => Row): Row[] => {
+const unpackRows = <Row>(text: string, readRow: (next: NextField) => Row): Row[] => {
   const fields = text ? text.split(' ') : []
   const rows: Row[] = []
   let index = 0
@@ -43,12 +41,10 @@ const unpackRows = <Row>(text: string, readRow: (next: Next) => Row): Row[] => {
   return rows
 }
 
-const numberOrNull = (text: string): number | null => (text ? Number(text) : null)
-
-const readUnit = (next: Next): StockUnit =>
+const readUnit = (next: NextField): StockUnit =>
   ({ id: next(), plate: decodeURIComponent(next()), addedOn: next(), retiredOn: next() || null })
 
-const readHold = (next: Next): Hold => ({
+const readHold = (next: NextField): Hold => ({
   id: next(),
   unitId: next(),
   state: next() as Hold['state'],
@@ -56,13 +52,13 @@ const readHold = (next: Next): Hold => ({
   end: Number(next()),
   from: next(),
   to: next(),
-  outAt: numberOrNull(next()),
+  outAt: orNull(next(), Number),
   isDirect: next() === 't',
 })
 
-const readBlock = (next: Next): StockBlock => ({ unitId: next(), from: next(), to: next() || null })
+const readBlock = (next: NextField): StockBlock => ({ unitId: next(), from: next(), to: next() || null })
 
-const readLimit = (next: Next): StockOverride => ({ date: next(), openUnits: Number(next()), note: null })
+const readLimit = (next: NextField): StockOverride => ({ date: next(), openUnits: Number(next()), note: null })
 
 export const unpackUnits = (text: string): StockUnit[] => unpackRows(text, readUnit)
 

@@ -50,8 +50,8 @@ const NO_STOCK: Stock = { units: [], blocks: [], overrides: [], holds: [], turna
 export type StockOf = (carId: string) => Stock
 
 const byModel = (stocks: ModelStock[]): StockOf => {
-  const found = new Map(stocks.map((stock) => [stock.carId, stock]))
-  return (carId) => found.get(carId) ?? NO_STOCK
+  const byId = new Map(stocks.map((stock) => [stock.carId, stock]))
+  return (carId) => byId.get(carId) ?? NO_STOCK
 }
 
 const ofModels = (today: Day, which: RawBuilder<unknown>): RawBuilder<Packed<ModelStock>> =>
