@@ -13,14 +13,19 @@ import { type UnitUse, USES } from './holds'
 import { type Summaries, summaryColumns } from './summaries'
 import { stateOf, stayOf } from './view'
 
-/** A booking with all that an action on it needs to know. */
-export interface BookingRecord extends BookingRow {
-  uses: UnitUse[]
+interface OwnRecord extends BookingRow {
   /** Only an active business may accept. */
   business_status: BusinessStatus
+}
+
+interface UseRecord {
+  uses: UnitUse[]
   /** While `picked_up` or `returned`: when that was entered. */
   entered_at: string | null
 }
+
+/** A booking with all that an action on it needs to know. */
+export type BookingRecord = OwnRecord & UseRecord
 
 export interface BookingRef {
   businessId: string
@@ -29,15 +34,14 @@ export interface BookingRef {
 
 const OWN_COLUMNS = sql`b.*, (select status from businesses where id = b.business_id) as business_status`
 
-/** The columns of a `BookingRecord`, for the booking `b`. */
-export const RECORD_COLUMNS = sql`
-  ${OWN_COLUMNS}, ${USES} as uses,
+const USE_COLUMNS = sql`
+  ${USES} as uses,
   case when b.state in ('picked_up', 'returned') then (
     select at from booking_events where booking_id = b.id and kind = b.state
     order by position desc limit 1) end as entered_at`
 
-/** The same for a request, which has had no unit yet. */
-const REQUEST_COLUMNS = sql`${OWN_COLUMNS}, '[]'::json as uses, null as entered_at`
+/** The columns of a `BookingRecord`, for the booking `b`. */
+export const RECORD_COLUMNS = sql`${OWN_COLUMNS}, ${USE_COLUMNS}`
 
 /** The booking `b` and its model `c`, as far as a stock's columns need that. */
 export const bookingAndModel = ({ businessId, bookingId }: BookingRef): RawBuilder<unknown> => sql`
@@ -82,23 +86,23 @@ const takeTurn = preparedAhead(({ bookingId }: Target) =>
 const modelOfBooking = (bookingId: string): RawBuilder<string> =>
   sql`(select car_model_id from bookings where id = ${bookingId})`
 
-const lockItsModel = preparedAhead(({ businessId, bookingId }: Target) =>
-  lockModels(businessId, sql`id = ${modelOfBooking(bookingId)}`))
+/**
+ * Locks some models, and then the booking's row, against the job that records expiries. A row that is locked comes as
+ * it is after the wait. Other tables would come as they were before it, so the holds are read by later statements.
+ */
+const lockingModels = (which: (target: Target) => RawBuilder<unknown>) => (target: Target): RawBuilder<OwnRecord> => sql`
+  select ${OWN_COLUMNS} from bookings b
+  where b.id = ${target.bookingId} and b.business_id = ${target.businessId}
+    and (select count(*) from (${lockModels(target.businessId, which(target))}) locked) > 0
+  for no key update of b`
 
-const lockBothModels = preparedAhead(({ businessId, bookingId, unitId }: Target) => lockModels(businessId, sql`
-  id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
+const lockWithItsModel = preparedAhead(lockingModels(({ bookingId }) => sql`id = ${modelOfBooking(bookingId)}`))
 
-/** The row is locked too, against the job that records expiries. */
-const lockedRow = (columns: RawBuilder<unknown>) => ({ businessId, bookingId }: Target): RawBuilder<BookingRecord> =>
-  sql`
-    select ${columns} from bookings b
-    where b.id = ${bookingId} and b.business_id = ${businessId} for no key update of b`
+const lockWithBothModels = preparedAhead(lockingModels(({ bookingId, unitId }) =>
+  sql`id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
 
-const readRecord = preparedAhead(lockedRow(RECORD_COLUMNS))
+const readUses = preparedAhead((target: Target) => sql<UseRecord>`select ${USE_COLUMNS} from ${bookingAndModel(target)}`)
 
-const readRequest = preparedAhead(lockedRow(REQUEST_COLUMNS))
-
-/** A statement of its own, so that the booking's wide row is taken apart while the database reads this. */
 const readStock = preparedAhead((target: Target) =>
   sql<Packed<ModelStock>>`select ${plannerColumns(target.today)} from ${bookingAndModel(target)}`)
 
@@ -125,16 +129,17 @@ export const withBooking = <Action extends BookingAction, Result>(
   if (unitId || !isAnswer) {
     await takeTurn(db, target)
   }
-  await (unitId ? lockBothModels : lockItsModel)(db, target)
-  const row = await (isAnswer ? readRequest : readRecord)(db, target)
+  const row = await (unitId ? lockWithBothModels : lockWithItsModel)(db, target)
+  const used = isAnswer ? undefined : await readUses(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
   const { answer: summarised } = await readSummaries(db, target)
   const summaries = async (): Promise<Summaries> => found((await summarised).rows[0])
   const booking = found((await row.answer).rows[0])
+  const { uses = [], entered_at = null } = (await used?.answer)?.rows[0] ?? {}
   const scope = scopeOf(db, { businessId, zone: clock.zone })
   const packed = (await stocks?.answer)?.rows ?? []
   const [stock = null] = await completeStocks<ModelStock>(scope, packed, claimOf(booking))
-  return work(scope, Object.assign(booking, { stock, summaries }) as LockedBooking<Action>)
+  return work(scope, Object.assign(booking, { uses, entered_at, stock, summaries }) as LockedBooking<Action>)
 })
 
 /** Without any lock, for a preview. */
