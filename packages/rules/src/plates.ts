@@ -1,3 +1,4 @@
+import { groupBy } from './groups'
 import { asTyped } from './text'
 
 /**
@@ -18,11 +19,7 @@ export const firstDuplicatePlate = (plates: string[], takenKeys: string[] = []):
  * not retired. Twins come from the first release, which told plates apart by their punctuation.
  */
 export const findTwins = <Unit extends { id: string, plate: string }>(units: Unit[]): Map<string, Unit[]> => {
-  const unitsByKey = new Map<string, Unit[]>()
-  for (const unit of units) {
-    const key = plateKey(unit.plate)
-    unitsByKey.set(key, [...unitsByKey.get(key) ?? [], unit])
-  }
+  const unitsByKey = groupBy(units, (unit) => plateKey(unit.plate))
   // A plate of punctuation alone names no car, so it is nobody's twin.
   unitsByKey.delete('')
   const groups = [...unitsByKey.values()].filter((group) => group.length > 1)

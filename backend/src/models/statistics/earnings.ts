@@ -1,23 +1,34 @@
-import type { Day, DayEarnings, DayRange, LiveSum, NetSum, PeriodRecords, UnitEarnings } from '@rental/rules'
+import type { DayEarnings, DayRange, LiveSum, NetSum, PeriodRecords, UnitEarnings } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import { type NextField, packRows, unpackRows } from '../../database/packed'
 import { type Asked, dueIn, earnedIn, type Fleet, NET, noShow, ofFleet } from './slice'
 
 export const earningsIn = (asked: Fleet & DayRange): RawBuilder<number> =>
   sql`(select coalesce(sum(${NET}), 0) from bookings b where ${earnedIn(asked)})`
 
-/** A row is of one day or of one unit, and has null for the other. */
-type EarningsRow = Omit<UnitEarnings, 'id'> & { day: Day | null, id: string | null }
+/**
+ * Packed rows, each of one day or of one unit, from one scan. A booking's own unit and readings are those of its last
+ * hold.
+ */
+export const earningsByDayAndUnit = (asked: Asked): RawBuilder<string> => packRows(sql`
+  select concat(b.returned_on, ' ', b.car_unit_id, ' ', sum(${NET}), ' ', sum(b.platform_fee), ' ', count(*), ' ',
+    sum(b.billed_days), ' ', sum(b.odometer_in - b.odometer_out))
+  from bookings b where ${earnedIn(asked)} group by grouping sets (b.returned_on, b.car_unit_id)`)
 
-/** Both from one scan. A booking's own unit and readings are those of its last hold. */
-export const earningsByDayAndUnit = (asked: Asked): RawBuilder<EarningsRow> => sql`
-  select b.returned_on as day, b.car_unit_id as id, sum(${NET}) as earnings, sum(b.platform_fee) as fees,
-    count(*) as rentals, sum(b.billed_days) as billed_days, sum(b.odometer_in - b.odometer_out) as kilometres
-  from bookings b where ${earnedIn(asked)} group by grouping sets (1, 2)`
-
-export const splitEarnings = (rows: EarningsRow[]): Pick<PeriodRecords, 'dayEarnings' | 'unitEarnings'> => ({
-  dayEarnings: rows.filter((row): row is EarningsRow & DayEarnings => row.day !== null),
-  unitEarnings: rows.filter((row): row is EarningsRow & UnitEarnings => row.id !== null),
+const readEarnings = (next: NextField): DayEarnings & UnitEarnings => ({
+  day: next(),
+  id: next(),
+  earnings: Number(next()),
+  fees: Number(next()),
+  rentals: Number(next()),
+  billed_days: Number(next()),
+  kilometres: Number(next()),
 })
+
+export const splitEarnings = (text: string): Pick<PeriodRecords, 'dayEarnings' | 'unitEarnings'> => {
+  const rows = unpackRows(text, readEarnings)
+  return { dayEarnings: rows.filter((row) => row.day), unitEarnings: rows.filter((row) => row.id) }
+}
 
 /**
  * For each unit, what the period's returned bookings drove on it before they were swapped off it. The search starts

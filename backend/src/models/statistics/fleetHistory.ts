@@ -1,11 +1,14 @@
 import { LIMITS } from '@rental/contract'
-import { type Day, dayNumber, type DayRuns, type ModelAhead, type ModelHistory, type StayRuns } from '@rental/rules'
+import type { Day, Hold, ModelAhead, ModelHistory, StayRuns, UnitDay } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { epochMs } from '../../database/json'
+import { packRows, unpackRows } from '../../database/packed'
+import { prepared } from '../../database/prepared'
 import { bookingsWithExpired } from '../bookings/states'
 import type { Scope } from '../scope'
-import type { Packed } from '../stock/packedStock'
-import { endedAround, endedHoldsOf, fromToday, stockColumns } from '../stock/stock'
+import { type Packed, PACKED_HOLD, unpackHolds } from '../stock/packedStock'
+import { columnsWith, endedAround, endedHoldsOf, fromToday, LIVE_HOLDS } from '../stock/stock'
+import { packRuns, type WithRuns } from './packedRuns'
 import { type Asked, createdIn, type Fleet, NET, ofFleet } from './slice'
 
 const modelsOf = ({ businessId, carId }: Fleet): RawBuilder<boolean> =>
@@ -17,75 +20,76 @@ export const everHadCar = async ({ db, businessId }: Scope, carId: string): Prom
   return cars.length > 0
 }
 
-/** Every model that the business ever had, in the order added, with its stock on these days. */
-export const modelHistories = (asked: Asked): RawBuilder<Packed<ModelHistory>> => sql`
-  select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo,
-    ${stockColumns({ range: asked, past: true })}
-  from car_models c where ${modelsOf(asked)} order by c.position`
+const turnedAway = ({ now }: Asked): RawBuilder<unknown> => bookingsWithExpired(['rejected', 'expired'], now)
 
-/** A run of days as one number: its first day, counted from an origin, and in so many low bits its further days. */
-const LENGTH_BITS = 16
+/**
+ * For each model, the slice's turned-away requests that had asked for today or later. Their origin is today.
+ * It starts from the few requests for such days. The day is a subquery, or the database would plan each call anew.
+ */
+const wantedAhead = (asked: Asked): RawBuilder<unknown> => sql`
+  select b.car_model_id, ${packRuns('b', asked.today)} as runs, array_agg(${NET}) as nets,
+    range_agg(daterange(b.first_day, b.last_day, '[]')) as days, max(b.last_day) as last_day
+  from (
+    select * from ${turnedAway(asked)} b
+    where ${ofFleet(asked)} and b.last_day between (select ${asked.today}::date) and 'infinity' offset 0) b
+  where ${createdIn(asked)} group by 1`
 
-/** A year has tens of thousands of runs, and two numbers for each take a third longer. */
-export type WithRuns<Row> = Omit<Row, keyof DayRuns> & { runs: number[] }
-
-const packedRun = (table: 'b' | 'h', origin: Day): RawBuilder<number> => {
-  const [first, last] = [sql.ref(`${table}.first_day`), sql.ref(`${table}.last_day`)]
-  return sql`(${first} - ${origin}::date) * ${sql.lit(1 << LENGTH_BITS)} + (${last} - ${first})`
-}
-
-const packRuns = (table: 'b' | 'h', origin: Day): RawBuilder<number[]> =>
-  sql`array_agg(${packedRun(table, origin)}) as runs`
-
-export const unpackRuns = <Row extends { runs: number[] }>(rows: Row[], origin: Day): (Row & DayRuns)[] => {
-  const base = dayNumber(origin)
-  return rows.map((row) => Object.assign(row, {
-    firsts: row.runs.map((run) => base + (run >> LENGTH_BITS)),
-    lasts: row.runs.map((run) => base + (run >> LENGTH_BITS) + (run & ((1 << LENGTH_BITS) - 1))),
-  }))
+/**
+ * Every model that the business ever had, in the order added, with those requests. Its stock is that of the days from
+ * `stockFrom` to the slice's end, and of the days that they had asked for. It has no ended holds.
+ */
+export const modelHistories = (asked: Asked): RawBuilder<WithRuns<Packed<ModelHistory & ModelAhead>>> => {
+  const holds = sql`
+    ${LIVE_HOLDS} and h.first_day <= greatest(${asked.to}::date, wanted.last_day)
+      and (h.first_day <= ${asked.to} or wanted.days && daterange(h.first_day, h.last_day, '[]'))`
+  return sql`
+    select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo,
+      wanted.runs, coalesce(wanted.nets, '{}') as nets, ${columnsWith(fromToday({ today: asked.stockFrom }), holds)}
+    from car_models c left join (${wantedAhead(asked)}) wanted on wanted.car_model_id = c.id
+    where ${modelsOf(asked)} order by c.position`
 }
 
 /** For each unit, the days of its ended holds, and maybe of some later ones. Their origin is the slice's first day. */
-export const endedRuns = (asked: Asked): RawBuilder<WithRuns<{ id: string }>> => sql`
-  select used.* from car_models c cross join lateral (
-    select u.id, array(
-      select ${packedRun('h', asked.from)} from holds h where ${endedAround('u.id', asked.from, asked.to)}) as runs
+export const endedRuns = (asked: Asked): RawBuilder<string> => packRows(sql`
+  select used.packed from car_models c cross join lateral (
+    select concat(u.id, ' ', (
+      select ${packRuns('h', asked.from)} from holds h where ${endedAround('u.id', asked.from, asked.to)})) as packed
     from car_units u where u.car_model_id = c.id offset 0) used
-  where ${modelsOf(asked)}`
+  where ${modelsOf(asked)}`)
+
+export const splitEndedRuns = (text: string): WithRuns<{ id: string }>[] =>
+  unpackRows(text, (next) => ({ id: next(), runs: next() }))
+
+const readEndedOn = prepared((asked: { businessId: string, unitIds: string[], days: Day[] }) => sql<{ holds: string }>`
+  select ${packRows(sql`
+    select ${PACKED_HOLD} from unnest((select ${asked.unitIds}::uuid[]), (select ${asked.days}::date[])) ends(id, day)
+    cross join lateral (
+      select * from holds where business_id = ${asked.businessId}
+        and car_unit_id = ends.id and state = 'ended' and last_day = ends.day offset 0) h`)} as holds`)
+
+/** The holds that ended on these days of these units. */
+export const holdsEndedOn = async ({ db, businessId }: Scope, ends: UnitDay[]): Promise<Hold[]> => {
+  const asked = { businessId, unitIds: ends.map((end) => end.unitId), days: ends.map((end) => end.day) }
+  const [row] = ends.length > 0 ? await readEndedOn(db, asked) : []
+  return unpackHolds(row?.holds ?? '')
+}
 
 /** For each model, its ended holds with their times. None without a turnaround, which alone needs these. */
 export const endedStays = (asked: Asked): RawBuilder<WithRuns<StayRuns & { id: string }>> => sql`
   select c.id, ended.* from car_models c cross join lateral (
-    select ${packRuns('h', asked.from)},
+    select ${packRuns('h', asked.from)} as runs,
       array_agg(${epochMs('h.from_at')}) as starts, array_agg(${epochMs('h.to_at')}) as ends
     from car_units u cross join lateral ${endedHoldsOf('u.id', asked.from, asked.to)} h
     where u.car_model_id = c.id having count(*) > 0) ended
   where ${modelsOf(asked)}
     and (select turnaround_minutes from businesses where id = ${asked.businessId}) is not null`
 
-const turnedAway = ({ now }: Asked): RawBuilder<unknown> => bookingsWithExpired(['rejected', 'expired'], now)
-
 /**
  * For each model, the days that rejected and expired requests had asked for, where some lie in the slice.
  * The longest rental bounds the scan.
  */
 export const turnedAwayRuns = (asked: Asked): RawBuilder<WithRuns<{ id: string }>> => sql`
-  select b.car_model_id as id, ${packRuns('b', asked.from)} from ${turnedAway(asked)} b
+  select b.car_model_id as id, ${packRuns('b', asked.from)} as runs from ${turnedAway(asked)} b
   where ${ofFleet(asked)} and b.first_day <= ${asked.to}
     and b.last_day between ${asked.from} and ${asked.to}::date + ${sql.lit(LIMITS.rangeDays + 1)}
   group by 1`
-
-/**
- * The models with a turned-away request of the slice that had asked for today or later, in the order added.
- * It starts from the few requests for such days. The day is a subquery, or the database would plan each call anew.
- */
-export const modelsAhead = (asked: Asked): RawBuilder<WithRuns<Packed<ModelAhead>>> => sql`
-  select car_model_id, runs, nets, ${stockColumns({ range: fromToday(asked), onlyOn: sql`wanted.days` })}
-  from (
-    select b.car_model_id, ${packRuns('b', asked.today)}, array_agg(${NET}) as nets,
-      range_agg(daterange(b.first_day, b.last_day, '[]')) as days
-    from (
-      select * from ${turnedAway(asked)} b
-      where ${ofFleet(asked)} and b.last_day between (select ${asked.today}::date) and 'infinity' offset 0) b
-    where ${createdIn(asked)} group by 1) wanted
-  join car_models c on c.id = wanted.car_model_id order by c.position`

@@ -1,4 +1,4 @@
-import { clockChangesIn, type Day, type DayRange, spanOfDays } from '@rental/rules'
+import { clockChangesIn, type Day, type DayRange, earlierDay, spanOfDays } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
@@ -8,12 +8,16 @@ import type { Scope } from '../scope'
 /** What statistics are asked about: some days, of one model or of the whole fleet. */
 export interface Slice extends DayRange {
   carId?: string
+  /** The first day of the period that it is compared with. */
+  comparedFrom?: Day
 }
 
 /** A slice of one business, with every value that a statement about it needs. */
 export interface Asked extends Slice {
   businessId: string
   today: Day
+  /** The first day whose stock is needed: the compared period's, or today for the days ahead. */
+  stockFrom: Day
   now: string
   /** The first instant of its days, and the one after them. */
   start: string
@@ -23,7 +27,7 @@ export interface Asked extends Slice {
   leadsMs: number[]
 }
 
-export const askedOf = ({ businessId, clock }: Scope, { from, to, carId }: Slice): Asked => {
+export const askedOf = ({ businessId, clock }: Scope, { from, to, carId, comparedFrom = from }: Slice): Asked => {
   const span = spanOfDays({ from, to }, clock.zone)
   const { instants, leadsMs } = clockChangesIn(span, clock.zone)
   return {
@@ -32,6 +36,7 @@ export const askedOf = ({ businessId, clock }: Scope, { from, to, carId }: Slice
     from,
     to,
     today: clock.today,
+    stockFrom: earlierDay(comparedFrom, clock.today),
     now: iso(clock.now),
     start: iso(span.start),
     end: iso(span.end),

@@ -1,10 +1,9 @@
 import type { Hold, Stock, StockBlock, StockOverride, StockUnit } from '@rental/rules'
-import { type RawBuilder, sql } from 'kysely'
+import { sql } from 'kysely'
 import { epochMs } from '../../database/json'
-import { type NextField, orNull } from '../../database/packed'
+import { type NextField, orNull, unpackRows } from '../../database/packed'
 
-// A stock's lists come as text, with a space between any two fields. As JSON objects they take twice as long to write
-// and to read. A null is an empty field.
+// A stock's lists come as packed text.
 
 type PackedList = 'units' | 'holds' | 'blocks' | 'overrides'
 
@@ -27,19 +26,6 @@ export const PACKED_BLOCK = sql`concat_ws(' ', k.car_unit_id, k.first_day, coale
 
 /** Of a row of `allotment_overrides` that sets a limit. */
 export const PACKED_LIMIT = sql`concat_ws(' ', date, open_units)`
-
-export const packRows = (query: RawBuilder<unknown>): RawBuilder<string> => sql`array_to_string(array(${query}), ' ')`
-
-const unpackRows = <Row>(text: string, readRow: (next: NextField) => Row): Row[] => {
-  const fields = text ? text.split(' ') : []
-  const rows: Row[] = []
-  let index = 0
-  const next = (): string => fields[index++] ?? ''
-  while (index < fields.length) {
-    rows.push(readRow(next))
-  }
-  return rows
-}
 
 const readUnit = (next: NextField): StockUnit =>
   ({ id: next(), plate: decodeURIComponent(next()), addedOn: next(), retiredOn: next() || null })

@@ -1,6 +1,7 @@
 import type { Day, DayRange } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
-import { PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, PACKED_UNIT, packRows } from './packedStock'
+import { packRows } from '../../database/packed'
+import { PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, PACKED_UNIT } from './packedStock'
 
 // The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
@@ -64,23 +65,11 @@ const endedUnderBlocks = (range: DayRange): RawBuilder<unknown> => {
     where ${meetsRange(range)}`
 }
 
-interface StockQuery {
-  range: DayRange
-  /** Some of its days may lie before today. */
-  past?: boolean
-  /** A `datemultirange`, where only these days of the range will be looked at. */
-  onlyOn?: RawBuilder<unknown>
-}
-
-/** Enough of the model `c` for its figures on the days of a range. */
-export const stockColumns = ({ range, past, onlyOn }: StockQuery): RawBuilder<unknown> => {
-  const isWanted = onlyOn
-    ? sql`${onlyOn} && daterange(h.first_day, h.last_day, '[]')`
-    : sql`h.last_day >= ${range.from}`
-  return columnsWith(range, sql`
-    ${LIVE_HOLDS} and h.first_day <= ${range.to} and (${isWanted} or h.state = 'picked_up')
+/** Enough of the model `c` for its figures on the days of a range, of which some may lie before today. */
+export const stockColumns = ({ range, past }: { range: DayRange, past?: boolean }): RawBuilder<unknown> =>
+  columnsWith(range, sql`
+    ${LIVE_HOLDS} and h.first_day <= ${range.to} and (h.last_day >= ${range.from} or h.state = 'picked_up')
     ${past ? sql`union all ${endedUnderBlocks(range)}` : sql``}`)
-}
 
 /** A condition on the model `c`. The ids are a subquery: the database plans each call anew if it can count them. */
 export const isOneOf = (carIds: string[]): RawBuilder<boolean> => sql`c.id = any((select ${carIds}::uuid[])::uuid[])`

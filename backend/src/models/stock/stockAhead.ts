@@ -1,9 +1,10 @@
 import { type Claim, type Clock, type Day, endedHoldsSince, type Stock } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import { packRows } from '../../database/packed'
 import { prepared } from '../../database/prepared'
 import type { Db } from '../../database/tables'
 import type { Scope } from '../scope'
-import { type Packed, PACKED_HOLD, packRows, unpackHolds, unpackStock } from './packedStock'
+import { type Packed, PACKED_HOLD, unpackHolds, unpackStock } from './packedStock'
 import { columnsWith, fromToday, isOneOf, LIVE_HOLDS } from './stock'
 
 // The stock as the planner needs it: all from today on, every live hold, and the ended ones that matter.

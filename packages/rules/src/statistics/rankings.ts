@@ -1,5 +1,5 @@
 import type { Day } from '../days'
-import type { StockBlock } from '../stock'
+import { groupBy } from '../groups'
 import {
   type CountedFleet, type CountedModel, type CountedUnit, type ModelHistory, type UnitFigures, usageBetween,
   type UsageFigures, type Yield, yieldOf,
@@ -69,8 +69,7 @@ export const unitRows = ({ models }: CountedFleet, before: CountedFleet): UnitRo
 /** The units that stood for `IDLE_DAYS` or more, the longest first. */
 export const idleRows = ({ models, days }: CountedFleet, today: Day): (UnitName & IdleRun)[] =>
   models.flatMap((model) => {
-    const blocks = new Map(model.units.map((unit): [string, StockBlock[]] => [unit.id, []]))
-    model.blocks.forEach((block) => blocks.get(block.unitId)?.push(block))
+    const blocks = groupBy(model.blocks, (block) => block.unitId)
     return model.counted.flatMap((counted) => {
       const run = longestIdleRun(counted.unit, blocks.get(counted.unit.id) ?? [], model.usage, days, today)
       return run ? Object.assign(nameOf(model, counted), run) : []

@@ -85,7 +85,7 @@ export interface ModelAhead extends Stock, DayRuns {
 export const soldOutAhead = (models: ModelAhead[], clock: Clock): (SoldOut & { net: number })[] => {
   const lastDay = models.flatMap((model) => model.lasts).reduce((a, b) => Math.max(a, b), 0)
   const days = listDays({ from: clock.today, to: dayOfNumber(lastDay) })
-  return models.flatMap((model) => {
+  return models.filter((model) => model.nets.length > 0).flatMap((model) => {
     const { open, booked } = openAndBooked(model, days.dates, clock)
     const soldOut = open.map((units, index) => isSoldOut(units, booked[index]))
     const { dates, runs } = askedFor(soldOut, model, days)
