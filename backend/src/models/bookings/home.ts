@@ -73,7 +73,7 @@ const wholeLists = (moment: Moment): Partial<Record<keyof Lists, Rows>> => {
     requests: due(moment, 'b.expires_at', pendingAt(now)),
     changes: due(moment, 'b.change_expires_at', sql`b.change_state = 'pending' and b.change_expires_at > ${now}`),
     overdue: endsIn(moment, '-infinity', now),
-    at_risk: maybeAtRisk(moment),
+    at_risk: sql`table maybe_at_risk`,
   }
 }
 
@@ -97,7 +97,8 @@ const readHome = prepared((moment: Moment) => {
   const cut = listed(handovers(moment), sql`(select ${moment.limit}::int)`)
   const lists = sql.join([...listed(wholeLists(moment), sql`all`), ...cut], sql` union all `)
   return sql<{ list: keyof Lists | null, rank: number, packed: string }>`
-    select due.list, due.rank, ${packedRow(moment.today)} as packed
+    with maybe_at_risk as (${maybeAtRisk(moment)})
+    select due.list, due.rank, ${packedRow(moment.today, sql`b.id in (select id from maybe_at_risk)`)} as packed
     from (${lists}) due cross join lateral (select * from bookings where id = due.id offset 0) b
     union all select null, 0, ${figures(moment)}::text`
 })

@@ -82,8 +82,8 @@ const OWN_PARTS = sql.raw(FIELDS.filter(([name]) => !isSummary(name)).map(([name
 const SUMMARY_NAMES = FIELDS.map(([name]) => name).filter(isSummary)
 
 /** The booking `b`, and then its summaries. It takes two calls, since one takes at most a hundred values. */
-export const packedRow = (today: Day): RawBuilder<string> => {
-  const values = summaries(today)
+export const packedRow = (today: Day, mayBeAtRisk?: RawBuilder<boolean>): RawBuilder<string> => {
+  const values = summaries(today, mayBeAtRisk)
   const parts = SUMMARY_NAMES.map((name) => sql`to_json(${values[name]}), ${sql.lit(SEPARATOR)}`)
   return sql`concat(${OWN_PARTS}) || concat(${sql.join(parts)})`
 }

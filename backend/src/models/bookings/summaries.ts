@@ -26,15 +26,18 @@ export type BookingView = BookingRow & Summaries
 /** Of a row of `car_models`. */
 export const CAR_SUMMARY = sql<CarSummary>`to_json(array[make, model, year::text, photos[1]])`
 
-/** Of the booking `b`. */
-export const summaries = (today: Day): Record<keyof Summaries, RawBuilder<unknown>> => ({
+/** Of the booking `b`. A statement that knows fewer that may be at risk saves looking at the others' units. */
+export const summaries = (
+  today: Day,
+  mayBeAtRisk: RawBuilder<boolean> = sql`b.state = 'accepted'`,
+): Record<keyof Summaries, RawBuilder<unknown>> => ({
   renter: sql`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`,
   car: sql`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`,
   plate: sql`(select plate from car_units where id = b.car_unit_id)`,
-  unit_blocks: sql`case when b.state = 'accepted' then (
+  unit_blocks: sql`case when ${mayBeAtRisk} then (
     select json_agg(json_build_object('from', first_day, 'to', last_day))
     from unit_blocks k where k.car_unit_id = b.car_unit_id and ${notEndedBefore(today)}) end`,
-  unit_due_at: sql`case when b.state = 'accepted' then (
+  unit_due_at: sql`case when ${mayBeAtRisk} then (
     select ${epochMs('to_at')} from holds
     where car_unit_id = b.car_unit_id and state = 'picked_up' and booking_id <> b.id limit 1) end`,
 })
