@@ -3,14 +3,14 @@ import { type RawBuilder, sql } from 'kysely'
 import type { BookingRow } from '../../database/bookingTables'
 import { isoInstant } from '../../database/connect'
 import { type NextField, orNull } from '../../database/packed'
-import { type BookingView, type Summaries, summaries } from './summaries'
+import { type BookingView, summaries } from './summaries'
 
 // Both drivers take longer over each field of a row than the database does, and a booking has fifty. So in a list,
-// they come as one text. What a user has typed is written there as JSON, which cannot hold the separator.
+// they come as one text. It ends in one JSON array, which cannot hold the separator, of all that users have typed.
 
 const SEPARATOR = '\x1f'
 
-/** The fields in order, with the summaries last. `next` gives one's text, empty for null, and `json` its value. */
+/** The fields in order. `next` gives one's text, empty for null, and `json` the array's next value. */
 const readFields = (next: NextField, json: <Value>() => Value): BookingView => ({
   id: next(),
   source: next() as BookingRow['source'],
@@ -69,28 +69,23 @@ const AS_JSON = Symbol('JSON')
 
 const FIELDS: [string, unknown][] = Object.entries(readFields(() => '+00', <Value>() => AS_JSON as Value))
 
-const SUMMARY_KEYS = Object.keys(summaries(''))
-
-const isSummary = (name: string): name is keyof Summaries => SUMMARY_KEYS.includes(name)
+const JSON_NAMES = FIELDS.filter(([, value]) => value === AS_JSON).map(([name]) => name)
 
 /** The ids' casts make the database count the text as costly, so it is made after sorting, and for one page only. */
-const OWN_PARTS = sql.raw(FIELDS.filter(([name]) => !isSummary(name)).map(([name, value]) => {
-  const column = `b.${name}${name.endsWith('id') ? '::text' : ''}`
-  return `${value === AS_JSON ? `to_json(${column})` : column}, '${SEPARATOR}'`
-}).join(', '))
+const PLAIN_PARTS = sql.raw(FIELDS.filter(([, value]) => value !== AS_JSON)
+  .map(([name]) => `b.${name}${name.endsWith('id') ? '::text' : ''}, '${SEPARATOR}'`).join(', '))
 
-const SUMMARY_NAMES = FIELDS.map(([name]) => name).filter(isSummary)
-
-/** The booking `b`, and then its summaries. It takes two calls, since one takes at most a hundred values. */
+/** Of the booking `b`, with its summaries. */
 export const packedRow = (today: Day, mayBeAtRisk?: RawBuilder<boolean>): RawBuilder<string> => {
-  const values = summaries(today, mayBeAtRisk)
-  const parts = SUMMARY_NAMES.map((name) => sql`to_json(${values[name]}), ${sql.lit(SEPARATOR)}`)
-  return sql`concat(${OWN_PARTS}) || concat(${sql.join(parts)})`
+  const others: Partial<Record<string, RawBuilder<unknown>>> = summaries(today, mayBeAtRisk)
+  const values = JSON_NAMES.map((name) => others[name] ?? sql.raw(`b.${name}`))
+  return sql`concat(${PLAIN_PARTS}, json_build_array(${sql.join(values)}))`
 }
 
 export const unpackRow = ({ packed }: { packed: string }): BookingView => {
   const fields = packed.split(SEPARATOR)
-  let index = 0
-  const next = (): string => fields[index++] ?? ''
-  return readFields(next, () => orNull(next(), JSON.parse))
+  const values = JSON.parse(fields.at(-1) ?? '') as unknown[]
+  let field = 0
+  let value = 0
+  return readFields(() => fields[field++] ?? '', <Value>() => values[value++] as Value)
 }

@@ -23,7 +23,7 @@ export const otherModels = async (
     ${unitId ? sql`and id = (select car_model_id from car_units where id = ${unitId})` : sql``}`
   const models = await db.selectFrom('car_models')
     .select(['id', 'seats', 'daily_price', 'transmission'])
-    .select([CAR_SUMMARY.as('summary'), sql<boolean>`(${offered})`.as('offered')])
+    .select([sql<CarSummary>`to_json(${CAR_SUMMARY})`.as('summary'), sql<boolean>`(${offered})`.as('offered')])
     .where('business_id', '=', businessId).where(sql<boolean>`(id = ${requestedId} or (${offered}))`)
     .orderBy('daily_price').orderBy('position').execute()
   const requested = models.find(({ id }) => id === requestedId)

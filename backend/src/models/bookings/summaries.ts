@@ -24,14 +24,14 @@ export interface Summaries extends UnitSummaries {
 export type BookingView = BookingRow & Summaries
 
 /** Of a row of `car_models`. */
-export const CAR_SUMMARY = sql<CarSummary>`to_json(array[make, model, year::text, photos[1]])`
+export const CAR_SUMMARY = sql<CarSummary>`array[make, model, year::text, photos[1]]`
 
 /** Of the booking `b`. A statement that knows fewer that may be at risk saves looking at the others' units. */
 export const summaries = (
   today: Day,
   mayBeAtRisk: RawBuilder<boolean> = sql`b.state = 'accepted'`,
 ): Record<keyof Summaries, RawBuilder<unknown>> => ({
-  renter: sql`(select to_json(array[display_name, photo_url]) from renters where id = b.renter_id)`,
+  renter: sql`(select array[display_name, photo_url] from renters where id = b.renter_id)`,
   car: sql`(select ${CAR_SUMMARY} from car_models where id = b.car_model_id limit 1)`,
   plate: sql`(select plate from car_units where id = b.car_unit_id)`,
   unit_blocks: sql`case when ${mayBeAtRisk} then (
@@ -43,7 +43,7 @@ export const summaries = (
 })
 
 export const summaryColumns = (today: Day): RawBuilder<unknown> =>
-  sql.join(Object.entries(summaries(today)).map(([name, value]) => value.as(name)))
+  sql.join(Object.entries(summaries(today)).map(([name, value]) => sql`to_json(${value})`.as(name)))
 
 /** The unit's, where its model's stock is at hand. The booking's own hold may be out of date there. */
 export const unitSummariesIn = ({ units, blocks, holds }: Stock, { id, car_unit_id }: BookingRow): UnitSummaries => ({
