@@ -18,6 +18,9 @@ const dataHeaders = [
   helmet.contentSecurityPolicy({ useDefaults: false, directives: { defaultSrc: "'none'", frameAncestors: "'none'" } }),
 ]
 
+/** There are no cookies, so a page has no authority but the token that it holds. */
+const allowAnyOrigin = cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 })
+
 const pageHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
@@ -41,10 +44,10 @@ export const addRoutes = (app: Express, services: Services): Express => app
     next()
   })
   .use(dataHeaders)
-  // Any origin may call: there are no cookies, so a page has no authority but the token that it holds.
-  .use(cors({ exposedHeaders: ['Date', 'Retry-After', 'Content-Disposition'], maxAge: 7200 }))
+  // Phones and servers name no origin, and the API's answers are never cached. Files are, so they always allow one.
+  .use((request, response, next) => (request.headers.origin ? allowAnyOrigin(request, response, next) : next()))
   .use(apiRouter(services))
-  .use(pageHeaders, compression(GZIP))
+  .use(allowAnyOrigin, pageHeaders, compression(GZIP))
   .get('/health', async (_request, response) => {
     await ping(services.db)
     response.set('Cache-Control', 'no-store').json({ status: 'ok' })

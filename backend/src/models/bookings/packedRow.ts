@@ -1,7 +1,6 @@
 import type { Day } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import type { BookingRow } from '../../database/bookingTables'
-import { isoInstant } from '../../database/connect'
 import { type NextField, orNull } from '../../database/packed'
 import { type BookingView, summaries } from './summaries'
 
@@ -21,12 +20,12 @@ const readFields = (next: NextField, json: <Value>() => Value): BookingView => (
   car_unit_id: next() || null,
   renter_id: next(),
   conversation_id: next() || null,
-  start_at: isoInstant(next()),
-  end_at: isoInstant(next()),
+  start_at: next(),
+  end_at: next(),
   first_day: next(),
   last_day: next(),
-  agreed_start_at: orNull(next(), isoInstant),
-  agreed_end_at: orNull(next(), isoInstant),
+  agreed_start_at: next() || null,
+  agreed_end_at: next() || null,
   with_driver: next() === 't',
   delivery_lat: orNull(next(), Number),
   delivery_lng: orNull(next(), Number),
@@ -35,21 +34,21 @@ const readFields = (next: NextField, json: <Value>() => Value): BookingView => (
   driver_price: Number(next()),
   total: Number(next()),
   platform_fee: Number(next()),
-  created_at: isoInstant(next()),
+  created_at: next(),
   created_on: next(),
-  expires_at: isoInstant(next()),
-  responded_at: orNull(next(), isoInstant),
+  expires_at: next(),
+  responded_at: next() || null,
   handled_by: next() || null,
-  picked_up_at: orNull(next(), isoInstant),
+  picked_up_at: next() || null,
   odometer_out: orNull(next(), Number),
-  returned_at: orNull(next(), isoInstant),
+  returned_at: next() || null,
   returned_on: next() || null,
   odometer_in: orNull(next(), Number),
-  cancelled_at: orNull(next(), isoInstant),
+  cancelled_at: next() || null,
   cancelled_by: (next() || null) as BookingRow['cancelled_by'],
   change_id: next() || null,
   change_state: (next() || null) as BookingRow['change_state'],
-  change_expires_at: orNull(next(), isoInstant),
+  change_expires_at: next() || null,
   change_terms: json(),
   change_reject_reason: json(),
   price_lines: json(),
@@ -67,13 +66,20 @@ const readFields = (next: NextField, json: <Value>() => Value): BookingView => (
 
 const AS_JSON = Symbol('JSON')
 
-const FIELDS: [string, unknown][] = Object.entries(readFields(() => '+00', <Value>() => AS_JSON as Value))
+const FIELDS: [string, unknown][] = Object.entries(readFields(() => '', <Value>() => AS_JSON as Value))
 
 const JSON_NAMES = FIELDS.filter(([, value]) => value === AS_JSON).map(([name]) => name)
 
-/** The ids' casts make the database count the text as costly, so it is made after sorting, and for one page only. */
+/**
+ * The database writes instants as the API gives them, since it has more cores than the server's one thread.
+ * The ids' casts make it count the text as costly, so that is made after sorting, and for one page only.
+ */
+const plainText = (name: string): string => (name.endsWith('_at')
+  ? `to_char(b.${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+  : `b.${name}${name.endsWith('id') ? '::text' : ''}`)
+
 const PLAIN_PARTS = sql.raw(FIELDS.filter(([, value]) => value !== AS_JSON)
-  .map(([name]) => `b.${name}${name.endsWith('id') ? '::text' : ''}, '${SEPARATOR}'`).join(', '))
+  .map(([name]) => `${plainText(name)}, '${SEPARATOR}'`).join(', '))
 
 /** Of the booking `b`, with its summaries. */
 export const packedRow = (today: Day, mayBeAtRisk?: RawBuilder<boolean>): RawBuilder<string> => {
