@@ -60,3 +60,11 @@ it('lets no browser run, frame or keep an answer of the API, also a refusal', as
     expect(headers).not.toHaveProperty('x-powered-by')
   }
 })
+
+it('lets a page of any origin read answers and refusals, and a cached file too', async () => {
+  const owner = await createOwner(server)
+  const fromPage = [owner.get('/me'), server.anonymous.get('/me')].map((call) => call.set('Origin', 'https://app.example'))
+  for (const { headers } of await Promise.all([...fromPage, server.anonymous.get('/uploads/none.webp')])) {
+    expect(headers).toMatchObject({ 'access-control-allow-origin': '*', 'access-control-expose-headers': expect.stringContaining('Date') })
+  }
+})

@@ -113,6 +113,23 @@ describeOnPostgres('two server processes on one PostgreSQL', () => {
     expect(await yard.read(leaving)).toMatchObject({ state: 'picked_up', holds: [{ car_unit_id: yard.unit(1) }] })
   })
 
+  it('an action that waited for a plan finds its booking on the unit that the plan gave it', async () => {
+    const yard = await openYard(first, { units: 2 })
+    const moved = await yard.accepted(START, march(4), 1)
+    await yard.block(0, '2027-03-05')
+    const [accept] = await accepting(yard.car, march(4, '08:00'), march(5), { make_room: true })
+    const pickup = post(moved, 'pickup', { odometer_out: 0 })
+    expect(await racePaused(yard, [accept, pickup])).toEqual([200, 200])
+    expect(await yard.read(moved)).toMatchObject({ car_unit_id: yard.unit(0), holds: [{ car_unit_id: yard.unit(0) }] })
+  })
+
+  it('of two answers to one request, the one that waited sees the other', async () => {
+    const yard = await openYard(first, { units: 2 })
+    const request = await yard.request(march(5), march(6))
+    const answers = [post(request, 'accept'), post(request, 'reject', { reason: 'Full' })]
+    expect(await racePaused(yard, answers)).toEqual([200, 'already_handled'])
+  })
+
   // If each locked its own model first, the first call would get the held one, and then wait for the second's.
   it.each([0, 1])('two substitutes in opposite directions do not deadlock behind model %i', async (held) => {
     const { owner, car } = await openYard(first, { units: 2 })

@@ -27,12 +27,12 @@ export interface Broadcast {
 }
 
 export const createBroadcast = (io: SocketServer): Broadcast => ({
-  bookingChanged: ({ id, business_id, source, state, change_asked }) => {
+  // After the caller's own answer, which should not wait for the other processes to be told.
+  bookingChanged: ({ id, business_id, source, state, change_asked }) => setImmediate(() => {
     const business = io.to(rooms.business(business_id))
     const audience = source === 'direct' ? business : business.to(rooms.marketplace)
-    // After the caller's own answer, which should not wait for the other processes to be told.
-    setImmediate(() => audience.emit('booking:changed', { id, state, change_asked }))
-  },
+    audience.emit('booking:changed', { id, state, change_asked })
+  }),
   stockChanged: (businessId, carIds) =>
     io.to(rooms.business(businessId)).emit('stock:changed', { car_model_ids: carIds }),
   businessChanged: (businessId) => io.to(rooms.business(businessId)).emit('business:changed'),
