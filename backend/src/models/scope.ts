@@ -1,5 +1,6 @@
 import { type Clock, clockAt } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
+import { prepared } from '../database/prepared'
 import type { Db } from '../database/tables'
 
 /** One business at one instant. Models take this and filter by it, so they cannot reach another business's rows. */
@@ -31,18 +32,22 @@ export const inTransaction = <Result>(db: Db, work: (trx: Db) => Promise<Result>
 export const lockModels = (businessId: string, which: RawBuilder<unknown>): RawBuilder<{ id: string }> =>
   sql`select id from car_models where business_id = ${businessId} and ${which} order by id for no key update`
 
+const lockFleet = prepared(({ businessId }: { businessId: string }) => lockModels(businessId, sql`deleted_at is null`))
+
+const lockModel = prepared(({ businessId, carId }: { businessId: string, carId: string }) =>
+  lockModels(businessId, sql`deleted_at is null and id = ${carId}`))
+
 /**
  * Runs a write to the stock or the bookings of some car models, in one transaction and one at a time for each model.
  * The work gets the clock as it is after the wait, and the ids of the models that exist and are not deleted.
  */
 export const withStockLock = <Result>(
-  scope: Scope,
+  { db: outer, businessId, clock }: Scope,
   target: { carId: string } | 'fleet',
   work: (locked: Scope, carIds: string[]) => Promise<Result>,
-): Promise<Result> => inTransaction(scope.db, async (db) => {
-  const which = target === 'fleet' ? sql`` : sql`and id = ${target.carId}`
-  const { rows } = await lockModels(scope.businessId, sql`deleted_at is null ${which}`).execute(db)
-  return work(scopeOf(db, { businessId: scope.businessId, zone: scope.clock.zone }), rows.map((row) => row.id))
+): Promise<Result> => inTransaction(outer, async (db) => {
+  const rows = await (target === 'fleet' ? lockFleet(db, { businessId }) : lockModel(db, { businessId, ...target }))
+  return work(scopeOf(db, { businessId, zone: clock.zone }), rows.map((row) => row.id))
 })
 
 /** Runs a write that depends on the business's zone or adds to its fleet, one at a time for each business. */

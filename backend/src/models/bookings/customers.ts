@@ -3,8 +3,9 @@ import type { Customer } from '@rental/contract'
 import { customerKey, type Day, foldText, nameKey, phoneDigits, soughtPhone } from '@rental/rules'
 import { type Insertable, type RawBuilder, sql } from 'kysely'
 import { violates } from '../../database/connect'
+import { prepared } from '../../database/prepared'
 import type { RentersTable } from '../../database/tables'
-import { invalid } from '../../utils/errors'
+import { found, invalid } from '../../utils/errors'
 import type { Scope } from '../scope'
 
 // A customer is a row of `renters` that belongs to one business.
@@ -27,15 +28,16 @@ export const customerColumns = ({ name, phone = null }: CustomerDetails): Detail
   customer_key: customerKey({ name, phone }),
 })
 
+const addCustomer = prepared((row: DetailColumns & { id: string, businessId: string, since: Day }) => sql<{ id: string }>`
+  insert into renters (id, business_id, member_since, display_name, phone, name_key, phone_digits, customer_key)
+  values (${row.id}, ${row.businessId}, ${row.since}, ${row.display_name}, ${row.phone}, ${row.name_key},
+    ${row.phone_digits}, ${row.customer_key})
+  on conflict (business_id, customer_key) where business_id is not null
+  do update set member_since = least(renters.member_since, excluded.member_since) returning id`)
+
 /** The id of the customer with this name and phone, who is added if they are new. `since` is the rental's first day. */
-export const customerFor = async (scope: Scope, details: CustomerDetails, since: Day): Promise<string> => {
-  const { id } = await scope.db.insertInto('renters')
-    .values({ ...customerColumns(details), id: randomUUID(), business_id: scope.businessId, member_since: since })
-    .onConflict((conflict) => conflict.columns(['business_id', 'customer_key']).where('business_id', 'is not', null)
-      .doUpdateSet({ member_since: sql`least(renters.member_since, excluded.member_since)` }))
-    .returning('id').executeTakeFirstOrThrow()
-  return id
-}
+export const customerFor = async ({ db, businessId }: Scope, details: CustomerDetails, since: Day): Promise<string> =>
+  found((await addCustomer(db, { ...customerColumns(details), id: randomUUID(), businessId, since }))[0]).id
 
 export const findCustomer = ({ db, businessId }: Scope, customerId: string): Promise<Customer | undefined> =>
   db.selectFrom('renters').select(CUSTOMER)

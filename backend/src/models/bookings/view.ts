@@ -1,7 +1,8 @@
 import { type Booking, type DateChange, referenceOf } from '@rental/contract'
 import { type BookingState, type Clock, isAtRisk, isOverdue, type PriceLine, stateAt, type Stay } from '@rental/rules'
-import type { SelectQueryBuilder } from 'kysely'
+import { type SelectQueryBuilder, sql } from 'kysely'
 import type { BookingRow, BookingsTable } from '../../database/bookingTables'
+import { prepared } from '../../database/prepared'
 import type { Tables } from '../../database/tables'
 import type { Scope } from '../scope'
 import { packedRow, unpackRow } from './packedRow'
@@ -96,6 +97,8 @@ export const findBooking = async (scope: Scope, bookingId: string): Promise<Book
   return row && toBooking(unpackRow(row), scope.clock)
 }
 
+const readId = prepared(({ bookingId }: { bookingId: string }) => sql`select from bookings where id = ${bookingId}`)
+
 /** Ids come from clients, and are unique across businesses and sources. This tells nothing else of the booking. */
 export const isBookingIdTaken = async (db: Scope['db'], bookingId: string): Promise<boolean> =>
-  await db.selectFrom('bookings').select('id').where('id', '=', bookingId).executeTakeFirst() !== undefined
+  (await readId(db, { bookingId })).length > 0
