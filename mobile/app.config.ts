@@ -26,7 +26,7 @@ const PURPOSES = {
 const config: ExpoConfig = {
   name: 'Car Rental Owner',
   slug: 'car-rental-owner',
-  version: '0.2.2',
+  version: '0.2.3',
   scheme: 'carrentalowner',
   orientation: 'portrait',
   userInterfaceStyle: 'light',

@@ -1,6 +1,6 @@
 import type { Stats } from '@rental/contract'
 import {
-  daysBetween, endsUnderBlocks, fleetUsage, soldOutAhead, type StockRecords, type UsedFleet, withEnded,
+  daysBetween, endsUnderBlocks, fleetUsage, type ModelAhead, soldOutAhead, type StockRecords, type UsedFleet, withEnded,
 } from '@rental/rules'
 import type { Scope } from '../../models/scope'
 import { holdsEndedOn, splitEndedRuns } from '../../models/statistics/fleetHistory'
@@ -18,23 +18,26 @@ interface StockFigures {
   ahead: Stats['sold_out_ahead']
 }
 
-const readRuns = async (scope: Scope, slice: Slice): Promise<StockRecords['endedRuns']> =>
-  unpackRuns(splitEndedRuns((await readEndedRuns(scope, slice)).runs), slice.from)
+/** The fleet's stock on a slice's days, and on the earlier ones that it names. */
+const readStock = async (scope: Scope, slice: Slice): Promise<StockRecords & { models: ModelAhead[] }> => {
+  const from = slice.stockFrom ?? slice.from
+  const [fleet, { runs }] = await Promise.all([readModels(scope, slice), readEndedRuns(scope, { ...slice, from })])
+  const models = unpackRuns(fleet.models, scope.clock.today).map(unpackStock)
+  const endedRuns = unpackRuns(splitEndedRuns(runs), from)
+  return { models: withEnded(models, await holdsEndedOn(scope, endsUnderBlocks(models, endedRuns))), endedRuns }
+}
 
 /** The fleet's use in a period and in the earlier one that it is compared with, and its sold-out days ahead. */
 export const readUsage = async (scope: Scope, slice: Slice, compared: Slice): Promise<StockFigures> => {
   const { clock } = scope
   const isNear = daysBetween(compared.to, slice.from) <= LONGEST_GAP
-  const [fleet, runs, runsApart] = await Promise.all([
-    readModels(scope, { ...slice, comparedFrom: compared.from }),
-    readRuns(scope, isNear ? { ...slice, from: compared.from } : slice),
-    isNear ? undefined : readRuns(scope, compared),
+  const [own, earlier = own] = await Promise.all([
+    readStock(scope, isNear ? { ...slice, stockFrom: compared.from } : slice),
+    isNear ? undefined : readStock(scope, compared),
   ])
-  const stocks = unpackRuns(fleet.models, clock.today).map(unpackStock)
-  const models = withEnded(stocks, await holdsEndedOn(scope, endsUnderBlocks(stocks, runs.concat(runsApart ?? []))))
   return {
-    usage: fleetUsage(slice, { models, endedRuns: runs }, clock),
-    usageBefore: fleetUsage(compared, { models, endedRuns: runsApart ?? runs }, clock),
-    ahead: soldOutAhead(stocks, clock),
+    usage: fleetUsage(slice, own, clock),
+    usageBefore: fleetUsage(compared, earlier, clock),
+    ahead: soldOutAhead(own.models, clock),
   }
 }

@@ -28,7 +28,9 @@ export const customerColumns = ({ name, phone = null }: CustomerDetails): Detail
   customer_key: customerKey({ name, phone }),
 })
 
-const addCustomer = prepared((row: DetailColumns & { id: string, businessId: string, since: Day }) => sql<{ id: string }>`
+type NewCustomer = DetailColumns & { id: string, businessId: string, since: Day }
+
+const addCustomer = prepared((row: NewCustomer) => sql<{ id: string }>`
   insert into renters (id, business_id, member_since, display_name, phone, name_key, phone_digits, customer_key)
   values (${row.id}, ${row.businessId}, ${row.since}, ${row.display_name}, ${row.phone}, ${row.name_key},
     ${row.phone_digits}, ${row.customer_key})

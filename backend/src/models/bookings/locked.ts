@@ -90,18 +90,20 @@ const modelOfBooking = (bookingId: string): RawBuilder<string> =>
  * Locks some models, and then the booking's row, against the job that records expiries. A row that is locked comes as
  * it is after the wait. Other tables would come as they were before it, so the holds are read by later statements.
  */
-const lockingModels = (which: (target: Target) => RawBuilder<unknown>) => (target: Target): RawBuilder<OwnRecord> => sql`
+const lockedRow = (target: Target, models: RawBuilder<unknown>): RawBuilder<OwnRecord> => sql`
   select ${OWN_COLUMNS} from bookings b
   where b.id = ${target.bookingId} and b.business_id = ${target.businessId}
-    and (select count(*) from (${lockModels(target.businessId, which(target))}) locked) > 0
+    and (select count(*) from (${lockModels(target.businessId, models)}) locked) > 0
   for no key update of b`
 
-const lockWithItsModel = preparedAhead(lockingModels(({ bookingId }) => sql`id = ${modelOfBooking(bookingId)}`))
+const lockWithItsModel = preparedAhead((target: Target) =>
+  lockedRow(target, sql`id = ${modelOfBooking(target.bookingId)}`))
 
-const lockWithBothModels = preparedAhead(lockingModels(({ bookingId, unitId }) =>
-  sql`id in (${modelOfBooking(bookingId)}, (select car_model_id from car_units where id = ${unitId}))`))
+const lockWithBothModels = preparedAhead((target: Target) => lockedRow(target, sql`
+  id in (${modelOfBooking(target.bookingId)}, (select car_model_id from car_units where id = ${target.unitId}))`))
 
-const readUses = preparedAhead((target: Target) => sql<UseRecord>`select ${USE_COLUMNS} from ${bookingAndModel(target)}`)
+const readUses = preparedAhead((target: Target) =>
+  sql<UseRecord>`select ${USE_COLUMNS} from ${bookingAndModel(target)}`)
 
 const readStock = preparedAhead((target: Target) =>
   sql<Packed<ModelStock>>`select ${plannerColumns(target.today)} from ${bookingAndModel(target)}`)
@@ -130,6 +132,7 @@ export const withBooking = <Action extends BookingAction, Result>(
     await takeTurn(db, target)
   }
   const row = await (unitId ? lockWithBothModels : lockWithItsModel)(db, target)
+  // A request has had no unit yet.
   const used = isAnswer ? undefined : await readUses(db, target)
   const stocks = action in NEED_STOCK ? await readStock(db, target) : undefined
   const { answer: summarised } = await readSummaries(db, target)

@@ -7,7 +7,7 @@ import { prepared } from '../../database/prepared'
 import { bookingsWithExpired } from '../bookings/states'
 import type { Scope } from '../scope'
 import { type Packed, PACKED_HOLD, unpackHolds } from '../stock/packedStock'
-import { columnsWith, endedAround, endedHoldsOf, fromToday, LIVE_HOLDS } from '../stock/stock'
+import { columnsWith, endedAround, endedHoldsOf, LIVE_HOLDS } from '../stock/stock'
 import { packRuns, type WithRuns } from './packedRuns'
 import { type Asked, createdIn, type Fleet, NET, ofFleet } from './slice'
 
@@ -35,16 +35,17 @@ const wantedAhead = (asked: Asked): RawBuilder<unknown> => sql`
   where ${createdIn(asked)} group by 1`
 
 /**
- * Every model that the business ever had, in the order added, with those requests. Its stock is that of the days from
- * `stockFrom` to the slice's end, and of the days that they had asked for. It has no ended holds.
+ * Every model that the business ever had, in the order added, with those requests. Its stock is that from `stockFrom`
+ * to the slice's end, and that of the days that they had asked for. It has no ended holds.
  */
 export const modelHistories = (asked: Asked): RawBuilder<WithRuns<Packed<ModelHistory & ModelAhead>>> => {
+  const range = { from: asked.stockFrom, to: sql`greatest(${asked.to}::date, wanted.last_day)` }
   const holds = sql`
-    ${LIVE_HOLDS} and h.first_day <= greatest(${asked.to}::date, wanted.last_day)
+    ${LIVE_HOLDS} and h.first_day <= ${range.to}
       and (h.first_day <= ${asked.to} or wanted.days && daterange(h.first_day, h.last_day, '[]'))`
   return sql`
     select c.id as car_model_id, c.make, c.model, c.year, c.photos[1] as photo,
-      wanted.runs, coalesce(wanted.nets, '{}') as nets, ${columnsWith(fromToday({ today: asked.stockFrom }), holds)}
+      wanted.runs, coalesce(wanted.nets, '{}') as nets, ${columnsWith(range, holds)}
     from car_models c left join (${wantedAhead(asked)}) wanted on wanted.car_model_id = c.id
     where ${modelsOf(asked)} order by c.position`
 }

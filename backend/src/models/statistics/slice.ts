@@ -1,4 +1,4 @@
-import { clockChangesIn, type Day, type DayRange, earlierDay, spanOfDays } from '@rental/rules'
+import { clockChangesIn, type Day, type DayRange, spanOfDays } from '@rental/rules'
 import { type RawBuilder, sql } from 'kysely'
 import { iso } from '../../utils/time'
 import type { Scope } from '../scope'
@@ -8,15 +8,14 @@ import type { Scope } from '../scope'
 /** What statistics are asked about: some days, of one model or of the whole fleet. */
 export interface Slice extends DayRange {
   carId?: string
-  /** The first day of the period that it is compared with. */
-  comparedFrom?: Day
+  /** An earlier day from which its stock is to be read, so that one read also serves the compared period. */
+  stockFrom?: Day
 }
 
 /** A slice of one business, with every value that a statement about it needs. */
 export interface Asked extends Slice {
   businessId: string
   today: Day
-  /** The first day whose stock is needed: the compared period's, or today for the days ahead. */
   stockFrom: Day
   now: string
   /** The first instant of its days, and the one after them. */
@@ -27,7 +26,7 @@ export interface Asked extends Slice {
   leadsMs: number[]
 }
 
-export const askedOf = ({ businessId, clock }: Scope, { from, to, carId, comparedFrom = from }: Slice): Asked => {
+export const askedOf = ({ businessId, clock }: Scope, { from, to, carId, stockFrom = from }: Slice): Asked => {
   const span = spanOfDays({ from, to }, clock.zone)
   const { instants, leadsMs } = clockChangesIn(span, clock.zone)
   return {
@@ -36,7 +35,7 @@ export const askedOf = ({ businessId, clock }: Scope, { from, to, carId, compare
     from,
     to,
     today: clock.today,
-    stockFrom: earlierDay(comparedFrom, clock.today),
+    stockFrom,
     now: iso(clock.now),
     start: iso(span.start),
     end: iso(span.end),

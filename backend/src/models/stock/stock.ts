@@ -5,6 +5,14 @@ import { PACKED_BLOCK, PACKED_HOLD, PACKED_LIMIT, PACKED_UNIT } from './packedSt
 
 // The SQL here only narrows rows down to candidates. What they hold, and on which days, is for the rules to say.
 
+type DayValue = Day | RawBuilder<unknown>
+
+/** A range whose end the database may work out. */
+interface SqlRange {
+  from: Day
+  to: DayValue
+}
+
 const LAST_DAY = '9999-12-31'
 
 export const fromToday = ({ today }: { today: Day }): DayRange => ({ from: today, to: LAST_DAY })
@@ -17,7 +25,7 @@ export const notEndedBefore = (day: Day): RawBuilder<boolean> =>
   sql`coalesce(k.last_day, 'infinity') between ${day} and 'infinity'`
 
 /** A condition on `unit_blocks k` of the model `c`. */
-export const meetsRange = ({ from, to }: DayRange): RawBuilder<boolean> =>
+export const meetsRange = ({ from, to }: SqlRange): RawBuilder<boolean> =>
   sql`k.car_model_id = c.id and ${notEndedBefore(from)} and k.first_day <= ${to}`
 
 export const LIVE_HOLDS = sql`select ${PACKED_HOLD} from holds h where h.car_model_id = c.id and h.state <> 'ended'`
@@ -27,11 +35,11 @@ export const stockUnits = packRows(sql`
   select ${PACKED_UNIT} from car_units where car_model_id = c.id order by position`)
 
 /** Its blocks that meet the range, packed. */
-export const stockBlocks = (range: DayRange): RawBuilder<string> =>
+export const stockBlocks = (range: SqlRange): RawBuilder<string> =>
   packRows(sql`select ${PACKED_BLOCK} from unit_blocks k where ${meetsRange(range)}`)
 
 /** The columns of a `Packed<Stock>`, for the model `c`. Its overrides are those that set a limit, without notes. */
-export const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+export const columnsWith = (range: SqlRange, holds: RawBuilder<unknown>): RawBuilder<unknown> => sql`
   ${stockUnits} as units,
   ${stockBlocks(range)} as blocks,
   ${packRows(sql`
@@ -39,8 +47,6 @@ export const columnsWith = (range: DayRange, holds: RawBuilder<unknown>): RawBui
     where car_model_id = c.id and date between ${range.from} and ${range.to} and open_units is not null`)} as overrides,
   ${packRows(holds)} as holds,
   (select turnaround_minutes from businesses where id = c.business_id) as "turnaroundMinutes"`
-
-type DayValue = Day | RawBuilder<unknown>
 
 const LONGEST_ENDED = sql`(select max(last_day - first_day) from holds where car_model_id = c.id and state = 'ended')`
 
