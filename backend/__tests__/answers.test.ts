@@ -68,3 +68,13 @@ it('lets a page of any origin read answers and refusals, and a cached file too',
     expect(headers).toMatchObject({ 'access-control-allow-origin': '*', 'access-control-expose-headers': expect.stringContaining('Date') })
   }
 })
+
+it('reads a body as UTF-8, and refuses other bytes and lone values without storing anything', async () => {
+  const owner = await createOwner(server)
+  const rename = (body) => fetch(`${server.url}/business`, { method: 'PATCH', headers: { Authorization: `Bearer ${owner.token}` }, body })
+  expect((await rename(Buffer.from('\ufeff{"name": "Caf\u00e9 Rental"}'))).status).toBe(200)
+  for (const body of [Buffer.from('{"name": "Andr\u00e9"}', 'latin1'), 'null', '"name"', ' ']) {
+    expect(await (await rename(body)).json()).toMatchObject({ code: 'bad_request' })
+  }
+  expect((await ok(owner.get('/business'))).name).toBe('Caf\u00e9 Rental')
+})

@@ -8,7 +8,18 @@ import { ApiError, invalid } from '../utils/errors'
 import { incomingDir } from '../utils/images'
 
 /** Any content type is read as JSON, so a mislabelled body is never taken for an empty one. */
-const parseJson = promisify(express.json({ limit: LIMITS.jsonBytes, type: () => true }))
+const readBytes = promisify(express.raw({ limit: LIMITS.jsonBytes, type: () => true }))
+
+/** `express.json` would garble bytes that are not UTF-8, and its decoder takes a fortieth of a short write. */
+const UTF_8 = new TextDecoder('utf-8', { fatal: true })
+
+const parseJson = async (request: Request, response: Response): Promise<void> => {
+  await readBytes(request, response)
+  request.body = JSON.parse(UTF_8.decode(request.body) || '{}')
+  if (typeof request.body !== 'object' || request.body === null) {
+    throw new SyntaxError('The body is no JSON object')
+  }
+}
 
 const IMAGE_LIMITS = { fileSize: LIMITS.imageBytes, files: 1, fields: 5, fieldSize: 1024 }
 
