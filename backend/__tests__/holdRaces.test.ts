@@ -103,24 +103,25 @@ describeOnPostgres('two server processes on one PostgreSQL', () => {
     ]
   }))
 
-  it('a plan does not move a car that is being handed over', async () => {
+  /** A booking's pickup, and an accept that fits only by moving that booking from the second unit to the first. */
+  const stagePickupAndPlan = async () => {
     const yard = await openYard(first, { units: 2 })
-    const leaving = await yard.accepted(START, march(4), 1)
+    const booking = await yard.accepted(START, march(4), 1)
     await yard.block(0, '2027-03-05')
     const [accept] = await accepting(yard.car, march(4, '08:00'), march(5), { make_room: true })
-    const pickup = post(leaving, 'pickup', { odometer_out: 0 })
+    return { yard, booking, accept, pickup: post(booking, 'pickup', { odometer_out: 0 }) }
+  }
+
+  it('a plan does not move a car that is being handed over', async () => {
+    const { yard, booking, accept, pickup } = await stagePickupAndPlan()
     expect(await racePaused(yard, [pickup, accept])).toEqual([200, 'no_unit_free'])
-    expect(await yard.read(leaving)).toMatchObject({ state: 'picked_up', holds: [{ car_unit_id: yard.unit(1) }] })
+    expect(await yard.read(booking)).toMatchObject({ state: 'picked_up', holds: [{ car_unit_id: yard.unit(1) }] })
   })
 
   it('an action that waited for a plan finds its booking on the unit that the plan gave it', async () => {
-    const yard = await openYard(first, { units: 2 })
-    const moved = await yard.accepted(START, march(4), 1)
-    await yard.block(0, '2027-03-05')
-    const [accept] = await accepting(yard.car, march(4, '08:00'), march(5), { make_room: true })
-    const pickup = post(moved, 'pickup', { odometer_out: 0 })
+    const { yard, booking, accept, pickup } = await stagePickupAndPlan()
     expect(await racePaused(yard, [accept, pickup])).toEqual([200, 200])
-    expect(await yard.read(moved)).toMatchObject({ car_unit_id: yard.unit(0), holds: [{ car_unit_id: yard.unit(0) }] })
+    expect(await yard.read(booking)).toMatchObject({ car_unit_id: yard.unit(0), holds: [{ car_unit_id: yard.unit(0) }] })
   })
 
   it('of two answers to one request, the one that waited sees the other', async () => {

@@ -26,9 +26,7 @@ export const SESSION_OPTIONS = [
 const { builtins } = pg.types
 const parseInstant = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date
 
-/**
- * `2027-03-03 02:00:00.5+00` is ISO but for its punctuation, and going through a `Date` costs a tenth of a list's time.
- */
+/** `2027-03-03 02:00:00.5+00` is ISO but for its punctuation, so it need not go through a `Date`. */
 const isoInstant = (text: string): string =>
   text.endsWith('+00')
     ? `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`

@@ -30,7 +30,7 @@ export const readCar: Controller<'readCar'> = async ({ scope, params }) =>
   viewCar(scope, found(await findCar(scope, params.id)))
 
 export const createCar: Controller<'createCar'> = async ({ scope, broadcast, request }) => {
-  const { plates, ...fields } = checked(newCarBody.extend({ year: yearFieldOn(scope.clock.today) }), request.body ?? {})
+  const { plates, ...fields } = checked(newCarBody.extend({ year: yearFieldOn(scope.clock.today) }), request.body)
   const car = await withBusinessLock(scope, async (locked) => {
     await checkPhotos(locked, fields.photos)
     const row = await insertCar(locked, fields)
@@ -44,7 +44,7 @@ export const createCar: Controller<'createCar'> = async ({ scope, broadcast, req
 export const updateCar: Controller<'updateCar'> = async ({ scope, member, broadcast, params, request }) => {
   const car = await withStockLock(scope, { carId: params.id }, async (locked) => {
     const current = found(await findCar(locked, params.id))
-    const sent = (request.body ?? {}) as Record<string, unknown>
+    const sent = request.body as Record<string, unknown>
     if (OWNERS_FIELDS.some((field) => field in sent && sent[field] !== current[field])) {
       requireOwner(member)
     }

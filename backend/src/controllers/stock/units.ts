@@ -49,7 +49,7 @@ export const addUnit: Controller<'addUnit'> = async ({ scope, broadcast, params,
 }
 
 export const updateUnit: Controller<'updateUnit'> = async ({ scope, member, broadcast, params, request }) => {
-  const sent = (request.body ?? {}) as { plate?: unknown, status?: unknown }
+  const sent = request.body as { plate?: unknown, status?: unknown }
   if (sent.status === 'retired') {
     requireOwner(member)
   }

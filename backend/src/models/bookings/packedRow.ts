@@ -81,7 +81,7 @@ const plainText = (name: string): string => (name.endsWith('_at')
 const PLAIN_PARTS = sql.raw(FIELDS.filter(([, value]) => value !== AS_JSON)
   .map(([name]) => `${plainText(name)}, '${SEPARATOR}'`).join(', '))
 
-/** Of the booking `b`, with its summaries. */
+/** Of the booking `b`, with its summaries. `concat` takes at most a hundred values, two for each plain field. */
 export const packedRow = (today: Day, mayBeAtRisk?: RawBuilder<boolean>): RawBuilder<string> => {
   const others: Partial<Record<string, RawBuilder<unknown>>> = summaries(today, mayBeAtRisk)
   const values = JSON_NAMES.map((name) => others[name] ?? sql.raw(`b.${name}`))
